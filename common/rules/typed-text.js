@@ -1,0 +1,19 @@
+// Readers of what people type all answer `{ value }` or `{ error }`, where the error names the cause.
+
+/** Drops the invisible characters that pasting brings, and evens out spaces and dashes. */
+export function tidyTyped(typed) {
+  return String(typed ?? "")
+    .replace(/[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, "")
+    .replace(/[\u2010-\u2015\u2212]/g, "-")
+    .replace(/\s+/g, " ")
+    .trim();
+}
+
+export function firstName(fullName) {
+  return tidyTyped(fullName).split(" ")[0];
+}
+
+/** "1 photo", "3 photos". */
+export function countOf(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

@@ -1,0 +1,74 @@
+import { UTCDateMini } from "@date-fns/utc/date/mini";
+import { lightFormat } from "date-fns/lightFormat";
+import { startOfDay } from "date-fns/startOfDay";
+import { startOfISOWeek } from "date-fns/startOfISOWeek";
+import { startOfMonth } from "date-fns/startOfMonth";
+
+import { DAY, HOUR, MINUTE, toMillis } from "./time-spans.js";
+
+export const WEEKDAY_NAMES = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
+const MONTH_NAMES = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
+const MARCH = 2;
+const OCTOBER = 9;
+
+// Hermes has no time-zone data, so the Summer Time Order 2002 is written out:
+// clocks change at 01:00 UTC on the last Sundays of March and October.
+function clockChange(year, month) {
+  const lastDay = Date.UTC(year, month, 31, 1);
+  return lastDay - new Date(lastDay).getUTCDay() * DAY;
+}
+
+function ukOffset(millis) {
+  const year = new Date(millis).getUTCFullYear();
+  return millis >= clockChange(year, MARCH) && millis < clockChange(year, OCTOBER) ? HOUR : 0;
+}
+
+/** A date whose getters read what a UK clock shows at that instant, in any time zone. */
+export function ukClock(instant) {
+  const millis = toMillis(instant);
+  return new UTCDateMini(millis + ukOffset(millis));
+}
+
+function instantOf(clock) {
+  return clock.getTime() - ukOffset(clock.getTime() - HOUR);
+}
+
+/** The ISO weekday (Monday is 1) and the minutes since midnight on a UK clock. */
+export function ukWeekPosition(instant) {
+  const clock = ukClock(instant);
+  return { weekday: clock.getDay() || 7, minute: clock.getHours() * 60 + clock.getMinutes() };
+}
+
+/** When today, this week and this month began in the UK, in epoch milliseconds. */
+export function ukPeriodStarts(now) {
+  const clock = ukClock(now);
+  return {
+    today: instantOf(startOfDay(clock)),
+    week: instantOf(startOfISOWeek(clock)),
+    month: instantOf(startOfMonth(clock)),
+  };
+}
+
+/** The next instant after `now` at which a UK clock shows that minute of the day. */
+export function nextUkTime(minuteOfDay, now) {
+  const today = startOfDay(ukClock(now)).getTime() + minuteOfDay * MINUTE;
+  const laterToday = instantOf(new UTCDateMini(today));
+  return laterToday > toMillis(now) ? laterToday : instantOf(new UTCDateMini(today + DAY));
+}
+
+/** "14:05" */
+export function formatUkTime(instant) {
+  return lightFormat(ukClock(instant), "HH:mm");
+}
+
+/** "Wed 6 Jan 2027" */
+export function formatUkDate(instant) {
+  const clock = ukClock(instant);
+  const weekday = WEEKDAY_NAMES[ukWeekPosition(instant).weekday - 1];
+  return `${weekday} ${clock.getDate()} ${MONTH_NAMES[clock.getMonth()]} ${clock.getFullYear()}`;
+}
+
+/** "Wed 6 Jan 2027, 14:05" */
+export function formatUkDateTime(instant) {
+  return `${formatUkDate(instant)}, ${formatUkTime(instant)}`;
+}

@@ -1,0 +1,97 @@
+import * as z from "zod";
+
+import {
+  HANDOVER_CODE,
+  JOB_STEPS,
+  PHOTO_LIMITS,
+  PROBLEM_LABELS,
+  PROBLEM_TEXT_MAX,
+} from "../rules/job-steps.js";
+import { formatPounds } from "../rules/money.js";
+import { QUOTE_ETA_MINUTES, QUOTE_PRICE_PENCE } from "../rules/quotes.js";
+import { tidyTyped } from "../rules/typed-text.js";
+import {
+  choice,
+  id,
+  instant,
+  latitude,
+  line,
+  longitude,
+  mediaUrl,
+  optional,
+  paragraph,
+  typedField,
+  ukPlace,
+  wholeNumber,
+  yesOrNo,
+} from "./fields.js";
+
+export const tapTime = { at: optional(instant) };
+// A stray fix must never cost the operator the photo or report that it came with, so any place passes.
+export const tapPosition = { lat: optional(latitude), lng: optional(longitude) };
+
+export const handoverCode = typedField((typed) => {
+  const value = tidyTyped(typed).replace(/[ -]/g, "");
+  const isCode = /^\d+$/.test(value) && value.length === HANDOVER_CODE.length;
+  return isCode ? { value } : { error: `The handover code has ${HANDOVER_CODE.length} digits.` };
+});
+
+export const stepSchema = z.object({
+  status: choice(JOB_STEPS, "Choose a step."),
+  code: optional(handoverCode),
+  recipientName: optional(line(80)),
+  retroactive: optional(yesOrNo),
+  ...tapTime,
+});
+
+export const photoSchema = z.object({
+  id: z.guid({ error: "Give the photo a UUID." }),
+  stage: choice(PHOTO_LIMITS, "Choose load, delivery or problem."),
+  takenAt: instant,
+  mediaUrl: optional(mediaUrl),
+  ...tapPosition,
+});
+
+export const photoBytesSchema = z.object({ mediaUrl });
+
+export const problemSchema = z.object({
+  category: choice(PROBLEM_LABELS, "Choose what the problem is."),
+  text: optional(paragraph(PROBLEM_TEXT_MAX)),
+  photoId: optional(id),
+  handBack: yesOrNo,
+  ...tapPosition,
+  ...tapTime,
+});
+
+export const contactSchema = z.object({
+  kind: choice(["call", "text"], "Choose call or text."),
+  to: choice(["customer", "destination"], "Choose customer or destination.").default("customer"),
+  ...tapTime,
+});
+
+export const quoteSchema = z.object({
+  pricePence: wholeNumber(
+    QUOTE_PRICE_PENCE,
+    `Quote between ${formatPounds(QUOTE_PRICE_PENCE.min)} and ${formatPounds(QUOTE_PRICE_PENCE.max)}.`,
+  ),
+  etaMinutes: wholeNumber(
+    QUOTE_ETA_MINUTES,
+    `Give an arrival time from ${QUOTE_ETA_MINUTES.min} to ${QUOTE_ETA_MINUTES.max} minutes.`,
+  ),
+});
+
+export const fixSchema = z
+  .object({
+    lat: latitude,
+    lng: longitude,
+    // Phones report -1 for an unknown heading or accuracy.
+    heading: optional(
+      z
+        .number()
+        .max(360)
+        .transform((degrees) => (degrees < 0 ? null : degrees)),
+    ),
+    accuracy: optional(z.number().transform((metres) => (metres < 0 ? null : metres))),
+    ...tapTime,
+  })
+  .superRefine(ukPlace("lat", "lng"));
