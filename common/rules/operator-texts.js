@@ -1,0 +1,48 @@
+import { smsName } from "./sms-text.js";
+
+// What an operator texts to a customer. Each fits one SMS, and says who is writing, since the number is
+// new to the customer. None uses & + or %, which some Android composers decode a second time.
+
+const STEP_NEWS = {
+  accepted: "I have your job and will set off shortly.",
+  enRoute: "I'm on my way. Please wait somewhere safe.",
+  arrived: "I've arrived at your vehicle.",
+  loaded: "Your vehicle is loaded and on its way.",
+};
+const ENDED_NEWS = "I still have your vehicle. Please call me.";
+const NO_ANSWER_NEWS = "I tried to call you. Please call me back.";
+
+export const LATE_BY_MINUTES = [10, 20, 30];
+
+export const QUICK_MESSAGES = {
+  cannotFind: { label: "Can't find you", news: "I can't find you. Please call me or text where you are." },
+  barrier: {
+    label: "Please wait behind the barrier",
+    news: "Please wait behind the barrier, well away from traffic.",
+  },
+  keys: { label: "Have your keys ready", news: "Please have your keys ready." },
+  code: { label: "Have your handover code ready", news: "Please have your handover code ready." },
+};
+
+function signed(news, { job, operator }) {
+  const name = smsName(operator.name);
+  const sender = name ? `${name}, your recovery driver` : "your recovery driver";
+  return `Hi, it's ${sender}. ${news} Truck ${operator.truckPlate}, job ${job.reference}.`;
+}
+
+/** `parties` is `{ job, operator }`, here and below. */
+export function stepText(parties) {
+  return signed(STEP_NEWS[parties.job.status] ?? ENDED_NEWS, parties);
+}
+
+export function noAnswerText(parties) {
+  return signed(NO_ANSWER_NEWS, parties);
+}
+
+export function runningLateText(minutes, parties) {
+  return signed(`Sorry, I'm running about ${minutes} minutes late.`, parties);
+}
+
+export function quickText(kind, parties) {
+  return signed(QUICK_MESSAGES[kind].news, parties);
+}
