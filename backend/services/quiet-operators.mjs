@@ -1,0 +1,56 @@
+// With no push vendor, an operator whose app has been closed or has lost signal hears of a job by text.
+import { milesBetween } from "@recovery/common/rules/distance";
+import { LIVE } from "@recovery/common/rules/live-events";
+import { HOUR, MINUTE, toMillis } from "@recovery/common/rules/time-spans";
+
+import { claimOfferTexts, operatorsDueOfferText, setSilentOperatorsOffline } from "../db/quiet-operators.mjs";
+import { inTransaction } from "../db/transaction.mjs";
+import { offerText } from "../views/text-wording.mjs";
+import { addToOutbox } from "./outbox.mjs";
+
+const QUIET_AFTER = MINUTE;
+const TEXT_AT_MOST_EVERY = 5 * MINUTE;
+const TEXTS_PER_JOB = 10;
+const OFFLINE_AFTER = 12 * HOUR;
+
+const ago = (context, millis) => new Date(context.now() - millis).toISOString();
+
+/** `operators` are those to whom the job is offered, each with `id`, `homeLat` and `homeLng`. */
+export async function textQuietOperators(context, { job, operators }) {
+  if (!context.config.smsGatewayUrl || operators.length === 0) return;
+  const times = {
+    now: ago(context, 0),
+    quietSince: ago(context, QUIET_AFTER),
+    textedBefore: ago(context, TEXT_AT_MOST_EVERY),
+  };
+  const dueIds = new Set((await operatorsDueOfferText(context.db, times)).map(({ id }) => id));
+  const pin = { lat: job.pickupApproxLat, lng: job.pickupApproxLng };
+  const milesById = new Map(
+    operators
+      .filter(({ id }) => dueIds.has(id))
+      .map(({ id, homeLat, homeLng }) => [id, milesBetween({ lat: homeLat, lng: homeLng }, pin)])
+      .sort(([, nearer], [, further]) => nearer - further)
+      .slice(0, TEXTS_PER_JOB),
+  );
+  if (milesById.size === 0) return;
+
+  await inTransaction(context, async (trx, afterCommit) => {
+    for (const { id, mobile } of await claimOfferTexts(trx, [...milesById.keys()], times)) {
+      const draft = {
+        lane: `operator-${id}`,
+        kind: "offer",
+        toPhone: mobile,
+        text: offerText(job, milesById.get(id)),
+        lifetimeMillis: Math.min(TEXT_AT_MOST_EVERY, toMillis(job.offerExpiresAt) - context.now()),
+      };
+      await addToOutbox(context, { trx, afterCommit }, draft);
+    }
+  });
+}
+
+export async function takeSilentOperatorsOffline(context) {
+  for (const { id } of await setSilentOperatorsOffline(context.db, ago(context, OFFLINE_AFTER))) {
+    context.live.toOperators([id], LIVE.operatorChanged, { id });
+    context.live.toStaff(LIVE.operatorChanged, { id });
+  }
+}
