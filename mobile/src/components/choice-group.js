@@ -1,0 +1,61 @@
+import Check from "lucide-react-native/icons/check";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { colours, pressedStyle, radii, space, tapHeights } from "@/design/theme";
+
+import { FieldMessage } from "./field-message";
+import { Type } from "./type";
+
+/** One choice out of `options`, which maps each value to its label. */
+export function ChoiceGroup({ label, options, value, onChange, error, hint }) {
+  return (
+    <View style={styles.field}>
+      <Type aria-hidden variant="label" tone="soft">
+        {label}
+      </Type>
+      <View role="radiogroup" aria-label={label} style={styles.choices}>
+        {Object.entries(options).map(([option, optionLabel]) => (
+          <Pressable
+            key={option}
+            role="radio"
+            aria-label={optionLabel}
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            style={({ pressed }) => [
+              styles.choice,
+              option === value && styles.chosen,
+              pressed && pressedStyle,
+            ]}
+          >
+            {option === value ? <Check color={colours.cyan} size={16} strokeWidth={3} /> : null}
+            <Type variant="strong" tone={option === value ? "plain" : "soft"} style={styles.label}>
+              {optionLabel}
+            </Type>
+          </Pressable>
+        ))}
+      </View>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xxs + 2 },
+  choices: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+  choice: {
+    flexGrow: 1,
+    maxWidth: "100%",
+    minHeight: tapHeights.control + space.xxs,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xxs,
+    paddingHorizontal: space.xs,
+    borderRadius: radii.sm,
+    borderWidth: 1,
+    borderColor: colours.edge,
+    backgroundColor: colours.wash,
+  },
+  chosen: { borderColor: colours.cyan, backgroundColor: colours.cyanWash },
+  label: { flexShrink: 1 },
+});

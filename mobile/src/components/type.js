@@ -1,0 +1,14 @@
+import { Text } from "react-native";
+
+import { MAX_TEXT_SCALE, tones, typeStyles } from "@/design/theme";
+
+/** `variant` is a key of `typeStyles` and `tone` a key of `tones`. */
+export function Type({ variant = "body", tone = "plain", style, ...textProps }) {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={[typeStyles[variant], { color: tones[tone].ink }, style]}
+      {...textProps}
+    />
+  );
+}

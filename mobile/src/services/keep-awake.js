@@ -1,0 +1,12 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+
+// A browser may refuse the wake lock, and Android has none to release once its activity is gone.
+const ignoreFailure = () => {};
+
+/** Keeps the screen on until the returned function is called. Each holder has a `tag` of its own. */
+export function holdScreenAwake(tag) {
+  const held = activateKeepAwakeAsync(tag).catch(ignoreFailure);
+  return () => {
+    held.then(() => deactivateKeepAwake(tag)).catch(ignoreFailure);
+  };
+}

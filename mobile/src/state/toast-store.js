@@ -1,0 +1,16 @@
+import { AccessibilityInfo, Platform } from "react-native";
+import { create } from "zustand";
+
+const TOAST_MILLIS = 5000;
+
+export const useToastStore = create(() => ({ message: null }));
+
+let hideTimer;
+
+export function showToast(message) {
+  clearTimeout(hideTimer);
+  hideTimer = setTimeout(() => useToastStore.setState({ message: null }), TOAST_MILLIS);
+  useToastStore.setState({ message });
+  // iOS has no live regions.
+  if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+}
