@@ -1,0 +1,132 @@
+.job-map {
+  position: relative;
+  isolation: isolate;
+  height: 100%;
+  min-height: 260px;
+  overflow: hidden;
+  border: 1px solid var(--colour-edge-strong);
+  border-radius: var(--radius-lg);
+  background: var(--colour-map-sea);
+}
+
+.job-map .leaflet-container {
+  position: absolute;
+  inset: 0;
+  z-index: 0;
+  background: none;
+  font: inherit;
+}
+
+.job-map-waiting {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-items: center;
+}
+
+.job-map-recentre {
+  position: absolute;
+  right: var(--space-xs);
+  bottom: var(--space-xl);
+  z-index: 1000;
+  border-radius: var(--radius-sm);
+  background: var(--colour-panel);
+}
+
+.job-map .leaflet-container .leaflet-bar {
+  overflow: hidden;
+  border: 1px solid var(--colour-edge-strong);
+  border-radius: var(--radius-sm);
+}
+
+.job-map .leaflet-container .leaflet-bar a {
+  width: var(--tap-control);
+  height: var(--tap-control);
+  border-color: var(--colour-edge);
+  border-radius: 0;
+  background: var(--colour-panel);
+  color: var(--colour-text);
+  line-height: var(--tap-control);
+}
+
+.job-map .leaflet-container :is(.leaflet-control-attribution, .leaflet-control-scale-line) {
+  border-color: var(--colour-text-muted);
+  background: var(--colour-ground);
+  color: var(--colour-text-soft);
+  font-size: 11px;
+  text-shadow: none;
+}
+
+.job-map .leaflet-container .leaflet-control-attribution {
+  padding-right: var(--space-md);
+}
+
+.job-map .leaflet-container .leaflet-control-scale {
+  margin: 0 0 var(--space-sm) var(--space-sm);
+}
+
+.map-land {
+  fill: var(--colour-panel);
+  fill-opacity: 1;
+  stroke: var(--colour-map-road);
+  stroke-width: 1.5;
+}
+
+.map-town {
+  border-radius: 50%;
+  background: var(--colour-map-main-road);
+}
+
+.map-town span {
+  position: absolute;
+  top: -7px;
+  left: 10px;
+  color: var(--colour-text-muted);
+  font-size: 13px;
+  white-space: nowrap;
+}
+
+.map-marker svg {
+  fill: currentColor;
+  stroke: var(--colour-ground);
+  stroke-width: 2;
+}
+
+.map-marker span {
+  position: absolute;
+  top: 100%;
+  left: 50%;
+  translate: -50%;
+  padding: 0 var(--space-xs);
+  border: 1px solid var(--colour-edge-strong);
+  border-radius: var(--radius-pill);
+  background: var(--colour-ground);
+  font-size: 13px;
+  font-weight: 700;
+  white-space: nowrap;
+}
+
+.map-marker-eye {
+  fill: var(--colour-ground);
+  stroke: none;
+}
+
+.map-marker-pickup {
+  color: var(--colour-good);
+}
+
+.map-marker-destination {
+  color: var(--colour-violet-soft);
+}
+
+.map-marker-proposed {
+  color: var(--colour-warning);
+}
+
+.map-marker-truck {
+  color: var(--colour-cyan);
+}
+
+.map-marker-stale {
+  color: var(--colour-text-muted);
+}

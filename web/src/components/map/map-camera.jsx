@@ -1,0 +1,68 @@
+import { DomEvent, latLngBounds } from "leaflet";
+import { LocateFixed } from "lucide-react";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useMap } from "react-leaflet";
+
+import { Button } from "@/components/ui/button";
+
+const AREA_ZOOM = 12;
+const PADDING = { paddingTopLeft: [64, 84], paddingBottomRight: [64, 60] };
+const HAND_EVENTS = ["dragstart", "dblclick", "keydown"];
+
+/** Keeps the points in view until someone moves the map, then offers Recentre. */
+export function MapCamera({ points, centre, closestZoom, isPlacing }) {
+  const map = useMap();
+  const [isFollowing, setFollowing] = useState(true);
+  const pointsKey = points.map(({ lat, lng }) => `${lat},${lng}`).join(" ");
+
+  const frame = useEffectEvent(() => {
+    if (!points.length) return;
+    const bounds = latLngBounds(points);
+    // A pin set by hand is already in view; one that was pasted may not be.
+    const isLost = isPlacing && !map.getBounds().contains(bounds);
+    if (!isFollowing && !isLost) return;
+    map.fitBounds(bounds, { ...PADDING, maxZoom: closestZoom, animate: false });
+  });
+
+  useEffect(() => frame(), [pointsKey, closestZoom, isFollowing]);
+
+  const [centreLat, centreLng] = [centre?.lat, centre?.lng];
+  useEffect(() => {
+    if (centreLat != null) map.setView([centreLat, centreLng], AREA_ZOOM, { animate: false });
+  }, [map, centreLat, centreLng]);
+
+  useEffect(() => {
+    const container = map.getContainer();
+    const letGo = () => setFollowing(false);
+    const onPress = (event) => {
+      if (isPlacing || event.touches?.length > 1 || event.target.closest(".leaflet-control-zoom")) letGo();
+    };
+    const listening = new AbortController();
+    for (const type of ["pointerdown", "touchstart"]) {
+      container.addEventListener(type, onPress, { capture: true, passive: true, signal: listening.signal });
+    }
+    map.on(HAND_EVENTS.join(" "), letGo);
+    const resizes = new ResizeObserver(() => {
+      map.invalidateSize();
+      frame();
+    });
+    resizes.observe(container);
+    return () => {
+      listening.abort();
+      map.off(HAND_EVENTS.join(" "), letGo);
+      resizes.disconnect();
+    };
+  }, [map, isPlacing]);
+
+  if (isFollowing || !points.length) return null;
+  return (
+    <div
+      className="job-map-recentre"
+      ref={(element) => void (element && DomEvent.disableClickPropagation(element))}
+    >
+      <Button icon={LocateFixed} onClick={() => setFollowing(true)}>
+        Recentre
+      </Button>
+    </div>
+  );
+}

@@ -1,0 +1,41 @@
+.front {
+  display: grid;
+  gap: var(--space-lg);
+  max-width: 1000px;
+  margin-inline: auto;
+  padding: clamp(var(--space-lg), 8vh, 80px) var(--space-md);
+}
+
+.front header {
+  display: grid;
+  justify-items: start;
+  gap: var(--space-xs);
+}
+
+.front-views,
+.front-sign-ins dl {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 260px), 1fr));
+  gap: var(--space-sm);
+}
+
+.front-view {
+  display: grid;
+  grid-template-rows: auto auto 1fr;
+  gap: var(--space-sm);
+  padding: var(--space-lg);
+}
+
+.front-view > svg {
+  color: var(--colour-cyan);
+}
+
+.front-sign-ins h2 {
+  margin-bottom: var(--space-sm);
+}
+
+.front-sign-ins dd {
+  font-weight: 700;
+  overflow-wrap: anywhere;
+  user-select: all;
+}

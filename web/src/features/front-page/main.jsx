@@ -1,0 +1,5 @@
+import { mountPage } from "@/services/mount-page";
+
+import { FrontPage } from "./front-page";
+
+mountPage(<FrontPage />);
