@@ -1,0 +1,44 @@
+import { createReadStream } from "node:fs";
+import { readdir, stat } from "node:fs/promises";
+import path from "node:path";
+
+import yauzl from "yauzl";
+
+const CSV_NAME = /\.csv(\.gz)?$/i;
+// Code-Point Open keeps its column list in Doc/; macOS and Excel leave hidden twins of files.
+const NOT_DATA = /(^|[\\/])(Doc[\\/]|__MACOSX[\\/]|\.|~\$)/i;
+
+const holdsData = (name) => CSV_NAME.test(name) && !NOT_DATA.test(name);
+
+async function fileOnDisk(filePath, name) {
+  return { name, size: (await stat(filePath)).size, open: () => createReadStream(filePath) };
+}
+
+async function filesInZip(zip) {
+  const files = [];
+  for await (const entry of zip.eachEntry()) {
+    if (!holdsData(entry.fileName)) continue;
+    files.push({
+      name: entry.fileName,
+      size: entry.uncompressedSize,
+      open: () => zip.openReadStreamPromise(entry),
+    });
+  }
+  return files;
+}
+
+/** Hands `read` the CSV files in a zip or folder, or the one file given, each `{ name, size, open() }`. */
+export async function withCsvFiles(source, read) {
+  if ((await stat(source)).isDirectory()) {
+    const names = (await readdir(source, { recursive: true })).filter(holdsData).sort();
+    return read(await Promise.all(names.map((name) => fileOnDisk(path.join(source, name), name))));
+  }
+  if (!/\.zip$/i.test(source)) return read([await fileOnDisk(source, path.basename(source))]);
+
+  const zip = await yauzl.openPromise(source, { autoClose: false });
+  try {
+    return await read(await filesInZip(zip));
+  } finally {
+    zip.close();
+  }
+}

@@ -1,0 +1,92 @@
+// Which column of a postcode file holds what, and what one row means.
+import { isInUk } from "@recovery/common/rules/distance";
+import { readPostcode } from "@recovery/common/rules/postcodes";
+import { tidyTyped } from "@recovery/common/rules/typed-text";
+import OsGridRef from "geodesy/osgridref.js";
+
+const HEADINGS = {
+  postcode: ["postcode", "postcodes", "postalcode", "pcds", "pcd", "pc"],
+  lat: ["lat", "latitude"],
+  lng: ["lng", "lon", "long", "longitude"],
+  easting: ["easting", "eastings", "ea"],
+  northing: ["northing", "northings", "no"],
+};
+const CODE_POINT_COLUMNS = { postcode: 0, easting: 2, northing: 3 };
+const PLAIN_COLUMNS = { postcode: 0, lat: 1, lng: 2 };
+const GRID_METRES = { east: 700000, north: 1300000 };
+// What the Office for National Statistics writes for a postcode with no position.
+const UNKNOWN_LATITUDE = 99.999999;
+// They have UK-style postcodes, south of the UK's bounding box.
+const CHANNEL_ISLANDS = /^(GY|JE)/;
+
+/** The columns that a header row names, or null when the row isn't one. */
+export function columnsOfHeader(cells) {
+  const names = cells.map((cell) => cell.toLowerCase().replace(/\(.*\)|[^a-z]/g, ""));
+  const [postcode, lat, lng, easting, northing] = Object.values(HEADINGS).map((spellings) =>
+    names.findIndex((name) => spellings.includes(name)),
+  );
+  if (postcode < 0) return null;
+  if (lat >= 0 && lng >= 0) return { postcode, lat, lng };
+  return easting >= 0 && northing >= 0 ? { postcode, easting, northing } : null;
+}
+
+/** The columns of a file with no header, judged by one of its rows, or null when the row isn't data. */
+export function columnsOfData(cells) {
+  if (cells.length < 3 || readPostcode(cells[0]).error) return null;
+  const isCodePoint = cells.length > 3 && cells.slice(1, 4).every((cell) => /^\d+$/.test(cell.trim()));
+  return isCodePoint ? CODE_POINT_COLUMNS : PLAIN_COLUMNS;
+}
+
+function readNumber(cell, label, pattern) {
+  if (cell === undefined) throw new Error(`the ${label} is missing`);
+  const text = tidyTyped(cell);
+  if (!text) return null;
+  if (!pattern.test(text)) throw new Error(`the ${label} "${text}" is not a number`);
+  return text;
+}
+
+/** Degrees never reach a thousand, so a comma in them can only be a decimal one. */
+function readDegrees(cell, label) {
+  const text = readNumber(cell, label, /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i);
+  return text === null ? null : Number(text.replace(",", "."));
+}
+
+function readMetres(cell, label) {
+  const text = readNumber(cell, label, /^(\d+|\d{1,3}([, ]\d{3})+)(\.\d{1,2})?$/);
+  return text === null ? null : Number(text.replace(/[, ]/g, ""));
+}
+
+function pointOfDegrees(cells, columns) {
+  const lat = readDegrees(cells[columns.lat], "latitude");
+  const lng = readDegrees(cells[columns.lng], "longitude");
+  if ((!lat && !lng) || lat === UNKNOWN_LATITUDE) return null;
+  if (lat === null || lng === null)
+    throw new Error(`the ${lat === null ? "latitude" : "longitude"} is empty`);
+  return { lat, lng };
+}
+
+function pointOfGrid(cells, columns) {
+  const easting = readMetres(cells[columns.easting], "easting");
+  const northing = readMetres(cells[columns.northing], "northing");
+  if (!easting && !northing) return null;
+  if (!easting || !northing || easting > GRID_METRES.east || northing > GRID_METRES.north) {
+    throw new Error(
+      `easting ${easting ?? "(empty)"}, northing ${northing ?? "(empty)"} is off the National Grid`,
+    );
+  }
+  const { lat, lon } = new OsGridRef(easting, northing).toLatLon();
+  return { lat, lng: lon };
+}
+
+/** `{ postcode, lat, lng }`, or null when the row says that the position is unknown. Throws the cause. */
+export function placeOfRow(cells, columns) {
+  const point = "lat" in columns ? pointOfDegrees(cells, columns) : pointOfGrid(cells, columns);
+  if (!point) return null;
+  const postcode = readPostcode(cells[columns.postcode]).value;
+  if (!postcode) throw new Error(`"${tidyTyped(cells[columns.postcode])}" is not a full UK postcode`);
+  if (isInUk(point) || CHANNEL_ISLANDS.test(postcode)) return { postcode, ...point };
+
+  const isSwapped = isInUk({ lat: point.lng, lng: point.lat });
+  const hint = isSwapped ? "; the two look swapped, so name the columns in a header row" : "";
+  throw new Error(`latitude ${point.lat}, longitude ${point.lng} is outside the UK${hint}`);
+}

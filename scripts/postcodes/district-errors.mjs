@@ -1,0 +1,23 @@
+import { milesBetween } from "@recovery/common/rules/distance";
+
+import { readPostcodePlaces } from "../../backend/adapters/postcode-rows.mjs";
+import { bundledDistricts } from "../../backend/db/postcode-districts.mjs";
+
+/** How far each bundled district lies from the mean of its postcodes, best first. Infinity when missing. */
+export async function districtErrors(source) {
+  const sums = new Map();
+  await readPostcodePlaces(source, {
+    onPlace({ postcode, lat, lng }) {
+      const district = postcode.split(" ")[0];
+      const sum = sums.get(district) ?? { lat: 0, lng: 0, count: 0 };
+      sums.set(district, { lat: sum.lat + lat, lng: sum.lng + lng, count: sum.count + 1 });
+    },
+  });
+  return [...sums]
+    .map(([district, { lat, lng, count }]) => {
+      const bundled = bundledDistricts().get(district);
+      const centre = { lat: lat / count, lng: lng / count };
+      return { district, miles: bundled ? milesBetween(bundled, centre) : Infinity };
+    })
+    .sort((a, b) => a.miles - b.miles);
+}
