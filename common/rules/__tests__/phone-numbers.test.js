@@ -1,10 +1,9 @@
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
-import path from "node:path";
 import { describe, it } from "node:test";
 
 import fc from "fast-check";
 
+import { needsOutsideData, readVectors } from "../../../e2e/support/outside-data.mjs";
 import {
   describePhoneNumber,
   formatPhoneNumber,
@@ -102,11 +101,9 @@ describe("describing a stored number", () => {
   });
 });
 
-const outsideData = process.env.OUTSIDE_DATA_DIR;
-
-describe("GOV.UK Notify's phone numbers", { skip: !outsideData && "OUTSIDE_DATA_DIR is not set" }, () => {
+describe("GOV.UK Notify's phone numbers", needsOutsideData, () => {
   function checkEach(group, check) {
-    const { cases } = JSON.parse(readFileSync(path.join(outsideData, "vectors/phones-govuk-notify.json")));
+    const cases = readVectors("phones-govuk-notify");
     assert.ok(cases[group].length > 0);
     for (const typed of cases[group]) assert.ok(check(typed), `${group}: ${JSON.stringify(typed)}`);
   }
