@@ -12,6 +12,7 @@ import {
   writeFileSync,
 } from "node:fs";
 import path from "node:path";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 
 const root = path.resolve(import.meta.dirname, "..");
 const NOT_SOURCE = new Set(["node_modules", "__tests__", ".expo", "android", "ios", "dist", "jest"]);
@@ -43,6 +44,20 @@ function fingerprint(workspace) {
   return hash.digest("hex");
 }
 
+/** Done once here, so that the server spends nothing on compression. */
+function compressPages(folder) {
+  const texts = readdirSync(folder, { recursive: true }).filter((name) => /\.(js|css|svg|ttf)$/.test(name));
+  for (const name of texts) {
+    const file = path.join(folder, name);
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes));
+    writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
+  }
+}
+
 function build(name) {
   const { workspace, command } = TARGETS[name];
   const target = path.join(root, "dist", name);
@@ -60,6 +75,7 @@ function build(name) {
     stdio: ["ignore", "ignore", "inherit"],
     shell: process.platform === "win32",
   });
+  compressPages(staging);
   rmSync(target, { recursive: true, force: true });
   mkdirSync(path.dirname(target), { recursive: true });
   renameSync(staging, target);
