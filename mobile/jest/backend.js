@@ -1,0 +1,54 @@
+import { buildSettings } from "@/services/build-settings";
+
+import { bodyOf, connectToService } from "../../e2e/support/service-client.mjs";
+import { network } from "./network";
+import { killApp } from "./phone";
+
+export * from "../../e2e/support/service-client.mjs";
+
+/** Open offers would otherwise show up in the next test. */
+async function cancelLiveJobs({ staff }) {
+  const { jobs } = await bodyOf(staff.get("/dispatch/jobs?view=live"));
+  const cancellation = { reason: "The test is over", dropOff: "Anywhere safe" };
+  await Promise.all(jobs.map(({ id }) => staff.post(`/dispatch/jobs/${id}/cancel`, cancellation)));
+}
+
+/**
+ * Runs a real backend process for this test file, and points the app at it. From the first test on, the result
+ * holds everything that `connectToService` gives.
+ */
+export function withBackend(settings = {}) {
+  const processes = [];
+  const backend = {
+    /** `kill -9`, then a new process on the same port and data. */
+    async crashAndRestart() {
+      const { url, dataDir, kill } = processes.at(-1);
+      await kill("SIGKILL");
+      const same = { ...settings, DATA_DIR: dataDir, PORT: new URL(url).port };
+      processes.push(await globalThis.startServiceProcess({ settings: same }));
+    },
+  };
+
+  beforeAll(async () => {
+    processes.push(await globalThis.startServiceProcess({ settings }));
+    Object.assign(backend, await connectToService(processes[0].url));
+  });
+
+  beforeEach(() => {
+    buildSettings.apiUrl = backend.url;
+    network.hasBackend = true;
+  });
+
+  afterEach(async () => {
+    jest.useRealTimers();
+    await killApp();
+    network.hasBackend = false;
+    await cancelLiveJobs(backend);
+  });
+
+  afterAll(async () => {
+    for (const { stop } of processes.reverse()) await stop();
+  });
+
+  return backend;
+}

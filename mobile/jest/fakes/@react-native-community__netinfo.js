@@ -1,0 +1,13 @@
+const listeners = new Set();
+
+export default {
+  configure: jest.fn(),
+  addEventListener(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+};
+
+export function reportConnection(isConnected) {
+  listeners.forEach((listener) => listener({ isConnected, isInternetReachable: isConnected }));
+}

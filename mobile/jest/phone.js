@@ -1,0 +1,78 @@
+// Things that happen to a phone. Without `withBackend()`, the app simply has no signal.
+import { setImmediate as nextTurn, setTimeout as pause } from "node:timers/promises";
+
+import { act, cleanup } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+import { buildSettings } from "@/services/build-settings";
+import { queryClient } from "@/state/query-client";
+import { refreshAccount, restoreSession, startSession } from "@/state/session-store";
+import { startApp, stopApp } from "@/state/start-app";
+
+import { bodyOf, SUPPORT_PHONE } from "../../e2e/support/service-client.mjs";
+import { reportConnection } from "./fakes/@react-native-community__netinfo";
+import { resetStores } from "./fakes/zustand";
+import { cutConnections, network, resetNetwork } from "./network";
+import { power } from "./power";
+
+const BUILD = { apiUrl: "http://127.0.0.1:0", supportPhone: SUPPORT_PHONE, hasMapKey: false };
+const SETTLING_TURNS = 5;
+export const PATIENCE_MILLIS = 20_000;
+
+Object.assign(buildSettings, BUILD);
+
+/** Retries `check` until it stops throwing, letting React draw in between. */
+export async function eventually(check) {
+  const deadline = performance.now() + PATIENCE_MILLIS;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (performance.now() > deadline) throw error;
+      await act(() => pause(15));
+    }
+  }
+}
+
+/** Signs in as an operator from `backend.addOperator()`, and fetches their job if they have one. */
+export async function signInAs(operator) {
+  const account = await bodyOf(operator.get("/me"));
+  await startSession({ token: operator.token, operator: account.operator });
+  await refreshAccount();
+}
+
+/** Starts the app with no screens. */
+export async function launchApp() {
+  startApp();
+  await restoreSession();
+}
+
+/** Ends the app without warning: memory goes, and the disk stays as it was at this moment. */
+export async function killApp() {
+  power.isOn = false;
+  await cleanup();
+  stopApp();
+  cutConnections();
+  for (let turn = 0; turn < SETTLING_TURNS; turn += 1) await nextTurn();
+  queryClient.clear();
+  resetStores();
+  power.isOn = true;
+}
+
+export async function coldStart() {
+  await killApp();
+  await launchApp();
+}
+
+export function setSignal(hasSignal) {
+  network.hasSignal = hasSignal;
+  if (!hasSignal) cutConnections();
+  reportConnection(hasSignal);
+}
+
+export async function wipePhone() {
+  await killApp();
+  resetNetwork();
+  AppState.currentState = "active";
+  Object.assign(buildSettings, BUILD);
+}

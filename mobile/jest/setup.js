@@ -1,0 +1,36 @@
+// Replaces the device libraries, and nothing of the app's own, and gives each test a fresh phone.
+const { readdirSync } = require("node:fs");
+const path = require("node:path");
+
+require("react-native-gesture-handler/jestSetup");
+
+const fakes = readdirSync(path.join(__dirname, "fakes")).map((file) => {
+  const fake = path.join(__dirname, "fakes", file);
+  jest.doMock(path.basename(file, ".js").replace("__", "/"), () => require(fake));
+  return fake;
+});
+
+const { configure } = require("@testing-library/react-native");
+
+const { installAppState } = require("./app-state");
+const { installNetwork } = require("./network");
+
+// Loaded now, since the router's test tools would put their own in its place.
+require("expo-linking");
+installAppState();
+installNetwork();
+
+const { PATIENCE_MILLIS, wipePhone } = require("./phone");
+
+configure({ asyncUtilTimeout: PATIENCE_MILLIS });
+
+// A real backend answers when it likes, so updates outside `act` are expected.
+const logError = console.error;
+console.error = (message, ...rest) => /not wrapped in act/.test(message) || logError(message, ...rest);
+
+afterEach(async () => {
+  jest.useRealTimers();
+  await wipePhone();
+  jest.clearAllMocks();
+  for (const fake of fakes) require(fake).resetFake?.();
+});

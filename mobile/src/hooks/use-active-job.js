@@ -1,0 +1,13 @@
+import { useShallow } from "zustand/react/shallow";
+
+import { selectActiveJob } from "@/state/active-job-store";
+import { useWorkStore } from "@/state/work-store";
+
+function select(state) {
+  return { job: selectActiveJob(state), ending: state.work.ending, notices: state.work.notices };
+}
+
+/** `job` has the queued writes laid over it. `ending` is how the last job ended, until it is dismissed. */
+export function useActiveJob() {
+  return useWorkStore(useShallow(select));
+}

@@ -1,0 +1,38 @@
+// Where photos wait. The camera, picker and manipulator all write to folders that the system purges.
+import { Directory, File, Paths } from "expo-file-system";
+
+const FOLDER = "photos";
+
+// By name, since iOS moves the documents folder when the app is updated.
+const shelved = (uri) => new File(Paths.document, FOLDER, uri.split("/").pop());
+
+export async function sizeOfPhoto(uri) {
+  return new File(uri).size;
+}
+
+export async function shelvePhoto(uri, name) {
+  new Directory(Paths.document, FOLDER).create({ idempotent: true, intermediates: true });
+  const target = shelved(name);
+  await new File(uri).move(target);
+  return target.uri;
+}
+
+/** The present address of a photo that was kept in an earlier run, or null if it has gone. */
+export async function findShelvedPhoto(uri) {
+  const file = shelved(uri);
+  return file.exists ? file.uri : null;
+}
+
+export async function removeShelvedPhoto(uri) {
+  const file = shelved(uri);
+  if (file.exists) file.delete();
+}
+
+/** React Native streams a part like this from disk. */
+export async function formPartOf(uri) {
+  return { uri, name: "photo.jpg", type: "image/jpeg" };
+}
+
+export async function isShelved(uri) {
+  return shelved(uri).exists;
+}

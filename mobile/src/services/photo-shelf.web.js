@@ -1,0 +1,47 @@
+// Photos wait in IndexedDB. Their address is `<object URL>#<name>`, and only the name outlives a reload.
+const STORE = "photos";
+
+const nameOf = (uri) => uri.split("#").pop();
+const addressOf = (blob, name) => `${URL.createObjectURL(blob)}#${name}`;
+
+function inStore(mode, act) {
+  return new Promise((resolve, reject) => {
+    const opening = indexedDB.open("recovery");
+    opening.onupgradeneeded = () => opening.result.createObjectStore(STORE);
+    opening.onerror = () => reject(opening.error);
+    opening.onsuccess = () => {
+      const transaction = opening.result.transaction(STORE, mode);
+      const request = act(transaction.objectStore(STORE));
+      transaction.oncomplete = () => resolve(request.result);
+      transaction.onabort = () => reject(transaction.error);
+      opening.result.close();
+    };
+  });
+}
+
+export async function formPartOf(uri) {
+  return (await fetch(uri)).blob();
+}
+
+export async function sizeOfPhoto(uri) {
+  return (await formPartOf(uri)).size;
+}
+
+export async function shelvePhoto(uri, name) {
+  const blob = await formPartOf(uri);
+  await inStore("readwrite", (store) => store.put(blob, name));
+  return addressOf(blob, name);
+}
+
+export async function findShelvedPhoto(uri) {
+  const blob = await inStore("readonly", (store) => store.get(nameOf(uri)));
+  return blob ? addressOf(blob, nameOf(uri)) : null;
+}
+
+export async function removeShelvedPhoto(uri) {
+  await inStore("readwrite", (store) => store.delete(nameOf(uri)));
+}
+
+export async function isShelved(uri) {
+  return (await inStore("readonly", (store) => store.count(nameOf(uri)))) > 0;
+}

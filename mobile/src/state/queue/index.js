@@ -1,0 +1,34 @@
+import { newId } from "@/services/ids";
+import { serverInstant } from "@/services/server-clock";
+
+import { tidyPhotos } from "../job-sync";
+import { getWorkOwner, noteInWork } from "../work-store";
+import { photoLane } from "./photo-lane";
+import { supportLane } from "./support-lane";
+import { writeLane } from "./write-lane";
+
+/** Sends whatever is waiting. Resolves when each lane is empty or stuck, and never rejects. */
+export async function runQueue() {
+  await Promise.all([supportLane.nudge(), photoLane.nudge(), writeLane.nudge().then(photoLane.nudge)]);
+}
+
+/** Resolves once the request is queued, and never rejects. Does nothing when signed out. */
+export async function queueSupportCall(body) {
+  const request = { id: newId(), body: { at: serverInstant(), ...body } };
+  // A full disk must not keep a call for help from leaving.
+  await noteInWork(getWorkOwner(), (work) => {
+    const isRepeat =
+      body.kind === "callback" && work.supportCalls.some((call) => call.body.kind === "callback");
+    return isRepeat ? work : { ...work, supportCalls: [...work.supportCalls, request] };
+  });
+  supportLane.flush();
+}
+
+export async function dismissSetAside(id) {
+  const owner = getWorkOwner();
+  await noteInWork(owner, (work) => ({
+    ...work,
+    setAside: work.setAside.filter((entry) => entry.id !== id),
+  }));
+  await tidyPhotos(owner);
+}

@@ -1,0 +1,25 @@
+import { Vibration } from "react-native";
+import { create } from "zustand";
+
+import { PushChannel } from "@/services/push-channel";
+
+import { keepInTouch } from "./keep-in-touch";
+import { startSupport } from "./support-store";
+import { startTracking } from "./tracking";
+
+const useRunningStore = create(() => ({ stops: null }));
+
+/** Starts everything that runs above the screens, once. Returns `stopApp`. */
+export function startApp() {
+  if (!useRunningStore.getState().stops) {
+    // With notifications refused, an open app can still be felt.
+    const stopBuzzing = PushChannel.onMessage(({ shown }) => shown || Vibration.vibrate());
+    useRunningStore.setState({ stops: [keepInTouch(), startTracking(), startSupport(), stopBuzzing] });
+  }
+  return stopApp;
+}
+
+export function stopApp() {
+  useRunningStore.getState().stops?.forEach((stop) => stop());
+  useRunningStore.setState({ stops: null });
+}
