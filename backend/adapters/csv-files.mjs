@@ -35,7 +35,9 @@ export async function withCsvFiles(source, read) {
   }
   if (!/\.zip$/i.test(source)) return read([await fileOnDisk(source, path.basename(source))]);
 
-  const zip = await yauzl.openPromise(source, { autoClose: false });
+  const zip = await yauzl.openPromise(source, { autoClose: false }).catch((error) => {
+    throw new Error(`${path.basename(source)}: ${error.message}`, { cause: error });
+  });
   try {
     return await read(await filesInZip(zip));
   } finally {

@@ -33,7 +33,8 @@ export function columnsOfHeader(cells) {
 /** The columns of a file with no header, judged by one of its rows, or null when the row isn't data. */
 export function columnsOfData(cells) {
   if (cells.length < 3 || readPostcode(cells[0]).error) return null;
-  const isCodePoint = cells.length > 3 && cells.slice(1, 4).every((cell) => /^\d+$/.test(cell.trim()));
+  // Code-Point Open's second column is a quality mark, 10 to 90, where the other layout has a latitude.
+  const isCodePoint = Boolean(cells[3]) && Number(cells[1]) % 10 === 0;
   return isCodePoint ? CODE_POINT_COLUMNS : PLAIN_COLUMNS;
 }
 

@@ -13,6 +13,7 @@ const OPENING_BYTES = 16384;
 const OPENING_ROWS = 30;
 const CSV_OPTIONS = {
   bom: true,
+  record_delimiter: ["\r\n", "\n", "\r"],
   relax_column_count: true,
   relax_quotes: true,
   trim: true,

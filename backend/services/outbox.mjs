@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { describePhoneNumber } from "@recovery/common/rules/phone-numbers";
 
 import { insertMessage } from "../db/messages.mjs";
+import { isoNow } from "./clock.mjs";
 import { startSending } from "./text-sender.mjs";
 
 function whyNotSent(config, toPhone) {
@@ -13,7 +14,6 @@ function whyNotSent(config, toPhone) {
 /** Writes a text in the transaction of its cause. Sending starts after the commit, and nothing waits on it. */
 export async function addToOutbox(context, { trx, afterCommit }, draft) {
   const { overtakable = false, holdMillis = 0, lifetimeMillis, ...message } = draft;
-  const fromNow = (millis) => new Date(context.now() + millis).toISOString();
   const reason = whyNotSent(context.config, message.toPhone);
   if (!reason) afterCommit(() => startSending(context, message.lane));
   return insertMessage(trx, {
@@ -22,8 +22,8 @@ export async function addToOutbox(context, { trx, afterCommit }, draft) {
     overtakable: Number(overtakable),
     status: reason ? "notSent" : "waiting",
     reason,
-    createdAt: fromNow(0),
-    dueAt: fromNow(holdMillis),
-    giveUpAt: fromNow(lifetimeMillis),
+    createdAt: isoNow(context),
+    dueAt: isoNow(context, holdMillis),
+    giveUpAt: isoNow(context, lifetimeMillis),
   });
 }

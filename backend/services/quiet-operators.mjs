@@ -6,6 +6,7 @@ import { HOUR, MINUTE, toMillis } from "@recovery/common/rules/time-spans";
 import { claimOfferTexts, operatorsDueOfferText, setSilentOperatorsOffline } from "../db/quiet-operators.mjs";
 import { inTransaction } from "../db/transaction.mjs";
 import { offerText } from "../views/text-wording.mjs";
+import { isoNow } from "./clock.mjs";
 import { addToOutbox } from "./outbox.mjs";
 
 const QUIET_AFTER = MINUTE;
@@ -13,15 +14,13 @@ const TEXT_AT_MOST_EVERY = 5 * MINUTE;
 const TEXTS_PER_JOB = 10;
 const OFFLINE_AFTER = 12 * HOUR;
 
-const ago = (context, millis) => new Date(context.now() - millis).toISOString();
-
 /** `operators` are those to whom the job is offered, each with `id`, `homeLat` and `homeLng`. */
 export async function textQuietOperators(context, { job, operators }) {
   if (!context.config.smsGatewayUrl || operators.length === 0) return;
   const times = {
-    now: ago(context, 0),
-    quietSince: ago(context, QUIET_AFTER),
-    textedBefore: ago(context, TEXT_AT_MOST_EVERY),
+    now: isoNow(context),
+    quietSince: isoNow(context, -QUIET_AFTER),
+    textedBefore: isoNow(context, -TEXT_AT_MOST_EVERY),
   };
   const dueIds = new Set((await operatorsDueOfferText(context.db, times)).map(({ id }) => id));
   const pin = { lat: job.pickupApproxLat, lng: job.pickupApproxLng };
@@ -49,7 +48,7 @@ export async function textQuietOperators(context, { job, operators }) {
 }
 
 export async function takeSilentOperatorsOffline(context) {
-  for (const { id } of await setSilentOperatorsOffline(context.db, ago(context, OFFLINE_AFTER))) {
+  for (const { id } of await setSilentOperatorsOffline(context.db, isoNow(context, -OFFLINE_AFTER))) {
     context.live.toOperators([id], LIVE.operatorChanged, { id });
     context.live.toStaff(LIVE.operatorChanged, { id });
   }

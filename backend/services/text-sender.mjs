@@ -12,6 +12,7 @@ import {
   markMessageSent,
   waitingMessages,
 } from "../db/messages.mjs";
+import { isoNow } from "./clock.mjs";
 
 // The first wait is short, so that even after a hang the first retry comes within 10 s.
 const FIRST_TIMEOUT = 6 * SECOND;
@@ -23,7 +24,6 @@ const LANES_AT_ONCE = 200;
 export const LATE_AFTER = 5 * SECOND;
 
 const senders = new WeakMap();
-const iso = (millis) => new Date(millis).toISOString();
 
 function senderOf(context) {
   if (!senders.has(context)) senders.set(context, { lanes: new Map(), posts: new Set(), stopped: false });
@@ -44,17 +44,17 @@ async function post(context, message, timeoutMillis) {
 
 async function attempt(context, head) {
   const timeout = head.attempts === 0 ? FIRST_TIMEOUT : LATER_TIMEOUT;
-  const message = await leaseMessage(context.db, head, iso(context.now() + timeout + LEASE_MARGIN));
+  const message = await leaseMessage(context.db, head, isoNow(context, timeout + LEASE_MARGIN));
   if (!message) return false;
 
   const failure = await post(context, message, timeout);
   if (!failure) {
-    await markMessageSent(context.db, message.id, iso(context.now()));
+    await markMessageSent(context.db, message.id, isoNow(context));
     return true;
   }
   context.log.warn({ messageId: message.id, attempts: message.attempts, failure }, "A text was not taken");
   const backOff = Math.min(LONGEST_BACK_OFF, SECOND * 2 ** (message.attempts - 1));
-  await changeWaitingMessage(context.db, message, { dueAt: iso(context.now() + backOff) });
+  await changeWaitingMessage(context.db, message, { dueAt: isoNow(context, backOff) });
   return false;
 }
 
@@ -72,7 +72,7 @@ async function advance(context, lane) {
   const waiting = await waitingMessages(context.db, lane);
   const [head] = waiting;
   const now = context.now();
-  if (!head || head.dueAt > iso(now) || head.leasedUntil > iso(now)) return null;
+  if (!head || toMillis(head.dueAt) > now || toMillis(head.leasedUntil ?? 0) > now) return null;
 
   const spent = context.config.smsGatewayUrl
     ? spentTexts(waiting, now)
@@ -100,7 +100,7 @@ export function startSending(context, lane) {
 }
 
 export async function startSendingDueTexts(context) {
-  const lanes = await dueLanes(context.db, { now: iso(context.now()), limit: LANES_AT_ONCE });
+  const lanes = await dueLanes(context.db, { now: isoNow(context), limit: LANES_AT_ONCE });
   for (const lane of lanes) startSending(context, lane);
 }
 

@@ -1,8 +1,13 @@
 import { STEP_TIME_FIELDS } from "@recovery/common/rules/job-steps";
+import { LIVE } from "@recovery/common/rules/live-events";
 import { DAY, HOUR, MINUTE, toMillis } from "@recovery/common/rules/time-spans";
 
-import { markMessagesResent, withdrawMessagesToOtherNumbers } from "../db/messages.mjs";
+import { lockJob } from "../db/jobs.mjs";
+import { findMessage, markMessagesResent, withdrawMessagesToOtherNumbers } from "../db/messages.mjs";
+import { inTransaction } from "../db/transaction.mjs";
+import { notFound } from "../errors.mjs";
 import { customerText } from "../views/text-wording.mjs";
+import { isoNow } from "./clock.mjs";
 import { addToOutbox } from "./outbox.mjs";
 import { currentSupportPhone } from "./support.mjs";
 import { LATE_AFTER } from "./text-sender.mjs";
@@ -21,7 +26,7 @@ function isCatchingUp(context, job, kind) {
 
 async function addForCustomer(context, transaction, job, draft) {
   const message = { ...draft, lane: job.id, jobId: job.id, toPhone: job.customerPhone };
-  await markMessagesResent(transaction.trx, message, new Date(context.now()).toISOString());
+  await markMessagesResent(transaction.trx, message, isoNow(context));
   const lifetimeMillis = draft.kind === "booking" ? BOOKING_LIFETIME : UPDATE_LIFETIME;
   return addToOutbox(context, transaction, { ...message, lifetimeMillis });
 }
@@ -36,5 +41,17 @@ export async function queueCustomerText(context, transaction, { job, kind, opera
     text: customerText(kind, { job, operator, trackingUrl, supportPhone }),
     overtakable: kind !== "booking",
     holdMillis: isCatchingUp(context, job, kind) ? LATE_AFTER : 0,
+  });
+}
+
+/** The same words as a new text, to the job's current number. */
+export function resendText(context, id) {
+  return inTransaction(context, async (trx, afterCommit) => {
+    const { jobId, kind, text } = (await findMessage(trx, id)) ?? {};
+    if (!jobId) throw notFound();
+    const job = await lockJob(trx, jobId);
+    const message = await addForCustomer(context, { trx, afterCommit }, job, { kind, text });
+    afterCommit(() => context.live.toStaff(LIVE.jobChanged, { id: jobId, version: job.version }));
+    return message;
   });
 }

@@ -1,16 +1,14 @@
-// Plain punctuation only: one character outside the SMS alphabet more than doubles a text's cost.
 import { formatMiles } from "@recovery/common/rules/distance";
 import { formatPounds } from "@recovery/common/rules/money";
 import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
-import { firstName } from "@recovery/common/rules/typed-text";
+import { smsName, toGsmText } from "@recovery/common/rules/sms-text";
 
-const driverOf = (operator) => (operator ? firstName(operator.name) : "Your driver");
+const driverOf = (operator) => smsName(operator?.name) || "Your driver";
 const truckOf = (operator) => (operator ? ` in truck ${operator.truckPlate}` : "");
 
 const CUSTOMER_SENTENCES = {
   booking: ({ job, trackingUrl }) =>
-    `booked. Your handover code is ${job.handoverCode}. Give it to the driver only at delivery. ` +
-    `Follow your truck: ${trackingUrl}`,
+    `booked. Handover code ${job.handoverCode}: give it to the driver only at delivery. Track: ${trackingUrl}`,
   accepted: ({ operator }) => `${driverOf(operator)}${truckOf(operator)} has taken your job.`,
   enRoute: ({ operator, trackingUrl }) =>
     `${driverOf(operator)} is on the way${truckOf(operator)}.${trackingUrl ? ` Follow: ${trackingUrl}` : ""}`,
@@ -23,18 +21,18 @@ const CUSTOMER_SENTENCES = {
 };
 
 export function customerText(kind, facts) {
-  return `Recovery ${facts.job.reference}: ${CUSTOMER_SENTENCES[kind](facts)}`;
+  return toGsmText(`Recovery ${facts.job.reference}: ${CUSTOMER_SENTENCES[kind](facts)}`);
 }
 
 /** No more than the offer's card shows. */
 export function offerText(job, pickupMiles) {
   const pay = job.type === "quote" ? "quote wanted" : formatPounds(job.earningsPence);
-  return (
+  return toGsmText(
     `New recovery job: ${job.make} ${job.model}, ${formatMiles(pickupMiles)} from home, ` +
-    `to ${job.destTown}, ${pay}. Open the app to see it.`
+      `to ${job.destTown}, ${pay}. Open the app to see it.`,
   );
 }
 
 export function callbackText({ name, mobile, truckPlate }) {
-  return `Call back waiting: ${name} (${truckPlate}) on ${formatPhoneNumber(mobile)}. Nobody has claimed it.`;
+  return toGsmText(`Unclaimed call back: ${name} (${truckPlate}) on ${formatPhoneNumber(mobile)}.`);
 }

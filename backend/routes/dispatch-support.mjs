@@ -1,0 +1,44 @@
+import { choice, optional } from "@recovery/common/schemas/fields";
+import {
+  supportCallChangeSchema,
+  supportCallSchema,
+  supportSettingsSchema,
+} from "@recovery/common/schemas/support";
+
+import { idParams, pageQuery } from "../http/route-schemas.mjs";
+import { changeSupportCall, listSupportCalls, readSupportCall } from "../services/support-calls.mjs";
+import { changeSupport } from "../services/support.mjs";
+import { dispatchCallView, supportView } from "../views/support.mjs";
+
+const callsQuery = pageQuery.extend({
+  status: optional(
+    choice(["open", "claimed", "closed", "unclosed"], "Choose open, claimed, closed or unclosed."),
+  ),
+  kind: optional(supportCallSchema.shape.kind),
+});
+
+export default function (app) {
+  const { context } = app;
+  const staffRoute = (schema) => ({ config: { access: "staff" }, schema });
+
+  app.put("/dispatch/support", staffRoute({ body: supportSettingsSchema }), async ({ body }) =>
+    supportView(await changeSupport(context, body)),
+  );
+
+  app.get("/dispatch/support/calls", staffRoute({ querystring: callsQuery }), async ({ query }) => {
+    const { rows, nextCursor } = await listSupportCalls(context, query);
+    return { calls: rows.map(dispatchCallView), nextCursor };
+  });
+
+  app.get("/dispatch/support/calls/:id", staffRoute({ params: idParams }), async ({ params }) => ({
+    call: dispatchCallView(await readSupportCall(context, params.id)),
+  }));
+
+  app.post(
+    "/dispatch/support/calls/:id",
+    staffRoute({ params: idParams, body: supportCallChangeSchema }),
+    async ({ params, staff, body }) => ({
+      call: dispatchCallView(await changeSupportCall(context, { id: params.id, staff, ...body })),
+    }),
+  );
+}
