@@ -1,0 +1,83 @@
+import Fastify, { LogController } from "fastify";
+
+import { installGuard } from "./auth/guard.mjs";
+import { openContext } from "./context.mjs";
+import { replyNotFound, replyWithError } from "./http/error-replies.mjs";
+import { installRequestReading, MAX_BODY_BYTES } from "./http/request-reading.mjs";
+import { installStaffRecord } from "./http/staff-record.mjs";
+import { loadFolder } from "./load-folder.mjs";
+import { loggerOptions } from "./logging.mjs";
+import { attachRealtime } from "./realtime.mjs";
+import { ensureFirstStaff } from "./services/staff.mjs";
+
+// Long enough for a photo over one bar of signal.
+const REQUEST_TIMEOUT_MILLIS = 5 * 60 * 1000;
+const REPLY_HEADERS = { "cache-control": "no-store", "x-content-type-options": "nosniff" };
+
+export function listeningUrl(app) {
+  const { address, port } = app.server.address() ?? { address: "127.0.0.1", port: app.context.config.port };
+  return `http://${address.includes(":") ? `[${address}]` : address}:${port}`;
+}
+
+function createServer(config, { logStream }) {
+  return Fastify({
+    logger: loggerOptions(config, logStream),
+    logController: new LogController({ disableRequestLogging: true }),
+    // A logger of its own for each request costs more than most requests do.
+    childLoggerFactory: (logger) => logger,
+    trustProxy: config.trustProxy > 0 && ((address, hop) => hop < config.trustProxy),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MILLIS,
+    // A request that arrives on an open connection while draining is answered, and its connection closed.
+    return503OnClosing: false,
+    frameworkErrors: (error, request, reply) => replyNotFound(request, reply),
+  });
+}
+
+function installHooks(app) {
+  app.decorate("routeTable", []);
+  app.addHook("onRoute", ({ method, url, config, schema }) => {
+    app.routeTable.push({ method, url, access: config?.access, schema });
+  });
+  app.addHook("onRequest", (request, reply, done) => {
+    reply.headers(REPLY_HEADERS);
+    done();
+  });
+  if (app.log.isLevelEnabled("debug")) {
+    app.addHook("onResponse", async (request, reply) => {
+      app.log.debug(
+        { req: request, status: reply.statusCode, millis: Math.round(reply.elapsedTime) },
+        "Answered",
+      );
+    });
+  }
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(replyNotFound);
+  installGuard(app);
+  installRequestReading(app);
+  installStaffRecord(app);
+}
+
+/** The whole service, apart from listening and periodic work. `options` are those of `openContext`. */
+export async function buildApp(config, options = {}) {
+  const app = createServer(config, options);
+  const context = await openContext(config, { ...options, log: app.log });
+  context.publicUrl = () => config.publicUrl ?? listeningUrl(app);
+  app.decorate("context", context);
+  app.addHook("onClose", () => context.close());
+
+  try {
+    context.live = await attachRealtime(app);
+    installHooks(app);
+    const [routeFiles] = await Promise.all([
+      loadFolder(new URL("routes/", import.meta.url)),
+      ensureFirstStaff(context),
+    ]);
+    for (const [, routes] of routeFiles) app.register(async (scope) => void (await routes.default(scope)));
+    await app.ready();
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+  return app;
+}

@@ -1,0 +1,33 @@
+#!/usr/bin/env node
+import { existsSync, readFileSync } from "node:fs";
+
+import { Command } from "commander";
+
+import { SETTINGS } from "./config.mjs";
+import { UsageError } from "./errors.mjs";
+import { loadFolder } from "./load-folder.mjs";
+
+const { version, description } = JSON.parse(
+  readFileSync(new URL("../package.json", import.meta.url), "utf8"),
+);
+
+function settingsHelp() {
+  const lines = Object.entries(SETTINGS).map(([name, [, meaning]]) => `  ${name.padEnd(25)}${meaning}`);
+  return ["", "Settings, from the environment or a .env file in the current folder:", ...lines].join("\n");
+}
+
+const program = new Command("recovery-driver")
+  .description(description)
+  .version(version)
+  .showHelpAfterError("Run with --help to see the commands and settings.")
+  .addHelpText("after", settingsHelp);
+for (const [, commands] of await loadFolder(new URL("commands/", import.meta.url))) commands.default(program);
+
+if (existsSync(".env")) process.loadEnvFile();
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof UsageError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,47 @@
+import { openPhotoStore } from "./adapters/photo-store.mjs";
+import { createPasswordHasher } from "./auth/passwords.mjs";
+import { openDatabase } from "./db/connection.mjs";
+import { UsageError } from "./errors.mjs";
+import { createPresence } from "./services/presence.mjs";
+
+/** A command has no sockets; the serving processes notice its changes for themselves. */
+const NO_SOCKETS = { closeSessions() {} };
+
+async function connect(config, log) {
+  try {
+    return await openDatabase(config, log);
+  } catch (error) {
+    const setting = config.databaseUrl ? "DATABASE_URL" : "DATA_DIR";
+    throw new UsageError(`${setting}: Couldn't open the database (${error.message || error.code}).`);
+  }
+}
+
+/** What every service is given. `demo()` answers the demo's sign-ins; `passwordCost` and `now` are for tests. */
+export async function openContext(config, { now = Date.now, log = console, passwordCost, demo = null } = {}) {
+  const context = {
+    config,
+    now,
+    log,
+    demo,
+    live: NO_SOCKETS,
+    photos: await openPhotoStore(config),
+    db: await connect(config, log),
+    passwords: createPasswordHasher(passwordCost),
+    async close() {
+      await context.presence.close();
+      await Promise.all([context.passwords.close(), context.db.destroy()]);
+    },
+  };
+  context.presence = createPresence(context);
+  return context;
+}
+
+/** For commands: runs `work(context)`, then closes everything. */
+export async function withContext(config, work) {
+  const context = await openContext(config);
+  try {
+    return await work(context);
+  } finally {
+    await context.close();
+  }
+}

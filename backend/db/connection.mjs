@@ -1,0 +1,36 @@
+import { CamelCasePlugin, Kysely, Migrator, PostgresAdapter } from "kysely";
+
+import { loadFolder } from "../load-folder.mjs";
+
+async function dialectFor({ databaseUrl, dataDir }, log) {
+  if (databaseUrl) return (await import("./postgres.mjs")).postgresDialect(databaseUrl, log);
+  return (await import("./sqlite.mjs")).sqliteDialect(dataDir);
+}
+
+/** All or nothing, and under a lock, so processes may start together. */
+async function migrate(db) {
+  const getMigrations = async () =>
+    Object.fromEntries(await loadFolder(new URL("migrations/", import.meta.url)));
+  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  if (error) throw error;
+}
+
+/** Connects, and brings the schema up to date. */
+export async function openDatabase(config, log) {
+  const db = new Kysely({ dialect: await dialectFor(config, log), plugins: [new CamelCasePlugin()] });
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+}
+
+export function isPostgres(db) {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}
+
+export async function pingDatabase(db) {
+  await db.selectFrom("staff").select("id").limit(1).execute();
+}

@@ -1,0 +1,18 @@
+const SQLITE_OUTAGE = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
+// Connection, rollback, resource, shutdown and I/O classes; a read-only standby; an idle time-out.
+const POSTGRES_OUTAGE = /^((08|40|53|57|58)\w{3}|25006|25P03|55000)$/;
+// The driver gives these no code.
+const POSTGRES_DISCONNECTION =
+  /^(Connection terminated|timeout exceeded|Query read timeout|Client .*not queryable)/;
+
+export function isDatabaseOutage({ code, message }) {
+  return SQLITE_OUTAGE.test(code) || POSTGRES_OUTAGE.test(code) || POSTGRES_DISCONNECTION.test(message);
+}
+
+export function isUniqueViolation({ code }) {
+  return ["23505", "SQLITE_CONSTRAINT_UNIQUE", "SQLITE_CONSTRAINT_PRIMARYKEY"].includes(code);
+}
+
+export function isDeadlock({ code }) {
+  return code === "40P01";
+}

@@ -1,0 +1,31 @@
+import { PostgresDialect } from "kysely";
+import pg from "pg";
+
+const CONNECT_TIMEOUT_MILLIS = 5000;
+const QUERY_TIMEOUT_MILLIS = 30000;
+
+// Counts and sums come back as text unless told otherwise; SQLite gives numbers.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function openPool(databaseUrl, { log, max }) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MILLIS,
+    query_timeout: QUERY_TIMEOUT_MILLIS,
+    // A process that freezes mid-transaction must not hold the others' rows for ever.
+    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MILLIS,
+  });
+  // A dropped connection raises an event that ends the process unless something listens for it.
+  pool.on("error", (err) => log.warn({ err }, "Lost a database connection"));
+  pool.on("connect", (client) => client.on("error", () => {}));
+  return pool;
+}
+
+export function postgresDialect(databaseUrl, log) {
+  return new PostgresDialect({ pool: openPool(databaseUrl, { log, max: 10 }) });
+}

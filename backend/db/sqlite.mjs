@@ -1,0 +1,83 @@
+import { mkdirSync } from "node:fs";
+import path from "node:path";
+
+import Database from "better-sqlite3";
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
+
+const STATEMENTS_KEPT = 1000;
+
+export function sqliteFile(dataDir) {
+  return path.join(dataDir, "recovery.sqlite");
+}
+
+function openFile(file) {
+  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+  const database = new Database(file);
+  database.pragma("journal_mode = WAL");
+  // In WAL mode the default, NORMAL, can lose the last commits in a power cut.
+  database.pragma("synchronous = FULL");
+  database.pragma("foreign_keys = ON");
+  // Erased contact details must not linger in the file's free space.
+  database.pragma("secure_delete = FAST");
+  return database;
+}
+
+function withStatementCache(database) {
+  const statements = new Map();
+  return {
+    prepare(sql) {
+      if (!statements.has(sql)) {
+        if (statements.size >= STATEMENTS_KEPT) statements.clear();
+        statements.set(sql, database.prepare(sql));
+      }
+      return statements.get(sql);
+    },
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    close: () => database.close(),
+  };
+}
+
+/** A plain `begin` fails at its first write if another process has written since its first read. */
+class WriteLockingDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  }
+}
+
+/** SQLite does roll back schema changes. Unless told so, Kysely leaves a failed migration half applied. */
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export function sqliteDialect(dataDir) {
+  const config = { database: withStatementCache(openFile(sqliteFile(dataDir))) };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new WriteLockingDriver(config),
+    createAdapter: () => new TransactionalAdapter(),
+  });
+}
+
+/** Writes one moment of a database that may be in use to a new file. */
+export function snapshotSqlite(file, target) {
+  const database = new Database(file, { fileMustExist: true });
+  try {
+    database.prepare("vacuum into ?").run(target);
+  } finally {
+    database.close();
+  }
+}
+
+export function isSoundSqlite(file) {
+  const database = new Database(file, { readonly: true });
+  try {
+    return database.pragma("quick_check", { simple: true }) === "ok";
+  } catch {
+    return false;
+  } finally {
+    database.close();
+  }
+}

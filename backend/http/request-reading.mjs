@@ -1,0 +1,24 @@
+import { validatorCompiler } from "fastify-type-provider-zod";
+
+import { invalid, notFound } from "../errors.mjs";
+
+export const MAX_BODY_BYTES = 64 * 1024;
+
+/** Bodies are JSON, checked by each route's zod schemas. An empty one, however it is labelled, is `{}`. */
+export function installRequestReading(app) {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  const refuse = (request, text, done) => done(invalid({ body: "Send JSON, as application/json." }));
+  const unlessEmpty = (parse) => (request, text, done) =>
+    text ? parse(request, text, done) : done(null, {});
+
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser("application/json", { parseAs: "string" }, unlessEmpty(parseJson));
+  app.addContentTypeParser("*", { parseAs: "string" }, unlessEmpty(refuse));
+  app.setValidatorCompiler(validatorCompiler);
+
+  app.addHook("preValidation", (request, reply, done) => {
+    request.body ??= {};
+    // Nothing is named with a NUL, and PostgreSQL fails a query that holds one.
+    done(request.url.includes("%00") ? notFound() : undefined);
+  });
+}

@@ -1,0 +1,44 @@
+import { OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
+import { operatorStatusSchema } from "@recovery/common/schemas/accounts";
+import { choice, line, optional } from "@recovery/common/schemas/fields";
+import * as z from "zod";
+
+import { idParams, pageQuery } from "../http/route-schemas.mjs";
+import {
+  listOperators,
+  markProfileChecked,
+  readOperator,
+  setOperatorStatus,
+} from "../services/dispatch-operators.mjs";
+import { issueResetCode } from "../services/password-reset.mjs";
+
+const config = { access: "staff" };
+const onOperator = (schema) => ({ config, schema: { params: idParams, ...schema } });
+
+const listQuery = pageQuery.extend({
+  status: optional(choice(OPERATOR_STATUS_LABELS, "Choose a status.")),
+  online: optional(z.stringbool({ error: "Give true or false." })),
+  q: optional(line(100)),
+});
+
+export default function (app) {
+  const { context } = app;
+
+  app.get("/dispatch/operators", { config, schema: { querystring: listQuery } }, ({ query }) =>
+    listOperators(context, query),
+  );
+  app.get("/dispatch/operators/:id", onOperator(), ({ params }) =>
+    readOperator(context, { operatorId: params.id }),
+  );
+  app.post(
+    "/dispatch/operators/:id/status",
+    onOperator({ body: operatorStatusSchema }),
+    ({ params, body, staff }) => setOperatorStatus(context, { ...body, operatorId: params.id, staff }),
+  );
+  app.post("/dispatch/operators/:id/review", onOperator(), ({ params }) =>
+    markProfileChecked(context, { operatorId: params.id }),
+  );
+  app.post("/dispatch/operators/:id/reset-code", onOperator(), ({ params }) =>
+    issueResetCode(context, { operatorId: params.id }),
+  );
+}

@@ -1,0 +1,48 @@
+import { buildApp, listeningUrl } from "./app.mjs";
+import { UsageError } from "./errors.mjs";
+import { startWorkers } from "./scheduler.mjs";
+
+const DRAIN_MILLIS = 10000;
+const IDLE_SWEEP_MILLIS = 50;
+
+async function listen(app, { host, port }) {
+  try {
+    await app.listen({ host, port });
+  } catch (error) {
+    await app.close();
+    const setting = ["EADDRINUSE", "EACCES"].includes(error.code) ? "PORT" : "HOST";
+    throw new UsageError(`${setting}: Couldn't listen on ${host}:${port} (${error.code}).`);
+  }
+}
+
+/** Lets requests under way finish, but doesn't wait on kept-alive connections or for ever on a stalled one. */
+async function drain(app) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MILLIS);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MILLIS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+/** `options` are those of `buildApp`, and `workers: false` to leave the periodic work off. */
+export async function startServer(config, { workers = true, ...options } = {}) {
+  const app = await buildApp(config, options);
+  await listen(app, config);
+  const stopWorkers = workers ? await startWorkers(app.context) : null;
+
+  async function stop() {
+    await stopWorkers?.();
+    await drain(app);
+  }
+
+  let stopping;
+  return { app, context: app.context, url: listeningUrl(app), close: () => (stopping ??= stop()) };
+}
+
+/** For commands: says that the server is ready, and drains it on SIGTERM or Ctrl-C. A second signal kills. */
+export function serveUntilSignalled({ url, close }) {
+  for (const signal of ["SIGTERM", "SIGINT"]) process.once(signal, () => close().then(() => process.exit()));
+  // A full disk or a closed pipe under the log must not take the service down.
+  for (const stream of [process.stdout, process.stderr]) stream.on("error", () => {});
+  console.log(`Listening on ${url}`);
+}

@@ -1,0 +1,54 @@
+import { deleteCredentials } from "../db/credentials.mjs";
+import { deleteDocuments } from "../db/documents.mjs";
+import { findActiveJob } from "../db/jobs.mjs";
+import { unusedMediaOf } from "../db/media.mjs";
+import { updateOperator } from "../db/operators.mjs";
+import { clearProfileChanges } from "../db/profile-changes.mjs";
+import { conflict, invalid } from "../errors.mjs";
+import { isoNow } from "./clock.mjs";
+import { eraseMedia } from "./media.mjs";
+import { announceOperator } from "./operator-news.mjs";
+import { settleQuotes } from "./quote-settlement.mjs";
+import { endSessions } from "./sessions.mjs";
+import { withPassword } from "./sign-in.mjs";
+
+/** The row stays, for the job and pay records that point to it, but says nothing of the person. */
+function erasedFields(id, deletedAt) {
+  return {
+    authId: null,
+    name: "Deleted operator",
+    email: `${id}@deleted.invalid`,
+    mobile: "",
+    truckPlate: "",
+    homePostcode: "",
+    homeTown: null,
+    homeLat: 0,
+    homeLng: 0,
+    lastLat: null,
+    lastLng: null,
+    pushToken: null,
+    status: "suspended",
+    rejectReason: null,
+    documentsSubmitted: 0,
+    online: 0,
+    deletedAt,
+  };
+}
+
+export function deleteAccount(context, { email, password, address }) {
+  const refusal = invalid({ password: "That isn't your password." });
+  return withPassword(context, { email, password, address, refusal }, async ({ id, authId }, transaction) => {
+    const { trx, afterCommit } = transaction;
+    if (await findActiveJob(trx, id)) throw conflict("busy", "Finish or hand back your job first.");
+
+    await settleQuotes(context, transaction, { operatorId: id }, "withdrawn");
+    await updateOperator(trx, id, erasedFields(id, isoNow(context)));
+    await deleteCredentials(trx, authId);
+    await deleteDocuments(trx, id);
+    await clearProfileChanges(trx, id);
+    await endSessions(context, transaction, { operatorId: id });
+    afterCommit(() => announceOperator(context, id));
+    // If the photo store is down, the purge finishes this.
+    afterCommit(async () => eraseMedia(context, await unusedMediaOf(context.db, id)));
+  });
+}
