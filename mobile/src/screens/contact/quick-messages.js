@@ -1,0 +1,97 @@
+import {
+  LATE_BY_MINUTES,
+  QUICK_MESSAGES,
+  quickText,
+  runningLateText,
+} from "@recovery/common/rules/operator-texts";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import { useCallback, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/button";
+import { Sheet } from "@/components/sheet";
+import { SquareButton } from "@/components/square-button";
+import { Type } from "@/components/type";
+import { space, tapHeights } from "@/design/theme";
+import { DOUBLE_TAP_MILLIS, useSingleTap } from "@/hooks/use-single-tap";
+import { useCallStore } from "@/state/call-store";
+import { textCustomer } from "@/state/job-contacts";
+
+function MessageSheet({ parties, onClose }) {
+  const [isChosen, setChosen] = useState(false);
+  // iOS presents one sheet at a time, so this one stands aside while the message is shown to copy.
+  const isUnopened = useCallStore((state) => Boolean(state.unopened));
+  const send = useSingleTap((message) => {
+    textCustomer(parties.job, message);
+    setChosen(true);
+  });
+
+  // Closing at once would let the second half of a double tap fall on the next-step button beneath.
+  useEffect(() => {
+    if (!isChosen) return;
+    const closing = setTimeout(onClose, DOUBLE_TAP_MILLIS);
+    return () => clearTimeout(closing);
+  }, [isChosen, onClose]);
+
+  return (
+    <Sheet visible={!isUnopened} title="Quick messages" onClose={onClose}>
+      <View style={styles.choices}>
+        <Type variant="label" tone="soft">
+          Running late by
+        </Type>
+        <View style={styles.delays}>
+          {LATE_BY_MINUTES.map((minutes) => (
+            <Button
+              key={minutes}
+              variant="secondary"
+              label={`${minutes} min`}
+              accessibilityLabel={`Running late by ${minutes} minutes`}
+              onPress={() => send(runningLateText(minutes, parties))}
+              style={[styles.choice, styles.delay]}
+            />
+          ))}
+        </View>
+      </View>
+      <View style={styles.choices}>
+        {Object.entries(QUICK_MESSAGES).map(([kind, { label }]) => (
+          <Button
+            key={kind}
+            variant="secondary"
+            label={label}
+            onPress={() => send(quickText(kind, parties))}
+            style={styles.choice}
+          />
+        ))}
+      </View>
+      {/* Last, so that a double tap on Quick lands here and not on a message. */}
+      <Type variant="small" tone="muted" style={styles.hint}>
+        Each opens ready to send, with your name, your truck and the job reference.
+      </Type>
+    </Sheet>
+  );
+}
+
+export function QuickMessages({ parties, disabledReason }) {
+  const [isOpen, setOpen] = useState(false);
+  const close = useCallback(() => setOpen(false), []);
+  return (
+    <>
+      <SquareButton
+        icon={MessagesSquare}
+        label="Quick"
+        accessibilityLabel="Quick messages"
+        disabledReason={disabledReason}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen ? <MessageSheet parties={parties} onClose={close} /> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { gap: space.xs },
+  delays: { flexDirection: "row", gap: space.xs },
+  choice: { minHeight: tapHeights.jobAction },
+  delay: { flex: 1 },
+  hint: { minHeight: tapHeights.control, textAlign: "center" },
+});

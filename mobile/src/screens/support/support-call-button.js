@@ -1,0 +1,51 @@
+import Phone from "lucide-react-native/icons/phone";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/button";
+import { Type } from "@/components/type";
+import { colours, pressedStyle, radii, space, tapHeights } from "@/design/theme";
+import { useSingleTap } from "@/hooks/use-single-tap";
+import { callSupport } from "@/state/support-calls";
+
+const LABEL = "Call support 24/7";
+// It shares the header with the screen's title.
+const COMPACT_TEXT_SCALE = 1.3;
+
+/** Needs no provider, store or signal to draw or to dial, so it works on the crash screen too. */
+export function SupportCallButton({ wide = false }) {
+  const call = useSingleTap(() => callSupport());
+  if (wide) return <Button label={LABEL} icon={Phone} size="job" onPress={call} />;
+  return (
+    <Pressable
+      role="button"
+      aria-label={LABEL}
+      hitSlop={space.xxs}
+      onPress={call}
+      style={({ pressed }) => [styles.compact, pressed && pressedStyle]}
+    >
+      <Type variant="label" maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
+        Call support{" "}
+      </Type>
+      <View style={styles.hours}>
+        <Phone color={colours.cyan} size={13} strokeWidth={2.6} />
+        <Type variant="label" tone="info" maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
+          24/7
+        </Type>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: {
+    minHeight: tapHeights.control,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: space.xs,
+    borderRadius: radii.sm,
+    borderWidth: 1,
+    borderColor: colours.edgeStrong,
+    backgroundColor: colours.cyanWash,
+  },
+  hours: { flexDirection: "row", alignItems: "center", gap: space.xxs },
+});
