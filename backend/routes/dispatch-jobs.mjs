@@ -1,0 +1,84 @@
+import {
+  cancellationSchema,
+  jobChangeSchema,
+  markDeliveredSchema,
+  newJobSchema,
+  pinDecisionSchema,
+  reassignmentSchema,
+  releaseSchema,
+  reofferSchema,
+  resolutionSchema,
+} from "@recovery/common/schemas/dispatch-jobs";
+import { choice, line, optional } from "@recovery/common/schemas/fields";
+
+import { idParams, pageQuery } from "../http/route-schemas.mjs";
+import { readAttention } from "../services/attention.mjs";
+import {
+  cancelJob,
+  decidePickupMove,
+  markDelivered,
+  reassignJob,
+  releaseJob,
+  reofferJob,
+  reviewJob,
+} from "../services/dispatch-actions.mjs";
+import { listJobs, readDispatchJob } from "../services/dispatch-jobs.mjs";
+import { bookJob } from "../services/job-booking.mjs";
+import { editJob } from "../services/job-editing.mjs";
+import { listReports, resolveReport } from "../services/problem-reports.mjs";
+
+const jobsQuery = pageQuery.extend({
+  view: optional(choice(["live", "active", "ended", "all"], "Choose live, active, ended or all.")),
+  q: optional(line(100)),
+});
+const reportsQuery = pageQuery.extend({
+  status: optional(choice(["open", "resolved"], "Choose open or resolved.")),
+});
+
+const ACTIONS = {
+  cancel: [cancelJob, cancellationSchema],
+  release: [releaseJob, releaseSchema],
+  reassign: [reassignJob, reassignmentSchema],
+  deliver: [markDelivered, markDeliveredSchema],
+  reoffer: [reofferJob, reofferSchema],
+  "pickup-move": [decidePickupMove, pinDecisionSchema],
+};
+
+const forStaff = (schema) => ({ config: { access: "staff" }, schema });
+
+export default function dispatchJobRoutes(app) {
+  const { context } = app;
+
+  app.get("/dispatch/attention", forStaff({}), () => readAttention(context));
+  app.get("/dispatch/jobs", forStaff({ querystring: jobsQuery }), ({ query }) => listJobs(context, query));
+  app.post("/dispatch/jobs", forStaff({ body: newJobSchema }), ({ staff, body }) =>
+    bookJob(context, { staff, booking: body }),
+  );
+  app.get("/dispatch/jobs/:id", forStaff({ params: idParams }), ({ params }) =>
+    readDispatchJob(context, params.id),
+  );
+  app.patch(
+    "/dispatch/jobs/:id",
+    forStaff({ params: idParams, body: jobChangeSchema }),
+    ({ staff, params, body }) => editJob(context, { staff, jobId: params.id, edits: body }),
+  );
+  for (const [name, [act, schema]] of Object.entries(ACTIONS)) {
+    app.post(
+      `/dispatch/jobs/:id/${name}`,
+      forStaff({ params: idParams, body: schema }),
+      ({ staff, params, body }) => act(context, { ...body, staff, jobId: params.id }),
+    );
+  }
+  app.post("/dispatch/jobs/:id/review", forStaff({ params: idParams }), ({ staff, params }) =>
+    reviewJob(context, { staff, jobId: params.id }),
+  );
+
+  app.get("/dispatch/reports", forStaff({ querystring: reportsQuery }), ({ query }) =>
+    listReports(context, query),
+  );
+  app.post(
+    "/dispatch/reports/:id/resolve",
+    forStaff({ params: idParams, body: resolutionSchema }),
+    ({ staff, params, body }) => resolveReport(context, { ...body, staff, reportId: params.id }),
+  );
+}

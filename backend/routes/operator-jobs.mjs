@@ -1,0 +1,63 @@
+import { id } from "@recovery/common/schemas/fields";
+import {
+  contactSchema,
+  fixSchema,
+  photoBytesSchema,
+  photoSchema,
+  problemSchema,
+  stepSchema,
+} from "@recovery/common/schemas/operator-jobs";
+
+import { idParams, pageQuery } from "../http/route-schemas.mjs";
+import { readEarnings } from "../services/earnings.mjs";
+import { idempotencyKeyOf } from "../services/idempotency.mjs";
+import { recordContact } from "../services/job-contacts.mjs";
+import { addPhoto, completePhoto } from "../services/job-photos.mjs";
+import { takeStep } from "../services/job-steps.mjs";
+import { recordPosition } from "../services/live-locations.mjs";
+import { listHistory } from "../services/operator-jobs.mjs";
+import { reportProblem } from "../services/problem-reports.mjs";
+
+// Open in every account status, so that the queue of an operator suspended mid-job still reaches dispatch.
+const queuedWrite = (body, params = idParams) => ({
+  config: { access: "operator" },
+  schema: { params, body },
+});
+const whenApproved = (schema) => ({ config: { access: "approved" }, schema });
+
+function writeOf(request) {
+  return { operator: request.operator, jobId: request.params.id, key: idempotencyKeyOf(request) };
+}
+
+export default function operatorJobRoutes(app) {
+  const { context } = app;
+
+  app.post("/jobs/:id/status", queuedWrite(stepSchema), (request) =>
+    takeStep(context, { ...writeOf(request), step: request.body }),
+  );
+  app.post("/jobs/:id/photos", queuedWrite(photoSchema), (request) =>
+    addPhoto(context, { ...writeOf(request), photo: request.body }),
+  );
+  app.patch(
+    "/jobs/:id/photos/:photoId",
+    queuedWrite(photoBytesSchema, idParams.extend({ photoId: id })),
+    (request) =>
+      completePhoto(context, { ...writeOf(request), photoId: request.params.photoId, ...request.body }),
+  );
+  app.post("/jobs/:id/problems", queuedWrite(problemSchema), (request) =>
+    reportProblem(context, { ...writeOf(request), problem: request.body }),
+  );
+  app.post("/jobs/:id/contacts", queuedWrite(contactSchema), (request) =>
+    recordContact(context, { ...writeOf(request), contact: request.body }),
+  );
+
+  app.post("/location", whenApproved({ body: fixSchema }), ({ operator, body }) =>
+    recordPosition(context, { operator, fix: body }),
+  );
+  app.get("/jobs/history", whenApproved({ querystring: pageQuery }), ({ operator, query }) =>
+    listHistory(context, { operator, ...query }),
+  );
+  app.get("/earnings", whenApproved({ querystring: pageQuery }), ({ operator, query }) =>
+    readEarnings(context, { operator, ...query }),
+  );
+}

@@ -1,0 +1,49 @@
+import { isInUk } from "@recovery/common/rules/distance";
+
+import { findActiveJob } from "../db/jobs.mjs";
+import { findTruckOf } from "../db/live-locations.mjs";
+import { truckView } from "../views/job-records.mjs";
+import { endAssignment, isWorkingOn, NOBODY_ASSIGNED } from "./assignments.mjs";
+import { byStaff, changeJob } from "./job-change.mjs";
+import { offerExpiry } from "./offer-rules.mjs";
+import { settleQuotes } from "./quote-settlement.mjs";
+
+async function whereVehicleIs(change, { position, at }) {
+  if (position && isInUk(position)) return { ...position, heading: null, updatedAt: at };
+  return truckView(await findTruckOf(change.trx, change.job));
+}
+
+/**
+ * Takes a job from its operator. Before loading it goes back on offer; a loaded vehicle waits for dispatch.
+ * `position` is where the operator said they were, if they did.
+ */
+export async function leaveJob(change, { reason, position, at = change.now }) {
+  const { type, status } = change.job;
+  const vehicle = status === "loaded" && (await whereVehicleIs(change, { position, at }));
+  if (change.actor.role === "operator") change.record("handedBack", {}, { at });
+  else change.record("released", { reason }, { at });
+  await endAssignment(change, { outcome: "handedBack", endReason: reason, endedAt: at });
+
+  change.set(NOBODY_ASSIGNED);
+  // The price was that operator's quote.
+  if (type === "quote") change.set({ earningsPence: null });
+  if (status === "loaded")
+    change.set({ status: "handedBack", strandedTruck: vehicle && JSON.stringify(vehicle) });
+  else change.set({ status: "open", offerExpiresAt: offerExpiry(change.context, { type }) });
+}
+
+/** The same when nobody is lined up to take over, which the customer is told. */
+export async function handBack(change, details) {
+  await leaveJob(change, details);
+  change.textCustomer("handedBack");
+}
+
+/** For a suspension, whose transaction has already written to the operator's row. */
+export async function takeBackActiveJob(context, transaction, { operatorId, reason, staff }) {
+  await settleQuotes(context, transaction, { operatorId }, "declined");
+  const job = await findActiveJob(transaction.trx, operatorId);
+  if (!job) return;
+  await changeJob(context, transaction, { jobId: job.id, actor: byStaff(staff) }, async (change) => {
+    if (isWorkingOn({ id: operatorId }, change.job)) await handBack(change, { reason });
+  });
+}

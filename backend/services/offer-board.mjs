@@ -1,0 +1,45 @@
+// Every online operator asks for the open offers every few seconds, so each process keeps them ready to
+// send. The database stays the truth: each request reads its offer counter, and loads what has changed.
+import { hash } from "node:crypto";
+
+import { pickupOf } from "@recovery/common/rules/job-steps";
+
+import { offersSince, readOfferRevision } from "../db/offers.mjs";
+import { approximatePickupOf, offerJsonStart } from "../views/offer.mjs";
+
+const boards = new WeakMap();
+
+function boardEntry(job) {
+  const jsonStart = offerJsonStart(job);
+  return {
+    jsonStart,
+    fingerprint: hash("sha1", jsonStart, "base64url").slice(0, 10),
+    pickup: pickupOf(job),
+    approximatePickup: approximatePickupOf(job),
+    expiresAt: Date.parse(job.offerExpiresAt),
+    pastOperatorIds: job.pastOperatorIds,
+    reference: job.reference,
+  };
+}
+
+async function catchUp(db, board, revision) {
+  for (const job of await offersSince(db, board.revision)) {
+    if (job.status === "open") board.byJobId.set(job.id, boardEntry(job));
+    else board.byJobId.delete(job.id);
+  }
+  // A fixed order, so that offers at the same distance are listed alike by every process.
+  board.offers = [...board.byJobId.values()].sort((a, b) => (a.reference < b.reference ? -1 : 1));
+  board.revision = revision;
+}
+
+/** Every job whose status is open, as of this call. */
+export async function currentOffers({ db }) {
+  if (!boards.has(db)) boards.set(db, { revision: null, byJobId: new Map(), offers: [], loading: null });
+  const board = boards.get(db);
+  const revision = await readOfferRevision(db);
+  while (board.revision === null || board.revision < revision) {
+    board.loading ??= catchUp(db, board, revision).finally(() => (board.loading = null));
+    await board.loading;
+  }
+  return board.offers;
+}

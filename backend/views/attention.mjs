@@ -1,0 +1,40 @@
+import { describeOffset } from "@recovery/common/rules/distance";
+import { pickupOf, PROBLEM_LABELS } from "@recovery/common/rules/job-steps";
+import { formatPounds } from "@recovery/common/rules/money";
+import { TEXT_KIND_LABELS } from "@recovery/common/rules/timeline";
+
+const PROFILE_FIELDS = { name: "name", truckPlate: "plate" };
+const STALLS = { noStep: "has not set off", noPosition: "is sending no position" };
+
+const jobName = ({ reference, make, model }) => `${reference}, ${make} ${model}`;
+
+const LABELS = {
+  pendingOperator: ({ name }) => `${name} is waiting for approval`,
+  profileChange: ({ name, field, fromValue, toValue }) =>
+    `${name} changed their ${PROFILE_FIELDS[field] ?? field} from ${fromValue} to ${toValue}`,
+  quote: (row) => `${jobName(row)}: ${row.operatorName} quoted ${formatPounds(row.pricePence)}`,
+  stalled: (row) => `${jobName(row)}: ${row.operatorName} ${STALLS[row.stalled]}`,
+  expired: (row) => `${jobName(row)}: nobody has taken it`,
+  handedBack: (row) => `${jobName(row)}: handed back with the vehicle on the truck`,
+  report: (row) => `${jobName(row)}: ${row.operatorName} reported "${PROBLEM_LABELS[row.category]}"`,
+  pinMove: (row) => `${jobName(row)}: the customer says they are ${describeOffset(pickupOf(row), row.asked)}`,
+  failedText: ({ reference, kind }) => `${reference}: the "${TEXT_KIND_LABELS[kind]}" text has not gone`,
+  retroactive: (row) => `${jobName(row)}: ${row.operatorName} marked it done after the fact`,
+  deliveryRefused: (row) => `${jobName(row)}: ${row.operatorName} tapped Delivered, which was refused`,
+};
+
+function itemView(kind, row) {
+  const { since, jobId, operatorId } = row;
+  return { kind, id: row.id ?? jobId, label: LABELS[kind](row), since, jobId, operatorId };
+}
+
+/** `groups` maps each kind to `{ rows, count }`. */
+export function attentionView(groups) {
+  const entries = Object.entries(groups);
+  return {
+    items: entries
+      .flatMap(([kind, { rows }]) => rows.map((row) => itemView(kind, row)))
+      .sort((a, b) => Date.parse(a.since) - Date.parse(b.since)),
+    counts: Object.fromEntries(entries.map(([kind, { count }]) => [kind, count])),
+  };
+}

@@ -1,0 +1,61 @@
+import { STEP_TIME_FIELDS } from "@recovery/common/rules/job-steps";
+import { describePhoneNumber } from "@recovery/common/rules/phone-numbers";
+
+import { operatorTimelineView, photoView } from "./job-records.mjs";
+import { operatorMessageView } from "./message.mjs";
+import { approximateTrip } from "./offer.mjs";
+import { pick, pickFlags } from "./pick.mjs";
+
+const STEP_TIMES = Object.values(STEP_TIME_FIELDS);
+const VEHICLE = ["make", "model", "registration", "colour", "condition"];
+
+/** What the assigned operator and dispatch both see. */
+export function jobFacts(job, now) {
+  return {
+    ...pick(job, ["id", "reference", "type", "status", "version", ...VEHICLE, "passengers", "notes"]),
+    ...pick(job, ["pickupLat", "pickupLng", "pickupAddress", "pickupDetail"]),
+    ...pick(job, ["destLat", "destLng", "destAddress", "destTown", "destPhone", "tripMiles"]),
+    ...pick(job, ["earningsPence", "customerName", "customerPhone", ...STEP_TIMES]),
+    ...pickFlags(job, ["keysPresent", "fuelLeak", "pickupDetailStale", "liveLane", "tripStraightLine"]),
+    previousPickup: JSON.parse(job.previousPickup),
+    customerPhoneTextable: describePhoneNumber(job.customerPhone).textable,
+    codeLockedUntil: job.codeLockedUntil > now ? job.codeLockedUntil : null,
+  };
+}
+
+export function wholeJobView(job, { photos, events, messages, now }) {
+  // The booking text came before this operator, but says whether the customer has the code.
+  const ownMessages = messages.filter(
+    ({ kind, createdAt }) => kind === "booking" || createdAt >= job.acceptedAt,
+  );
+  return {
+    ...jobFacts(job, now),
+    photos: photos.map((photo) => photoView(photo, { withPlace: true })),
+    timeline: operatorTimelineView(events, { active: true }),
+    messages: ownMessages.map(operatorMessageView),
+  };
+}
+
+/** An ended assignment, with nothing that names or places the customer. */
+export function historyView(assignment) {
+  return {
+    id: assignment.jobId,
+    assignmentId: assignment.id,
+    status: assignment.outcome,
+    ...pick(assignment, ["reference", "type", "outcome", "endedBy", "endReason", "dropOff", "endedAt"]),
+    ...pick(assignment, [...VEHICLE, "destTown", "earningsPence", "deliveryMethod", ...STEP_TIMES]),
+    ...approximateTrip(assignment),
+  };
+}
+
+export function historyDetailView(assignment, { photos, events }) {
+  return {
+    ...historyView(assignment),
+    photos: photos.map((photo) => photoView(photo, { withPlace: false })),
+    timeline: operatorTimelineView(events, { active: false }),
+  };
+}
+
+export function earningView(earning) {
+  return pick(earning, ["id", "jobId", "amountPence", "earnedAt", "reference", "make", "model", "destTown"]);
+}
