@@ -1,0 +1,11 @@
+import "./empty-state.css";
+
+export function EmptyState({ icon: Icon, title, children }) {
+  return (
+    <div className="nothing-here">
+      <Icon size={28} aria-hidden />
+      <strong>{title}</strong>
+      <p className="muted">{children}</p>
+    </div>
+  );
+}

@@ -1,0 +1,21 @@
+import { Pager, Table } from "@/components/ui/table";
+
+import { useDrawer } from "../hooks/use-drawer";
+import { usePagedQuery } from "../hooks/use-paged-query";
+import { Loaded } from "./loaded";
+
+/** A live list from the server. `rowsKey` names the rows in its reply, and `empty` stands in for none. */
+export function PagedTable({ queryFor, filters, rowsKey, empty, ...tableProps }) {
+  const { query, paging } = usePagedQuery(queryFor, filters);
+  const { open } = useDrawer();
+  return (
+    <div className="stack">
+      <Loaded query={query}>
+        {({ [rowsKey]: rows }) =>
+          rows.length > 0 ? <Table rows={rows} selectedId={open?.id} {...tableProps} /> : empty
+        }
+      </Loaded>
+      <Pager {...paging} />
+    </div>
+  );
+}

@@ -1,0 +1,64 @@
+import { LIVE } from "@recovery/common/rules/live-events";
+import { useEffect, useState } from "react";
+
+import { openLiveSocket } from "@/services/live-socket";
+
+import { moveTruck } from "../queries/jobs";
+import { queryClient } from "../queries/query-client";
+import { showCall } from "../queries/support";
+import { useSessionStore } from "../state/session-store";
+
+// One change raises several events, which then cost one refetch between them.
+const GATHER_MILLIS = 60;
+const OUTDATED_BY = {
+  [LIVE.jobChanged]: ["jobs", "attention", "reports", "quotes", "operators"],
+  [LIVE.operatorChanged]: ["operators", "attention"],
+  [LIVE.quoteChanged]: ["quotes", "jobs", "attention"],
+  [LIVE.supportChanged]: ["support-numbers"],
+  [LIVE.supportCallChanged]: ["support-calls"],
+};
+
+const outdated = new Set();
+
+function refetchOutdated() {
+  for (const resource of outdated) queryClient.invalidateQueries({ queryKey: [resource] });
+  outdated.clear();
+}
+
+function markOutdated(resources) {
+  if (outdated.size === 0) setTimeout(refetchOutdated, GATHER_MILLIS);
+  for (const resource of resources) outdated.add(resource);
+}
+
+/** Keeps every query fresh from the socket, and says whether it is up. Polling carries on behind it. */
+export function useLiveUpdates() {
+  const token = useSessionStore((session) => session.token);
+  const [isLive, setIsLive] = useState(false);
+
+  useEffect(() => {
+    // Events were missed while it was down, and the server closes the socket of a session that has ended.
+    const catchUp = (isConnected) => () => {
+      setIsLive(isConnected);
+      markOutdated(Object.values(OUTDATED_BY).flat());
+    };
+    const refetches = Object.entries(OUTDATED_BY).map(([event, resources]) => [
+      event,
+      () => markOutdated(resources),
+    ]);
+    return openLiveSocket(
+      { token },
+      {
+        ...Object.fromEntries(refetches),
+        connect: catchUp(true),
+        disconnect: catchUp(false),
+        [LIVE.truckMoved]: moveTruck,
+        [LIVE.supportCallChanged]: ({ call }) => {
+          showCall(call);
+          markOutdated(OUTDATED_BY[LIVE.supportCallChanged]);
+        },
+      },
+    );
+  }, [token]);
+
+  return isLive;
+}

@@ -1,0 +1,63 @@
+import { useQuery } from "@tanstack/react-query";
+import { useLocation } from "wouter";
+
+import { Button } from "@/components/ui/button";
+
+import { Loaded } from "../components/loaded";
+import { useForm } from "../hooks/use-form";
+import { Screen } from "../layout/screen";
+import { changeJob, jobQuery } from "../queries/jobs";
+import { showToast } from "../state/toast-store";
+import { JobForm } from "./job-form";
+import { checkJobChange, valuesOfJob } from "./job-values";
+
+export function EditJobScreen({ params: { id } }) {
+  const query = useQuery(jobQuery(id));
+  const job = query.data;
+  return (
+    <Screen
+      title={job ? `Edit job ${job.reference}` : "Edit job"}
+      lead={job?.operator && `Changes reach ${job.operator.name}'s phone at once.`}
+    >
+      <Loaded query={query}>{() => <JobEditor job={job} />}</Loaded>
+    </Screen>
+  );
+}
+
+function JobEditor({ job }) {
+  const [, navigate] = useLocation();
+  const backToJob = () => navigate(`/jobs?job=${job.id}`);
+  const initial = valuesOfJob(job);
+  const form = useForm({
+    draftKey: `job-${job.id}`,
+    initial,
+    check: checkJobChange,
+    onSubmit: async (fields, changedNames) => {
+      // Sending only these keeps what the customer or a colleague has changed in the meantime.
+      const changes = Object.entries(fields).filter(([name]) => changedNames.includes(name));
+      if (changes.length > 0) await changeJob(job.id, Object.fromEntries(changes));
+      showToast(`Job ${job.reference} saved`);
+      backToJob();
+    },
+  });
+
+  function leave() {
+    form.reset();
+    backToJob();
+  }
+
+  return (
+    <JobForm
+      form={form}
+      initial={initial}
+      buttons={
+        <>
+          <Button onClick={leave}>{form.isChanged ? "Discard changes" : "Back to the job"}</Button>
+          <Button type="submit" variant="primary" busy={form.busy}>
+            Save changes
+          </Button>
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { ChoiceField, FieldGrid, TextField } from "@/components/ui/field";
+
+import { FormRefusal } from "../forms/form-refusal";
+import { PhoneField } from "../forms/phone-field";
+import { PlaceField, PlaceMap } from "./place-field";
+import { usePlace } from "./use-place";
+import "./job-form.css";
+
+const PASSENGERS = [0, 1, 2, 3].map((count) => ({ value: count, label: String(count) }));
+const HAZARD = [
+  { value: false, label: "No" },
+  { value: true, label: "Yes", tone: "danger" },
+];
+const KEYS = [
+  { value: true, label: "Yes" },
+  { value: false, label: "No", tone: "warning" },
+];
+
+// Enter is the habit for "next box", and a job that is sent goes straight to operators' phones.
+function holdEnter(event) {
+  if (event.key !== "Enter" || event.target.tagName !== "INPUT") return;
+  event.preventDefault();
+  if (event.ctrlKey || event.metaKey) event.currentTarget.requestSubmit();
+}
+
+/** The questions, in the order that a call goes: who, where, what, and where to. */
+export function JobForm({ form, initial, buttons, children }) {
+  const pickup = usePlace(form, initial, "pickup");
+  const destination = usePlace(form, initial, "destination");
+
+  return (
+    <form className="job-form stack" noValidate onSubmit={form.submit} onKeyDown={holdEnter}>
+      <FormPart title="Caller">
+        <TextField label="Customer's name" autoFocus {...form.field("customerName")} />
+        <PhoneField
+          label="Customer's phone"
+          landlineHint="Landline: no texts, so read out the code"
+          {...form.field("customerPhone")}
+        />
+      </FormPart>
+      <FormPart title="Pickup" map={<PlaceMap place={pickup} />}>
+        <PlaceField label="Pickup pin" place={pickup} />
+        <TextField label="Pickup address" span="full" {...form.field("pickupAddress")} />
+        <TextField
+          label="Exactly where (optional)"
+          hint="Direction, marker post or level."
+          {...form.field("pickupDetail")}
+        />
+        <ChoiceField label="In a live lane" options={HAZARD} {...form.field("liveLane")} />
+      </FormPart>
+      <FormPart title="Vehicle">
+        <TextField label="Registration" autoCapitalize="characters" {...form.field("registration")} />
+        <TextField label="Make" {...form.field("make")} />
+        <TextField label="Model" {...form.field("model")} />
+        <TextField label="Colour" {...form.field("colour")} />
+        <TextField label="Condition" hint="Shown on the offer." {...form.field("condition")} />
+        <ChoiceField label="Keys" options={KEYS} {...form.field("keysPresent")} />
+        <ChoiceField label="Passengers" options={PASSENGERS} {...form.field("passengers")} />
+        <ChoiceField label="Fuel leak" options={HAZARD} {...form.field("fuelLeak")} />
+        <TextField
+          label="Notes for the operator (optional)"
+          span="full"
+          multiline
+          rows={1}
+          {...form.field("notes")}
+        />
+      </FormPart>
+      <FormPart title="Destination" map={<PlaceMap place={destination} />}>
+        <PlaceField label="Destination pin" place={destination} />
+        <TextField label="Destination address" {...form.field("destAddress")} />
+        <TextField label="Destination town" {...form.field("destTown")} />
+        <PhoneField label="Garage or yard phone (optional)" {...form.field("destPhone")} />
+        <TextField
+          label="Road miles (optional)"
+          inputMode="decimal"
+          hint="Otherwise the straight line is shown."
+          {...form.field("tripMiles")}
+        />
+      </FormPart>
+      {children}
+      <div className="job-form-bar stack">
+        <FormRefusal form={form} />
+        <div className="cluster" data-align="end">
+          <span className="job-form-shortcut muted">Ctrl + Enter sends it from any box</span>
+          {buttons}
+        </div>
+      </div>
+    </form>
+  );
+}
+
+export function FormPart({ title, map, children }) {
+  return (
+    <section className="job-form-part panel" aria-label={title}>
+      <h2>{title}</h2>
+      <FieldGrid>{children}</FieldGrid>
+      {map}
+    </section>
+  );
+}

@@ -1,0 +1,64 @@
+import { useLocation } from "wouter";
+
+import { Button } from "@/components/ui/button";
+import { ChoiceField } from "@/components/ui/field";
+import { serverNow } from "@/services/http";
+
+import { DialogButton } from "../components/dialog-button";
+import { ConfirmDialog } from "../forms/confirm-dialog";
+import { ExpiryField, PayField } from "../forms/offer-fields";
+import { useForm } from "../hooks/use-form";
+import { Screen } from "../layout/screen";
+import { createJob } from "../queries/jobs";
+import { showToast } from "../state/toast-store";
+import { FormPart, JobForm } from "./job-form";
+import { BLANK_JOB, checkNewJob } from "./job-values";
+
+const TYPES = [
+  { value: "fixed", label: "Fixed price" },
+  { value: "quote", label: "Ask for quotes" },
+];
+
+export function NewJobScreen() {
+  const [, navigate] = useLocation();
+  const form = useForm({
+    draftKey: "new-job",
+    initial: BLANK_JOB,
+    check: (values) => checkNewJob(values, serverNow()),
+    onSubmit: async (fields) => {
+      const job = await createJob(fields);
+      showToast(`Job ${job.reference} is on offer`);
+      navigate(`/jobs?job=${job.id}`);
+    },
+  });
+  const { type } = form.values;
+
+  const confirmClearing = (close) => (
+    <ConfirmDialog title="Clear this job?" confirmLabel="Clear it" onConfirm={form.reset} onClose={close}>
+      Everything typed into it will be lost.
+    </ConfirmDialog>
+  );
+
+  return (
+    <Screen title="New job" lead="What you type is kept if you look at something else.">
+      <JobForm
+        form={form}
+        initial={BLANK_JOB}
+        buttons={
+          <>
+            {form.isChanged && <DialogButton dialog={confirmClearing}>Clear</DialogButton>}
+            <Button type="submit" variant="primary" busy={form.busy}>
+              Create job
+            </Button>
+          </>
+        }
+      >
+        <FormPart title="Offer">
+          <ChoiceField label="Price" options={TYPES} {...form.field("type")} />
+          {type === "fixed" && <PayField form={form} />}
+          <ExpiryField form={form} type={type} />
+        </FormPart>
+      </JobForm>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { formatCoordinates } from "@recovery/common/rules/distance";
+import { readPlace } from "@recovery/common/rules/places";
+import { tidyTyped } from "@recovery/common/rules/typed-text";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
+
+import { postcodeQuery } from "../queries/places";
+
+const FIELDS = {
+  pickup: { lat: "pickupLat", lng: "pickupLng", source: "pickupSource" },
+  destination: { lat: "destLat", lng: "destLng", source: "destSource", town: "destTown" },
+};
+
+/**
+ * One of a job's two pins, set from its box or from the map. The pin always follows the box: text that
+ * names no place takes the pin away, and an empty box gives back the pin that the job had.
+ */
+export function usePlace(form, initial, kind) {
+  const names = FIELDS[kind];
+  const { values } = form;
+  const source = values[names.source];
+  const point = values[names.lat] == null ? null : { lat: values[names.lat], lng: values[names.lng] };
+  const reading = tidyTyped(source) ? readPlace(source) : {};
+  const postcode = reading.value?.postcode;
+  const lookUp = useQuery(postcodeQuery(postcode));
+  const found = lookUp.data;
+  const isRough = Boolean(found) && found.precision !== "postcode";
+  const pinValues = (pin) => ({ [names.lat]: pin?.lat ?? null, [names.lng]: pin?.lng ?? null });
+
+  function type(text) {
+    const typed = readPlace(text).value;
+    const original = { lat: initial[names.lat], lng: initial[names.lng] };
+    const pin = !tidyTyped(text) ? original : postcode && typed?.postcode === postcode ? point : typed;
+    form.set({ [names.source]: text, ...pinValues(pin) });
+  }
+
+  const takePostcode = useEffectEvent(() => {
+    // A district's middle can be miles from a stranded vehicle, but is near enough to head for.
+    if (point || (isRough && kind === "pickup")) return;
+    const town = names.town && !values[names.town] && found.town && { [names.town]: found.town };
+    form.set({ ...pinValues(found), ...town });
+  });
+  useEffect(() => {
+    if (found) takePostcode();
+  }, [found]);
+
+  return {
+    kind,
+    point,
+    found,
+    isRough,
+    isLookingUp: lookUp.isFetching,
+    readingError: reading.error,
+    lookUpError: lookUp.error?.message,
+    field: form.field(names.lat, source, type),
+    placeByHand: (clicked) => type(formatCoordinates(clicked)),
+  };
+}

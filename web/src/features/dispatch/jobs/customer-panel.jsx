@@ -1,0 +1,66 @@
+import { TEXT_REASON_LABELS } from "@recovery/common/rules/timeline";
+import { ExternalLink } from "lucide-react";
+
+import { Button } from "@/components/ui/button";
+import { Fact, FactList } from "@/components/ui/fact-list";
+import { Notice } from "@/components/ui/notice";
+import { Pill } from "@/components/ui/pill";
+
+import { CopyButton } from "../components/copy-button";
+import { PhoneLink } from "../components/phone-link";
+import { isFinished } from "./job-states";
+
+export function CustomerPanel({ job }) {
+  return (
+    <>
+      <FactList>
+        <Fact label="Name">{job.customerName}</Fact>
+        <Fact label="Phone">
+          <PhoneLink number={job.customerPhone} />
+          {!job.customerPhoneTextable && <Pill tone="warning">Landline</Pill>}
+        </Fact>
+      </FactList>
+      {!isFinished(job) && (
+        <>
+          <UntextedWarning job={job} />
+          <div className="handover panel">
+            <dl>
+              <dt className="muted">Handover code, for the customer only</dt>
+              <dd className="spoken-code">{job.handoverCode}</dd>
+            </dl>
+            <div className="cluster">
+              <CopyButton text={job.trackingUrl}>Copy tracking link</CopyButton>
+              <Button
+                href={job.trackingUrl}
+                target="_blank"
+                rel="noreferrer"
+                icon={ExternalLink}
+                aria-label="Open the tracking page"
+                title="Open the tracking page"
+              />
+            </div>
+          </div>
+        </>
+      )}
+    </>
+  );
+}
+
+/** Only the booking text carries the code and the link. */
+function UntextedWarning({ job }) {
+  if (!job.customerPhoneTextable) {
+    return (
+      <Notice tone="warning" title="Read out the code">
+        A landline can't take texts, so tell the customer the handover code now.
+      </Notice>
+    );
+  }
+  const booking = job.messages.findLast(({ kind }) => kind === "booking");
+  if (booking?.status !== "failed" && booking?.status !== "notSent") return null;
+  return (
+    <Notice tone="warning" title="The customer has not been texted">
+      The booking text was not sent{booking.reason && `, as ${TEXT_REASON_LABELS[booking.reason]}`}. Send them
+      the tracking link yourself, or read out the code.
+    </Notice>
+  );
+}

@@ -1,0 +1,66 @@
+import { isActiveStatus } from "@recovery/common/rules/job-steps";
+import {
+  BadgePoundSterling,
+  Check,
+  CircleX,
+  Pencil,
+  Printer,
+  RefreshCw,
+  Undo2,
+  UserRoundCheck,
+} from "lucide-react";
+
+import { DialogButton } from "../components/dialog-button";
+import { LinkButton } from "../components/link-button";
+import {
+  CancelDialog,
+  MarkDeliveredDialog,
+  OfferAgainDialog,
+  RaisePayDialog,
+  TakeBackDialog,
+} from "./job-dialogs";
+import { canChangePay, isFinished, isStranded } from "./job-states";
+import { ReassignDialog } from "./reassign-dialog";
+
+const hasTruck = (job) => isActiveStatus(job.status);
+const isUnfinished = (job) => !isFinished(job);
+
+const ACTIONS = [
+  { label: "Offer again", icon: RefreshCw, variant: "primary", Dialog: OfferAgainDialog, when: isStranded },
+  { label: "Raise the pay", icon: BadgePoundSterling, Dialog: RaisePayDialog, when: canChangePay },
+  {
+    label: "Give to an operator",
+    icon: UserRoundCheck,
+    Dialog: ReassignDialog,
+    when: (job) => isUnfinished(job) && !hasTruck(job),
+  },
+  { label: "Reassign", icon: UserRoundCheck, Dialog: ReassignDialog, when: hasTruck },
+  { label: "Take back", icon: Undo2, Dialog: TakeBackDialog, when: hasTruck },
+  { label: "Mark delivered", icon: Check, Dialog: MarkDeliveredDialog, when: hasTruck },
+  { label: "Cancel job", icon: CircleX, variant: "danger", Dialog: CancelDialog, when: isUnfinished },
+];
+
+export function JobActions({ job }) {
+  return (
+    <div className="cluster" role="group" aria-label="Job actions">
+      {ACTIONS.filter(({ when }) => when(job)).map(({ label, icon, variant, Dialog }) => (
+        <DialogButton
+          key={label}
+          icon={icon}
+          variant={variant}
+          dialog={(close) => <Dialog job={job} onClose={close} />}
+        >
+          {label}
+        </DialogButton>
+      ))}
+      {isUnfinished(job) && (
+        <LinkButton href={`/jobs/${job.id}/edit`} icon={Pencil}>
+          Edit
+        </LinkButton>
+      )}
+      <LinkButton href={`/jobs/${job.id}/record`} icon={Printer}>
+        Record
+      </LinkButton>
+    </div>
+  );
+}

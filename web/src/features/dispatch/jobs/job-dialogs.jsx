@@ -1,0 +1,140 @@
+import { readPounds } from "@recovery/common/rules/money";
+import {
+  cancellationSchema,
+  jobChangeSchema,
+  markDeliveredSchema,
+  releaseSchema,
+  reofferSchema,
+} from "@recovery/common/schemas/dispatch-jobs";
+import { checkForm, line } from "@recovery/common/schemas/fields";
+
+import { TextField } from "@/components/ui/field";
+import { serverNow } from "@/services/http";
+
+import { FormDialog } from "../forms/form-dialog";
+import { ExpiryField, PayField } from "../forms/offer-fields";
+import { checkTyped, expiryReader, poundsAsTyped, readOptionalPounds } from "../forms/typed-values";
+import { actOnJob, changeJob } from "../queries/jobs";
+import { describePay } from "./job-states";
+
+const loadedCancellationSchema = cancellationSchema.extend({
+  dropOff: line(200, "Say where the operator should leave the vehicle."),
+});
+
+export function CancelDialog({ job, onClose }) {
+  const isLoaded = job.status === "loaded";
+  return (
+    <FormDialog
+      title={`Cancel job ${job.reference}`}
+      lead={`The customer${job.operator ? ` and ${job.operator.name}` : ""} will be told. This can't be undone.`}
+      submitLabel="Cancel the job"
+      variant="danger"
+      done={`Job ${job.reference} cancelled`}
+      initial={{ reason: "", dropOff: "" }}
+      check={(values) => checkForm(isLoaded ? loadedCancellationSchema : cancellationSchema, values)}
+      onSubmit={(body) => actOnJob(job.id, "cancel", body)}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          <TextField label="Reason" multiline rows={2} {...form.field("reason")} />
+          {isLoaded && (
+            <TextField
+              label="Where to leave the vehicle"
+              hint="It is on the truck now."
+              {...form.field("dropOff")}
+            />
+          )}
+        </>
+      )}
+    </FormDialog>
+  );
+}
+
+export function TakeBackDialog({ job, onClose }) {
+  const next =
+    job.status === "loaded" ? "waits for you to find another truck" : "is offered to everyone else";
+  return (
+    <FormDialog
+      title={`Take back job ${job.reference}`}
+      lead={`${job.operator.name} earns nothing for it, and the job ${next}.`}
+      submitLabel="Take it back"
+      variant="danger"
+      done={`Job ${job.reference} taken back`}
+      initial={{ reason: "" }}
+      check={(values) => checkForm(releaseSchema, values)}
+      onSubmit={(body) => actOnJob(job.id, "release", body)}
+      onClose={onClose}
+    >
+      {(form) => (
+        <TextField
+          label="Reason"
+          multiline
+          rows={2}
+          hint="The operator sees this."
+          {...form.field("reason")}
+        />
+      )}
+    </FormDialog>
+  );
+}
+
+export function MarkDeliveredDialog({ job, onClose }) {
+  return (
+    <FormDialog
+      title={`Mark job ${job.reference} delivered`}
+      lead={`${job.operator.name} earns ${describePay(job)}. This can't be undone.`}
+      submitLabel="Mark it delivered"
+      done={`Job ${job.reference} delivered`}
+      initial={{ note: "" }}
+      check={(values) => checkForm(markDeliveredSchema, values)}
+      onSubmit={(body) => actOnJob(job.id, "deliver", body)}
+      onClose={onClose}
+    >
+      {(form) => (
+        <TextField label="How you know that it was delivered" multiline rows={2} {...form.field("note")} />
+      )}
+    </FormDialog>
+  );
+}
+
+export function RaisePayDialog({ job, onClose }) {
+  return (
+    <FormDialog
+      title={`Raise the pay for ${job.reference}`}
+      lead={`It pays ${describePay(job)} now.`}
+      submitLabel="Set the pay"
+      done="Pay changed"
+      initial={{ earningsPence: "" }}
+      check={(values) => checkTyped(jobChangeSchema, values, { earningsPence: readPounds })}
+      onSubmit={(body) => changeJob(job.id, body)}
+      onClose={onClose}
+    >
+      {(form) => <PayField form={form} />}
+    </FormDialog>
+  );
+}
+
+export function OfferAgainDialog({ job, onClose }) {
+  const readers = () => ({ earningsPence: readOptionalPounds, offerExpiresAt: expiryReader(serverNow()) });
+  const isFixed = job.type === "fixed";
+  return (
+    <FormDialog
+      title={`Offer job ${job.reference} again`}
+      lead={job.status === "handedBack" && "The pickup becomes the truck's last position."}
+      submitLabel="Offer it"
+      done={`Job ${job.reference} is on offer`}
+      initial={{ earningsPence: isFixed ? poundsAsTyped(job.earningsPence) : "", offerExpiresAt: "" }}
+      check={(values) => checkTyped(reofferSchema, values, readers())}
+      onSubmit={(body) => actOnJob(job.id, "reoffer", body)}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          {isFixed && <PayField form={form} />}
+          <ExpiryField form={form} type={job.type} />
+        </>
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,87 @@
+import { isActiveStatus } from "@recovery/common/rules/job-steps";
+import { POLL_MILLIS } from "@recovery/common/rules/live-events";
+import { useQuery } from "@tanstack/react-query";
+
+import { JobMap } from "@/components/map/job-map";
+import { Drawer, DrawerSection } from "@/components/ui/drawer";
+import { NumberPlate } from "@/components/ui/number-plate";
+import { Pill } from "@/components/ui/pill";
+import { useNow } from "@/hooks/use-now";
+
+import { Loaded } from "../components/loaded";
+import { jobQuery } from "../queries/jobs";
+import { JobQuotes } from "../quotes/job-quotes";
+import { JobReports } from "../reports/job-reports";
+import { CustomerPanel } from "./customer-panel";
+import { JobActions } from "./job-actions";
+import { JobAlerts } from "./job-alerts";
+import { JourneyFacts, VehicleFacts, WorkFacts } from "./job-facts";
+import { markersOfJob } from "./job-markers";
+import { JobPhotos } from "./job-photos";
+import { describePay } from "./job-states";
+import { JobStatus } from "./job-status";
+import { JobTimeline } from "./job-timeline";
+import "./job-drawer.css";
+
+export function JobDrawer({ id, onClose }) {
+  const query = useQuery(jobQuery(id));
+  const job = query.data;
+  return (
+    <Drawer
+      title={job ? `Job ${job.reference}` : "Job"}
+      badges={job && <JobStatus job={job} />}
+      onClose={onClose}
+    >
+      <Loaded query={query}>{() => <JobDetails job={job} />}</Loaded>
+    </Drawer>
+  );
+}
+
+function JobDetails({ job }) {
+  const now = useNow(POLL_MILLIS);
+  return (
+    <>
+      <p className="job-summary">
+        <span>
+          {job.make} {job.model}
+        </span>
+        <NumberPlate>{job.registration}</NumberPlate>
+        <span className="job-summary-pay">{describePay(job)}</span>
+      </p>
+      <JobAlerts job={job} />
+      <WorkFacts job={job} />
+      <JobActions job={job} />
+      {(job.quotes.length > 0 || (job.type === "quote" && !isActiveStatus(job.status))) && (
+        <DrawerSection title="Quotes">
+          <JobQuotes quotes={job.quotes} />
+        </DrawerSection>
+      )}
+      {job.reports.length > 0 && (
+        <DrawerSection title="Problem reports">
+          <JobReports reports={job.reports} />
+        </DrawerSection>
+      )}
+      <DrawerSection title="Customer">
+        <CustomerPanel job={job} />
+      </DrawerSection>
+      <DrawerSection title="Journey">
+        <div>
+          <JobMap label="Map of the job" markers={markersOfJob(job, now)} />
+        </div>
+        <JourneyFacts job={job} />
+      </DrawerSection>
+      <DrawerSection title="Vehicle">
+        <VehicleFacts job={job} />
+      </DrawerSection>
+      <DrawerSection
+        title="Photos"
+        aside={job.photosToCome > 0 && <Pill tone="warning">{job.photosToCome} still to come</Pill>}
+      >
+        <JobPhotos photos={job.photos} />
+      </DrawerSection>
+      <DrawerSection title="Timeline">
+        <JobTimeline job={job} />
+      </DrawerSection>
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { JOB_STATUS_LABELS } from "@recovery/common/rules/job-steps";
+import { TriangleAlert } from "lucide-react";
+
+import { Pill } from "@/components/ui/pill";
+
+import { STATUS_TONES } from "./job-states";
+
+export function JobStatus({ job }) {
+  return (
+    <span className="cluster">
+      <Pill tone={STATUS_TONES[job.status]}>{JOB_STATUS_LABELS[job.status]}</Pill>
+      {job.stalled && (
+        <Pill tone="danger" icon={TriangleAlert}>
+          Stalled
+        </Pill>
+      )}
+    </span>
+  );
+}

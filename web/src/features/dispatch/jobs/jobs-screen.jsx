@@ -1,0 +1,51 @@
+import { Search, Truck } from "lucide-react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+
+import { FilterChoice } from "../components/filter-choice";
+import { SearchBox } from "../components/search-box";
+import { useUrlFilter } from "../hooks/use-url-filter";
+import { Screen } from "../layout/screen";
+import { JobsTable } from "./jobs-table";
+import { NewJobButton } from "./new-job-button";
+
+const VIEWS = { live: "Live", active: "With a truck", ended: "Ended", all: "All" };
+
+export function JobsScreen() {
+  const [view, setView] = useUrlFilter("view", "live");
+  const [q, setQ] = useUrlFilter("q");
+
+  function showView(chosen) {
+    setQ("");
+    setView(chosen);
+  }
+
+  return (
+    <Screen title="Jobs" actions={<NewJobButton />}>
+      <div className="filters">
+        <FilterChoice labels={VIEWS} value={q ? "all" : view} onChange={showView} />
+        <SearchBox
+          label="Find a job"
+          placeholder="Reference, registration or phone"
+          value={q}
+          onSearch={setQ}
+        />
+      </div>
+      <JobsTable
+        label="Jobs"
+        filters={q ? { view: "all", q } : { view }}
+        empty={
+          q ? (
+            <EmptyState icon={Search} title="No job matches that">
+              Type the whole reference, registration or customer's phone number.
+            </EmptyState>
+          ) : (
+            <EmptyState icon={Truck} title="No jobs here">
+              Press New job when a customer rings.
+            </EmptyState>
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import { TRUCK_TYPE_LABELS } from "@recovery/common/rules/accounts";
+import { formatMiles, milesBetween } from "@recovery/common/rules/distance";
+import { pickupOf } from "@recovery/common/rules/job-steps";
+import { readPounds } from "@recovery/common/rules/money";
+import { reassignmentSchema } from "@recovery/common/schemas/dispatch-jobs";
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { FieldNote } from "@/components/ui/field";
+import { TwoLines } from "@/components/ui/table";
+
+import { Loaded } from "../components/loaded";
+import { SearchBox } from "../components/search-box";
+import { FormDialog } from "../forms/form-dialog";
+import { PayField } from "../forms/offer-fields";
+import { checkTyped, poundsAsTyped } from "../forms/typed-values";
+import { Presence } from "../operators/operator-status";
+import { actOnJob } from "../queries/jobs";
+import { operatorsQuery } from "../queries/operators";
+import "./reassign-dialog.css";
+
+const READERS = {
+  operatorId: (id) => (id ? { value: id } : { error: "Choose an operator." }),
+  earningsPence: readPounds,
+};
+
+export function ReassignDialog({ job, onClose }) {
+  return (
+    <FormDialog
+      title={`Give job ${job.reference} to an operator`}
+      lead={`Agree it with them first.${job.operator ? ` It is taken from ${job.operator.name}.` : ""}`}
+      submitLabel="Give them the job"
+      done={`Job ${job.reference} given to the operator`}
+      initial={{ operatorId: "", earningsPence: poundsAsTyped(job.earningsPence) }}
+      check={(values) => checkTyped(reassignmentSchema, values, READERS)}
+      onSubmit={(body) => actOnJob(job.id, "reassign", body)}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          <OperatorPicker job={job} {...form.field("operatorId")} />
+          <PayField form={form} />
+        </>
+      )}
+    </FormDialog>
+  );
+}
+
+/** Free operators first, those online before the rest, then by how near their home is. */
+function rankFor(job, operators) {
+  return operators
+    .filter(({ id }) => id !== job.operator?.id)
+    .map((operator) => ({
+      ...operator,
+      miles: milesBetween({ lat: operator.homeLat, lng: operator.homeLng }, pickupOf(job)),
+    }))
+    .sort(
+      (a, b) => Boolean(a.activeJobId) - Boolean(b.activeJobId) || b.online - a.online || a.miles - b.miles,
+    );
+}
+
+function OperatorPicker({ job, name, value, error, onChange }) {
+  const [q, setQ] = useState("");
+  const query = useQuery(operatorsQuery({ status: "approved", q }));
+  const operators = rankFor(job, query.data?.operators ?? []);
+
+  function search(typed) {
+    // The chosen operator may not be among the results, and nobody should get a job unseen.
+    onChange("");
+    setQ(typed);
+  }
+
+  return (
+    <>
+      <SearchBox label="Find an operator" placeholder="Name, plate or mobile" value={q} onSearch={search} />
+      <Loaded query={query}>
+        {({ nextCursor }) => (
+          <div className="operator-picker" role="radiogroup" aria-label="Operator">
+            {operators.map((operator) => (
+              <label key={operator.id}>
+                <input
+                  type="radio"
+                  name={name}
+                  checked={operator.id === value}
+                  disabled={Boolean(operator.activeJobId)}
+                  aria-invalid={Boolean(error)}
+                  onChange={() => onChange(operator.id)}
+                />
+                <TwoLines
+                  detail={`${TRUCK_TYPE_LABELS[operator.truckType]} · home ${formatMiles(operator.miles)} away`}
+                >
+                  <strong>{operator.name}</strong>
+                </TwoLines>
+                <Presence operator={operator} />
+              </label>
+            ))}
+            {operators.length === 0 && <p className="muted">No other approved operator matches.</p>}
+            {nextCursor && <p className="muted">There are more. Search to find them.</p>}
+          </div>
+        )}
+      </Loaded>
+      <FieldNote error={error} />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+.desk-brand {
+  display: flex;
+  align-items: center;
+  gap: var(--space-sm);
+}
+
+.desk-brand-mark {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 40px;
+  height: 40px;
+  border-radius: var(--radius-sm);
+  background: var(--gradient-action);
+  color: var(--colour-text-on-bright);
+}
+
+.desk-brand-name {
+  display: grid;
+  line-height: 1.25;
+}
+
+.desk-brand-name strong {
+  font-weight: 800;
+}

@@ -1,0 +1,105 @@
+.desk {
+  display: grid;
+  grid-template: minmax(0, 1fr) / 14.5rem minmax(0, 1fr);
+  height: 100dvh;
+}
+
+.desk-main {
+  display: flex;
+  flex-direction: column;
+  min-height: 0;
+}
+
+.desk-panes {
+  display: grid;
+  flex: 1;
+  grid-template: minmax(0, 1fr) / minmax(0, 1fr);
+  min-height: 0;
+}
+
+.desk-panes[data-drawer="true"] {
+  grid-template-columns: minmax(0, 1fr) clamp(30rem, 40vw, 40rem);
+}
+
+.desk-screen {
+  --gutter: var(--space-xl);
+
+  position: relative;
+  overflow-y: auto;
+  outline-offset: -2px;
+  container-type: inline-size;
+  scroll-padding-block: var(--space-xxl) 8rem;
+}
+
+.screen {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: var(--space-lg);
+  max-width: 100rem;
+  padding: var(--space-lg) var(--gutter);
+}
+
+.screen-head {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: var(--space-sm);
+}
+
+.screen-head > :first-child {
+  display: grid;
+  flex: 1 1 10rem;
+  gap: var(--space-xxs);
+}
+
+.skip-link {
+  position: fixed;
+  top: var(--space-xs);
+  left: var(--space-xs);
+  z-index: 10;
+  padding: var(--space-sm);
+  border-radius: var(--radius-sm);
+  background: var(--colour-panel);
+}
+
+.skip-link:not(:focus) {
+  translate: 0 -200%;
+}
+
+.toaster {
+  position: fixed;
+  bottom: var(--space-lg);
+  left: 50%;
+  z-index: 10;
+  width: max-content;
+  max-width: min(34rem, 100vw - var(--space-xl));
+  border-radius: var(--radius-sm);
+  background: var(--colour-panel);
+  box-shadow: var(--elevation-floating);
+  translate: -50%;
+}
+
+.toaster .notice {
+  padding-block: var(--space-xxs);
+}
+
+@media screen and (width < 72rem) {
+  .desk-panes[data-drawer="true"] {
+    grid-template-columns: minmax(0, 1fr);
+  }
+
+  .desk-panes[data-drawer="true"] .desk-screen {
+    display: none;
+  }
+}
+
+@media screen and (width < 50rem) {
+  .desk {
+    grid-template: auto minmax(0, 1fr) / minmax(0, 1fr);
+  }
+
+  .desk-screen {
+    --gutter: var(--space-md);
+  }
+}

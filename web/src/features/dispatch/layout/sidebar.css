@@ -1,0 +1,105 @@
+.sidebar {
+  display: grid;
+  grid-template: auto 1fr auto / minmax(0, 1fr);
+  gap: var(--space-lg);
+  padding: var(--space-lg) var(--space-sm) var(--space-sm);
+  overflow-y: auto;
+  border-right: 1px solid var(--colour-edge);
+  background: var(--colour-card);
+}
+
+.sidebar .desk-brand {
+  padding-left: var(--space-xxs);
+}
+
+.sidebar nav {
+  display: flex;
+  flex-direction: column;
+  gap: var(--space-xxs);
+}
+
+.sidebar nav a {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: var(--space-sm);
+  min-height: var(--tap-control);
+  padding-inline: var(--space-sm);
+  border-radius: var(--radius-sm);
+  outline-offset: -2px;
+  color: var(--colour-text-soft);
+  font-weight: 700;
+  text-decoration: none;
+  white-space: nowrap;
+}
+
+.sidebar nav a:hover {
+  background: var(--colour-wash);
+}
+
+.sidebar nav a[aria-current] {
+  background: var(--colour-cyan-wash);
+  color: var(--colour-cyan);
+}
+
+.sidebar-count {
+  min-width: 1.5rem;
+  margin-left: auto;
+  padding: 1px 7px;
+  border-radius: var(--radius-pill);
+  background: var(--tone);
+  color: var(--colour-text-on-bright);
+  font-size: var(--type-small);
+  font-weight: 800;
+  text-align: center;
+}
+
+.sidebar-foot {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-items: center;
+  gap: var(--space-xxs);
+  padding: var(--space-sm) 0 0 var(--space-xs);
+  border-top: 1px solid var(--colour-edge);
+}
+
+.sidebar-foot .press {
+  grid-area: 1 / 2 / span 2;
+}
+
+.sidebar-email {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+@media (width < 50rem) {
+  .sidebar {
+    grid-template: auto auto / minmax(0, 1fr) auto;
+    gap: var(--space-xxs);
+    padding: var(--space-xs) var(--space-sm);
+    border-right: 0;
+    border-bottom: 1px solid var(--colour-edge);
+  }
+
+  .sidebar nav {
+    flex-direction: row;
+    grid-area: 2 / 1 / auto / -1;
+    overflow-x: auto;
+  }
+
+  .sidebar nav a {
+    gap: var(--space-xs);
+  }
+
+  .sidebar-foot {
+    display: flex;
+    padding: 0;
+    border: 0;
+  }
+
+  .sidebar nav svg,
+  .sidebar-email {
+    display: none;
+  }
+}

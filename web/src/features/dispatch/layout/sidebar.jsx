@@ -1,0 +1,74 @@
+import { useQuery } from "@tanstack/react-query";
+import { LogOut, Radio, RefreshCw, WifiOff } from "lucide-react";
+import { Link, useLocation } from "wouter";
+
+import { Button } from "@/components/ui/button";
+import { Pill } from "@/components/ui/pill";
+
+import { useLiveUpdates } from "../hooks/use-live-updates";
+import { ATTENTION_KINDS } from "../overview/attention-kinds";
+import { attentionQuery } from "../queries/attention";
+import { signOut } from "../queries/staff";
+import { useSessionStore } from "../state/session-store";
+import { useWaitingCalls } from "../support/use-waiting-calls";
+import { Brand } from "./brand";
+import { SECTIONS } from "./sections";
+import "./sidebar.css";
+
+export function Sidebar() {
+  const [path] = useLocation();
+  const email = useSessionStore((session) => session.staff?.email);
+  const attention = useQuery(attentionQuery);
+  const counts = { ...countBySection(attention.data?.counts), "/support": useWaitingCalls().length };
+  const currentPath = `/${path.split("/")[1]}`;
+
+  return (
+    <header className="sidebar">
+      <Brand />
+      <nav aria-label="Sections">
+        {SECTIONS.map(({ path: href, label, icon: Icon }) => (
+          <Link key={href} href={href} aria-current={href === currentPath ? "page" : undefined}>
+            <Icon size={18} aria-hidden />
+            {label}
+            {counts[href] > 0 && (
+              <span className="sidebar-count" data-tone={href === "/support" ? "danger" : "warning"}>
+                {counts[href]}
+                <span className="unseen"> waiting</span>
+              </span>
+            )}
+          </Link>
+        ))}
+      </nav>
+      <div className="sidebar-foot">
+        <Connection isReachable={!attention.isError} />
+        <span className="sidebar-email muted">{email}</span>
+        <Button variant="quiet" icon={LogOut} aria-label="Sign out" title="Sign out" onClick={signOut} />
+      </div>
+    </header>
+  );
+}
+
+function countBySection(countsByKind = {}) {
+  const counts = { "/": 0 };
+  for (const [kind, { section }] of Object.entries(ATTENTION_KINDS)) {
+    counts[section] = (counts[section] ?? 0) + (countsByKind[kind] ?? 0);
+    counts["/"] += countsByKind[kind] ?? 0;
+  }
+  return counts;
+}
+
+function Connection({ isReachable }) {
+  const isLive = useLiveUpdates();
+  const [tone, icon, label] = !isReachable
+    ? ["danger", WifiOff, "No connection"]
+    : isLive
+      ? ["good", Radio, "Live"]
+      : ["warning", RefreshCw, "Updating slowly"];
+  return (
+    <span role="status">
+      <Pill tone={tone} icon={icon}>
+        {label}
+      </Pill>
+    </span>
+  );
+}

@@ -1,0 +1,6 @@
+import { mountPage } from "@/services/mount-page";
+
+import { OfficeApp } from "./office-app";
+import { queryClient } from "./queries/query-client";
+
+mountPage(<OfficeApp />, queryClient);

@@ -1,0 +1,70 @@
+.stack {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: start;
+  gap: var(--space-sm);
+}
+
+.cluster {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: var(--space-xs);
+}
+
+.cluster[data-align="end"] {
+  justify-content: flex-end;
+}
+
+.cluster[data-align="apart"] {
+  justify-content: space-between;
+}
+
+.bare-list {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+.unbroken {
+  white-space: nowrap;
+}
+
+.toned {
+  color: var(--tone);
+  font-weight: 700;
+}
+
+/* A code that is read out over the phone. */
+.spoken-code {
+  font-size: var(--type-title);
+  font-weight: 800;
+  font-variant-numeric: tabular-nums;
+  letter-spacing: 0.14em;
+  line-height: 1.2;
+}
+
+.filters {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: end;
+  justify-content: space-between;
+  gap: var(--space-sm);
+}
+
+.search-box {
+  position: relative;
+  flex: 0 1 20rem;
+}
+
+.search-box svg {
+  position: absolute;
+  top: 50%;
+  left: var(--space-sm);
+  color: var(--colour-text-muted);
+  translate: 0 -50%;
+}
+
+.search-box .field-box {
+  padding-left: var(--space-xxl);
+}

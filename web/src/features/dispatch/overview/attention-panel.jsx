@@ -1,0 +1,62 @@
+import { useQuery } from "@tanstack/react-query";
+import { CircleCheck } from "lucide-react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { TwoLines } from "@/components/ui/table";
+
+import { DrawerLink } from "../components/drawer-link";
+import { Loaded } from "../components/loaded";
+import { Elapsed } from "../components/times";
+import { attentionQuery } from "../queries/attention";
+import { ATTENTION_KINDS } from "./attention-kinds";
+
+export function AttentionPanel() {
+  const query = useQuery(attentionQuery);
+  return (
+    <section className="overview-part" aria-label="Needs attention">
+      <h2>Needs attention</h2>
+      <Loaded query={query}>{(attention) => <AttentionList {...attention} />}</Loaded>
+    </section>
+  );
+}
+
+function AttentionList({ items, counts }) {
+  if (items.length === 0) {
+    return (
+      <EmptyState icon={CircleCheck} title="All clear">
+        Stalled jobs, quotes, reports and new operators will show here.
+      </EmptyState>
+    );
+  }
+  const byUrgency = Object.keys(ATTENTION_KINDS).flatMap((kind) =>
+    items.filter((item) => item.kind === kind),
+  );
+  const unlisted = Object.values(counts).reduce((sum, count) => sum + count, 0) - items.length;
+  return (
+    <ul className="attention bare-list">
+      {byUrgency.map((item) => (
+        <AttentionItem key={`${item.kind}-${item.id}`} item={item} />
+      ))}
+      {unlisted > 0 && <li className="muted">{unlisted} more will show as these are cleared.</li>}
+    </ul>
+  );
+}
+
+function AttentionItem({ item: { kind, label, since, jobId, operatorId } }) {
+  const { title, icon: Icon, tone } = ATTENTION_KINDS[kind];
+  return (
+    <li data-tone={tone}>
+      <DrawerLink kind={jobId ? "job" : "operator"} id={jobId ?? operatorId}>
+        <span className="attention-icon">
+          <Icon size={18} aria-hidden />
+        </span>
+        <TwoLines detail={label}>
+          <strong>{title}</strong>
+        </TwoLines>
+        <span className="muted unbroken">
+          <Elapsed since={since} />
+        </span>
+      </DrawerLink>
+    </li>
+  );
+}

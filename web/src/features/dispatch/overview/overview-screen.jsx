@@ -1,0 +1,33 @@
+import { Truck } from "lucide-react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+
+import { JobsTable } from "../jobs/jobs-table";
+import { NewJobButton } from "../jobs/new-job-button";
+import { Screen } from "../layout/screen";
+import { AttentionPanel } from "./attention-panel";
+import { TrucksMap } from "./trucks-map";
+import "./overview.css";
+
+export function OverviewScreen() {
+  return (
+    <Screen title="Overview" actions={<NewJobButton />}>
+      <div className="overview-pair">
+        <AttentionPanel />
+        <TrucksMap />
+      </div>
+      <div className="stack">
+        <h2>Live jobs</h2>
+        <JobsTable
+          label="Live jobs"
+          filters={{ view: "live" }}
+          empty={
+            <EmptyState icon={Truck} title="No live jobs">
+              Press New job when a customer rings.
+            </EmptyState>
+          }
+        />
+      </div>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+.overview-pair {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 24rem), 1fr));
+  gap: var(--space-lg);
+}
+
+.overview-part {
+  display: flex;
+  flex-direction: column;
+  gap: var(--space-sm);
+}
+
+.overview-part > :last-child {
+  flex: 1 1 auto;
+  border-radius: var(--radius-md);
+}
+
+.overview-part > .job-map {
+  height: 21rem;
+}
+
+.attention {
+  max-height: 21rem;
+  overflow-y: auto;
+  border: 1px solid var(--colour-edge);
+  background: var(--colour-card);
+}
+
+.attention li {
+  border-bottom: 1px solid var(--colour-edge);
+}
+
+.attention a,
+.attention li.muted {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr) auto;
+  align-items: center;
+  gap: var(--space-sm);
+  padding: var(--space-xs) var(--space-md) var(--space-xs) var(--space-sm);
+}
+
+.attention a {
+  outline-offset: -2px;
+  color: inherit;
+  text-decoration: none;
+}
+
+.attention a:hover {
+  background: var(--colour-wash);
+}
+
+.attention-icon {
+  display: grid;
+  place-items: center;
+  width: var(--space-xxl);
+  height: var(--space-xxl);
+  border-radius: var(--radius-sm);
+  background: var(--tone-wash);
+  color: var(--tone);
+}

@@ -1,0 +1,3 @@
+import { readDesk } from "./desk-api";
+
+export const attentionQuery = { queryKey: ["attention"], queryFn: () => readDesk("/attention") };

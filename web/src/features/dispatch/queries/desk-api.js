@@ -1,0 +1,32 @@
+import { request } from "@/services/http";
+
+import { expireSession, useSessionStore } from "../state/session-store";
+import { queryClient } from "./query-client";
+
+/** Runs `send` with the staff token, and returns to sign-in when the server no longer takes it. */
+export async function withStaffToken(send) {
+  const { token } = useSessionStore.getState();
+  try {
+    return await send(token);
+  } catch (error) {
+    if (error.status === 401) expireSession(token);
+    throw error;
+  }
+}
+
+export function readDesk(path, filters = {}) {
+  const search = new URLSearchParams(Object.entries(filters).filter(([, value]) => value)).toString();
+  return withStaffToken((token) => request(`/dispatch${path}${search && `?${search}`}`, { token }));
+}
+
+/** Settles once the screen shows the result. A refusal refreshes too, since it means that the screen was behind. */
+export async function writeDesk(path, body = {}, method = "POST") {
+  try {
+    const reply = await withStaffToken((token) => request(`/dispatch${path}`, { method, body, token }));
+    await queryClient.invalidateQueries();
+    return reply;
+  } catch (error) {
+    queryClient.invalidateQueries();
+    throw error;
+  }
+}

@@ -1,0 +1,24 @@
+import { readDesk, writeDesk } from "./desk-api";
+
+export function operatorsQuery(filters) {
+  return { queryKey: ["operators", "list", filters], queryFn: () => readDesk("/operators", filters) };
+}
+
+export function operatorQuery(id) {
+  return {
+    queryKey: ["operators", "detail", id],
+    queryFn: async () => (await readDesk(`/operators/${encodeURIComponent(id)}`)).operator,
+  };
+}
+
+export function setOperatorStatus(id, change) {
+  return writeDesk(`/operators/${id}/status`, change);
+}
+
+export function markProfileChecked(id) {
+  return writeDesk(`/operators/${id}/review`);
+}
+
+export function issueResetCode(id) {
+  return writeDesk(`/operators/${id}/reset-code`);
+}

@@ -1,0 +1,58 @@
+import { TRUCK_TYPE_LABELS } from "@recovery/common/rules/accounts";
+import { formatPounds } from "@recovery/common/rules/money";
+import { QUOTE_STATUS_LABELS } from "@recovery/common/rules/quotes";
+import { formatSpan, MINUTE } from "@recovery/common/rules/time-spans";
+
+import { Pill } from "@/components/ui/pill";
+import { TwoLines } from "@/components/ui/table";
+
+import { ActionButton } from "../components/action-button";
+import { DrawerLink } from "../components/drawer-link";
+import { acceptQuote, declineQuote } from "../queries/quotes";
+
+export function QuoteOperator({ quote: { operatorId, operator } }) {
+  return (
+    <TwoLines detail={`${TRUCK_TYPE_LABELS[operator.truckType]} · ${operator.truckPlate}`}>
+      <DrawerLink kind="operator" id={operatorId}>
+        {operator.name}
+      </DrawerLink>
+    </TwoLines>
+  );
+}
+
+export function QuoteTerms({ quote }) {
+  return (
+    <TwoLines detail={`there in ${formatSpan(quote.etaMinutes * MINUTE)}`}>
+      <strong>{formatPounds(quote.pricePence)}</strong>
+    </TwoLines>
+  );
+}
+
+/** Accept and Decline while the quote is pending, and its outcome afterwards. */
+export function QuoteDecision({ quote: { id, status, operator, job, pricePence } }) {
+  if (status !== "pending") {
+    return <Pill tone={status === "accepted" ? "good" : "neutral"}>{QUOTE_STATUS_LABELS[status]}</Pill>;
+  }
+  const subject = `${operator.name}'s quote of ${formatPounds(pricePence)}`;
+  return (
+    <div className="cluster" data-align="end">
+      {operator.busy && <span className="muted">On another job</span>}
+      <ActionButton
+        aria-label={`Accept ${subject}`}
+        disabled={operator.busy}
+        action={() => acceptQuote(id)}
+        done={`Job ${job.reference} given to ${operator.name}`}
+      >
+        Accept
+      </ActionButton>
+      <ActionButton
+        variant="quiet"
+        aria-label={`Decline ${subject}`}
+        action={() => declineQuote(id)}
+        done="Quote declined"
+      >
+        Decline
+      </ActionButton>
+    </div>
+  );
+}

@@ -1,0 +1,54 @@
+import { QUOTE_STATUS_LABELS } from "@recovery/common/rules/quotes";
+import { BadgePoundSterling } from "lucide-react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { TwoLines } from "@/components/ui/table";
+
+import { DrawerLink } from "../components/drawer-link";
+import { FilterChoice } from "../components/filter-choice";
+import { PagedTable } from "../components/paged-table";
+import { Age } from "../components/times";
+import { useUrlFilter } from "../hooks/use-url-filter";
+import { Screen } from "../layout/screen";
+import { quotesQuery } from "../queries/quotes";
+import { QuoteDecision, QuoteOperator, QuoteTerms } from "./quote-parts";
+
+const COLUMNS = [
+  {
+    heading: "Job",
+    cell: ({ jobId, job }) => (
+      <TwoLines detail={`${job.make} ${job.model} to ${job.destTown}`}>
+        <DrawerLink kind="job" id={jobId} fillsRow>
+          {job.reference}
+        </DrawerLink>
+      </TwoLines>
+    ),
+  },
+  { heading: "Quote", cell: (quote) => <QuoteTerms quote={quote} /> },
+  { heading: "Operator", cell: (quote) => <QuoteOperator quote={quote} /> },
+  { heading: "Sent", minor: true, cell: (quote) => <Age of={quote.createdAt} /> },
+  { heading: "Decision", end: true, cell: (quote) => <QuoteDecision quote={quote} /> },
+];
+
+export function QuotesScreen() {
+  const [status, setStatus] = useUrlFilter("status", "pending");
+  return (
+    <Screen title="Quotes" lead="Accepting a quote gives that operator the job and declines the others.">
+      <div className="filters">
+        <FilterChoice labels={QUOTE_STATUS_LABELS} value={status} onChange={setStatus} />
+      </div>
+      <PagedTable
+        label="Quotes"
+        queryFor={quotesQuery}
+        filters={{ status }}
+        rowsKey="quotes"
+        columns={COLUMNS}
+        empty={
+          <EmptyState icon={BadgePoundSterling} title={`No ${status} quotes`}>
+            Operators quote for a job that is created with Ask for quotes.
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

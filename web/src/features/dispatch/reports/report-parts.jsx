@@ -1,0 +1,55 @@
+import { PROBLEM_LABELS } from "@recovery/common/rules/job-steps";
+import { resolutionSchema } from "@recovery/common/schemas/dispatch-jobs";
+import { checkForm } from "@recovery/common/schemas/fields";
+
+import { TextField } from "@/components/ui/field";
+import { Pill } from "@/components/ui/pill";
+import { TwoLines } from "@/components/ui/table";
+
+import { DialogButton } from "../components/dialog-button";
+import { FormDialog } from "../forms/form-dialog";
+import { resolveReport } from "../queries/reports";
+
+export function ReportProblem({ report }) {
+  return (
+    <div className="two-lines">
+      <div className="cluster">
+        <strong>{PROBLEM_LABELS[report.category]}</strong>
+        {report.handBack && <Pill tone="warning">Handed back</Pill>}
+        {report.photoId && <Pill>With a photo</Pill>}
+      </div>
+      {report.text && <p className="soft">{report.text}</p>}
+    </div>
+  );
+}
+
+export function ReportResolution({ report }) {
+  if (!report.resolvedAt) {
+    return (
+      <DialogButton dialog={(close) => <ResolveDialog report={report} onClose={close} />}>
+        Resolve
+      </DialogButton>
+    );
+  }
+  return (
+    <TwoLines detail={report.resolutionNote}>
+      <Pill tone="good">Resolved</Pill>
+    </TwoLines>
+  );
+}
+
+function ResolveDialog({ report, onClose }) {
+  return (
+    <FormDialog
+      title={`Resolve the report on ${report.reference}`}
+      submitLabel="Mark as resolved"
+      done="Report resolved"
+      initial={{ note: "" }}
+      check={(values) => checkForm(resolutionSchema, values)}
+      onSubmit={(resolution) => resolveReport(report.id, resolution)}
+      onClose={onClose}
+    >
+      {(form) => <TextField label="What was done (optional)" multiline rows={3} {...form.field("note")} />}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,54 @@
+import { Flag } from "lucide-react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { TwoLines } from "@/components/ui/table";
+
+import { DrawerLink } from "../components/drawer-link";
+import { FilterChoice } from "../components/filter-choice";
+import { PagedTable } from "../components/paged-table";
+import { Age } from "../components/times";
+import { useUrlFilter } from "../hooks/use-url-filter";
+import { Screen } from "../layout/screen";
+import { reportsQuery } from "../queries/reports";
+import { ReportProblem, ReportResolution } from "./report-parts";
+
+const FILTERS = { open: "Open", resolved: "Resolved" };
+
+const COLUMNS = [
+  {
+    heading: "Job",
+    cell: (report) => (
+      <TwoLines detail={<Age of={report.createdAt} />}>
+        <DrawerLink kind="job" id={report.jobId} fillsRow>
+          {report.reference}
+        </DrawerLink>
+      </TwoLines>
+    ),
+  },
+  { heading: "Operator", cell: (report) => report.operatorName },
+  { heading: "Problem", cell: (report) => <ReportProblem report={report} /> },
+  { heading: "Outcome", cell: (report) => <ReportResolution report={report} /> },
+];
+
+export function ReportsScreen() {
+  const [status, setStatus] = useUrlFilter("status", "open");
+  return (
+    <Screen title="Problem reports">
+      <div className="filters">
+        <FilterChoice labels={FILTERS} value={status} onChange={setStatus} />
+      </div>
+      <PagedTable
+        label="Problem reports"
+        queryFor={reportsQuery}
+        filters={{ status }}
+        rowsKey="reports"
+        columns={COLUMNS}
+        empty={
+          <EmptyState icon={Flag} title={`No ${status} reports`}>
+            Operators report problems from the job on their phone.
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { checkForm, paragraph } from "@recovery/common/schemas/fields";
+import { supportCallChangeSchema } from "@recovery/common/schemas/support";
+
+import { TextField } from "@/components/ui/field";
+import { Pill } from "@/components/ui/pill";
+
+import { ActionButton } from "../components/action-button";
+import { DialogButton } from "../components/dialog-button";
+import { FormDialog } from "../forms/form-dialog";
+import { changeCall } from "../queries/support";
+import { useSessionStore } from "../state/session-store";
+
+const callBackClosingSchema = supportCallChangeSchema.extend({
+  note: paragraph(500, "Say what was agreed, for the next shift."),
+});
+
+export function CallActions({ call }) {
+  const staffId = useSessionStore((session) => session.staff?.id);
+  if (call.status === "closed") return null;
+  const isOpen = call.status === "open";
+  const isMine = !isOpen && call.claimedBy?.id === staffId;
+
+  return (
+    <div className="call-actions cluster">
+      {isOpen ? (
+        <ActionButton variant="primary" action={() => changeCall(call.id, { status: "claimed" })}>
+          Claim
+        </ActionButton>
+      ) : (
+        <Pill tone="info">Claimed by {isMine ? "you" : (call.claimedBy?.email ?? "a former colleague")}</Pill>
+      )}
+      {isMine && (
+        <ActionButton variant="quiet" action={() => changeCall(call.id, { status: "open" })}>
+          Put back
+        </ActionButton>
+      )}
+      {(isOpen || isMine || !call.claimedBy) && (
+        <DialogButton dialog={(close) => <CloseCallDialog call={call} onClose={close} />}>Close</DialogButton>
+      )}
+    </div>
+  );
+}
+
+function CloseCallDialog({ call, onClose }) {
+  const isCallBack = call.kind === "callback";
+  return (
+    <FormDialog
+      title={`Close the ${isCallBack ? "call back for" : "call from"} ${call.operator.name}`}
+      submitLabel="Close request"
+      done="Closed"
+      initial={{ status: "closed", note: "" }}
+      check={(values) => checkForm(isCallBack ? callBackClosingSchema : supportCallChangeSchema, values)}
+      onSubmit={(change) => changeCall(call.id, change)}
+      onClose={onClose}
+    >
+      {(form) => (
+        <TextField label="Note" multiline rows={3} hint="Only staff see this." {...form.field("note")} />
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,43 @@
+import { OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
+import { describeOffset } from "@recovery/common/rules/distance";
+import { JOB_STATUS_LABELS, pickupOf } from "@recovery/common/rules/job-steps";
+
+import { JobMap } from "@/components/map/job-map";
+import { Pill } from "@/components/ui/pill";
+
+import { describePoint } from "../components/describe-point";
+import { DrawerLink } from "../components/drawer-link";
+
+export function AccountWarning({ operator: { status } }) {
+  return (
+    status !== "approved" && (
+      <Pill tone="warning">Account {OPERATOR_STATUS_LABELS[status].toLowerCase()}</Pill>
+    )
+  );
+}
+
+export function CallJob({ call: { job, jobId, step } }) {
+  if (!job) return "Not on a job";
+  return (
+    <>
+      <DrawerLink kind="job" id={jobId}>
+        Job {job.reference}
+      </DrawerLink>{" "}
+      · {job.make} {job.model} · {JOB_STATUS_LABELS[step ?? job.status]}
+    </>
+  );
+}
+
+export function CallPosition({ call }) {
+  if (call.lat == null) return "Their phone gave no position";
+  const offset = call.job && `${describeOffset(pickupOf(call.job), call)} of the pickup`;
+  return [offset, describePoint(call)].filter(Boolean).join(" · ");
+}
+
+export function CallMap({ call: { lat, lng, job, operator } }) {
+  const markers = [
+    lat != null && { id: "caller", kind: "truck", lat, lng, label: operator.truckPlate },
+    job && { id: "pickup", kind: "pickup", ...pickupOf(job), label: "Pickup" },
+  ].filter(Boolean);
+  return markers.length > 0 && <JobMap label="Map of the caller" markers={markers} />;
+}

@@ -1,0 +1,36 @@
+import { MINUTE, SECOND, toMillis } from "@recovery/common/rules/time-spans";
+
+const RINGS_FOR_MILLIS = 30 * SECOND;
+const CALLING_FOR_MILLIS = 2 * MINUTE;
+const CALL_SHOWN_FOR_MILLIS = 15 * MINUTE;
+
+const sinceReceived = (call, now) => now - toMillis(call.receivedAt);
+
+/** A phone with no data can still dial, so word of a call may arrive long after the call itself. */
+export function isCallingNow(call, now) {
+  return call.kind === "call" && !call.late && sinceReceived(call, now) < CALLING_FOR_MILLIS;
+}
+
+export function isRinging(call, now) {
+  return call.status === "open" && isCallingNow(call, now) && sinceReceived(call, now) < RINGS_FOR_MILLIS;
+}
+
+/** A call back waits until it is closed. A plain call leaves the top of the screen by itself. */
+export function isWaiting(call, now) {
+  return call.kind === "callback" || sinceReceived(call, now) < CALL_SHOWN_FOR_MILLIS;
+}
+
+/** Whoever is on the line comes first, then call backs that nobody has, longest wait first. */
+export function byUrgency(now) {
+  const rank = (call) => {
+    if (isCallingNow(call, now)) return 0;
+    if (call.kind === "call") return 3;
+    return call.status === "open" ? 1 : 2;
+  };
+  return (a, b) => rank(a) - rank(b) || toMillis(a.at) - toMillis(b.at);
+}
+
+export function callHeading(call, now) {
+  if (call.kind === "callback") return "Call back";
+  return isCallingNow(call, now) ? "Calling now" : "Earlier call";
+}

@@ -1,0 +1,128 @@
+.calls-strip {
+  position: relative;
+  display: grid;
+  flex: none;
+  grid-template-columns: minmax(0, 1fr);
+  gap: var(--space-xs);
+  max-height: 46dvh;
+  overflow-y: auto;
+  container-type: inline-size;
+}
+
+.calls-strip:has(.call-card) {
+  padding: var(--space-sm);
+  border-bottom: 1px solid var(--colour-edge);
+  background: var(--colour-ground);
+}
+
+/* It floats, so that the first click, which removes it, moves nothing under the pointer. */
+.calls-muted {
+  position: fixed;
+  right: var(--space-sm);
+  bottom: var(--space-sm);
+  z-index: 5;
+  display: flex;
+  align-items: center;
+  gap: var(--space-xs);
+  margin-left: var(--space-sm);
+  padding: var(--space-xs) var(--space-sm);
+  border: 1px solid var(--colour-warning);
+  border-radius: var(--radius-pill);
+  background: var(--colour-panel);
+  color: var(--colour-warning);
+  font-size: var(--type-small);
+  pointer-events: none;
+}
+
+.call-card {
+  display: flex;
+  align-items: center;
+  gap: var(--space-sm) var(--space-md);
+  padding: var(--space-xs) var(--space-sm) var(--space-xs) var(--space-md);
+  border: 1px solid color-mix(in srgb, var(--tone) 55%, transparent);
+  border-radius: var(--radius-md);
+  background: color-mix(in srgb, var(--tone) 8%, var(--colour-ground-raised));
+}
+
+.call-card-icon {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: var(--tap-control);
+  height: var(--tap-control);
+  border-radius: 50%;
+  background: var(--tone);
+  color: var(--colour-text-on-bright);
+}
+
+.call-card-icon[data-ringing="true"] {
+  animation: call-ripple 1.2s ease-out infinite;
+}
+
+@keyframes call-ripple {
+  from {
+    box-shadow: 0 0 0 0 var(--tone);
+  }
+
+  to {
+    box-shadow: 0 0 0 14px transparent;
+  }
+}
+
+.call-card-text {
+  display: flex;
+  flex: 1 1 14rem;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 2px var(--space-md);
+  min-width: 0;
+}
+
+.call-card-text > :first-child,
+.call-card[data-live="true"] .call-card-text > * {
+  flex-basis: 100%;
+}
+
+.call-card-caller {
+  font-weight: 700;
+}
+
+.call-card-caller > :first-child {
+  color: var(--colour-text);
+}
+
+.call-card[data-live="true"] .call-card-caller > a {
+  font-size: var(--type-heading);
+}
+
+.call-card .job-map {
+  flex: 0 0 21rem;
+  height: 11rem;
+  min-height: 0;
+  border-radius: var(--radius-sm);
+}
+
+.call-actions .pill {
+  white-space: normal;
+}
+
+@container (width < 56rem) {
+  .call-card {
+    flex-wrap: wrap;
+  }
+
+  .call-card .job-map {
+    flex-basis: 100%;
+  }
+}
+
+@container (width < 30rem) {
+  .call-card-icon {
+    display: none;
+  }
+
+  .call-card .call-actions,
+  .call-card .call-actions .press {
+    flex-grow: 1;
+  }
+}

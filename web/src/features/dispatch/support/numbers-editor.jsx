@@ -1,0 +1,75 @@
+import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
+import { checkForm } from "@recovery/common/schemas/fields";
+import { supportSettingsSchema } from "@recovery/common/schemas/support";
+import { Plus } from "lucide-react";
+
+import { Button } from "@/components/ui/button";
+import { FieldGrid, FieldNote } from "@/components/ui/field";
+
+import { FormRefusal } from "../forms/form-refusal";
+import { PhoneField } from "../forms/phone-field";
+import { useForm } from "../hooks/use-form";
+import { saveSupportNumbers } from "../queries/support";
+import { showToast } from "../state/toast-store";
+import { RotaRow } from "./rota-row";
+import { RotaWeek } from "./rota-week";
+import "./numbers-editor.css";
+
+const NIGHT_LINE = { days: [1, 2, 3, 4, 5, 6, 7], from: "22:00", to: "06:00", phone: "" };
+
+function asTyped({ phone, backupPhone, rota }) {
+  return {
+    phone: formatPhoneNumber(phone),
+    backupPhone: backupPhone ? formatPhoneNumber(backupPhone) : "",
+    rota: rota.map((row) => ({ ...row, phone: formatPhoneNumber(row.phone) })),
+  };
+}
+
+export function NumbersEditor({ saved }) {
+  const form = useForm({
+    draftKey: "support-numbers",
+    initial: asTyped(saved),
+    check: (values) => checkForm(supportSettingsSchema, values),
+    onSubmit: async (settings) => {
+      await saveSupportNumbers(settings);
+      showToast("Saved. Operators' phones are picking up the new numbers.");
+    },
+  });
+  const { rota } = form.values;
+
+  return (
+    <>
+      <RotaWeek saved={saved} draft={form.isChanged ? form.data : undefined} />
+      <form className="panel stack" noValidate onSubmit={form.submit}>
+        <h2>Numbers and rota</h2>
+        <FieldGrid>
+          <PhoneField label="Main number" {...form.field("phone")} />
+          <PhoneField
+            label="Backup number"
+            hint="Offered when nobody answers."
+            {...form.field("backupPhone")}
+          />
+        </FieldGrid>
+        {rota.map((_, index) => (
+          <RotaRow key={index} form={form} index={index} />
+        ))}
+        <FieldNote
+          error={form.errorOf("rota")}
+          hint="Times are UK time. Where shifts overlap, the higher one wins. The main number takes every other hour."
+        />
+        <FormRefusal form={form} />
+        <div className="cluster" data-align="apart">
+          <Button icon={Plus} onClick={() => form.set({ rota: [...rota, NIGHT_LINE] })}>
+            Add a shift
+          </Button>
+          <div className="cluster">
+            {form.isChanged && <Button onClick={form.reset}>Discard changes</Button>}
+            <Button type="submit" variant="primary" busy={form.busy}>
+              Save numbers
+            </Button>
+          </div>
+        </div>
+      </form>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useQuery } from "@tanstack/react-query";
+import { Headset } from "lucide-react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { TwoLines } from "@/components/ui/table";
+
+import { DrawerLink } from "../components/drawer-link";
+import { FilterChoice } from "../components/filter-choice";
+import { Loaded } from "../components/loaded";
+import { PagedTable } from "../components/paged-table";
+import { PhoneLink } from "../components/phone-link";
+import { ClockTime } from "../components/times";
+import { useUrlFilter } from "../hooks/use-url-filter";
+import { Screen } from "../layout/screen";
+import { supportCallsQuery, supportNumbersQuery } from "../queries/support";
+import { CallJob } from "./call-facts";
+import { CALL_KIND_LABELS, CallStatus } from "./call-status";
+import { NumbersEditor } from "./numbers-editor";
+
+const FILTERS = { "": "All", unclosed: "Not closed", closed: "Closed" };
+
+const COLUMNS = [
+  {
+    heading: "Operator",
+    cell: (call) => (
+      <TwoLines detail={call.operator.mobile && <PhoneLink number={call.operator.mobile} />}>
+        <DrawerLink kind="call" id={call.id} fillsRow>
+          {call.operator.name}
+        </DrawerLink>
+      </TwoLines>
+    ),
+  },
+  {
+    heading: "Request",
+    cell: (call) => <TwoLines detail={<ClockTime at={call.at} />}>{CALL_KIND_LABELS[call.kind]}</TwoLines>,
+  },
+  { heading: "Job", minor: true, cell: (call) => <CallJob call={call} /> },
+  {
+    heading: "Note",
+    minor: true,
+    cell: (call) => <TwoLines detail={call.claimedBy?.email}>{call.note}</TwoLines>,
+  },
+  { heading: "Status", cell: (call) => <CallStatus call={call} /> },
+];
+
+export function SupportScreen() {
+  const numbers = useQuery(supportNumbersQuery);
+  const [status, setStatus] = useUrlFilter("status");
+
+  return (
+    <Screen title="Support" lead="The number that operators' phones dial, at every hour of the week.">
+      <Loaded query={numbers}>{(saved) => <NumbersEditor saved={saved} />}</Loaded>
+      <div className="filters">
+        <h2>Calls and call backs</h2>
+        <FilterChoice labels={FILTERS} value={status} onChange={setStatus} />
+      </div>
+      <PagedTable
+        label="Calls and call backs"
+        queryFor={supportCallsQuery}
+        filters={{ status }}
+        rowsKey="calls"
+        columns={COLUMNS}
+        empty={
+          <EmptyState icon={Headset} title="No calls here">
+            When an operator taps Call support 24/7, the call shows at the top of every section.
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useEffect, useRef } from "react";
+
+import { isRinging } from "./call-states";
+import { allowSound, chime, ring, useRingerStore } from "./ringer";
+
+const RING_EVERY_MILLIS = 3000;
+
+/** Rings until a live call is claimed, and chimes once for each call back. Answers whether it can be heard. */
+export function useCallSounds(calls, now) {
+  const canSound = useRingerStore((ringer) => ringer.canSound);
+  const shouldRing = calls.some((call) => isRinging(call, now));
+  const chimedIds = useRef(new Set());
+
+  useEffect(() => {
+    if (navigator.userActivation?.hasBeenActive) allowSound();
+    const listening = new AbortController();
+    for (const type of ["click", "keydown"])
+      window.addEventListener(type, allowSound, { signal: listening.signal });
+    return () => listening.abort();
+  }, []);
+
+  useEffect(() => {
+    if (!shouldRing || !canSound) return;
+    ring();
+    const timer = setInterval(ring, RING_EVERY_MILLIS);
+    return () => clearInterval(timer);
+  }, [shouldRing, canSound]);
+
+  useEffect(() => {
+    const unheard = calls.filter(
+      ({ id, kind, status }) => kind === "callback" && status === "open" && !chimedIds.current.has(id),
+    );
+    for (const { id } of unheard) chimedIds.current.add(id);
+    if (unheard.length > 0) chime();
+  }, [calls]);
+
+  return canSound;
+}
