@@ -1,0 +1,99 @@
+import Camera from "lucide-react-native/icons/camera";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Clock from "lucide-react-native/icons/clock";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import { Image, Pressable, StyleSheet, View } from "react-native";
+
+import { Type } from "@/components/type";
+import { colours, pressedStyle, radii, space, tones } from "@/design/theme";
+
+const UPLOAD_STATES = {
+  queued: { word: "Waiting", tone: "soft", Icon: Clock },
+  uploading: { word: "Sending", tone: "info", Icon: CloudUpload },
+  done: { word: "Sent", tone: "good", Icon: CircleCheck },
+  failed: { word: "Retake", tone: "danger", Icon: RotateCcw },
+};
+
+/** Lays out `PhotoTile` and `EmptyPhotoTile` children, two to a row. */
+export function PhotoGrid({ children }) {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+/** `uploadState` is queued, uploading, done or failed. */
+export function PhotoTile({ source, label, uploadState, onPress }) {
+  const { word, tone, Icon } = UPLOAD_STATES[uploadState];
+  const hasFailed = uploadState === "failed";
+  return (
+    <Pressable
+      role="button"
+      aria-label={hasFailed ? `Retake photo: ${label}` : `View photo: ${label}, ${word.toLowerCase()}`}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tile, hasFailed && styles.failed, pressed && pressedStyle]}
+    >
+      {source ? (
+        <Image aria-hidden source={source} resizeMode="cover" style={StyleSheet.absoluteFill} />
+      ) : null}
+      <View style={styles.caption}>
+        <Type variant="label" numberOfLines={1} style={styles.name}>
+          {label}
+        </Type>
+        <Icon color={tones[tone].ink} size={14} strokeWidth={2.6} />
+        <Type variant="label" tone={tone} maxFontSizeMultiplier={1.3}>
+          {word}
+        </Type>
+      </View>
+    </Pressable>
+  );
+}
+
+/** A photo still to take. The one that `isNext` stands out. */
+export function EmptyPhotoTile({ label, isNext, onPress }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Add photo: ${label}`}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tile, styles.empty, isNext && styles.next, pressed && pressedStyle]}
+    >
+      <Camera color={isNext ? colours.cyan : colours.textMuted} size={26} />
+      <Type variant="strong" tone={isNext ? "plain" : "soft"} style={styles.prompt}>
+        {label}
+      </Type>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", rowGap: space.xs },
+  tile: {
+    width: "48.8%",
+    minHeight: 116,
+    justifyContent: "flex-end",
+    overflow: "hidden",
+    borderRadius: radii.sm,
+    borderWidth: 1,
+    borderColor: colours.edge,
+    backgroundColor: colours.groundRaised,
+  },
+  failed: { borderWidth: 2, borderColor: colours.danger },
+  empty: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xxs,
+    padding: space.xs,
+    borderStyle: "dashed",
+    borderColor: colours.edgeStrong,
+  },
+  next: { borderColor: colours.cyan, backgroundColor: colours.cyanWash },
+  prompt: { textAlign: "center" },
+  caption: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xxs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xxs,
+    backgroundColor: colours.cardStrong,
+  },
+  name: { flex: 1 },
+});

@@ -1,0 +1,74 @@
+import { useActionSheet } from "@expo/react-native-action-sheet";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { targetOf } from "@recovery/common/rules/job-steps";
+
+import { colours, radii, typeStyles } from "@/design/theme";
+import { useSingleTap } from "@/hooks/use-single-tap";
+import { installedNavigationApps, navigationAppName, openNavigation } from "@/services/navigation-apps";
+import { getActiveJob } from "@/state/active-job-store";
+import { changeMapSettings, useMapSettingsStore } from "@/state/map-settings-store";
+import { showToast } from "@/state/toast-store";
+import { syncTracking } from "@/state/tracking";
+
+async function leaveFor(app) {
+  // Android can start the location service only while this app is still in front.
+  await syncTracking();
+  // Read now, since the pin may have moved while the chooser was open.
+  const job = getActiveJob();
+  if (!job) return;
+  const opened = await openNavigation(app, targetOf(job));
+  if (opened !== "app") changeMapSettings({ navigationApp: null });
+  if (!opened) showToast("No map app would open. Copy the coordinates from this screen.");
+}
+
+/** `navigate` asks which app to use only the first time, and `changeApp` asks again. */
+export function useNavigate(job) {
+  const { showActionSheetWithOptions } = useActionSheet();
+  const insets = useSafeAreaInsets();
+  const app = useMapSettingsStore((settings) => settings.navigationApp);
+
+  function choose(apps, onChosen) {
+    const sheet = {
+      title: "Navigate with",
+      options: [...apps.map(navigationAppName), "Cancel"],
+      cancelButtonIndex: apps.length,
+      ...SHEET_LOOK,
+      containerStyle: { ...SHEET_LOOK.containerStyle, paddingBottom: insets.bottom },
+    };
+    showActionSheetWithOptions(sheet, (index) => {
+      if (!apps[index]) return;
+      changeMapSettings({ navigationApp: apps[index] });
+      onChosen?.(apps[index]);
+    });
+  }
+
+  const navigate = useSingleTap(async () => {
+    if (app) return leaveFor(app);
+    const apps = await installedNavigationApps(targetOf(job));
+    return apps.length > 1 ? choose(apps, leaveFor) : leaveFor(apps[0]);
+  });
+
+  const changeApp = useSingleTap(async () => {
+    const apps = await installedNavigationApps(targetOf(job));
+    if (apps.length) return choose(apps);
+    changeMapSettings({ navigationApp: null });
+    showToast("No navigation app is installed, so Navigate opens Google Maps on the web.");
+  });
+
+  return { appName: app && navigationAppName(app), navigate, changeApp };
+}
+
+const SHEET_LOOK = {
+  userInterfaceStyle: "dark",
+  useModal: true,
+  showSeparators: true,
+  containerStyle: {
+    backgroundColor: colours.panel,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+  separatorStyle: { backgroundColor: colours.edge },
+  titleTextStyle: { ...typeStyles.label, color: colours.textSoft },
+  textStyle: { ...typeStyles.heading, color: colours.text },
+};

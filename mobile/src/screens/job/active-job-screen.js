@@ -1,0 +1,86 @@
+import { router } from "expo-router";
+import { useEffect, useRef, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { formatPounds } from "@recovery/common/rules/money";
+import { timelineRows } from "@recovery/common/rules/timeline";
+
+import { Card } from "@/components/card";
+import { Timeline } from "@/components/timeline";
+import { space } from "@/design/theme";
+import { useActiveJob } from "@/hooks/use-active-job";
+import { useKeepAwake } from "@/hooks/use-keep-awake";
+import { ScreenFrame, screenContent } from "@/screens/frame/screen-frame";
+import { HazardPills } from "@/screens/job/hazard-pills";
+import { JobActionBar } from "@/screens/job/job-action-bar";
+import { JobEnding } from "@/screens/job/job-ending";
+import { JobMap } from "@/screens/job/job-map";
+import { JobMenu } from "@/screens/job/job-menu";
+import { JobNotices } from "@/screens/job/job-notices";
+import { JobStepper } from "@/screens/job/job-stepper";
+import { LocationWarning } from "@/screens/job/location-warning";
+import { PlaceCard } from "@/screens/job/place-card";
+import { PlaceHeadline } from "@/screens/job/place-headline";
+import { TripCard } from "@/screens/job/trip-card";
+import { VehicleCard } from "@/screens/job/vehicle-card";
+
+// Enough of the next card shows to say that there is more below.
+const PEEK = 56;
+const SMALLEST_MAP = 190;
+
+export function ActiveJobScreen() {
+  const { job, ending, notices } = useActiveJob();
+  useKeepAwake(Boolean(job));
+  if (!job) return ending ? <JobEnding key={ending.jobId} ending={ending} /> : null;
+  return (
+    <ScreenFrame
+      title="Active job"
+      subtitle={`${job.reference} · ${formatPounds(job.earningsPence)}`}
+      headerLeft={<JobMenu job={job} />}
+      scroll={false}
+      footer={<JobActionBar job={job} />}
+    >
+      <JobDetails job={job} notices={notices} />
+    </ScreenFrame>
+  );
+}
+
+function JobDetails({ job, notices }) {
+  const scroller = useRef(null);
+  const [height, setHeight] = useState(0);
+  const newestNotice = notices.at(-1)?.id;
+
+  // A new step or notice changes what stands at the top.
+  useEffect(() => {
+    scroller.current.scrollTo({ y: 0 });
+  }, [job.status, newestNotice]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      contentContainerStyle={screenContent}
+    >
+      <View style={[styles.atAGlance, { minHeight: height - PEEK }]}>
+        <JobStepper job={job} />
+        <JobNotices job={job} notices={notices} />
+        <JobMap job={job} onFullScreen={() => router.navigate("/job/map")} style={styles.map} />
+        <PlaceHeadline job={job} />
+        <HazardPills job={job} />
+        <LocationWarning job={job} />
+      </View>
+      <VehicleCard job={job} />
+      <PlaceCard job={job} />
+      <TripCard job={job} />
+      <Card title="Timeline">
+        <Timeline rows={timelineRows(job)} />
+      </Card>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  atAGlance: { gap: space.xs },
+  map: { flexGrow: 1, minHeight: SMALLEST_MAP },
+});

@@ -1,0 +1,141 @@
+import { useLocalSearchParams } from "expo-router";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import Lock from "lucide-react-native/icons/lock";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { formatCountdown } from "@recovery/common/rules/time-spans";
+import { stepSchema } from "@recovery/common/schemas/operator-jobs";
+
+import { Banner } from "@/components/banner";
+import { ChoiceGroup } from "@/components/choice-group";
+import { TextField } from "@/components/text-field";
+import { Type } from "@/components/type";
+import { fonts, space, typeSizes } from "@/design/theme";
+import { useForm } from "@/hooks/use-form";
+import { useHandoverCode } from "@/hooks/use-handover-code";
+import { useHasSignal } from "@/hooks/use-signal";
+import { CameraScreen } from "@/screens/camera/camera-screen";
+import { JobPhotoGrid } from "@/screens/camera/job-photo-grid";
+import { useStagePhotos } from "@/screens/camera/use-stage-photos";
+import { ContactBar } from "@/screens/contact/contact-bar";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { StepButton } from "@/screens/job/step-button";
+import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
+import { feelSuccess } from "@/services/haptics";
+import { deliverWithPhotos } from "@/state/job-actions";
+
+const METHODS = { code: "Code", photo: "Photo" };
+const recipientSchema = stepSchema.pick({ recipientName: true });
+
+export function DeliverScreen() {
+  const job = useJobInHand();
+  const params = useLocalSearchParams();
+  if (!job) return null;
+  // Before Loaded, the only way to Delivered is after the fact.
+  return <Deliver job={job} retroactive={params.retroactive === "1" || job.status !== "loaded"} />;
+}
+
+function Deliver({ job, retroactive }) {
+  const hasSignal = useHasSignal();
+  const entry = useHandoverCode(job, { retroactive });
+  const { photos, grid, camera } = useStagePhotos(job, "delivery");
+  const [chosen, setChosen] = useState(null);
+  const form = useForm({
+    schema: recipientSchema,
+    initialValues: { recipientName: "" },
+    onSubmit: ({ recipientName }) => deliverWithPhotos({ recipientName, retroactive }).then(feelSuccess),
+  });
+  if (camera) return <CameraScreen {...camera} />;
+
+  const canUseCode = hasSignal && !entry.lockedMillis;
+  // A signal that comes back, or a lock that lifts, doesn't take away a photo delivery that is under way.
+  const method = canUseCode ? (chosen ?? (photos.length ? "photo" : "code")) : "photo";
+  const step =
+    method === "code"
+      ? {
+          busy: entry.busy,
+          disabledReason: entry.isComplete ? null : "Enter the code",
+          onPress: entry.submit,
+        }
+      : { busy: form.busy, disabledReason: photos.length ? null : "Take a photo", onPress: form.submit };
+
+  return (
+    <ScreenFrame
+      back={returnToJob}
+      title={retroactive ? "Job already done?" : "Deliver"}
+      subtitle={job.registration}
+      footer={
+        <ContactBar job={job}>
+          <StepButton label="Delivered" {...step} />
+        </ContactBar>
+      }
+    >
+      {retroactive ? (
+        <Type tone="soft">
+          This finishes the job without its other steps. You are paid as usual, and dispatch will check it.
+        </Type>
+      ) : null}
+      {canUseCode ? (
+        <ChoiceGroup label="Confirm delivery with" options={METHODS} value={method} onChange={setChosen} />
+      ) : (
+        <WhyNoCode lockedMillis={entry.lockedMillis} />
+      )}
+      {method === "code" ? (
+        <TextField
+          label="Handover code"
+          hint="Ask the customer for the 4 digits in their text or on their tracking page."
+          error={entry.error}
+          value={entry.code}
+          inputMode="numeric"
+          autoComplete="off"
+          placeholder="····"
+          onChangeText={entry.type}
+          onSubmitEditing={() => entry.isComplete && entry.submit()}
+          style={styles.code}
+        />
+      ) : (
+        <>
+          <Type tone="soft">Take 1 to 3 photos of the vehicle where you have left it.</Type>
+          <JobPhotoGrid {...grid} />
+          <TextField
+            label="Recipient name (optional)"
+            autoCapitalize="words"
+            autoComplete="off"
+            {...form.field("recipientName")}
+          />
+          {form.failure ? <Banner tone="danger" message={form.failure} /> : null}
+        </>
+      )}
+    </ScreenFrame>
+  );
+}
+
+function WhyNoCode({ lockedMillis }) {
+  if (!lockedMillis) {
+    return <Banner icon={CloudOff} title="The code needs a signal" message="Deliver with a photo instead." />;
+  }
+  return (
+    <>
+      <Banner
+        tone="danger"
+        icon={Lock}
+        title="Code entry is locked"
+        message="Five wrong codes were entered. Deliver with a photo instead."
+      />
+      <Type variant="small" tone="muted">
+        The code can be tried again in {formatCountdown(lockedMillis)}.
+      </Type>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    minHeight: 76,
+    fontFamily: fonts.heavy,
+    fontSize: typeSizes.title * 1.5,
+    letterSpacing: space.md,
+    textAlign: "center",
+  },
+});

@@ -1,0 +1,41 @@
+import { ScrollView, StyleSheet } from "react-native";
+
+import { targetOf } from "@recovery/common/rules/job-steps";
+
+import { space } from "@/design/theme";
+import { useActiveJob } from "@/hooks/use-active-job";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { JobActionBar } from "@/screens/job/job-action-bar";
+import { JobMap } from "@/screens/job/job-map";
+import { JobNotices } from "@/screens/job/job-notices";
+import { PlaceHeadline } from "@/screens/job/place-headline";
+import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
+
+const TITLES = { pickup: "Pickup", destination: "Destination" };
+
+export function JobMapScreen() {
+  const job = useJobInHand();
+  const { notices } = useActiveJob();
+  if (!job) return null;
+  return (
+    <ScreenFrame
+      back={returnToJob}
+      title={TITLES[targetOf(job).kind]}
+      subtitle={job.registration}
+      scroll={false}
+      footer={<JobActionBar job={job} />}
+    >
+      <JobMap job={job} style={styles.map} />
+      <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.wordsContent}>
+        <JobNotices job={job} notices={notices} />
+        <PlaceHeadline job={job} />
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
+  words: { flexGrow: 0, maxHeight: "40%" },
+  wordsContent: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.xs },
+});

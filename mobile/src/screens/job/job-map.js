@@ -1,0 +1,69 @@
+import FlaskConical from "lucide-react-native/icons/flask-conical";
+import { StyleSheet } from "react-native";
+
+import { targetOf } from "@recovery/common/rules/job-steps";
+import { isStale } from "@recovery/common/rules/positions";
+import { SECOND } from "@recovery/common/rules/time-spans";
+import { describeWay } from "@recovery/common/rules/way-to-target";
+
+import { DistanceBadge } from "@/components/map/distance-badge";
+import { TruckMap } from "@/components/map/truck-map";
+import { Pill } from "@/components/pill";
+import { colours, space } from "@/design/theme";
+import { useActiveJob } from "@/hooks/use-active-job";
+import { useLocationPermission } from "@/hooks/use-location-permission";
+import { useNow } from "@/hooks/use-now";
+import { useHasStreetMap } from "@/hooks/use-street-map";
+import { changeMapSettings, useMapSettingsStore } from "@/state/map-settings-store";
+import { usePositionStore } from "@/state/position-store";
+
+// Keeps the pin's head clear of the badge, and both markers clear of the controls.
+const PADDING = { top: 100, right: 72, bottom: 26, left: 52 };
+const LOCATION_OFF = { headline: "Location is off", note: "Navigate still works", isDoubtful: true };
+
+/** The truck and where it is heading. With no `onFullScreen`, this is the full-screen map. */
+export function JobMap({ job, onFullScreen, style }) {
+  const { fix, trail } = usePositionStore();
+  const { foreground, isSimulated } = useLocationPermission();
+  const { notices } = useActiveJob();
+  const now = useNow(SECOND);
+  const target = targetOf(job);
+  const scene = {
+    target,
+    previous: target.kind === "pickup" ? job.previousPickup : null,
+    hasJustMoved: notices.some(({ kind }) => kind === "pinMoved"),
+    fix,
+    trail,
+    isFixOld: Boolean(fix) && isStale(fix.at, now),
+  };
+  const isLocationOff = !fix && foreground !== null && foreground !== "granted";
+
+  return (
+    <TruckMap
+      scene={scene}
+      label={`Map of the exact ${target.kind}${scene.previous ? ", the old pin" : ""} and your truck`}
+      padding={PADDING}
+      hasStreetMap={useHasStreetMap()}
+      layers={useMapSettingsStore()}
+      isFullScreen={!onFullScreen}
+      onLayersChange={changeMapSettings}
+      onFullScreen={onFullScreen}
+      style={style}
+    >
+      <DistanceBadge {...(isLocationOff ? LOCATION_OFF : describeWay(fix, target, now))} />
+      {isSimulated ? (
+        <Pill tone="warning" icon={FlaskConical} label="Simulated drive" style={styles.simulated} />
+      ) : null}
+    </TruckMap>
+  );
+}
+
+const styles = StyleSheet.create({
+  simulated: {
+    position: "absolute",
+    right: space.xxs,
+    bottom: space.xxs,
+    pointerEvents: "none",
+    backgroundColor: colours.scrim,
+  },
+});

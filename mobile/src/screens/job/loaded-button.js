@@ -1,0 +1,24 @@
+import { countPhotos, PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
+import { countOf } from "@recovery/common/rules/typed-text";
+
+import { useJobWrite } from "@/hooks/use-job-write";
+import { StepButton } from "@/screens/job/step-button";
+import { takeStep } from "@/state/job-actions";
+
+export function LoadedButton({ job, onLoaded }) {
+  const { busy, run } = useJobWrite();
+  const missing = PHOTO_LIMITS.load.min - countPhotos(job.photos, "load");
+
+  async function markLoaded() {
+    if (await run(() => takeStep("loaded"))) onLoaded?.();
+  }
+
+  return (
+    <StepButton
+      label="Loaded"
+      busy={busy}
+      disabledReason={missing > 0 ? `Take ${countOf(missing, "more photo")} first` : null}
+      onPress={markLoaded}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import LocateOff from "lucide-react-native/icons/locate-off";
+
+import { isTrackedStatus } from "@recovery/common/rules/job-steps";
+
+import { Banner } from "@/components/banner";
+import { useLocationPermission } from "@/hooks/use-location-permission";
+
+const WARNINGS = {
+  foreground: {
+    title: "Location is off",
+    message: "The customer can't see your truck.",
+    request: "requestForeground",
+  },
+  background: {
+    title: "Shared only while this app is open",
+    message: "Allow location all the time, so that the customer can follow you while you navigate.",
+    request: "requestBackground",
+  },
+};
+
+export function LocationWarning({ job }) {
+  const permission = useLocationPermission();
+  const needed = isTrackedStatus(job.status) ? ["foreground", "background"] : ["foreground"];
+  const missing = needed.find((kind) => permission[kind] !== null && permission[kind] !== "granted");
+  if (!missing) return null;
+
+  const { title, message, request } = WARNINGS[missing];
+  // After a refusal the system won't show its prompt again.
+  const action =
+    permission[missing] === "denied"
+      ? { label: "Open settings", onPress: permission.openSettings }
+      : { label: "Allow location", onPress: permission[request] };
+  return <Banner tone="warning" icon={LocateOff} title={title} message={message} action={action} />;
+}

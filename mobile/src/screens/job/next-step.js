@@ -1,0 +1,102 @@
+import { router } from "expo-router";
+import MapPinCheck from "lucide-react-native/icons/map-pin-check";
+import { useState } from "react";
+
+import { formatDistance, metresBetween } from "@recovery/common/rules/distance";
+import { JOB_STATUS_LABELS, targetOf } from "@recovery/common/rules/job-steps";
+import { proximity } from "@recovery/common/rules/positions";
+import { SECOND } from "@recovery/common/rules/time-spans";
+
+import { ConfirmSheet } from "@/components/confirm-sheet";
+import { useJobWrite } from "@/hooks/use-job-write";
+import { useLocationPermission } from "@/hooks/use-location-permission";
+import { useNow } from "@/hooks/use-now";
+import { useSettled } from "@/hooks/use-settled";
+import { LoadedButton } from "@/screens/job/loaded-button";
+import { StepButton } from "@/screens/job/step-button";
+import { takeStep } from "@/state/job-actions";
+import { usePositionStore } from "@/state/position-store";
+import { syncTracking } from "@/state/tracking";
+
+/** The one wide button. Nothing advances by itself: being near only highlights it. */
+export function NextStep({ job }) {
+  const [isAskingToShare, setIsAskingToShare] = useState(false);
+  const permission = useLocationPermission();
+  const { busy, run } = useJobWrite();
+
+  async function setOff() {
+    if (!(await run(() => takeStep("enRoute")))) return;
+    const canLocate = permission.foreground === "granted" || (await permission.requestForeground());
+    // Android asks on a settings page of its own, by when it is too late to start the task.
+    await syncTracking();
+    setIsAskingToShare(canLocate);
+  }
+
+  return (
+    <>
+      {job.status === "accepted" ? (
+        <StepButton label={JOB_STATUS_LABELS.enRoute} busy={busy} onPress={setOff} />
+      ) : null}
+      {job.status === "enRoute" ? <ArrivedButton job={job} /> : null}
+      {job.status === "arrived" ? <LoadedButton job={job} /> : null}
+      {job.status === "loaded" ? (
+        <StepButton label={JOB_STATUS_LABELS.delivered} onPress={() => router.navigate("/job/deliver")} />
+      ) : null}
+      {isAskingToShare && permission.background === "undetermined" ? (
+        <BackgroundLocationSheet
+          onAllow={permission.requestBackground}
+          onClose={() => setIsAskingToShare(false)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function ArrivedButton({ job }) {
+  const fix = usePositionStore((state) => state.fix);
+  const closeness = proximity(fix, targetOf(job), useNow(5 * SECOND));
+  const [metresAway, setMetresAway] = useState(null);
+  const { busy, run } = useJobWrite();
+
+  function arrive() {
+    setMetresAway(null);
+    return run(() => takeStep("arrived"));
+  }
+
+  return (
+    <>
+      <StepButton
+        label={JOB_STATUS_LABELS.arrived}
+        accessibilityLabel={closeness === "near" ? "Arrived, you are at the pickup" : undefined}
+        icon={closeness === "near" ? MapPinCheck : undefined}
+        highlighted={closeness === "near"}
+        busy={busy}
+        onPress={closeness === "far" ? () => setMetresAway(metresBetween(fix, targetOf(job))) : arrive}
+      />
+      <ConfirmSheet
+        visible={metresAway !== null}
+        title="Are you with the vehicle?"
+        message={`You seem to be ${formatDistance(metresAway ?? 0)} from the pin. The customer will be told that you are there.`}
+        confirmLabel="Yes, I'm here"
+        cancelLabel="Not yet"
+        onConfirm={arrive}
+        onClose={() => setMetresAway(null)}
+      />
+    </>
+  );
+}
+
+/** Google Play wants this said in the app before the system's own prompt. */
+function BackgroundLocationSheet({ onAllow, onClose }) {
+  return (
+    <ConfirmSheet
+      visible={useSettled()}
+      title="Let the customer follow your truck"
+      message="This app sends your location to the customer and to dispatch until the job ends, even while it is closed or another app is in front. Choose to allow location all the time."
+      confirmLabel="Continue"
+      cancelLabel="Not now"
+      onConfirm={() => onAllow().finally(onClose)}
+      onClose={onClose}
+    />
+  );
+}
