@@ -1,0 +1,1 @@
+export { QuotesScreen as default } from "@/screens/quotes/quotes-screen";

@@ -1,0 +1,1 @@
+export { PastJobScreen as default } from "@/screens/history/past-job-screen";

@@ -1,0 +1,1 @@
+export { ActiveJobScreen as default } from "@/screens/job/active-job-screen";

@@ -1,0 +1,1 @@
+export { LoadPhotosScreen as default } from "@/screens/job/load-photos-screen";

@@ -1,0 +1,1 @@
+export { JobMapScreen as default } from "@/screens/job/job-map-screen";

@@ -1,0 +1,1 @@
+export { ReportProblemScreen as default } from "@/screens/job/report-problem-screen";

@@ -1,0 +1,1 @@
+export { QuoteFormScreen as default } from "@/screens/quotes/quote-form-screen";

@@ -1,0 +1,42 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { colours, pressedStyle, space } from "@/design/theme";
+
+import { Card } from "./card";
+import { Type } from "./type";
+
+/** A job in a list that is only read: what it was, when, and what came of it in `children`. */
+export function ListRow({ title, lines, onPress, children }) {
+  return (
+    <Pressable role="button" onPress={onPress} style={({ pressed }) => pressed && pressedStyle}>
+      <Card style={styles.card}>
+        <View style={styles.content}>
+          <View style={styles.words}>
+            <Type variant="strong">{title}</Type>
+            {lines.map((line) => (
+              <Type key={line} variant="small" tone="muted">
+                {line}
+              </Type>
+            ))}
+          </View>
+          <View style={styles.outcome}>{children}</View>
+        </View>
+        <ChevronRight color={colours.textMuted} size={18} />
+      </Card>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xxs,
+    paddingVertical: space.sm,
+    paddingRight: space.xs,
+  },
+  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
+  outcome: { alignItems: "flex-end", gap: space.xxs },
+});

@@ -1,0 +1,49 @@
+import { accountDeletionSchema } from "@recovery/common/schemas/accounts";
+
+import { Banner } from "@/components/banner";
+import { Card } from "@/components/card";
+import { PasswordField } from "@/components/password-field";
+import { Type } from "@/components/type";
+import { useActiveJob } from "@/hooks/use-active-job";
+import { useForm } from "@/hooks/use-form";
+import { useUnsentWork } from "@/hooks/use-unsent-work";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { SubmitButton } from "@/screens/frame/submit-button";
+import { deleteAccount } from "@/state/account-actions";
+import { showToast } from "@/state/toast-store";
+
+export function DeleteAccountScreen() {
+  const { job } = useActiveJob();
+  const { waiting } = useUnsentWork();
+  const form = useForm({
+    schema: accountDeletionSchema,
+    initialValues: { password: "" },
+    async onSubmit(confirmation) {
+      await deleteAccount(confirmation);
+      showToast("Your account has been deleted");
+    },
+  });
+  return (
+    <ScreenFrame
+      back
+      title="Delete account"
+      footer={
+        <SubmitButton
+          form={form}
+          variant="danger"
+          label="Delete my account"
+          disabledReason={job ? "Finish or hand back your job first" : null}
+        />
+      }
+    >
+      <Card title="This can't be undone">
+        <Type tone="soft">Your licence and ID photos and your contact details are erased.</Type>
+        <Type tone="soft">The records of your jobs and pay are kept, for accounts and damage claims.</Type>
+      </Card>
+      {waiting ? (
+        <Banner tone="warning" title={`${waiting} not sent yet`} message="Unsent work will be lost." />
+      ) : null}
+      <PasswordField hint="So that we know it's you." {...form.field("password")} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,39 @@
+import { HOME_CHANGES_PER_DAY } from "@recovery/common/rules/accounts";
+import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
+import { profileChangeSchema } from "@recovery/common/schemas/accounts";
+
+import { Type } from "@/components/type";
+import { useForm } from "@/hooks/use-form";
+import { useOperator } from "@/hooks/use-operator";
+import { DiscardGuard } from "@/screens/frame/discard-guard";
+import { goBack } from "@/screens/frame/go-back";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { SubmitButton } from "@/screens/frame/submit-button";
+import { changeAccount } from "@/state/account-actions";
+import { showToast } from "@/state/toast-store";
+
+import { ProfileFields } from "./profile-fields";
+
+export function ProfileScreen() {
+  const operator = useOperator();
+  const { name, mobile, homePostcode, truckType, truckPlate } = operator;
+  const form = useForm({
+    schema: profileChangeSchema,
+    initialValues: { name, mobile: formatPhoneNumber(mobile), homePostcode, truckType, truckPlate },
+    async onSubmit(profile) {
+      const changes = Object.entries(profile).filter(([field, value]) => value !== operator[field]);
+      await changeAccount(Object.fromEntries(changes));
+      showToast("Details saved");
+      goBack();
+    },
+  });
+  return (
+    <ScreenFrame back title="Your details" footer={<SubmitButton form={form} label="Save" />}>
+      <ProfileFields form={form} />
+      <Type variant="small" tone="muted">
+        Dispatch checks a new name or plate. Your home postcode can change {HOME_CHANGES_PER_DAY} times a day.
+      </Type>
+      <DiscardGuard when={form.changed && !form.busy} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,58 @@
+import { formatPounds } from "@recovery/common/rules/money";
+import { formatUkDateTime } from "@recovery/common/rules/uk-time";
+import { router } from "expo-router";
+import Wallet from "lucide-react-native/icons/wallet";
+import { StyleSheet, View } from "react-native";
+
+import { EarningsTotals } from "@/components/earnings-totals";
+import { ListRow } from "@/components/list-row";
+import { Type } from "@/components/type";
+import { space } from "@/design/theme";
+import { useEarnings } from "@/hooks/use-earnings";
+import { PagedList } from "@/screens/frame/paged-list";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
+
+const EMPTY = {
+  icon: Wallet,
+  title: "Nothing earned yet",
+  message: "A job's pay shows here as soon as you deliver it.",
+};
+
+function renderEntry({ item: entry }) {
+  return (
+    <ListRow
+      title={`${entry.make} ${entry.model}`}
+      lines={[`To ${entry.destTown} · ${entry.reference}`, formatUkDateTime(entry.earnedAt)]}
+      onPress={() => router.push(`/history/${entry.jobId}`)}
+    >
+      <Type variant="heading" tone="good">
+        {formatPounds(entry.amountPence)}
+      </Type>
+    </ListRow>
+  );
+}
+
+export function EarningsScreen() {
+  const list = useEarnings();
+  return (
+    <ScreenFrame aboveTabs scroll={false} title="Earnings">
+      <PagedList
+        list={list}
+        empty={EMPTY}
+        renderItem={renderEntry}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <EarningsTotals large totals={list.totals} />
+            <Type variant="small" tone="muted">
+              In UK time. Weeks run Monday to Sunday.
+            </Type>
+          </View>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.xs },
+});

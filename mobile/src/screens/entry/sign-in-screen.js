@@ -1,0 +1,71 @@
+import { signInSchema } from "@recovery/common/schemas/accounts";
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { Banner } from "@/components/banner";
+import { BrandMark } from "@/components/brand-mark";
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
+import { EmailField } from "@/components/email-field";
+import { PasswordField } from "@/components/password-field";
+import { Type } from "@/components/type";
+import { space } from "@/design/theme";
+import { useForm } from "@/hooks/use-form";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { SubmitButton } from "@/screens/frame/submit-button";
+import { signIn } from "@/state/account-actions";
+import { useSessionStore } from "@/state/session-store";
+
+import { SampleSignIns } from "./sample-sign-ins";
+
+export function SignInScreen() {
+  const wasExpired = useSessionStore((session) => session.wasExpired);
+  const form = useForm({
+    schema: signInSchema,
+    initialValues: { email: "", password: "" },
+    onSubmit: signIn,
+  });
+
+  function fill({ email, password }) {
+    form.setValue("email", email);
+    form.setValue("password", password);
+  }
+
+  return (
+    <ScreenFrame headerLeft={<BrandMark size={44} />}>
+      <View style={styles.welcome}>
+        <Type role="heading" aria-level={1} variant="title" maxFontSizeMultiplier={1.5}>
+          Vehicle Recovery Driver
+        </Type>
+        <Type tone="soft">Paid recovery jobs near you, with the earnings shown up front.</Type>
+      </View>
+      {wasExpired ? (
+        <Banner
+          tone="warning"
+          title="You were signed out"
+          message="Any unsent work is kept, and goes once you are back in."
+        />
+      ) : null}
+      <Card strong>
+        <EmailField {...form.field("email")} onSubmitEditing={() => form.focus("password")} />
+        <PasswordField {...form.field("password")} enterKeyHint="go" onSubmitEditing={form.submit} />
+        <SubmitButton form={form} label="Sign in" />
+        <Button
+          variant="quiet"
+          label="Forgotten your password?"
+          // Named by its words alone, so that only the field carries the label "Password".
+          accessibilityLabel={null}
+          style={styles.forgotten}
+          onPress={() => router.push("/reset-password")}
+        />
+      </Card>
+      <SampleSignIns onChoose={fill} />
+      <Button variant="secondary" label="Sign up to drive with us" onPress={() => router.push("/sign-up")} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  welcome: { flexGrow: 1, justifyContent: "center", gap: space.xxs, paddingVertical: space.xs },
+  forgotten: { marginVertical: -space.xs },
+});

@@ -1,0 +1,52 @@
+import { PASSWORD_MIN_LENGTH } from "@recovery/common/rules/accounts";
+import { signUpSchema } from "@recovery/common/schemas/accounts";
+import { router } from "expo-router";
+
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
+import { EmailField } from "@/components/email-field";
+import { PasswordField } from "@/components/password-field";
+import { Type } from "@/components/type";
+import { useForm } from "@/hooks/use-form";
+import { ProfileFields } from "@/screens/account/profile-fields";
+import { DiscardGuard } from "@/screens/frame/discard-guard";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { SubmitButton } from "@/screens/frame/submit-button";
+import { signUp } from "@/state/account-actions";
+
+const BLANK = {
+  name: "",
+  mobile: "",
+  homePostcode: "",
+  truckType: null,
+  truckPlate: "",
+  email: "",
+  password: "",
+};
+
+export function SignUpScreen() {
+  const form = useForm({ schema: signUpSchema, initialValues: BLANK, onSubmit: signUp });
+  return (
+    <ScreenFrame
+      back
+      title="Sign up"
+      subtitle="Step 1 of 2"
+      footer={<SubmitButton form={form} label="Next" />}
+    >
+      <Type tone="soft">It's free. We check your driving licence and ID before your first job.</Type>
+      <ProfileFields form={form} />
+      <Card title="Your sign-in">
+        <EmailField {...form.field("email")} onSubmitEditing={() => form.focus("password")} />
+        <PasswordField
+          isNew
+          hint={`At least ${PASSWORD_MIN_LENGTH} characters.`}
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+          {...form.field("password")}
+        />
+      </Card>
+      <Button variant="quiet" label="What we collect, and why" onPress={() => router.push("/privacy")} />
+      <DiscardGuard when={form.changed && !form.busy} />
+    </ScreenFrame>
+  );
+}

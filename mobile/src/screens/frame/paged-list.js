@@ -1,0 +1,49 @@
+import { useState } from "react";
+import { FlatList, RefreshControl } from "react-native";
+
+import { Button } from "@/components/button";
+import { StateView } from "@/components/state-view";
+import { colours } from "@/design/theme";
+
+import { screenContent } from "./screen-frame";
+
+/** Draws a `usePagedList`, with its loading, failed and `empty` states. Other props go to the `FlatList`. */
+export function PagedList({ list: { query, rows }, empty, ...listProps }) {
+  const [isPulled, setPulled] = useState(false);
+  const loadMore = () => query.fetchNextPage({ cancelRefetch: false });
+
+  async function refresh() {
+    setPulled(true);
+    await query.refetch();
+    setPulled(false);
+  }
+
+  return (
+    <FlatList
+      data={rows}
+      tabIndex={0}
+      contentContainerStyle={screenContent}
+      refreshControl={<RefreshControl refreshing={isPulled} onRefresh={refresh} tintColor={colours.cyan} />}
+      onEndReached={() => query.hasNextPage && !query.isError && loadMore()}
+      ListEmptyComponent={
+        <StateView
+          loading={query.isPending}
+          error={!query.data && query.error}
+          onRetry={query.refetch}
+          {...empty}
+        />
+      }
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <Button
+            label={query.isFetchNextPageError ? "Older ones didn't load. Try again" : "Show older"}
+            variant="secondary"
+            busy={query.isFetchingNextPage}
+            onPress={loadMore}
+          />
+        ) : null
+      }
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useIsFocused } from "expo-router";
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Ground } from "@/components/ground";
+import { MAX_CONTENT_WIDTH, space } from "@/design/theme";
+import { CallOverlays } from "@/screens/contact/call-overlays";
+
+import { FrameHeader } from "./frame-header";
+import { SignalStrip } from "./signal-strip";
+import { Toast } from "./toast";
+
+/**
+ * What every screen stands in. `back` is true, or a function to run instead of going back.
+ * With `scroll` off, the children fill the space and bring their own padding.
+ */
+export function ScreenFrame({ footer, scroll = true, aboveTabs = false, children, ...header }) {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  // A browser keeps covered screens in the page, where their controls would be found twice.
+  if (Platform.OS === "web" && !isFocused) return null;
+  return (
+    <Ground style={{ paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }}>
+      <KeyboardAvoidingView role="main" behavior="padding" style={styles.column}>
+        <FrameHeader large={aboveTabs} {...header} />
+        <SignalStrip />
+        {isFocused ? <CallOverlays /> : null}
+        <View style={styles.body}>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={screenContent}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {isFocused ? <Toast /> : null}
+        </View>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </Ground>
+  );
+}
+
+/** The spacing of a screen's content, for screens that bring their own list. */
+export const screenContent = { flexGrow: 1, gap: space.sm, padding: space.md, paddingTop: space.xxs };
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+  body: { flex: 1 },
+  footer: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.sm },
+});

@@ -1,0 +1,9 @@
+import { JOB_STATUS_LABELS } from "@recovery/common/rules/job-steps";
+
+import { Pill } from "@/components/pill";
+
+const TONES = { delivered: "good", handedBack: "warning", cancelled: "danger" };
+
+export function OutcomePill({ outcome }) {
+  return <Pill tone={TONES[outcome]} label={JOB_STATUS_LABELS[outcome]} />;
+}

@@ -1,0 +1,50 @@
+import { JOB_STATUS_LABELS } from "@recovery/common/rules/job-steps";
+import { router } from "expo-router";
+import BellOff from "lucide-react-native/icons/bell-off";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import Truck from "lucide-react-native/icons/truck";
+
+import { Banner } from "@/components/banner";
+import { useActiveJob } from "@/hooks/use-active-job";
+
+export function CurrentJobBanner() {
+  const { job, ending } = useActiveJob();
+  if (!job && !ending) return null;
+  return (
+    <Banner
+      icon={Truck}
+      title={job ? `${job.make} ${job.model}` : `Job ${ending.reference}`}
+      message={job ? `Your job: ${JOB_STATUS_LABELS[job.status]}` : "See how it ended"}
+      action={{ label: "Open job", variant: "primary", onPress: () => router.push("/job") }}
+    />
+  );
+}
+
+export function LocationBanner({ online, onOpenSettings }) {
+  return (
+    <Banner
+      tone="warning"
+      icon={MapPinOff}
+      title="Location is off"
+      message={online ? "Distances are from home." : "Allow it to go online."}
+      action={{ label: "Settings", accessibilityLabel: "Settings for location", onPress: onOpenSettings }}
+    />
+  );
+}
+
+export function AlertsBanner({ push, onOpenSettings }) {
+  const canAsk = push.status === "undetermined";
+  return (
+    <Banner
+      tone="warning"
+      icon={BellOff}
+      title="Alerts are off"
+      message="Jobs show only while the app is open."
+      action={
+        canAsk
+          ? { label: "Allow", accessibilityLabel: "Allow alerts", onPress: () => push.request() }
+          : { label: "Settings", accessibilityLabel: "Settings for alerts", onPress: onOpenSettings }
+      }
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import Moon from "lucide-react-native/icons/moon";
+import { StyleSheet, View } from "react-native";
+
+import { BrandMark } from "@/components/brand-mark";
+import { EarningsTotals } from "@/components/earnings-totals";
+import { StateView } from "@/components/state-view";
+import { Toggle } from "@/components/toggle";
+import { Type } from "@/components/type";
+import { space } from "@/design/theme";
+import { useDuty } from "@/hooks/use-duty";
+import { useEarnings } from "@/hooks/use-earnings";
+import { usePushPermission } from "@/hooks/use-push";
+import { useStayAwakeOption } from "@/hooks/use-stay-awake-option";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
+
+import { AlertsBanner, CurrentJobBanner, LocationBanner } from "./home-banners";
+import { OfferList } from "./offer-list";
+
+export function HomeScreen() {
+  const { online, wanted, setOnline, lacksLocation, openSettings } = useDuty();
+  const push = usePushPermission();
+  const [staysAwake, setStaysAwake] = useStayAwakeOption(online);
+  const { totals } = useEarnings();
+  const lacksAlerts = push.status === "denied" || (online && push.status === "undetermined");
+
+  async function switchDuty(next) {
+    const isOnline = await setOnline(next);
+    if (isOnline && push.status !== "denied") await push.request();
+  }
+
+  const summary = (
+    <View style={styles.summary}>
+      <CurrentJobBanner />
+      {lacksLocation ? <LocationBanner online={online} onOpenSettings={openSettings} /> : null}
+      {lacksAlerts ? <AlertsBanner push={push} onOpenSettings={openSettings} /> : null}
+      <EarningsTotals totals={totals} />
+      {online ? (
+        <View style={styles.listHeading}>
+          <Type role="heading" aria-level={1} variant="heading">
+            Jobs near you
+          </Type>
+          <Toggle label="Keep screen on" value={staysAwake} onChange={setStaysAwake} />
+        </View>
+      ) : null}
+    </View>
+  );
+
+  return (
+    <ScreenFrame
+      aboveTabs
+      scroll={!online}
+      headerLeft={
+        <>
+          <BrandMark size={44} />
+          <Toggle
+            framed
+            label={(wanted ?? online) ? "Online" : "Offline"}
+            accessibilityLabel="Online"
+            value={wanted ?? online}
+            busy={wanted !== null}
+            onChange={switchDuty}
+          />
+        </>
+      }
+    >
+      {online ? (
+        <OfferList header={summary} />
+      ) : (
+        <>
+          {summary}
+          <StateView
+            tone="soft"
+            icon={Moon}
+            title="You're offline"
+            message="Turn on the switch at the top when you're ready for jobs and alerts."
+          />
+        </>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.xs },
+  listHeading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: space.sm,
+    marginTop: -space.xxs,
+    marginBottom: -space.xs,
+  },
+});

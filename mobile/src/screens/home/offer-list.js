@@ -1,0 +1,65 @@
+import { OFFER_RADIUS_MILES } from "@recovery/common/rules/offers";
+import Radar from "lucide-react-native/icons/radar";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { StateView } from "@/components/state-view";
+import { Type } from "@/components/type";
+import { useAccept } from "@/hooks/use-accept";
+import { useOffers } from "@/hooks/use-offers";
+import { useOperator } from "@/hooks/use-operator";
+import { useSteadyList } from "@/hooks/use-steady-list";
+import { screenContent } from "@/screens/frame/screen-frame";
+
+import { OfferCard } from "./offer-card";
+
+export function OfferList({ header }) {
+  const { homeTown, homePostcode } = useOperator();
+  const { offers, total, isLoading, error, refetch } = useOffers();
+  const { items, movedFrom, touchProps, scrollProps } = useSteadyList(offers);
+  const { accept, acceptingId, whyNot } = useAccept();
+
+  return (
+    <View style={styles.fill} {...touchProps}>
+      <FlatList
+        data={items}
+        keyExtractor={(offer) => offer.id}
+        renderItem={({ item, index }) => (
+          <OfferCard
+            offer={item}
+            hasJustMoved={index >= movedFrom}
+            isAccepting={item.id === acceptingId}
+            whyNot={whyNot}
+            onAccept={accept}
+          />
+        )}
+        initialNumToRender={6}
+        windowSize={7}
+        contentContainerStyle={screenContent}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <StateView
+            loading={isLoading || offers.length > 0}
+            error={error}
+            onRetry={refetch}
+            icon={Radar}
+            title="No jobs nearby right now"
+            message={`You'll get an alert when one comes up within ${OFFER_RADIUS_MILES} miles of ${homeTown ?? homePostcode}.`}
+          />
+        }
+        ListFooterComponent={
+          total > offers.length ? (
+            <Type variant="small" tone="muted" style={styles.footnote}>
+              These are the nearest {offers.length} of {total} jobs.
+            </Type>
+          ) : null
+        }
+        {...scrollProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footnote: { textAlign: "center" },
+});

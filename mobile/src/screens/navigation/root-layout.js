@@ -1,0 +1,47 @@
+import { ActionSheetProvider } from "@expo/react-native-action-sheet";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import { DarkTheme, SplashScreen, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import { fontFiles } from "@/design/font-files";
+import { colours } from "@/design/theme";
+import { queryClient } from "@/state/query-client";
+import { useSessionStore } from "@/state/session-store";
+import { startApp } from "@/state/start-app";
+
+import { RootStack } from "./root-stack";
+
+const NIGHT_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colours.ground } };
+
+SplashScreen.preventAutoHideAsync();
+
+export function RootLayout() {
+  // Should the fonts fail to load, the system's will do.
+  const [hasFonts, fontError] = useFonts(fontFiles);
+  const isRestored = useSessionStore((session) => session.phase !== "loading");
+  const isReady = isRestored && (hasFonts || Boolean(fontError));
+
+  useEffect(() => startApp(), []);
+  useEffect(() => {
+    if (isReady) SplashScreen.hideAsync();
+  }, [isReady]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="light" />
+      <QueryClientProvider client={queryClient}>
+        <ThemeProvider value={NIGHT_THEME}>
+          <ActionSheetProvider>{isReady ? <RootStack /> : <></>}</ActionSheetProvider>
+        </ThemeProvider>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colours.ground },
+});

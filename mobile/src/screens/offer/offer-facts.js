@@ -1,0 +1,82 @@
+import { formatMiles } from "@recovery/common/rules/distance";
+import { formatPounds } from "@recovery/common/rules/money";
+import { countOf } from "@recovery/common/rules/typed-text";
+import Flag from "lucide-react-native/icons/flag";
+import Fuel from "lucide-react-native/icons/fuel";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Users from "lucide-react-native/icons/users";
+import { StyleSheet, View } from "react-native";
+
+import { Pill } from "@/components/pill";
+import { Type } from "@/components/type";
+import { colours, radii, space } from "@/design/theme";
+
+import { OfferCountdown } from "./offer-countdown";
+
+export function describeTrip({ tripMiles, tripStraightLine }) {
+  return `${formatMiles(tripMiles)}${tripStraightLine ? " straight line" : ""}`;
+}
+
+/** All that an offer says. `brief` cuts a long condition short, for a card in a list. */
+export function OfferFacts({ offer, brief = false }) {
+  return (
+    <View style={styles.facts}>
+      <View style={styles.top}>
+        <View style={styles.vehicle}>
+          <Type variant="heading">
+            {offer.make} {offer.model}
+          </Type>
+          <Type variant="small" tone="soft" numberOfLines={brief ? 2 : undefined}>
+            {offer.condition}
+          </Type>
+        </View>
+        <View style={styles.price}>
+          <Type variant="heading" tone="info">
+            {offer.type === "quote" ? "Quote" : formatPounds(offer.earningsPence)}
+          </Type>
+        </View>
+      </View>
+      <View style={styles.route}>
+        <Leg icon={MapPin} colour={colours.good} lead={formatMiles(offer.pickupMiles)} rest="to the pickup" />
+        <Leg
+          icon={Flag}
+          colour={colours.violetSoft}
+          lead={offer.destTown}
+          rest={`· ${describeTrip(offer)}`}
+        />
+      </View>
+      <View style={styles.pills}>
+        <OfferCountdown expiresAt={offer.offerExpiresAt} />
+        {offer.passengers ? <Pill icon={Users} label={countOf(offer.passengers, "passenger")} /> : null}
+        {offer.fuelLeak ? <Pill tone="danger" icon={Fuel} label="Fuel leak" /> : null}
+      </View>
+    </View>
+  );
+}
+
+function Leg({ icon: Icon, colour, lead, rest }) {
+  return (
+    <View style={styles.leg}>
+      <Icon color={colour} size={16} />
+      <Type variant="small" tone="soft" style={styles.legWords}>
+        <Type variant="strong">{lead}</Type> {rest}
+      </Type>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: space.xs + 2 },
+  top: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", gap: space.xs },
+  vehicle: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  price: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colours.cyanWash,
+  },
+  route: { gap: space.xxs },
+  leg: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  legWords: { flex: 1 },
+  pills: { flexDirection: "row", flexWrap: "wrap", gap: space.xxs + 2 },
+});

@@ -1,0 +1,62 @@
+import { useLocalSearchParams } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/card";
+import { AreaMap } from "@/components/map/area-map";
+import { Type } from "@/components/type";
+import { useAccept } from "@/hooks/use-accept";
+import { useOffer } from "@/hooks/use-offer";
+import { useHasStreetMap } from "@/hooks/use-street-map";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { usePositionStore } from "@/state/position-store";
+
+import { ClosedOffer } from "./closed-offer";
+import { OfferAction } from "./offer-action";
+import { OfferFacts } from "./offer-facts";
+
+export function OfferScreen() {
+  const { id } = useLocalSearchParams();
+  const reading = useOffer(id);
+  const { accept, acceptingId, whyNot } = useAccept();
+  const { offer } = reading;
+
+  if (!offer) {
+    return (
+      <ScreenFrame back title="Job offer">
+        <ClosedOffer {...reading} />
+      </ScreenFrame>
+    );
+  }
+  return (
+    <ScreenFrame
+      back
+      title="Job offer"
+      subtitle={offer.reference}
+      footer={
+        <OfferAction offer={offer} isAccepting={acceptingId === id} whyNot={whyNot} onAccept={accept} />
+      }
+    >
+      <Card strong>
+        <OfferFacts offer={offer} />
+      </Card>
+      <PickupArea offer={offer} />
+      <Type variant="small" tone="muted">
+        The pin is approximate. You get the exact spot and the customer's number once the job is yours.
+      </Type>
+    </ScreenFrame>
+  );
+}
+
+function PickupArea({ offer }) {
+  const fix = usePositionStore((position) => position.fix);
+  const point = { lat: offer.pickupApproxLat, lng: offer.pickupApproxLng };
+  return (
+    <View style={styles.map}>
+      <AreaMap point={point} fix={fix} hasStreetMap={useHasStreetMap()} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 1, minHeight: 200 },
+});

@@ -1,0 +1,93 @@
+import { formatPounds } from "@recovery/common/rules/money";
+import { arrivalSlots, QUOTE_ETA_MINUTES, QUOTE_PRICE_PENCE } from "@recovery/common/rules/quotes";
+import { MINUTE } from "@recovery/common/rules/time-spans";
+import { formatUkTime } from "@recovery/common/rules/uk-time";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+
+import { Card } from "@/components/card";
+import { ChoiceGroup } from "@/components/choice-group";
+import { TextField } from "@/components/text-field";
+import { useForm } from "@/hooks/use-form";
+import { useNow } from "@/hooks/use-now";
+import { useOffer } from "@/hooks/use-offer";
+import { sendQuote } from "@/hooks/use-quotes";
+import { useHasSignal } from "@/hooks/use-signal";
+import { DiscardGuard } from "@/screens/frame/discard-guard";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { SubmitButton } from "@/screens/frame/submit-button";
+import { ClosedOffer } from "@/screens/offer/closed-offer";
+import { OfferFacts } from "@/screens/offer/offer-facts";
+import { showToast } from "@/state/toast-store";
+
+import { QUOTE_FORM_SCHEMAS } from "./quote-form-schema";
+
+const ARRIVAL_WAYS = { minutes: "In minutes", slot: "Time slot" };
+
+export function QuoteFormScreen() {
+  const { id } = useLocalSearchParams();
+  const reading = useOffer(id);
+  const hasSignal = useHasSignal();
+  const [arrivalWay, setArrivalWay] = useState("minutes");
+  const form = useForm({
+    schema: QUOTE_FORM_SCHEMAS[arrivalWay],
+    initialValues: { pricePence: "", etaMinutes: "" },
+    async onSubmit(quote) {
+      await sendQuote(id, quote);
+      showToast("Quote sent");
+      router.dismissTo("/quotes");
+    },
+  });
+
+  function chooseArrivalWay(way) {
+    if (way !== arrivalWay) form.setValue("etaMinutes", "");
+    setArrivalWay(way);
+  }
+
+  if (!reading.offer) {
+    return (
+      <ScreenFrame back title="Your quote">
+        <ClosedOffer {...reading} />
+      </ScreenFrame>
+    );
+  }
+  return (
+    <ScreenFrame
+      back
+      title="Your quote"
+      subtitle={reading.offer.reference}
+      footer={
+        <SubmitButton form={form} label="Send quote" disabledReason={hasSignal ? null : "Needs a signal"} />
+      }
+    >
+      <Card>
+        <OfferFacts brief offer={reading.offer} />
+      </Card>
+      <TextField
+        label="Price"
+        prefix="£"
+        inputMode="decimal"
+        hint={`What you'll be paid, from ${formatPounds(QUOTE_PRICE_PENCE.min)} to ${formatPounds(QUOTE_PRICE_PENCE.max)}.`}
+        {...form.field("pricePence")}
+      />
+      <ChoiceGroup label="Arrival" options={ARRIVAL_WAYS} value={arrivalWay} onChange={chooseArrivalWay} />
+      {arrivalWay === "minutes" ? (
+        <TextField
+          label="Minutes to the pickup"
+          inputMode="numeric"
+          hint={`From ${QUOTE_ETA_MINUTES.min} to ${QUOTE_ETA_MINUTES.max}.`}
+          onSubmitEditing={form.submit}
+          {...form.field("etaMinutes")}
+        />
+      ) : (
+        <SlotChoice {...form.choice("etaMinutes")} />
+      )}
+      <DiscardGuard when={form.changed && !form.busy} />
+    </ScreenFrame>
+  );
+}
+
+function SlotChoice(choice) {
+  const slots = arrivalSlots(useNow(MINUTE)).map((start) => [start, formatUkTime(start)]);
+  return <ChoiceGroup label="Half hour starting at" options={Object.fromEntries(slots)} {...choice} />;
+}

@@ -1,0 +1,96 @@
+import { formatPounds } from "@recovery/common/rules/money";
+import { QUOTE_STATUS_LABELS } from "@recovery/common/rules/quotes";
+import { formatSpan, MINUTE } from "@recovery/common/rules/time-spans";
+import { formatUkDateTime } from "@recovery/common/rules/uk-time";
+import Tag from "lucide-react-native/icons/tag";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
+import { ConfirmSheet } from "@/components/confirm-sheet";
+import { DetailRow } from "@/components/detail-row";
+import { Pill } from "@/components/pill";
+import { Type } from "@/components/type";
+import { space } from "@/design/theme";
+import { useQuotes, useWithdrawQuote } from "@/hooks/use-quotes";
+import { PagedList } from "@/screens/frame/paged-list";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { showToast } from "@/state/toast-store";
+
+const STATUS_TONES = { pending: "warning", accepted: "good", declined: "danger", withdrawn: "soft" };
+const EMPTY = {
+  icon: Tag,
+  title: "No quotes yet",
+  message: "Some jobs on Home let you name your own price. The quotes you send are kept here.",
+};
+
+export function QuotesScreen() {
+  const list = useQuotes();
+  const withdrawal = useWithdrawQuote();
+  const [withdrawingId, setWithdrawingId] = useState(null);
+
+  function withdraw() {
+    withdrawal.mutate(withdrawingId, {
+      onError: (error) => showToast(error.message),
+      onSettled: () => setWithdrawingId(null),
+    });
+  }
+
+  return (
+    <ScreenFrame aboveTabs scroll={false} title="Quotes">
+      <PagedList
+        list={list}
+        empty={EMPTY}
+        renderItem={({ item }) => <QuoteCard quote={item} onWithdraw={() => setWithdrawingId(item.id)} />}
+      />
+      <ConfirmSheet
+        danger
+        visible={Boolean(withdrawingId)}
+        title="Withdraw this quote?"
+        message="You can send another while the job is still on offer."
+        confirmLabel="Yes, withdraw it"
+        cancelLabel="Keep it"
+        busy={withdrawal.isPending}
+        onConfirm={withdraw}
+        onClose={() => setWithdrawingId(null)}
+      />
+    </ScreenFrame>
+  );
+}
+
+function QuoteCard({ quote, onWithdraw }) {
+  const { make, model, destTown, reference } = quote.job;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.top}>
+        <View style={styles.job}>
+          <Type variant="heading">
+            {make} {model}
+          </Type>
+          <Type variant="small" tone="muted">
+            To {destTown} · {reference}
+          </Type>
+        </View>
+        <Pill tone={STATUS_TONES[quote.status]} label={QUOTE_STATUS_LABELS[quote.status]} />
+      </View>
+      <DetailRow label="Your price" value={formatPounds(quote.pricePence)} />
+      <DetailRow label="Arrival in" value={formatSpan(quote.etaMinutes * MINUTE)} />
+      <DetailRow label="Sent" value={formatUkDateTime(quote.createdAt)} />
+      {quote.status === "pending" ? (
+        <Button
+          variant="secondary"
+          label="Withdraw"
+          accessibilityLabel={`Withdraw the quote for ${make} ${model}`}
+          onPress={onWithdraw}
+        />
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs },
+  top: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+  job: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+});

@@ -1,0 +1,67 @@
+import { countOf } from "@recovery/common/rules/typed-text";
+import { formatUkTime } from "@recovery/common/rules/uk-time";
+import CloudCheck from "lucide-react-native/icons/cloud-check";
+
+import { Banner } from "@/components/banner";
+import { Card } from "@/components/card";
+import { DetailRow } from "@/components/detail-row";
+import { ProgressBar } from "@/components/progress-bar";
+import { StateView } from "@/components/state-view";
+import { Type } from "@/components/type";
+import { useQueue } from "@/hooks/use-queue";
+import { useHasSignal } from "@/hooks/use-signal";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { dismissSetAside } from "@/state/queue";
+
+const SUPPORT_LABELS = { call: "Note of your support call", callback: "Call-back request" };
+
+export function UnsentScreen() {
+  const { waitingWrites, waitingPhotos, uploadProgress, waitingSupport, setAside } = useQueue();
+  const hasSignal = useHasSignal();
+  const isWaiting = waitingWrites + waitingPhotos + waitingSupport.length > 0;
+  return (
+    <ScreenFrame back title="Waiting to send">
+      {setAside.length ? (
+        <Card title="Set aside">
+          <Type variant="small" tone="soft">
+            Dispatch's system refused these, so they won't be tried again. Call support if one matters.
+          </Type>
+          {setAside.map(({ id, label, message }) => (
+            <Banner
+              key={id}
+              tone="danger"
+              title={label}
+              message={message}
+              onDismiss={() => dismissSetAside(id)}
+            />
+          ))}
+        </Card>
+      ) : null}
+      {isWaiting ? (
+        <Card title="Saved on this phone">
+          <Type variant="small" tone="soft">
+            These go by themselves, in order, whenever there is a signal.
+          </Type>
+          {waitingSupport.map(({ kind, at }) => (
+            <DetailRow key={`${kind} ${at}`} label={SUPPORT_LABELS[kind]} value={formatUkTime(at)} />
+          ))}
+          {waitingWrites ? (
+            <DetailRow label="Steps and reports" value={countOf(waitingWrites, "update")} />
+          ) : null}
+          {waitingPhotos ? <DetailRow label="Uploads" value={countOf(waitingPhotos, "photo")} /> : null}
+          {waitingPhotos && hasSignal ? (
+            <ProgressBar value={uploadProgress} label="Uploading a photo" />
+          ) : null}
+        </Card>
+      ) : null}
+      {isWaiting || setAside.length ? null : (
+        <StateView
+          tone="good"
+          icon={CloudCheck}
+          title="Everything has been sent"
+          message="Steps and photos that you add with no signal wait here."
+        />
+      )}
+    </ScreenFrame>
+  );
+}

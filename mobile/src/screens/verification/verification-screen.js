@@ -1,0 +1,51 @@
+import { OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
+import { router } from "expo-router";
+import Ban from "lucide-react-native/icons/ban";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
+import FileX from "lucide-react-native/icons/file-x";
+import Hourglass from "lucide-react-native/icons/hourglass";
+
+import { Banner } from "@/components/banner";
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
+import { StateView } from "@/components/state-view";
+import { useOperator } from "@/hooks/use-operator";
+import { AccountMenu } from "@/screens/account/account-menu";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
+
+const STATES = {
+  pending: {
+    tone: "warning",
+    icon: Hourglass,
+    message: "Dispatch is checking your licence and ID. This screen moves on by itself when they're done.",
+  },
+  approved: { tone: "good", icon: BadgeCheck, message: "You can now take jobs." },
+  rejected: {
+    tone: "danger",
+    icon: FileX,
+    message: "Put right what dispatch found, and they'll look again.",
+  },
+  suspended: {
+    tone: "danger",
+    icon: Ban,
+    message: "You can't take jobs for now. Call support to talk it over.",
+  },
+};
+
+export function VerificationScreen() {
+  const { status, rejectReason } = useOperator();
+  return (
+    <ScreenFrame title="Verification status">
+      <Card strong aria-live="polite">
+        <StateView title={OPERATOR_STATUS_LABELS[status]} {...STATES[status]} />
+        {rejectReason && STATES[status].tone === "danger" ? (
+          <Banner tone="danger" title="Reason" message={rejectReason} />
+        ) : null}
+        {status === "rejected" ? (
+          <Button size="job" label="Send new documents" onPress={() => router.push("/documents")} />
+        ) : null}
+      </Card>
+      <AccountMenu />
+    </ScreenFrame>
+  );
+}
