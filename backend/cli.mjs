@@ -16,9 +16,23 @@ function settingsHelp() {
   return ["", "Settings, from the environment or a .env file in the current folder:", ...lines].join("\n");
 }
 
+/** Lists `staff add` rather than `staff`, so that the first page of help shows everything. */
+function runnableCommands(command) {
+  return command.commands.flatMap((child) => (child.commands.length ? runnableCommands(child) : child));
+}
+
+function commandLine(command) {
+  const { parent, registeredArguments } = command;
+  const operands = registeredArguments.map((operand) =>
+    operand.required ? `<${operand.name()}>` : `[${operand.name()}]`,
+  );
+  return [...(parent.parent ? [parent.name()] : []), command.name(), ...operands].join(" ");
+}
+
 const program = new Command("recovery-driver")
   .description(description)
   .version(version)
+  .configureHelp({ visibleCommands: runnableCommands, subcommandTerm: commandLine })
   .showHelpAfterError("Run with --help to see the commands and settings.")
   .addHelpText("after", settingsHelp);
 for (const [, commands] of await loadFolder(new URL("commands/", import.meta.url))) commands.default(program);

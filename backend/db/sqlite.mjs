@@ -63,7 +63,7 @@ export function sqliteDialect(dataDir) {
 
 /** Writes one moment of a database that may be in use to a new file. */
 export function snapshotSqlite(file, target) {
-  const database = new Database(file, { fileMustExist: true });
+  const database = new Database(file, { readonly: true });
   try {
     database.prepare("vacuum into ?").run(target);
   } finally {
