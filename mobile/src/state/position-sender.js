@@ -1,3 +1,5 @@
+import { create } from "zustand";
+
 import { isFixDue } from "@recovery/common/rules/positions";
 import { SECOND, toMillis } from "@recovery/common/rules/time-spans";
 
@@ -8,41 +10,42 @@ import { savePosition } from "@/state/position-store";
 // Shorter than the time between sends, so that a hung request never holds back the next position.
 const SEND_TIMEOUT = 8 * SECOND;
 
-let lastDue = null;
-let waiting = null;
-let sending = null;
+/** `lastDue` is the newest fix chosen for sending, and `isWaiting` is true until it has gone. */
+const useSenderStore = create(() => ({ lastDue: null, isWaiting: false, sending: null }));
+const { getState, setState } = useSenderStore;
 
 /** Sends a fix that is 10 s or 50 m on from the last. Only the newest ever waits, and behind no queue. */
-export function sharePosition(fix) {
+export async function sharePosition(fix) {
+  const { lastDue } = getState();
   const clockWentBack = lastDue && toMillis(fix.at) < toMillis(lastDue.at);
-  if (!clockWentBack && !isFixDue(lastDue, fix)) return sending;
-  lastDue = fix;
-  waiting = fix;
-  return Promise.all([savePosition(), sendWaitingPosition()]);
+  if (!clockWentBack && !isFixDue(lastDue, fix)) return;
+  setState({ lastDue: fix, isWaiting: true });
+  await Promise.all([savePosition(), sendWaitingPosition()]);
 }
 
 export function sendWaitingPosition() {
-  sending ??= sendUntilNoneWaits().finally(() => (sending = null));
-  return sending;
+  if (getState().isWaiting && !getState().sending) setState({ sending: sendUntilNoneWaits() });
+  return getState().sending;
 }
 
 async function sendUntilNoneWaits() {
-  while (waiting) {
-    const fix = waiting;
-    waiting = null;
+  while (getState().isWaiting) {
+    const fix = getState().lastDue;
+    setState({ isWaiting: false });
     try {
       const reply = await api.post("/location", fix, { timeout: SEND_TIMEOUT });
       await noteJobVersion(reply.job);
     } catch (error) {
-      // A newer fix has taken this one's place, or sharing has stopped.
-      if (fix !== lastDue) continue;
-      if (error.noSignal || error.status >= 500) waiting = fix;
-      return;
+      // Otherwise a newer fix has taken this one's place, or sharing has stopped.
+      if (fix === getState().lastDue) {
+        setState({ isWaiting: error.noSignal || error.status >= 500 });
+        break;
+      }
     }
   }
+  setState({ sending: null });
 }
 
 export function stopSharingPosition() {
-  lastDue = null;
-  waiting = null;
+  setState({ lastDue: null, isWaiting: false });
 }

@@ -1,7 +1,9 @@
 import { AppState } from "react-native";
+import { create } from "zustand";
 
 import { isTrackedStatus } from "@recovery/common/rules/job-steps";
-import { SEND_EVERY_MILLIS } from "@recovery/common/rules/positions";
+import { POLL_MILLIS } from "@recovery/common/rules/live-events";
+import { isStale } from "@recovery/common/rules/positions";
 
 import { onLive } from "@/services/live-socket";
 import { getActiveJob, subscribeToActiveJob } from "@/state/active-job-store";
@@ -17,12 +19,13 @@ import {
   savePosition,
   usePositionStore,
 } from "@/state/position-store";
+import { runQueue } from "@/state/queue";
 import { refreshAccount, restoreSession, useSessionStore } from "@/state/session-store";
 
-// Undefined until the task has been set, since one may still run from before the app started.
-let appliedPace;
-let applying = Promise.resolve();
-let lastCheckAt = 0;
+// The task outlives the app, so what it is doing is unknown until it has been set.
+const UNKNOWN = "unknown";
+
+const useTaskStore = create(() => ({ pace: UNKNOWN, applying: Promise.resolve(), lastCheckAt: 0 }));
 
 /** The job pace starts at Accept, so the task is running before any navigation app can come to the front. */
 function wantedPace() {
@@ -43,25 +46,32 @@ async function applyPace() {
   const { foreground } = useLocationPermissionStore.getState();
   if (useSessionStore.getState().phase === "loading" || foreground === null) return;
   const pace = foreground === "granted" ? wantedPace() : null;
-  if (pace === appliedPace) return;
+  if (pace === useTaskStore.getState().pace) return;
   const source = await locationSource();
   await (pace ? source.follow(pace, takeReading) : source.stop());
-  appliedPace = pace;
+  useTaskStore.setState({ pace });
 }
 
 /** Brings the location task in line with the session and the job, and resolves once it is. */
 export function syncTracking() {
   // Android refuses a start from the background. The next change, or the return to the app, tries again.
-  applying = applying.then(applyPace).catch(() => {});
+  const applying = useTaskStore
+    .getState()
+    .applying.then(applyPace)
+    .catch(() => {});
+  useTaskStore.setState({ applying });
   return applying;
 }
 
 /** Timers pause in the background, so polling rides on the location callback. */
 async function checkForNews() {
-  if (Math.abs(Date.now() - lastCheckAt) < SEND_EVERY_MILLIS) return;
-  lastCheckAt = Date.now();
-  // With no signal there is no news, and the next reading asks again.
-  await Promise.all([savePosition(), getActiveJob() ? refreshAccount() : checkForOffers()]).catch(() => {});
+  if (Math.abs(Date.now() - useTaskStore.getState().lastCheckAt) < POLL_MILLIS) return;
+  useTaskStore.setState({ lastCheckAt: Date.now() });
+  await savePosition();
+  if (AppState.currentState === "active") return;
+  if (!getActiveJob()) return checkForOffers();
+  runQueue();
+  await refreshAccount();
 }
 
 /** The location task's callback. It may be all that runs, with no screen and nothing yet restored. */
@@ -76,7 +86,8 @@ export async function takeReading(reading) {
 function followJob() {
   const { fix } = usePositionStore.getState();
   if (!mayShare()) stopSharingPosition();
-  else if (fix) sharePosition(fix);
+  // A fix from before the operator set off may be of their home, and is no business of the customer's.
+  else if (fix && !isStale(fix.at, getActiveJob().enRouteAt)) sharePosition(fix);
   syncTracking();
 }
 
@@ -88,8 +99,8 @@ function followSession({ phase }, before) {
 /** The system may have stopped the task, or the permissions changed in Settings, while the app was away. */
 async function resumeTracking() {
   await refreshLocationPermissions();
-  await applying;
-  appliedPace = undefined;
+  await useTaskStore.getState().applying;
+  useTaskStore.setState({ pace: UNKNOWN });
   followJob();
 }
 
