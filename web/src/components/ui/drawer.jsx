@@ -1,5 +1,5 @@
 import { X } from "lucide-react";
-import { useEffect, useId, useRef } from "react";
+import { useEffect, useEffectEvent, useId, useRef } from "react";
 
 import { Button } from "./button";
 import "./drawer.css";
@@ -20,15 +20,18 @@ export function Drawer({ title, badges, onClose, children }) {
     };
   }, []);
 
+  // Heard from the whole page, since a button that has done its work may take the focus away with it.
+  const closeOnEscape = useEffectEvent(({ key, target }) => {
+    if (key === "Escape" && !target.closest("dialog, [type=search]")) onClose();
+  });
+  useEffect(() => {
+    const listener = (event) => closeOnEscape(event);
+    document.addEventListener("keydown", listener);
+    return () => document.removeEventListener("keydown", listener);
+  }, []);
+
   return (
-    <div
-      ref={pane}
-      className="drawer"
-      role="dialog"
-      aria-labelledby={titleId}
-      tabIndex={-1}
-      onKeyDown={(event) => event.key === "Escape" && onClose()}
-    >
+    <div ref={pane} className="drawer" role="dialog" aria-labelledby={titleId} tabIndex={-1}>
       <div className="drawer-head">
         <h2 id={titleId}>{title}</h2>
         {badges}

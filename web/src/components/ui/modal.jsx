@@ -18,15 +18,7 @@ export function Modal({ title, wide = false, onClose, children }) {
   }, []);
 
   return createPortal(
-    <dialog
-      ref={dialog}
-      className="modal"
-      data-wide={wide}
-      aria-labelledby={titleId}
-      onClose={onClose}
-      // Escape closes this alone, not the drawer that opened it.
-      onKeyDown={(event) => event.stopPropagation()}
-    >
+    <dialog ref={dialog} className="modal" data-wide={wide} aria-labelledby={titleId} onClose={onClose}>
       <div className="modal-head">
         <h2 id={titleId}>{title}</h2>
         <Button variant="quiet" icon={X} aria-label="Dismiss" onClick={onClose} />

@@ -9,7 +9,6 @@
 .table-frame table {
   width: 100%;
   border-collapse: collapse;
-  font-variant-numeric: tabular-nums;
 }
 
 .table-frame :is(th, td) {
@@ -69,6 +68,10 @@
   max-width: 26rem;
 }
 
+.table-frame time {
+  white-space: nowrap;
+}
+
 .pager {
   display: flex;
   align-items: center;
@@ -80,16 +83,20 @@
   .table-frame [data-minor] {
     display: none;
   }
+
+  .table-frame :is(th, td) {
+    padding-inline: var(--space-sm);
+  }
 }
 
-@container (width < 34rem) {
+@container (width < 30rem) {
   .table-frame thead {
     display: none;
   }
 
   .table-frame tbody tr {
     display: grid;
-    grid-template-columns: minmax(0, 1fr) fit-content(55%);
+    grid-template-columns: minmax(0, 1fr) fit-content(45%);
     gap: var(--space-xs) var(--space-sm);
     padding: var(--space-sm) var(--space-md);
   }
@@ -100,5 +107,13 @@
 
   .table-frame td {
     padding: 0;
+  }
+
+  .table-frame td:nth-child(even of :not([data-minor])) {
+    text-align: right;
+  }
+
+  .table-frame td:nth-child(even of :not([data-minor])) .two-lines {
+    justify-items: end;
   }
 }

@@ -52,9 +52,13 @@
   gap: var(--space-sm);
 }
 
+.filters .search-box {
+  max-width: 34rem;
+}
+
 .search-box {
   position: relative;
-  flex: 0 1 20rem;
+  flex: 1 1 18rem;
 }
 
 .search-box svg {

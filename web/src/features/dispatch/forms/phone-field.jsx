@@ -2,13 +2,15 @@ import { describePhoneNumber, readPhoneNumber } from "@recovery/common/rules/pho
 
 import { TextField } from "@/components/ui/field";
 
-/** Reads the number back as it is typed. `landlineHint` is for a number that is meant to take texts. */
+/** Says how a number has been understood. `landlineHint` is for a number that is meant to take texts. */
 export function PhoneField({ hint, landlineHint, ...field }) {
-  const { value } = readPhoneNumber(field.value);
-  return <TextField type="tel" {...field} hint={value ? readBack(value, landlineHint) : hint} />;
+  return <TextField type="tel" {...field} hint={readBack(field.value, landlineHint) || hint} />;
 }
 
-function readBack(e164, landlineHint) {
-  const { display, textable, international } = describePhoneNumber(e164);
-  return [display, international && "International", !textable && landlineHint].filter(Boolean).join(" · ");
+function readBack(typed, landlineHint) {
+  const { value } = readPhoneNumber(typed);
+  if (!value) return "";
+  const { display, textable, international } = describePhoneNumber(value);
+  const remarks = [display !== typed && display, international && "International", !textable && landlineHint];
+  return remarks.filter(Boolean).join(" · ");
 }

@@ -1,7 +1,3 @@
-.job-form {
-  max-width: 66rem;
-}
-
 .job-form-part {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
@@ -18,13 +14,12 @@
 
 .job-form-bar {
   position: sticky;
-  bottom: var(--space-xs);
+  bottom: 0;
   z-index: 1;
-  padding: var(--space-xs) var(--space-xs) var(--space-xs) var(--space-md);
-  border: 1px solid var(--colour-edge-strong);
-  border-radius: var(--radius-md);
+  margin: 0 calc(-1 * var(--gutter)) calc(-1 * var(--space-lg));
+  padding: var(--space-xs) var(--gutter);
+  border-top: 1px solid var(--colour-edge-strong);
   background: var(--colour-panel);
-  box-shadow: var(--elevation-floating);
 }
 
 .job-form-shortcut {

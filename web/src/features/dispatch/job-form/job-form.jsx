@@ -16,11 +16,18 @@ const KEYS = [
   { value: false, label: "No", tone: "warning" },
 ];
 
-// Enter is the habit for "next box", and a job that is sent goes straight to operators' phones.
-function holdEnter(event) {
-  if (event.key !== "Enter" || event.target.tagName !== "INPUT") return;
-  event.preventDefault();
-  if (event.ctrlKey || event.metaKey) event.currentTarget.requestSubmit();
+// A job that is sent goes straight to operators' phones, so Enter alone only moves on, past the maps.
+function moveOnEnter(event) {
+  const { key, target, currentTarget: form } = event;
+  if (key !== "Enter") return;
+  if (event.ctrlKey || event.metaKey) {
+    event.preventDefault();
+    form.requestSubmit();
+  } else if (target.matches("input")) {
+    event.preventDefault();
+    const stops = [...form.querySelectorAll(".field-box, :checked, [type=submit]")];
+    stops[stops.indexOf(target) + 1].focus();
+  }
 }
 
 /** The questions, in the order that a call goes: who, where, what, and where to. */
@@ -29,7 +36,7 @@ export function JobForm({ form, initial, buttons, children }) {
   const destination = usePlace(form, initial, "destination");
 
   return (
-    <form className="job-form stack" noValidate onSubmit={form.submit} onKeyDown={holdEnter}>
+    <form className="stack" noValidate onSubmit={form.submit} onKeyDown={moveOnEnter}>
       <FormPart title="Caller">
         <TextField label="Customer's name" autoFocus {...form.field("customerName")} />
         <PhoneField
@@ -81,7 +88,7 @@ export function JobForm({ form, initial, buttons, children }) {
       <div className="job-form-bar stack">
         <FormRefusal form={form} />
         <div className="cluster" data-align="end">
-          <span className="job-form-shortcut muted">Ctrl + Enter sends it from any box</span>
+          <span className="job-form-shortcut muted">Enter moves to the next box. Ctrl + Enter sends.</span>
           {buttons}
         </div>
       </div>

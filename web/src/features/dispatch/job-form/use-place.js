@@ -8,7 +8,7 @@ import { postcodeQuery } from "../queries/places";
 
 const FIELDS = {
   pickup: { lat: "pickupLat", lng: "pickupLng", source: "pickupSource" },
-  destination: { lat: "destLat", lng: "destLng", source: "destSource", town: "destTown" },
+  destination: { lat: "destLat", lng: "destLng", source: "destSource" },
 };
 
 /**
@@ -37,8 +37,10 @@ export function usePlace(form, initial, kind) {
   const takePostcode = useEffectEvent(() => {
     // A district's middle can be miles from a stranded vehicle, but is near enough to head for.
     if (point || (isRough && kind === "pickup")) return;
-    const town = names.town && !values[names.town] && found.town && { [names.town]: found.town };
-    form.set({ ...pinValues(found), ...town });
+    // The town follows the postcode until somebody types their own.
+    const takesTown =
+      kind === "destination" && found.town && ["", values.foundTown].includes(values.destTown);
+    form.set({ ...pinValues(found), ...(takesTown && { destTown: found.town, foundTown: found.town }) });
   });
   useEffect(() => {
     if (found) takePostcode();

@@ -25,7 +25,7 @@ export function CustomerPanel({ job }) {
           <UntextedWarning job={job} />
           <div className="handover panel">
             <dl>
-              <dt className="muted">Handover code, for the customer only</dt>
+              <dt className="muted">Customer's handover code</dt>
               <dd className="spoken-code">{job.handoverCode}</dd>
             </dl>
             <div className="cluster">

@@ -29,7 +29,7 @@ const ACTIONS = [
   { label: "Offer again", icon: RefreshCw, variant: "primary", Dialog: OfferAgainDialog, when: isStranded },
   { label: "Raise the pay", icon: BadgePoundSterling, Dialog: RaisePayDialog, when: canChangePay },
   {
-    label: "Give to an operator",
+    label: "Assign",
     icon: UserRoundCheck,
     Dialog: ReassignDialog,
     when: (job) => isUnfinished(job) && !hasTruck(job),
@@ -37,12 +37,11 @@ const ACTIONS = [
   { label: "Reassign", icon: UserRoundCheck, Dialog: ReassignDialog, when: hasTruck },
   { label: "Take back", icon: Undo2, Dialog: TakeBackDialog, when: hasTruck },
   { label: "Mark delivered", icon: Check, Dialog: MarkDeliveredDialog, when: hasTruck },
-  { label: "Cancel job", icon: CircleX, variant: "danger", Dialog: CancelDialog, when: isUnfinished },
 ];
 
 export function JobActions({ job }) {
   return (
-    <div className="cluster" role="group" aria-label="Job actions">
+    <div className="job-actions" role="group" aria-label="Job actions">
       {ACTIONS.filter(({ when }) => when(job)).map(({ label, icon, variant, Dialog }) => (
         <DialogButton
           key={label}
@@ -59,8 +58,17 @@ export function JobActions({ job }) {
         </LinkButton>
       )}
       <LinkButton href={`/jobs/${job.id}/record`} icon={Printer}>
-        Record
+        Print record
       </LinkButton>
+      {isUnfinished(job) && (
+        <DialogButton
+          icon={CircleX}
+          variant="danger"
+          dialog={(close) => <CancelDialog job={job} onClose={close} />}
+        >
+          Cancel job
+        </DialogButton>
+      )}
     </div>
   );
 }

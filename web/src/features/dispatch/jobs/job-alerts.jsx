@@ -2,11 +2,13 @@ import { describeOffset } from "@recovery/common/rules/distance";
 import { pickupOf } from "@recovery/common/rules/job-steps";
 import { formatUkTime } from "@recovery/common/rules/uk-time";
 
+import { JobMap } from "@/components/map/job-map";
 import { Notice } from "@/components/ui/notice";
 
 import { ActionButton } from "../components/action-button";
 import { describePoint } from "../components/describe-point";
 import { actOnJob } from "../queries/jobs";
+import { pickupMarker } from "./job-markers";
 import { isFinished } from "./job-states";
 
 const STALLS = {
@@ -28,12 +30,12 @@ export function JobAlerts({ job }) {
       )}
       {job.status === "expired" && (
         <Notice tone="warning" title="Nobody took this offer">
-          The customer is still waiting. Offer it again, or give it to an operator.
+          The customer is still waiting. Offer it again, or assign it to an operator.
         </Notice>
       )}
       {job.status === "handedBack" && (
         <Notice tone="danger" title="Handed back after loading">
-          Read the report, then give the job to an operator or offer it again from where the vehicle now is.
+          Read the report, then assign the job or offer it again from where the vehicle now is.
         </Notice>
       )}
       {job.codeLockedUntil && (
@@ -58,6 +60,15 @@ function PinMove({ job }) {
           {pendingPickup.accuracy != null && `, good to ${Math.round(pendingPickup.accuracy)} m`}. Ring them
           if in doubt.
         </p>
+        <div>
+          <JobMap
+            label="Map of both pins"
+            markers={[
+              pickupMarker(job),
+              { ...pendingPickup, id: "proposed", kind: "proposed", label: "Customer's pin" },
+            ]}
+          />
+        </div>
         <div className="cluster">
           <ActionButton action={decide(true)} done="Pickup moved">
             Move the pickup

@@ -28,3 +28,13 @@
   gap: var(--space-xs) var(--space-md);
   padding-block: var(--space-sm);
 }
+
+.job-actions {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 9.5rem), 1fr));
+  gap: var(--space-xs);
+}
+
+.job-actions .press {
+  padding-inline: var(--space-xs);
+}

@@ -1,6 +1,10 @@
 import { destinationOf, pickupOf } from "@recovery/common/rules/job-steps";
 import { isStale } from "@recovery/common/rules/positions";
 
+export function pickupMarker(job, label = "Pickup") {
+  return { id: `pickup-${job.reference}`, kind: "pickup", ...pickupOf(job), label };
+}
+
 export function truckMarker({ id, truck, operator }, now) {
   const { lat, lng, heading, updatedAt } = truck;
   const label = operator?.truckPlate ?? "Last position";
@@ -9,11 +13,8 @@ export function truckMarker({ id, truck, operator }, now) {
 
 export function markersOfJob(job, now) {
   return [
-    { id: "pickup", kind: "pickup", ...pickupOf(job), label: "Pickup" },
-    // With a move to decide, the two pins need the whole map.
-    job.pendingPickup
-      ? { ...job.pendingPickup, id: "proposed", kind: "proposed", label: "Customer's pin" }
-      : { id: "destination", kind: "destination", ...destinationOf(job), label: "Destination" },
+    pickupMarker(job),
+    { id: "destination", kind: "destination", ...destinationOf(job), label: "Destination" },
     job.truck && truckMarker(job, now),
   ].filter(Boolean);
 }

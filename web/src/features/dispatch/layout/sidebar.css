@@ -83,13 +83,29 @@
   }
 
   .sidebar nav {
-    flex-direction: row;
+    flex-flow: row wrap;
     grid-area: 2 / 1 / auto / -1;
-    overflow-x: auto;
+    gap: 0;
   }
 
   .sidebar nav a {
-    gap: var(--space-xs);
+    flex: 1 0 var(--tap-control);
+    justify-content: center;
+    gap: 0;
+    padding: 0;
+  }
+
+  .sidebar-label {
+    font-size: 0;
+  }
+
+  .sidebar-count {
+    position: absolute;
+    top: 0;
+    left: 52%;
+    min-width: 1.125rem;
+    padding: 0 var(--space-xxs);
+    line-height: 1.125rem;
   }
 
   .sidebar-foot {
@@ -98,7 +114,6 @@
     border: 0;
   }
 
-  .sidebar nav svg,
   .sidebar-email {
     display: none;
   }

@@ -27,9 +27,9 @@ export function Sidebar() {
       <Brand />
       <nav aria-label="Sections">
         {SECTIONS.map(({ path: href, label, icon: Icon }) => (
-          <Link key={href} href={href} aria-current={href === currentPath ? "page" : undefined}>
+          <Link key={href} href={href} title={label} aria-current={href === currentPath ? "page" : undefined}>
             <Icon size={18} aria-hidden />
-            {label}
+            <span className="sidebar-label">{label}</span>
             {counts[href] > 0 && (
               <span className="sidebar-count" data-tone={href === "/support" ? "danger" : "warning"}>
                 {counts[href]}

@@ -1,4 +1,4 @@
-import { isActiveStatus, pickupOf } from "@recovery/common/rules/job-steps";
+import { isActiveStatus } from "@recovery/common/rules/job-steps";
 import { POLL_MILLIS } from "@recovery/common/rules/live-events";
 import { countOf } from "@recovery/common/rules/typed-text";
 import { useQuery } from "@tanstack/react-query";
@@ -8,7 +8,7 @@ import { JobMap } from "@/components/map/job-map";
 import { useNow } from "@/hooks/use-now";
 
 import { useDrawer } from "../hooks/use-drawer";
-import { truckMarker } from "../jobs/job-markers";
+import { pickupMarker, truckMarker } from "../jobs/job-markers";
 import { jobsQuery } from "../queries/jobs";
 
 /** Each live job once: its truck when that is sending positions, otherwise the vehicle that is waiting. */
@@ -19,9 +19,7 @@ export function TrucksMap() {
   const { hrefOf } = useDrawer();
   const trucks = jobs.filter((job) => isActiveStatus(job.status)).length;
   const markers = jobs.map((job) => ({
-    ...(job.truck
-      ? truckMarker(job, now)
-      : { id: job.id, kind: "pickup", ...pickupOf(job), label: job.reference }),
+    ...(job.truck ? truckMarker(job, now) : pickupMarker(job, job.reference)),
     onClick: () => navigate(hrefOf("job", job.id)),
   }));
 

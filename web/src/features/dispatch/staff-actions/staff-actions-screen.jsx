@@ -3,12 +3,14 @@ import { ScrollText } from "lucide-react";
 
 import { EmptyState } from "@/components/ui/empty-state";
 
+import { DrawerLink } from "../components/drawer-link";
 import { PagedTable } from "../components/paged-table";
 import { Screen } from "../layout/screen";
 import { staffActionsQuery } from "../queries/staff";
+import { describeAction } from "./describe-action";
 
 const COLUMNS = [
-  { heading: "What", cell: ({ action }) => action },
+  { heading: "What", cell: (row) => <Action {...row} /> },
   { heading: "Who", cell: ({ staffEmail }) => staffEmail },
   { heading: "When", cell: ({ at }) => formatUkDateTime(at) },
 ];
@@ -28,5 +30,15 @@ export function StaffActionsScreen() {
         }
       />
     </Screen>
+  );
+}
+
+function Action({ action, subjectId }) {
+  const { sentence, drawer } = describeAction(action);
+  if (!drawer || !subjectId) return <strong>{sentence}</strong>;
+  return (
+    <DrawerLink kind={drawer} id={subjectId} fillsRow>
+      {sentence}
+    </DrawerLink>
   );
 }

@@ -7,6 +7,7 @@ import { Pill } from "@/components/ui/pill";
 
 import { describePoint } from "../components/describe-point";
 import { DrawerLink } from "../components/drawer-link";
+import { pickupMarker } from "../jobs/job-markers";
 
 export function AccountWarning({ operator: { status } }) {
   return (
@@ -37,7 +38,7 @@ export function CallPosition({ call }) {
 export function CallMap({ call: { lat, lng, job, operator } }) {
   const markers = [
     lat != null && { id: "caller", kind: "truck", lat, lng, label: operator.truckPlate },
-    job && { id: "pickup", kind: "pickup", ...pickupOf(job), label: "Pickup" },
+    job && pickupMarker(job),
   ].filter(Boolean);
   return markers.length > 0 && <JobMap label="Map of the caller" markers={markers} />;
 }

@@ -22,7 +22,7 @@ export function CallsStrip() {
       {!canSound && (
         <p className="calls-muted">
           <VolumeX size={16} aria-hidden />
-          Calls won't ring until you click or type on this page.
+          Click anywhere, so that calls can ring
         </p>
       )}
     </>

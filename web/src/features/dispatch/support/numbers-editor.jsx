@@ -55,7 +55,7 @@ export function NumbersEditor({ saved }) {
         ))}
         <FieldNote
           error={form.errorOf("rota")}
-          hint="Times are UK time. Where shifts overlap, the higher one wins. The main number takes every other hour."
+          hint="Times are UK time. Where shifts overlap, the higher one wins. The main number takes the hours left over."
         />
         <FormRefusal form={form} />
         <div className="cluster" data-align="apart">

@@ -12,6 +12,7 @@ export const useRingerStore = create(() => ({ canSound: false }));
 let audio;
 
 export function allowSound() {
+  if (navigator.userActivation?.hasBeenActive === false) return;
   if (!audio) {
     audio = new AudioContext();
     audio.onstatechange = () => useRingerStore.setState({ canSound: audio.state === "running" });

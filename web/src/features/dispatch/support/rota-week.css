@@ -74,3 +74,19 @@
   justify-content: space-between;
   margin-left: var(--day-name-width);
 }
+
+/* With no width, each hour in between is centred on its own place. */
+.rota-scale span {
+  display: flex;
+  justify-content: center;
+  width: 0;
+  white-space: nowrap;
+}
+
+.rota-scale span:first-child {
+  justify-content: flex-start;
+}
+
+.rota-scale span:last-child {
+  justify-content: flex-end;
+}

@@ -12,7 +12,7 @@ export function useCallSounds(calls, now) {
   const chimedIds = useRef(new Set());
 
   useEffect(() => {
-    if (navigator.userActivation?.hasBeenActive) allowSound();
+    allowSound();
     const listening = new AbortController();
     for (const type of ["click", "keydown"])
       window.addEventListener(type, allowSound, { signal: listening.signal });
