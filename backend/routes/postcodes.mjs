@@ -1,15 +1,14 @@
 import { readPostcode } from "@recovery/common/rules/postcodes";
-import { typedField } from "@recovery/common/schemas/fields";
-import * as z from "zod";
 
-import { notFound } from "../errors.mjs";
+import { invalid, notFound } from "../errors.mjs";
 import { lookUpPostcode } from "../services/postcodes.mjs";
 
-const params = z.object({ code: typedField(readPostcode) });
-
 export default function (app) {
-  app.get("/geo/postcode/:code", { config: { access: "public" }, schema: { params } }, async (request) => {
-    const place = lookUpPostcode(app.context, request.params.code);
+  app.get("/geo/postcode/:code", { config: { access: "public" } }, async ({ params }) => {
+    // Not a params schema, whose failures answer 404.
+    const { value, error } = readPostcode(params.code);
+    if (error) throw invalid({ postcode: error });
+    const place = lookUpPostcode(app.context, value);
     if (!place) throw notFound("We don't know that postcode. Check it and try again.");
     return place;
   });
