@@ -6,7 +6,7 @@ import { useMap } from "react-leaflet";
 import { Button } from "@/components/ui/button";
 
 const AREA_ZOOM = 12;
-const PADDING = { paddingTopLeft: [64, 84], paddingBottomRight: [64, 60] };
+const PADDING = { paddingTopLeft: [96, 112], paddingBottomRight: [64, 60] };
 const HAND_EVENTS = ["dragstart", "dblclick", "keydown"];
 
 /** Keeps the points in view until someone moves the map, then offers Recentre. */

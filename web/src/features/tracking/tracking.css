@@ -58,8 +58,11 @@
   color: var(--colour-cyan);
 }
 
+.tracking-driver > span:first-of-type {
+  flex: 1 1 6rem;
+}
+
 .tracking-driver .number-plate {
-  margin-left: auto;
   font-size: var(--type-heading);
 }
 
