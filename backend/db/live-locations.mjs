@@ -44,3 +44,7 @@ export async function findTruckOf(db, { assignedOperatorId, assignmentId }) {
 export function deleteLocationsBefore(db, instant) {
   return db.deleteFrom("liveLocations").where("updatedAt", "<", instant).execute();
 }
+
+export function deleteLocationOf(db, operatorId) {
+  return db.deleteFrom("liveLocations").where("operatorId", "=", operatorId).execute();
+}
