@@ -20,7 +20,7 @@ async function readOffer(id) {
  * `offer` is undefined until known, and null once it is no longer open.
  */
 export function useOffer(id) {
-  const listed = useOffers().offers.find((offer) => offer.id === id);
+  const listed = useOffers().data?.jobs.find((offer) => offer.id === id);
   const { data, error, refetch } = useQuery({
     queryKey: ["offer", id],
     queryFn: () => readOffer(id),

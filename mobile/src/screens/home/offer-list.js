@@ -12,9 +12,12 @@ import { screenContent } from "@/screens/frame/screen-frame";
 
 import { OfferCard } from "./offer-card";
 
+const NO_OFFERS = { jobs: [], total: 0 };
+
 export function OfferList({ header }) {
   const { homeTown, homePostcode } = useOperator();
-  const { offers, total, isLoading, error, refetch } = useOffers();
+  const { data, error, isPending, refetch } = useOffers();
+  const { jobs: offers, total } = data ?? NO_OFFERS;
   const { items, movedFrom, touchProps, scrollProps } = useSteadyList(offers);
   const { accept, acceptingId, whyNot } = useAccept();
 
@@ -38,7 +41,7 @@ export function OfferList({ header }) {
         ListHeaderComponent={header}
         ListEmptyComponent={
           <StateView
-            loading={isLoading || offers.length > 0}
+            loading={isPending || offers.length > 0}
             error={error}
             onRetry={refetch}
             icon={Radar}
