@@ -38,11 +38,14 @@ module.exports = function configureApp() {
       // A backup would carry a customer's details, and a queue to be sent twice, to another phone.
       allowBackup: false,
       permissions: ["CAMERA", "POST_NOTIFICATIONS", "RECEIVE_BOOT_COMPLETED", "VIBRATE"],
+      // Only the development menu draws over other apps.
+      blockedPermissions: isRelease ? ["android.permission.SYSTEM_ALERT_WINDOW"] : [],
     },
     web: { output: "single", favicon: "./assets/favicon.png" },
     experiments: { baseUrl: "/driver" },
     plugins: [
-      "expo-router",
+      // In one bundle, so that a browser can open any screen with no signal.
+      ["expo-router", { asyncRoutes: false }],
       "expo-font",
       ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
       [

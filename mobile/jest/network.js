@@ -1,6 +1,5 @@
 // Stands where the phone's native networking would, between the app and the real backend.
 import axios from "axios";
-import NativeFormData from "react-native/Libraries/Network/FormData";
 
 import { files } from "./fakes/expo-file-system";
 import { power } from "./power";
@@ -28,7 +27,7 @@ function encodeForm(form) {
 }
 
 async function forward(config) {
-  const isForm = config.data instanceof NativeFormData;
+  const isForm = config.data instanceof FormData;
   return sendOverHttp({ ...config, proxy: false, data: isForm ? encodeForm(config.data) : config.data });
 }
 
@@ -59,7 +58,6 @@ async function adapter(config) {
 }
 
 export function installNetwork() {
-  globalThis.FormData = NativeFormData;
   axios.defaults.adapter = adapter;
 }
 

@@ -4,6 +4,9 @@ const path = require("node:path");
 
 require("react-native-gesture-handler/jestSetup");
 
+// Before axios loads, as on a phone.
+globalThis.FormData = require("react-native/Libraries/Network/FormData").default;
+
 const fakes = readdirSync(path.join(__dirname, "fakes")).map((file) => {
   const fake = path.join(__dirname, "fakes", file);
   jest.doMock(path.basename(file, ".js").replace("__", "/"), () => require(fake));
@@ -28,9 +31,12 @@ configure({ asyncUtilTimeout: PATIENCE_MILLIS });
 const logError = console.error;
 console.error = (message, ...rest) => /not wrapped in act/.test(message) || logError(message, ...rest);
 
+beforeEach(() => {
+  jest.clearAllMocks();
+  for (const fake of fakes) require(fake).resetFake?.();
+});
+
 afterEach(async () => {
   jest.useRealTimers();
   await wipePhone();
-  jest.clearAllMocks();
-  for (const fake of fakes) require(fake).resetFake?.();
 });

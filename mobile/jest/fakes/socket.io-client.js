@@ -1,9 +1,11 @@
 // The real client, over a connection that follows the phone's signal.
+import { NodeWebSocket } from "engine.io-client";
+
 import { isReachable, network } from "../network";
 
 const client = jest.requireActual("socket.io-client");
 
-class PhoneWebSocket extends client.NodeWebSocket {
+class PhoneWebSocket extends NodeWebSocket {
   doOpen() {
     if (!isReachable() || !network.hasSocket) return process.nextTick(() => this.onError("No signal"));
     network.sockets.add(this);

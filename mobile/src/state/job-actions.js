@@ -2,6 +2,7 @@
 import {
   countPhotos,
   handBackNeedsReport,
+  isActiveStatus,
   PHOTO_LIMITS,
   whyStepRefused,
 } from "@recovery/common/rules/job-steps";
@@ -93,8 +94,11 @@ export async function acceptOffer(id) {
     await sendFirst(isClosingWrite);
     const { result, job } = await postTwiceIfSilent(`/jobs/${id}/accept`);
     outdateReads();
-    if (job) await applyNews(owner, (work) => withJob(work, job));
     removeOffer(id);
+    if (!job) return result;
+    // Asked again after a lost reply, the server may say that the job has ended since.
+    if (!isActiveStatus(job.status)) return "expired";
+    await applyNews(owner, (work) => withJob(work, job));
     return result;
   } catch (error) {
     if (!error.noSignal) await refreshAccount();
