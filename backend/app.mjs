@@ -3,7 +3,7 @@ import Fastify, { LogController } from "fastify";
 import { installGuard } from "./auth/guard.mjs";
 import { openContext } from "./context.mjs";
 import { replyNotFound, replyWithError } from "./http/error-replies.mjs";
-import { installRequestReading, MAX_BODY_BYTES } from "./http/request-reading.mjs";
+import { installRequestReading, MAX_BODY_BYTES, ZOD_COMPILERS } from "./http/request-reading.mjs";
 import { installStaffRecord } from "./http/staff-record.mjs";
 import { loadFolder } from "./load-folder.mjs";
 import { loggerOptions } from "./logging.mjs";
@@ -26,6 +26,7 @@ function createServer(config, { logStream }) {
     // A logger of its own for each request costs more than most requests do.
     childLoggerFactory: (logger) => logger,
     trustProxy: config.trustProxy > 0 && ((address, hop) => hop < config.trustProxy),
+    schemaController: { compilersFactory: ZOD_COMPILERS },
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MILLIS,
     // A request that arrives on an open connection while draining is answered, and its connection closed.

@@ -24,11 +24,18 @@ export function openSocketRelay(databaseUrl, log) {
     return client;
   }
 
-  const query = (text, values) => sending.query(text, values);
+  const unsent = new Set();
+  function query(text, values) {
+    const sent = sending.query(text, values).finally(() => unsent.delete(sent));
+    unsent.add(sent);
+    return sent;
+  }
+
   const errorHandler = (err) => log.warn({ err }, "Couldn't pass a live event between processes");
   return {
     adapter: createAdapter({ connect, query }, { errorHandler }),
     async close() {
+      while (unsent.size) await Promise.allSettled(unsent);
       releaseListener();
       await Promise.all([sending.end(), listening.end()]);
     },

@@ -14,7 +14,8 @@ function toApiError(error) {
       path: instancePath.split("/").slice(1),
       message,
     }));
-    return error.validationContext === "params" ? notFound() : invalid(fieldMessages(issues));
+    const isBadId = error.validationContext === "params" && /^id$|Id$/.test(issues[0].path[0]);
+    return isBadId ? notFound() : invalid(fieldMessages(issues));
   }
   if (error.statusCode === 413) return tooLarge("That request is too large.");
   if (error.statusCode >= 400 && error.statusCode < 500)

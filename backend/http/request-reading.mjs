@@ -1,10 +1,16 @@
-import { validatorCompiler } from "fastify-type-provider-zod";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 
 import { invalid, notFound } from "../errors.mjs";
 
 export const MAX_BODY_BYTES = 64 * 1024;
 
-/** Bodies are JSON, checked by each route's zod schemas. An empty one, however it is labelled, is `{}`. */
+/** Routes give zod schemas. Replacing both of Fastify's compilers saves loading Ajv at start-up. */
+export const ZOD_COMPILERS = {
+  buildValidator: () => validatorCompiler,
+  buildSerializer: () => serializerCompiler,
+};
+
+/** Bodies are JSON. An empty one, however it is labelled, is `{}`. */
 export function installRequestReading(app) {
   const parseJson = app.getDefaultJsonParser("error", "error");
   const refuse = (request, text, done) => done(invalid({ body: "Send JSON, as application/json." }));
@@ -14,7 +20,6 @@ export function installRequestReading(app) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("application/json", { parseAs: "string" }, unlessEmpty(parseJson));
   app.addContentTypeParser("*", { parseAs: "string" }, unlessEmpty(refuse));
-  app.setValidatorCompiler(validatorCompiler);
 
   app.addHook("preValidation", (request, reply, done) => {
     request.body ??= {};
