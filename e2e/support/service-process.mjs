@@ -7,13 +7,13 @@ import { createInterface } from "node:readline";
 
 import { TEST_SETTINGS } from "./service-client.mjs";
 
-const CLI = path.resolve(import.meta.dirname, "../../backend/cli.mjs");
+const CLI = process.env.INSTALLED_CLI ?? path.resolve(import.meta.dirname, "../../backend/cli.mjs");
 
 /** Runs the real command on a free loopback port, in a scratch folder unless `DATA_DIR` is given. */
-export async function startServiceProcess({ settings = {}, command = "serve", cli = CLI } = {}) {
+export async function startServiceProcess({ settings = {}, command = "serve" } = {}) {
   const scratch = await mkdtemp(path.join(tmpdir(), "recovery-"));
   const env = { PATH: process.env.PATH, DATA_DIR: path.join(scratch, "data"), ...TEST_SETTINGS, ...settings };
-  const child = spawn(process.execPath, [cli, command], {
+  const child = spawn(process.execPath, [CLI, command], {
     cwd: scratch,
     env,
     stdio: ["ignore", "pipe", "pipe"],

@@ -1,0 +1,38 @@
+// Installs the package outside the checkout, from a tarball and from a git URL (which holds only what is
+// committed), and runs the demo's browser test against each.
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { pathToFileURL } from "node:url";
+
+const root = path.resolve(import.meta.dirname, "..");
+const scratch = mkdtempSync(path.join(tmpdir(), "recovery-install-"));
+// `npm run` passes on settings that would point an inner npm back at this checkout.
+const env = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => !/^npm_(config_local_prefix|package_)/.test(name)),
+);
+
+function run(cwd, command, args, settings) {
+  execFileSync(command, args, { cwd, env: { ...env, ...settings }, stdio: "inherit" });
+}
+
+function tryInstalling(name, source) {
+  console.log(`Installing from a ${name} …`);
+  const folder = path.join(scratch, name.replace(" ", "-"));
+  mkdirSync(folder);
+  writeFileSync(path.join(folder, "package.json"), "{}");
+  run(folder, "npm", ["install", "--loglevel=error", source]);
+  assert.ok(!existsSync(path.join(folder, "node_modules/expo")), "The package must need no Expo tooling.");
+  const INSTALLED_CLI = path.join(folder, "node_modules/.bin/recovery-driver");
+  run(root, "npx", ["playwright", "test", "e2e/demo.spec.mjs"], { INSTALLED_CLI });
+}
+
+try {
+  run(root, "npm", ["pack", "--loglevel=error", "--pack-destination", scratch]);
+  tryInstalling("tarball", path.join(scratch, readdirSync(scratch)[0]));
+  tryInstalling("git URL", `git+${pathToFileURL(root)}`);
+} finally {
+  rmSync(scratch, { recursive: true, force: true });
+}
