@@ -1,4 +1,4 @@
-import { PassThrough } from "node:stream";
+import { PassThrough, Writable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { createGunzip } from "node:zlib";
 
@@ -22,6 +22,8 @@ const CSV_OPTIONS = {
 const NO_COLUMNS =
   "no postcode, lat and lng columns were found. Give a CSV with that header, or the Code-Point Open download";
 
+const linesSpanned = (cells) =>
+  cells.reduce((lines, cell) => (cell.includes("\n") ? lines + cell.split("\n").length - 1 : lines), 1);
 const filledCells = (cells) => cells.filter(Boolean).length;
 
 /** The delimiter that turns one of the opening rows into a header or data, and the line where data starts. */
@@ -66,22 +68,26 @@ async function readOpening(file) {
 async function readFile(file, { onPlace, onUnplaced, onBytes, signal }) {
   const { delimiter, columns, firstLine } = findLayout(await readOpening(file));
 
-  function readRow(cells, { lines }) {
-    if (lines < firstLine || filledCells(cells) === 0) return null;
+  // Counted here, since asking the parser for each row's line doubles the time that it takes.
+  let lines = 0;
+
+  function readRow(cells, encoding, done) {
+    lines += linesSpanned(cells);
+    if (lines < firstLine || filledCells(cells) === 0) return done();
     try {
       const place = placeOfRow(cells, columns);
       if (place) onPlace(place);
       else onUnplaced?.();
     } catch (error) {
       // Files joined end to end repeat their header.
-      if (!columnsOfHeader(cells)) throw Object.assign(error, { lines });
+      if (!columnsOfHeader(cells)) return done(Object.assign(error, { lines }));
     }
-    return null;
+    done();
   }
 
   const [source, decoded] = await decodedStreams(file);
-  const rows = parse({ ...CSV_OPTIONS, delimiter, on_record: readRow }).resume();
-  const reading = pipeline(source, decoded, rows, { signal });
+  const rows = new Writable({ objectMode: true, write: readRow });
+  const reading = pipeline(source, decoded, parse({ ...CSV_OPTIONS, delimiter }), rows, { signal });
   source.on("data", (chunk) => onBytes(chunk.length));
   await reading;
 }

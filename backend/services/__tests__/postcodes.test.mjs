@@ -111,6 +111,7 @@ describe("importing postcodes", () => {
     ["CF11 9ZZ,-3.1,51.4\n", /line 1: .* look swapped/],
     ["CF1,51.4,-3.1\nCF11 9ZZ,51.4,-3.1\n", /line 1: "CF1" is not a full UK postcode/],
     ["CF11 9ZZ,10,9999999,176000\n", /line 1: .* off the National Grid/],
+    ['Title\r\n\r\npc,lat,lng,note\r\nCF1 9ZZ,51.4,-3.1,"a\r\nb"\r\nCF1,51.4,-3.1', /line 6: "CF1"/],
     ["name,age\nSam,41\n", /no postcode, lat and lng columns/],
     ["postcode,lat,lng\n", /holds no postcodes/],
     [gzipSync(PLAIN).subarray(0, 40), /cut\.csv\.gz: unexpected end of file/, "cut.csv.gz"],
