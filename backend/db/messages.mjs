@@ -105,6 +105,15 @@ export function markMessagesResent(db, { lane, kind }, resentAt) {
     .execute();
 }
 
+function laterUpdates(eb) {
+  return eb
+    .selectFrom("messages as later")
+    .select("later.id")
+    .whereRef("later.lane", "=", "messages.lane")
+    .whereRef("later.position", ">", "messages.position")
+    .where("later.overtakable", "=", 1);
+}
+
 /** Texts that failed, or keep failing, while the customer still needs them. */
 export function failedTexts(db) {
   return db
@@ -114,6 +123,7 @@ export function failedTexts(db) {
     .where("messages.status", "in", ["failed", "waiting"])
     .where((eb) => eb("messages.status", "=", "failed").or("attempts", ">=", ATTEMPTS_BEFORE_ATTENTION))
     .where("resentAt", "is", null)
+    .where((eb) => eb.or([eb("overtakable", "=", 0), eb.not(eb.exists(laterUpdates(eb)))]))
     .where((eb) =>
       eb("jobs.status", "not in", ["delivered", "cancelled"]).or("messages.kind", "=", "cancelled"),
     )

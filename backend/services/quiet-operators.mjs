@@ -1,15 +1,15 @@
 // With no push vendor, an operator whose app has been closed or has lost signal hears of a job by text.
 import { milesBetween } from "@recovery/common/rules/distance";
-import { LIVE } from "@recovery/common/rules/live-events";
 import { HOUR, MINUTE, toMillis } from "@recovery/common/rules/time-spans";
 
 import { claimOfferTexts, operatorsDueOfferText, setSilentOperatorsOffline } from "../db/quiet-operators.mjs";
 import { inTransaction } from "../db/transaction.mjs";
 import { offerText } from "../views/text-wording.mjs";
 import { isoNow } from "./clock.mjs";
+import { announceOperator } from "./operator-news.mjs";
 import { addToOutbox } from "./outbox.mjs";
+import { QUIET_AFTER } from "./presence.mjs";
 
-const QUIET_AFTER = MINUTE;
 const TEXT_AT_MOST_EVERY = 5 * MINUTE;
 const TEXTS_PER_JOB = 10;
 const OFFLINE_AFTER = 12 * HOUR;
@@ -49,7 +49,6 @@ export async function textQuietOperators(context, { job, operators }) {
 
 export async function takeSilentOperatorsOffline(context) {
   for (const { id } of await setSilentOperatorsOffline(context.db, isoNow(context, -OFFLINE_AFTER))) {
-    context.live.toOperators([id], LIVE.operatorChanged, { id });
-    context.live.toStaff(LIVE.operatorChanged, { id });
+    announceOperator(context, id);
   }
 }

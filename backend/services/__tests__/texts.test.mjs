@@ -213,4 +213,20 @@ describeOnEachDatabase("the customer's texts", (start) => {
     assert.deepEqual(await failedTextItems(), []);
     assert.equal((await service.staff.post("/dispatch/messages/none/resend")).status, 404);
   });
+
+  it("leave dispatch's attention once a later step has made them out of date", async () => {
+    const operator = await service.addOperator();
+    const job = await service.addJob();
+    await sendAfter();
+    gateway.answer = () => 500;
+    await runJobTo(operator, job, "accepted");
+    await sendAfter(DAY);
+    assert.equal((await failedTextItems()).length, 1);
+
+    gateway.answer = () => 200;
+    await bodyOf(operator.post(`/jobs/${job.id}/status`, { status: "enRoute" }));
+    await sendAfter();
+    assert.deepEqual(await outcomes(job), ["booking sent", "accepted gaveUp", "enRoute sent"]);
+    assert.deepEqual(await failedTextItems(), []);
+  });
 });
