@@ -14,7 +14,15 @@ export class Directory {
     this.uri = join(parts);
   }
 
+  get exists() {
+    return this.list().length > 0;
+  }
+
   create() {}
+
+  list() {
+    return [...files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
+  }
 }
 
 export class File {

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { files, Paths } from "./expo-file-system";
 
 const CAMERA_FRAME = { width: 4032, height: 3024 };
-const GREY_PIXEL = Buffer.from(
+export const GREY_PIXEL = Buffer.from(
   "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGNoAAAAggCBd81ytgAAAABJRU5ErkJggg==",
   "base64",
 );
@@ -24,18 +24,11 @@ function imageOf(source, size) {
 }
 
 export const ImageManipulator = {
-  manipulate(source) {
-    let size = CAMERA_FRAME;
-    const context = {
-      resize({ width, height }) {
-        const scale = width ? width / size.width : height / size.height;
-        size = { width: size.width * scale, height: size.height * scale };
-        return context;
-      },
-      renderAsync: async () => imageOf(source, size),
-      release() {},
-    };
-    return context;
+  manipulate(source, { maxWidth, maxHeight }) {
+    const { width, height } = CAMERA_FRAME;
+    const scale = Math.min(1, maxWidth / width, maxHeight / height);
+    const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
+    return { renderAsync: async () => imageOf(source, size), release() {} };
   },
 };
 

@@ -1,19 +1,17 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
 import { newId } from "./ids";
-import { removeShelvedPhoto, shelvePhoto, sizeOfPhoto } from "./photo-shelf";
+import { listShelvedNames, nameOfPhoto, removeShelvedPhoto, shelvePhoto, sizeOfPhoto } from "./photo-shelf";
 
 // Enough to show a scratch, and small enough to leave a lay-by on one bar of signal.
 const LONGEST_SIDE = 1600;
 const TARGET_BYTES = 450_000;
 const QUALITIES = [0.75, 0.6, 0.45];
+const NO_OWNER = "passing";
 
 async function shrink(uri) {
-  const context = ImageManipulator.manipulate(uri);
-  const original = await context.renderAsync();
-  const side = original.width >= original.height ? "width" : "height";
-  const image =
-    original[side] > LONGEST_SIDE ? await context.resize({ [side]: LONGEST_SIDE }).renderAsync() : original;
+  const context = ImageManipulator.manipulate(uri, { maxWidth: LONGEST_SIDE, maxHeight: LONGEST_SIDE });
+  const image = await context.renderAsync();
   try {
     let saved;
     for (const compress of QUALITIES) {
@@ -22,17 +20,29 @@ async function shrink(uri) {
     }
     return saved.uri;
   } finally {
-    // A decoded camera frame is about 50 MB that the JavaScript collector doesn't know of.
-    for (const held of new Set([context, original, image])) held.release();
+    // These hold megabytes that the JavaScript collector doesn't know of.
+    image.release();
+    context.release();
   }
 }
 
-/** Makes a JPEG of about 400 kB where the system won't purge it, and resolves to its uri. */
-export async function keepPhoto(uri) {
-  return shelvePhoto(await shrink(uri), `${newId()}.jpg`);
+/**
+ * Makes a JPEG of about 400 kB where the system won't purge it, and resolves to its uri.
+ * Without an `owner` it is kept for this run of the app only.
+ */
+export async function keepPhoto(uri, owner = NO_OWNER) {
+  return shelvePhoto(await shrink(uri), `${owner}_${newId()}.jpg`);
 }
 
 /** Deletes a kept photo. Never rejects, since a file left behind harms nothing. */
 export function discardPhoto(uri) {
   return removeShelvedPhoto(uri).catch(() => {});
+}
+
+/** Deletes what a kill left behind: photos of `owner` that are not in `neededUris`, and any with no owner. */
+export async function discardStrayPhotos(owner, neededUris) {
+  const needed = neededUris.map(nameOfPhoto);
+  const isStray = (name) => [owner, NO_OWNER].includes(name.split("_")[0]) && !needed.includes(name);
+  const names = await listShelvedNames().catch(() => []);
+  await Promise.all(names.filter(isStray).map(discardPhoto));
 }

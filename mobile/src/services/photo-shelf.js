@@ -3,8 +3,17 @@ import { Directory, File, Paths } from "expo-file-system";
 
 const FOLDER = "photos";
 
-// By name, since iOS moves the documents folder when the app is updated.
-const shelved = (uri) => new File(Paths.document, FOLDER, uri.split("/").pop());
+/** Photos are found by name, since iOS moves the documents folder when the app is updated. */
+export function nameOfPhoto(uri) {
+  return uri.split("/").pop();
+}
+
+const shelved = (uri) => new File(Paths.document, FOLDER, nameOfPhoto(uri));
+
+export async function listShelvedNames() {
+  const folder = new Directory(Paths.document, FOLDER);
+  return folder.exists ? folder.list().map(({ uri }) => nameOfPhoto(uri)) : [];
+}
 
 export async function sizeOfPhoto(uri) {
   return new File(uri).size;

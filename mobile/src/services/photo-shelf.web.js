@@ -1,7 +1,10 @@
 // Photos wait in IndexedDB. Their address is `<object URL>#<name>`, and only the name outlives a reload.
 const STORE = "photos";
 
-const nameOf = (uri) => uri.split("#").pop();
+export function nameOfPhoto(uri) {
+  return uri.split("#").pop();
+}
+
 const addressOf = (blob, name) => `${URL.createObjectURL(blob)}#${name}`;
 
 function inStore(mode, act) {
@@ -19,6 +22,10 @@ function inStore(mode, act) {
   });
 }
 
+export function listShelvedNames() {
+  return inStore("readonly", (store) => store.getAllKeys());
+}
+
 export async function formPartOf(uri) {
   return (await fetch(uri)).blob();
 }
@@ -34,14 +41,14 @@ export async function shelvePhoto(uri, name) {
 }
 
 export async function findShelvedPhoto(uri) {
-  const blob = await inStore("readonly", (store) => store.get(nameOf(uri)));
-  return blob ? addressOf(blob, nameOf(uri)) : null;
+  const blob = await inStore("readonly", (store) => store.get(nameOfPhoto(uri)));
+  return blob ? addressOf(blob, nameOfPhoto(uri)) : null;
 }
 
 export async function removeShelvedPhoto(uri) {
-  await inStore("readwrite", (store) => store.delete(nameOf(uri)));
+  await inStore("readwrite", (store) => store.delete(nameOfPhoto(uri)));
 }
 
 export async function isShelved(uri) {
-  return (await inStore("readonly", (store) => store.count(nameOf(uri)))) > 0;
+  return (await inStore("readonly", (store) => store.count(nameOfPhoto(uri)))) > 0;
 }

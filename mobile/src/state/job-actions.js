@@ -151,7 +151,12 @@ export async function deliverWithPhotos({ recipientName, retroactive = false } =
 }
 
 async function savePhoto(uri, edit) {
-  const kept = { uri: await keepPhoto(uri), uploadId: newId(), mediaUrl: null, state: "queued" };
+  const kept = {
+    uri: await keepPhoto(uri, getWorkOwner()),
+    uploadId: newId(),
+    mediaUrl: null,
+    state: "queued",
+  };
   try {
     await saveAndSend((work) => edit(work, kept));
   } catch (error) {

@@ -1,9 +1,10 @@
 import { QueryClient } from "@tanstack/react-query";
 
 // Requests always leave: only the server's silence shows that there is no signal.
+// A retry would wait for the app to come to the front, and hold up the background checks until then.
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: "always", retry: (failures, error) => failures < 1 && error.status >= 500 },
+    queries: { networkMode: "always", retry: false },
     mutations: { networkMode: "always" },
   },
 });

@@ -86,6 +86,15 @@ export function withEnding(work, result) {
   };
 }
 
+/** A queued hand-back may arrive to find that dispatch ended the job first, and said where to leave the vehicle. */
+export function withEndingCorrected(work, { id, outcome, endedBy, endReason, dropOff, earningsPence }) {
+  const { ending } = work;
+  const isSame =
+    ending?.outcome === outcome && ending.endedBy === endedBy && ending.earningsPence === earningsPence;
+  if (ending?.jobId !== id || isSame) return work;
+  return { ...work, ending: { ...ending, outcome, endedBy, endReason, dropOff, earningsPence } };
+}
+
 /** What stays on a signed-out phone: the unsent work, and nothing about the customer. */
 export function withoutCustomer(work) {
   const { job, ending } = work;

@@ -1,6 +1,7 @@
 // One operator's job and unsent work. They are stored as one document, so a kill can't leave them disagreeing.
 import { create } from "zustand";
 
+import { discardStrayPhotos } from "@/services/photo-files";
 import { findShelvedPhoto } from "@/services/photo-shelf";
 import { readStored, removeStored, writeStored } from "@/services/storage";
 
@@ -46,13 +47,16 @@ export function getWorkOwner() {
 }
 
 async function readWork(operatorId) {
-  const stored = await readStored(keyOf(operatorId));
-  if (!stored) return EMPTY_WORK;
+  const stored = (await readStored(keyOf(operatorId))) ?? EMPTY_WORK;
   if (stored.format !== EMPTY_WORK.format) {
     // Written by a later release. It is kept for that release rather than guessed at.
     await writeStored(`${keyOf(operatorId)}.format-${stored.format}`, stored);
     return EMPTY_WORK;
   }
+  await discardStrayPhotos(
+    operatorId,
+    stored.photos.map(({ uri }) => uri),
+  );
   const relocate = async (photo) => ({ ...photo, uri: (await findShelvedPhoto(photo.uri)) ?? photo.uri });
   return { ...stored, photos: await Promise.all(stored.photos.map(relocate)) };
 }

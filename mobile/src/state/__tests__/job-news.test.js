@@ -176,3 +176,20 @@ test("once loaded, a hand-back needs a written report", async () => {
   });
   expect((await backend.readJob(job.id)).status).toBe("handedBack");
 });
+
+test("a hand-back that arrives after a cancellation shows the cancellation, and where to leave the vehicle", async () => {
+  await loadVehicle();
+  await flushQueue();
+  setSignal(false);
+  await reportProblem({ category: "breakdown", text: "Clutch gone", handBack: true });
+  await dispatch("cancel", { reason: "Garage closed", dropOff: "Our Cardiff yard" });
+  setSignal(true);
+  await flushQueue();
+
+  expect(getWork().ending).toMatchObject({
+    outcome: "cancelled",
+    dropOff: "Our Cardiff yard",
+    vehicleOnTruck: true,
+  });
+  expect((await backend.readJob(job.id)).reports).toMatchObject([{ text: "Clutch gone" }]);
+});

@@ -17,7 +17,7 @@ export function isRefusal(error) {
  * location task and the return of signal all nudge it.
  */
 export function createLane({ next, send }) {
-  const backOff = createStore(() => ({ failures: 0, pause: 0, since: 0 }));
+  const backOff = createStore(() => ({ failures: 0, pause: 0, since: 0, owner: null }));
 
   function noteFailure(error) {
     if (error.noSignal || error.status === 401) return;
@@ -25,6 +25,7 @@ export function createLane({ next, send }) {
       failures: failures + 1,
       pause: error.retryAfterMillis || Math.min(LONGEST_PAUSE, (2 ** failures - 1) * SECOND),
       since: performance.now(),
+      owner: getWorkOwner(),
     }));
   }
 
@@ -44,8 +45,8 @@ export function createLane({ next, send }) {
 
   /** Tries unless the server has asked for, or seems to need, a pause. */
   async function nudge() {
-    const { pause, since } = backOff.getState();
-    if (performance.now() - since >= pause) await flush();
+    const { pause, since, owner } = backOff.getState();
+    if (owner !== getWorkOwner() || performance.now() - since >= pause) await flush();
   }
 
   return { flush, nudge };

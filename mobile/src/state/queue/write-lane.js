@@ -6,7 +6,7 @@ import { api } from "@/services/api-client";
 import { applyNews, outdateReads } from "../job-sync";
 import { refreshQueriesAfterJob } from "../query-client";
 import { refreshAccount } from "../session-store";
-import { isClosingWrite, withJob, withNotices } from "../work-changes";
+import { isClosingWrite, withEndingCorrected, withJob, withNotices } from "../work-changes";
 import { createLane, isRefusal } from "./lane";
 import { photoLane, withPhotoRecord } from "./photo-lane";
 
@@ -23,6 +23,7 @@ const withoutWrite = (work, write) => ({ ...work, writes: work.writes.filter(({ 
 function withSuccess(work, write, { job, photo }) {
   const rest = withoutWrite(work, write);
   if (photo) return withPhotoRecord(rest, write.jobId, photo);
+  if (job?.outcome && isClosingWrite(write)) return withEndingCorrected(rest, job);
   return isActiveStatus(job?.status) && rest.job?.id === job.id ? withJob(rest, job) : rest;
 }
 

@@ -1,0 +1,70 @@
+// stored-format-1.json is a phone's storage as the first release wrote it, mid-job with no signal.
+// Never regenerate it: every later release has to open it.
+import { tokenVault } from "@/services/token-vault";
+import { getActiveJob } from "@/state/active-job-store";
+import { useSessionStore } from "@/state/session-store";
+import { getWork } from "@/state/work-store";
+
+import { bodyOf, withBackend } from "../../../../jest/backend";
+import { stored } from "../../../../jest/fakes/@react-native-async-storage__async-storage";
+import { files } from "../../../../jest/fakes/expo-file-system";
+import { GREY_PIXEL } from "../../../../jest/fakes/expo-image-manipulator";
+import { launchApp, setSignal } from "../../../../jest/phone";
+import { everythingOnDisk, flushQueue, stepsOf } from "../../../../jest/shift";
+import formatOne from "./stored-format-1.json";
+
+const backend = withBackend();
+const storedOperator = formatOne["recovery.operator"];
+const WORK_KEY = `recovery.work.${storedOperator.id}`;
+const storedWork = formatOne[WORK_KEY];
+
+/** Puts the kept storage on the phone, with the ids of a live operator and job in place of its own. */
+async function installStorage({ token, operatorId = storedOperator.id, jobId = storedWork.job.id }) {
+  const live = (text) => text.replaceAll(storedOperator.id, operatorId).replaceAll(storedWork.job.id, jobId);
+  for (const [key, value] of Object.entries(formatOne)) stored.set(live(key), live(JSON.stringify(value)));
+  for (const { uri } of storedWork.photos) files.set(live(uri), GREY_PIXEL);
+  await tokenVault.write(token);
+}
+
+test("a queue stored by the first release opens whole, and all of it reaches the server", async () => {
+  const operator = await backend.addOperator();
+  const job = await backend.addJob();
+  await bodyOf(operator.post(`/jobs/${job.id}/accept`));
+  await installStorage({ token: operator.token, operatorId: operator.id, jobId: job.id });
+  setSignal(false);
+  await launchApp();
+
+  expect(useSessionStore.getState()).toMatchObject({
+    phase: "signedIn",
+    operator: { name: "Sample Operator" },
+  });
+  expect(getActiveJob()).toMatchObject({ status: "loaded", customerPhone: "+447700900123" });
+  expect(getActiveJob().photos.map(({ localUri }) => localUri)).toEqual([...files.keys()]);
+
+  setSignal(true);
+  await flushQueue();
+  const synced = await backend.readJob(job.id);
+  expect(stepsOf(synced)).toEqual(["accepted", "enRoute", "arrived", "loaded"]);
+  expect(synced.photos.filter(({ mediaUrl }) => mediaUrl)).toHaveLength(4);
+  expect(synced).toMatchObject({
+    contacts: [{ kind: "call" }],
+    reports: [{ photoId: storedWork.photos[0].id }],
+  });
+  expect((await bodyOf(operator.get("/support/calls"))).calls).toMatchObject([{ kind: "callback" }]);
+  expect(getWork()).toMatchObject({ writes: [], supportCalls: [], setAside: [] });
+});
+
+test.each([
+  ["a later release's", JSON.stringify({ format: 2, marker: "kept for later" })],
+  ["a damaged", '{"format":1,"marker":"kept for later'],
+])("%s queue doesn't stop the app, and is not thrown away", async (_, text) => {
+  await installStorage({ token: "stand-in" });
+  stored.set(WORK_KEY, text);
+  setSignal(false);
+  await launchApp();
+  stored.delete(WORK_KEY);
+
+  expect(useSessionStore.getState().phase).toBe("signedIn");
+  expect(getWork().writes).toEqual([]);
+  expect(everythingOnDisk()).toContain("kept for later");
+});
