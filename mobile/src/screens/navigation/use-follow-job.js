@@ -1,4 +1,4 @@
-import { router, usePathname } from "expo-router";
+import { usePathname, useRouter } from "expo-router";
 import { useEffect, useRef } from "react";
 
 const JOB_PATH = /^\/job(\/|$)/;
@@ -8,6 +8,8 @@ const ENTRY_PATH = /^\/(sign-in|sign-up|reset-password)$/;
 
 /** Opens Active job once for each new `subject`: a job, however it was won, or its ending. */
 export function useFollowJob(subject) {
+  // The imported `router` throws during the first render, which is when a cold start needs it.
+  const router = useRouter();
   const path = usePathname();
   const followed = useRef(null);
   useEffect(() => {
@@ -16,5 +18,5 @@ export function useFollowJob(subject) {
     if (!subject || JOB_PATH.test(path)) return;
     if (OFFER_PATH.test(path)) router.replace("/job");
     else router.push("/job");
-  }, [subject, path]);
+  }, [router, subject, path]);
 }
