@@ -1,7 +1,13 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 
 import { uploadImage } from "@/services/media-upload";
 import { discardPhoto, keepPhoto } from "@/services/photo-files";
+
+async function resizeAndUpload(uri, onProgress) {
+  const resized = await keepPhoto(uri);
+  // A copy of a licence must not stay on the phone.
+  return uploadImage(resized, { onProgress }).finally(() => discardPhoto(resized));
+}
 
 /**
  * Uploads each document as soon as it is chosen. `uploads[kind]` is `{ uri, progress }`, and gains a
@@ -9,25 +15,20 @@ import { discardPhoto, keepPhoto } from "@/services/photo-files";
  */
 export function useDocumentUploads() {
   const [uploads, setUploads] = useState({});
-  const attempts = useRef({});
 
-  async function upload(kind, uri) {
+  function upload(kind, uri) {
     const attempt = Symbol(kind);
-    attempts.current[kind] = attempt;
+    setUploads((all) => ({ ...all, [kind]: { attempt, uri, progress: 0 } }));
     // A slow upload must not overwrite the photo that replaced it.
-    const report = (state) =>
-      attempts.current[kind] === attempt && setUploads((all) => ({ ...all, [kind]: { uri, ...state } }));
+    const report = (news) =>
+      setUploads((all) =>
+        all[kind].attempt === attempt ? { ...all, [kind]: { ...all[kind], ...news } } : all,
+      );
 
-    report({ progress: 0 });
-    try {
-      const resized = await keepPhoto(uri);
-      const onProgress = (progress) => report({ progress });
-      // A copy of a licence must not stay on the phone.
-      const mediaUrl = await uploadImage(resized, { onProgress }).finally(() => discardPhoto(resized));
-      report({ progress: 1, mediaUrl });
-    } catch (error) {
-      report({ progress: 0, error: error.noSignal ? "Not sent: no signal." : error.message });
-    }
+    resizeAndUpload(uri, (progress) => report({ progress })).then(
+      (mediaUrl) => report({ mediaUrl }),
+      (error) => report({ error: error.noSignal ? "Not sent: no signal." : error.message }),
+    );
   }
 
   return { uploads, upload };
