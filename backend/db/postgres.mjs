@@ -23,6 +23,8 @@ export function openPool(databaseUrl, { log, max }) {
   // A dropped connection raises an event that ends the process unless something listens for it.
   pool.on("error", (err) => log.warn({ err }, "Lost a database connection"));
   pool.on("connect", (client) => client.on("error", () => {}));
+  // After a time-out it may still be inside a transaction, which would swallow the next caller's writes.
+  pool.on("release", (error, client) => client.readyForQuery || client.end());
   return pool;
 }
 

@@ -17,6 +17,8 @@ function toApiError(error) {
     const isBadId = error.validationContext === "params" && /^id$|Id$/.test(issues[0].path[0]);
     return isBadId ? notFound() : invalid(fieldMessages(issues));
   }
+  // The file server's refusal of a path that leaves its folder.
+  if (error.statusCode === 403) return notFound();
   if (error.statusCode === 413) return tooLarge("That request is too large.");
   if (error.statusCode >= 400 && error.statusCode < 500)
     return invalid({ body: "That request couldn't be read." });
@@ -31,6 +33,7 @@ export function replyWithError(error, request, reply) {
   if (retryAfter) reply.header("retry-after", retryAfter);
   return reply
     .code(status)
+    .header("cache-control", "no-store")
     .type("application/json")
     .send({ error: { code, message, ...extra } });
 }
