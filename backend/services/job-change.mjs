@@ -65,20 +65,21 @@ export class JobChange {
   async save() {
     if (!this.#rowChanged && !this.#touched && this.#events.length === 0) return;
     const { context, transaction, trx } = this;
+    const offerChanged = this.#rowChanged && [this.#before?.status, this.job.status].includes("open");
+    // Before the texts, whose own work after the commit must not delay an offer.
+    transaction.afterCommit(() => this.#announce());
+    if (offerChanged) transaction.afterCommit(() => announceOffer(context, this.#before, this.job));
+
     await appendEvents(trx, this.job.id, this.#events);
     const trackingUrl = trackingUrlOf(context, this.job);
     for (const text of this.#texts) {
       await queueCustomerText(context, transaction, { ...text, job: this.job, trackingUrl });
     }
 
-    const offerChanged = this.#rowChanged && [this.#before?.status, this.job.status].includes("open");
     const counters = { version: this.job.version + 1 };
     if (offerChanged) counters.offerRevision = await raiseOfferRevision(trx);
     await updateJob(trx, this.job.id, { ...this.#fields, ...counters });
     this.job = { ...this.job, ...counters };
-
-    transaction.afterCommit(() => this.#announce());
-    if (offerChanged) transaction.afterCommit(() => announceOffer(context, this.#before, this.job));
   }
 
   #announce() {

@@ -6,6 +6,7 @@ import { pickupOf } from "@recovery/common/rules/job-steps";
 
 import { offersSince, readOfferRevision } from "../db/offers.mjs";
 import { approximatePickupOf, offerJsonStart } from "../views/offer.mjs";
+import { inSpace } from "./nearest-offers.mjs";
 
 const boards = new WeakMap();
 
@@ -14,27 +15,27 @@ function boardEntry(job) {
   return {
     jsonStart,
     fingerprint: hash("sha1", jsonStart, "base64url").slice(0, 10),
-    pickup: pickupOf(job),
-    approximatePickup: approximatePickupOf(job),
+    pickup: inSpace(pickupOf(job)),
+    approximatePickup: inSpace(approximatePickupOf(job)),
     expiresAt: Date.parse(job.offerExpiresAt),
-    pastOperatorIds: job.pastOperatorIds,
+    pastOperatorIds: job.pastOperatorIds.length > 0 ? job.pastOperatorIds : null,
     reference: job.reference,
   };
 }
 
 async function catchUp(db, board, revision) {
-  for (const job of await offersSince(db, board.revision)) {
-    if (job.status === "open") board.byJobId.set(job.id, boardEntry(job));
-    else board.byJobId.delete(job.id);
-  }
+  const changed = await offersSince(db, board.revision);
+  const replaced = new Set(changed.map(({ reference }) => reference));
+  const kept = board.offers.filter(({ reference }) => !replaced.has(reference));
+  const added = changed.filter(({ status }) => status === "open").map(boardEntry);
   // A fixed order, so that offers at the same distance are listed alike by every process.
-  board.offers = [...board.byJobId.values()].sort((a, b) => (a.reference < b.reference ? -1 : 1));
+  board.offers = [...kept, ...added].sort((a, b) => (a.reference < b.reference ? -1 : 1));
   board.revision = revision;
 }
 
 /** Every job whose status is open, as of this call. */
 export async function currentOffers({ db }) {
-  if (!boards.has(db)) boards.set(db, { revision: null, byJobId: new Map(), offers: [], loading: null });
+  if (!boards.has(db)) boards.set(db, { revision: null, offers: [], loading: null });
   const board = boards.get(db);
   const revision = await readOfferRevision(db);
   while (board.revision === null || board.revision < revision) {
