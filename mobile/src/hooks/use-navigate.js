@@ -7,9 +7,16 @@ import { colours, radii, typeStyles } from "@/design/theme";
 import { useSingleTap } from "@/hooks/use-single-tap";
 import { installedNavigationApps, navigationAppName, openNavigation } from "@/services/navigation-apps";
 import { getActiveJob } from "@/state/active-job-store";
+import { dismissNotice } from "@/state/job-actions";
 import { changeMapSettings, useMapSettingsStore } from "@/state/map-settings-store";
 import { showToast } from "@/state/toast-store";
 import { syncTracking } from "@/state/tracking";
+import { getWork } from "@/state/work-store";
+
+/** The kind of notice which says that the place being driven to has moved. */
+export function moveNoticeKind(job) {
+  return targetOf(job).kind === "pickup" ? "pinMoved" : "destinationMoved";
+}
 
 async function leaveFor(app) {
   // Android can start the location service only while this app is still in front.
@@ -19,7 +26,9 @@ async function leaveFor(app) {
   if (!job) return;
   const opened = await openNavigation(app, targetOf(job));
   if (opened !== "app") changeMapSettings({ navigationApp: null });
-  if (!opened) showToast("No map app would open. Copy the coordinates from this screen.");
+  if (!opened) return showToast("No map app would open. Copy the coordinates from this screen.");
+  const answered = getWork().notices.filter(({ kind }) => kind === moveNoticeKind(job));
+  await Promise.all(answered.map(({ id }) => dismissNotice(id)));
 }
 
 /** `navigate` asks which app to use only the first time, and `changeApp` asks again. */

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-import { metresBetween } from "@recovery/common/rules/distance";
+import { bearingBetween, metresBetween } from "@recovery/common/rules/distance";
 import { toMillis } from "@recovery/common/rules/time-spans";
 
 import { serverNow } from "@/services/server-clock";
@@ -33,15 +33,14 @@ export function recordReading({ coords, timestamp }) {
   // A held fix from the future was timed before the server's clock was known.
   if (previous && at < toMillis(previous.at) && toMillis(previous.at) <= serverNow()) return null;
 
-  const fix = {
-    lat: coords.latitude,
-    lng: coords.longitude,
-    // A standing phone's heading is noise, so the truck keeps facing the way that it came.
-    heading: (coords.speed === 0 ? null : known(coords.heading)) ?? previous?.heading ?? null,
-    accuracy: known(coords.accuracy),
-    at: new Date(at).toISOString(),
-  };
-  const hasMoved = !trail.length || metresBetween(trail.at(-1), fix) >= TRAIL.stepMetres;
+  const place = { lat: coords.latitude, lng: coords.longitude };
+  const accuracy = known(coords.accuracy);
+  const cameFrom = trail.at(-1);
+  const hasMoved = !cameFrom || metresBetween(cameFrom, place) >= Math.max(TRAIL.stepMetres, accuracy ?? 0);
+  // A standing phone's heading is noise, and a browser has none, so the truck faces the way that it came.
+  const reported = coords.speed === 0 ? null : known(coords.heading);
+  const heading = reported ?? (cameFrom && hasMoved ? bearingBetween(cameFrom, place) : previous?.heading);
+  const fix = { ...place, heading: heading ?? null, accuracy, at: new Date(at).toISOString() };
   usePositionStore.setState({ fix, trail: hasMoved ? [...trail, fix].slice(-TRAIL.points) : trail });
   return fix;
 }

@@ -31,6 +31,7 @@ export function CameraView({ ref, facing, isTorchOn, onStatus }) {
   const device = useCameraDevice(facing);
   const photoOutput = usePhotoOutput(PHOTO_OPTIONS);
   const isInFront = useIsInFront();
+  const [isRunning, setIsRunning] = useState(false);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -58,14 +59,19 @@ export function CameraView({ ref, facing, isTorchOn, onStatus }) {
       device={device}
       outputs={[photoOutput]}
       isActive={isInFront}
-      // A camera with no torch rejects even "off".
-      torchMode={device.hasTorch ? (isTorchOn && isInFront ? "on" : "off") : undefined}
+      // A camera that has no torch, or is not running, rejects even "off".
+      torchMode={device.hasTorch && isRunning ? (isTorchOn ? "on" : "off") : undefined}
       // The whole of what will be saved is shown, so that no corner of the vehicle is cut off unseen.
       resizeMode="contain"
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
-      onStarted={() => onStatus({ status: "ready", hasTorch: device.hasTorch })}
-      onError={() => onStatus({ status: "unavailable" })}
+      onStarted={() => {
+        setIsRunning(true);
+        onStatus({ status: "ready", hasTorch: device.hasTorch });
+      }}
+      onStopped={() => setIsRunning(false)}
+      // A torch or a focus that fails leaves a running camera usable.
+      onError={() => isRunning || onStatus({ status: "unavailable" })}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -26,5 +26,5 @@ export function AreaMap({ point, fix, hasStreetMap = false, style }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 200 },
+  map: { flexGrow: 1, minHeight: 200 },
 });

@@ -24,7 +24,7 @@ export function DistanceBadge({ headline, note, bearing, isDoubtful }) {
           </View>
         )}
         <View style={styles.words}>
-          <Type variant="heading" maxFontSizeMultiplier={TEXT_SCALE} style={styles.figures}>
+          <Type variant="heading" maxFontSizeMultiplier={TEXT_SCALE}>
             {headline}
           </Type>
           <Type variant="small" tone={isDoubtful ? "warning" : "soft"} maxFontSizeMultiplier={TEXT_SCALE}>
@@ -59,5 +59,4 @@ const styles = StyleSheet.create({
     backgroundColor: colours.scrim,
   },
   words: { flexShrink: 1 },
-  figures: { fontVariant: ["tabular-nums"] },
 });

@@ -31,7 +31,9 @@ const SMALLEST_MAP = 190;
 export function ActiveJobScreen() {
   const { job, ending, notices } = useActiveJob();
   useKeepAwake(Boolean(job));
-  if (!job) return ending ? <JobEnding key={ending.jobId} ending={ending} /> : null;
+  // A vehicle still on the truck from the last job comes before a new one.
+  if (ending) return <JobEnding key={ending.jobId} ending={ending} />;
+  if (!job) return null;
   return (
     <ScreenFrame
       title="Active job"

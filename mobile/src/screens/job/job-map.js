@@ -31,7 +31,7 @@ export function JobMap({ job, onFullScreen, style }) {
   const scene = {
     target,
     previous: target.kind === "pickup" ? job.previousPickup : null,
-    hasJustMoved: notices.some(({ kind }) => kind === "pinMoved"),
+    hasJustMoved: job.status !== "arrived" && notices.some(({ kind }) => kind === "pinMoved"),
     fix,
     trail,
     isFixOld: Boolean(fix) && isStale(fix.at, now),

@@ -40,7 +40,7 @@ export function JobStepper({ job }) {
           </View>
           <Type
             variant="label"
-            tone={index < done ? "plain" : index === done ? "info" : "muted"}
+            tone={index < done ? "info" : index === done ? "plain" : "muted"}
             maxFontSizeMultiplier={1.2}
             style={styles.name}
           >

@@ -35,9 +35,7 @@ function LoadPhotos({ job }) {
         )
       }
     >
-      <Type tone="soft">
-        Front, rear, left and right, then close-ups of any damage. They protect you against a claim.
-      </Type>
+      <Type tone="soft">Front, rear, left, right, then damage close-ups. They protect you from a claim.</Type>
       {photos.some(({ uploadState }) => uploadState === "failed") ? (
         <Banner tone="danger" title="A photo could not be sent" message="Tap it to take it again." />
       ) : null}

@@ -92,6 +92,13 @@ function ReportProblem({ job, initialValues }) {
       }
     >
       <ChoiceGroup label="What is the problem?" options={PROBLEM_LABELS} {...form.choice("category")} />
+      <ChoiceGroup
+        label="What happens to the job?"
+        options={OUTCOMES}
+        value={handBack ? "handBack" : "keep"}
+        hint={handBack ? "It goes to another driver, and you earn nothing for it." : null}
+        onChange={(outcome) => form.setValue("handBack", outcome === "handBack")}
+      />
       <TextField
         label={needsText ? "Details" : "Details (optional)"}
         hint={needsText && !text ? LOADED_HAND_BACK : `${text.length} of ${PROBLEM_TEXT_MAX} characters`}
@@ -112,13 +119,6 @@ function ReportProblem({ job, initialValues }) {
       ) : (
         <Button variant="secondary" icon={Camera} label="Add a photo" onPress={() => setIsInCamera(true)} />
       )}
-      <ChoiceGroup
-        label="What happens to the job?"
-        options={OUTCOMES}
-        value={handBack ? "handBack" : "keep"}
-        hint={handBack ? "It goes to another driver, and you earn nothing for it." : null}
-        onChange={(outcome) => form.setValue("handBack", outcome === "handBack")}
-      />
       <DiscardGuard when={!form.busy && (text !== initialValues.text || Boolean(photoUri))} />
     </ScreenFrame>
   );

@@ -12,10 +12,10 @@ export function returnToJob() {
 export function useJobInHand() {
   const { job, ending } = useActiveJob();
   const isFocused = useIsFocused();
-  const hasEnded = !job && Boolean(ending);
+  const hasEnded = Boolean(ending);
   useKeepAwake(Boolean(job));
   useEffect(() => {
     if (hasEnded && isFocused) returnToJob();
   }, [hasEnded, isFocused]);
-  return job;
+  return hasEnded ? null : job;
 }

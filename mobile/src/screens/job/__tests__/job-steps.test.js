@@ -1,0 +1,171 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { openSettings } from "expo-linking";
+import { requestBackgroundPermissionsAsync } from "expo-location";
+
+import { pointAtOffset } from "@recovery/common/rules/flat-map";
+
+import { getActiveJob } from "@/state/active-job-store";
+import "@/state/tracking-task";
+
+import { bodyOf, CARDIFF, withBackend } from "../../../../jest/backend";
+import { fillIn, findButton, tap } from "../../../../jest/controls";
+import { locationPermission, reportPosition } from "../../../../jest/fakes/expo-location";
+import { openJobAt, PICKUP, shootAndKeep, untilJobIs, untilTracking } from "../../../../jest/job-screens";
+import { eventually, setSignal } from "../../../../jest/phone";
+
+const backend = withBackend();
+
+const cancel = (job, body) => bodyOf(backend.staff.post(`/dispatch/jobs/${job.id}/cancel`, body));
+const otherThan = (code) => (code === "1111" ? "2222" : "1111");
+
+describe("Active job", () => {
+  test("shows the vehicle, and raises a live lane, a fuel leak and missing keys", async () => {
+    const hazards = { liveLane: true, fuelLeak: true, keysPresent: false, notes: "Dog in the back" };
+    await openJobAt(backend, "accepted", hazards);
+
+    for (const warning of [/^Live lane/, "Leaking fuel", "No keys"]) {
+      expect(screen.getByText(warning)).toBeOnTheScreen();
+    }
+    const vehicle = within(screen.getByLabelText("Vehicle"));
+    for (const fact of ["Ford Focus", "AB12 CDE", "Blue", "Won't start", "Dog in the back"]) {
+      expect(vehicle.getByText(fact)).toBeOnTheScreen();
+    }
+  });
+
+  test("the next step can't be pressed as it appears, so a double tap advances one step", async () => {
+    const { job } = await openJobAt(backend, "accepted");
+    await findButton("On my way", { disabled: false });
+    // Held still, so that the second tap comes at once however slow this machine is.
+    jest.useFakeTimers({ doNotFake: ["Date", "performance", "setImmediate", "nextTick", "queueMicrotask"] });
+    await fireEvent.press(screen.getByRole("button", { name: "On my way" }));
+    await fireEvent.press(await eventually(() => screen.getByRole("button", { name: "Arrived" })));
+
+    expect(screen.getByRole("button", { name: "Arrived" })).toBeDisabled();
+    expect(getActiveJob().status).toBe("enRoute");
+    await untilJobIs(backend, job, { status: "enRoute" });
+  });
+
+  test("within 150 m Arrived is highlighted, and nothing advances by itself", async () => {
+    await openJobAt(backend, "enRoute");
+    await untilTracking();
+    await reportPosition(pointAtOffset(PICKUP, { east: 0, north: 200 }));
+    await screen.findByText("220 yd south");
+    expect(await findButton("Arrived")).not.toHaveStyle({ outlineWidth: 3 });
+
+    await reportPosition(pointAtOffset(PICKUP, { east: 0, north: 140 }));
+    expect(await findButton("Arrived, you are at the pickup")).toHaveStyle({ outlineWidth: 3 });
+    expect(getActiveJob().status).toBe("enRoute");
+  });
+
+  test("Arrived from over 1 km away asks once", async () => {
+    const { job } = await openJobAt(backend, "enRoute");
+    await untilTracking();
+    await reportPosition(CARDIFF);
+    await screen.findByText("4.2 miles north-west");
+
+    await tap("Arrived");
+    expect(screen.getByText(/^You seem to be 4.2 miles from the pin/)).toBeOnTheScreen();
+    expect(getActiveJob().status).toBe("enRoute");
+    await tap("Yes, I'm here");
+    await untilJobIs(backend, job, { status: "arrived" });
+  });
+
+  test("On my way asks for background location, and a refusal leaves a warning", async () => {
+    Object.assign(locationPermission, { background: "undetermined", answer: "denied" });
+    const { job } = await openJobAt(backend, "accepted");
+    expect(screen.queryByText(/^Shared only while/)).toBeNull();
+
+    await tap("On my way");
+    await tap("Continue");
+
+    expect(requestBackgroundPermissionsAsync).toHaveBeenCalledTimes(1);
+    await tap("Open settings");
+    expect(openSettings).toHaveBeenCalled();
+    expect(screen.getByText("Shared only while this app is open")).toBeOnTheScreen();
+    await untilJobIs(backend, job, { status: "enRoute" });
+  });
+});
+
+describe("Deliver", () => {
+  test("a wrong code says how many tries are left, and the right one ends on the earnings", async () => {
+    const { job } = await openJobAt(backend, "loaded");
+    await tap("Delivered");
+    await fillIn({ "Handover code": otherThan(job.handoverCode) });
+    await tap("Delivered");
+    expect(await screen.findByText("Wrong code. 4 tries left.")).toBeOnTheScreen();
+
+    await fillIn({ "Handover code": ` ${[...job.handoverCode].join(" ")}` });
+    await tap("Delivered");
+
+    expect(await screen.findByText("Job delivered")).toBeOnTheScreen();
+    expect(screen.getByText("£85.00")).toBeOnTheScreen();
+    await untilJobIs(backend, job, { status: "delivered", deliveryMethod: "code" });
+  });
+
+  test("with no signal it offers a photo, and the delivery follows when the signal does", async () => {
+    const { job } = await openJobAt(backend, "loaded");
+    setSignal(false);
+    await tap("Delivered");
+    await screen.findByText("The code needs a signal");
+    await tap("Add photo: Delivery 1");
+    await shootAndKeep();
+    await fillIn({ "Recipient name (optional)": "Sam at the garage" });
+    await tap("Delivered");
+    expect(await screen.findByText(/^Saved on this phone/)).toBeOnTheScreen();
+
+    setSignal(true);
+    await untilJobIs(backend, job, { deliveryMethod: "photo", recipientName: "Sam at the garage" });
+  });
+});
+
+describe("Report problem", () => {
+  test("needs a category, takes a photo, and keeps the job", async () => {
+    const { job } = await openJobAt(backend, "arrived");
+    await tap("Job menu");
+    await tap("Report problem");
+    await tap("Send report");
+    expect(await screen.findByText("Choose what the problem is.")).toBeOnTheScreen();
+
+    await tap("Vehicle differs", "radio");
+    await fillIn({ "Details (optional)": "It is a van" });
+    await tap("Add a photo");
+    await shootAndKeep();
+    await tap("Send report");
+
+    expect(await screen.findByText("Problem reported (Vehicle differs): It is a van")).toBeOnTheScreen();
+    await untilJobIs(backend, job, {
+      status: "arrived",
+      reports: [
+        { category: "vehicleDiffers", handBack: false, mediaUrl: expect.stringMatching(/^\/media\//) },
+      ],
+    });
+  });
+
+  test("a hand-back with the vehicle loaded needs a written report, and keeps the customer's number", async () => {
+    const { job } = await openJobAt(backend, "loaded");
+    await tap("Job menu");
+    await tap("Hand back");
+    await tap("Truck breakdown", "radio");
+    await tap("Hand back job");
+    expect(getActiveJob().status).toBe("loaded");
+
+    await fillIn({ Details: "Clutch gone, in the lay-by after junction 30" });
+    await tap("Hand back job");
+
+    expect(await screen.findByText("The vehicle is still on your truck")).toBeOnTheScreen();
+    expect(await findButton("Call customer")).toBeOnTheScreen();
+    await untilJobIs(backend, job, { status: "handedBack" });
+  });
+});
+
+test("a cancellation takes the place of a half-typed report", async () => {
+  const { job } = await openJobAt(backend, "enRoute");
+  await tap("Job menu");
+  await tap("Report problem");
+  await fillIn({ "Details (optional)": "The gate is" });
+  await cancel(job, { reason: "Customer got it started" });
+
+  expect(await screen.findByText("Cancelled by dispatch")).toBeOnTheScreen();
+  expect(screen.getByText("Customer got it started")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Call customer" })).toBeNull();
+});

@@ -1,0 +1,116 @@
+import { act, screen } from "@testing-library/react-native";
+import { launchImageLibraryAsync } from "expo-image-picker";
+
+import { getActiveJob } from "@/state/active-job-store";
+
+import { setAppState } from "../../../../jest/app-state";
+import { withBackend } from "../../../../jest/backend";
+import { findButton, tap } from "../../../../jest/controls";
+import { cameraHardware, capturePhotoToFile } from "../../../../jest/fakes/react-native-vision-camera";
+import { openJobAt, shootAndKeep, untilJobIs } from "../../../../jest/job-screens";
+import { answerWith, intercept } from "../../../../jest/network";
+import { takePhotos } from "../../../../jest/shift";
+
+const backend = withBackend();
+const camera = () => screen.getByTestId("camera").props;
+const uploaded = (count) => ({ photos: Array(count).fill({ stage: "load", uploadState: "done" }) });
+let job;
+
+beforeEach(async () => {
+  ({ job } = await openJobAt(backend, "arrived"));
+  await tap("Load photos");
+});
+
+test("the camera guides each side in turn, and Loaded says why it waits until the fourth", async () => {
+  expect(await findButton("Loaded", { disabled: true })).toHaveTextContent(/Take 4 more photos first/);
+  await tap("Add photo: Front");
+  for (const side of [/^The front/, /^The rear/, /^The whole left side/]) {
+    await screen.findByText(side);
+    await shootAndKeep();
+  }
+  await screen.findByText(/^The whole right side/);
+  await tap("Close camera");
+  expect(await findButton("Loaded", { disabled: true })).toHaveTextContent(/Take 1 more photo first/);
+
+  await tap("Add photo: Right side");
+  await shootAndKeep();
+  await tap("Loaded");
+
+  expect(await findButton("Delivered")).toBeOnTheScreen();
+  await untilJobIs(backend, job, { status: "loaded", ...uploaded(4) });
+});
+
+test("no ninth photo is offered", async () => {
+  await takePhotos("load", 7);
+  await tap("Add photo: Damage 4");
+  await shootAndKeep();
+
+  expect(await screen.findByText("8 taken, 8 at most")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^Add photo/ })).toBeNull();
+});
+
+test("Field case 10: a dark shot has the torch, a preview and a retake", async () => {
+  await tap("Add photo: Front");
+  await tap("Take photo");
+  expect((await screen.findByLabelText("The photo just taken")).props.source.uri).toBe(
+    "file:///cache/shot-1.jpg",
+  );
+  expect(camera().outputs[0].options.containerFormat).toBe("jpeg");
+
+  await tap("Retake");
+  expect(camera().torchMode).toBe("off");
+  await tap("Torch on");
+  expect(camera().torchMode).toBe("on");
+  await shootAndKeep();
+
+  await screen.findByText("Photo 2 of 4");
+  expect(camera().torchMode).toBe("on");
+  expect(capturePhotoToFile).toHaveBeenCalledTimes(2);
+  expect(getActiveJob().photos).toHaveLength(1);
+});
+
+test("a camera with no torch is never asked for one, and rests while the app is away", async () => {
+  cameraHardware.hasTorch = false;
+  await tap("Add photo: Front");
+  await findButton("Take photo", { disabled: false });
+  expect(await findButton("Torch on")).toBeDisabled();
+  expect(camera().torchMode).toBeUndefined();
+
+  await act(() => setAppState("background"));
+  expect(camera().isActive).toBe(false);
+});
+
+test("a shot that fails says so, and the next one works", async () => {
+  capturePhotoToFile.mockRejectedValueOnce(new Error("Capture failed"));
+  await tap("Add photo: Front");
+  await tap("Take photo");
+  expect(await screen.findByText(/^The camera didn't take that one/)).toBeOnTheScreen();
+
+  await shootAndKeep();
+  await untilJobIs(backend, job, uploaded(1));
+});
+
+test("with the camera refused, the job can still be done from the photo library", async () => {
+  cameraHardware.answer = "denied";
+  launchImageLibraryAsync.mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ uri: "file:///library/1.jpg" }],
+  });
+  await tap("Add photo: Front");
+  await findButton("Open settings");
+
+  await tap("Choose a photo");
+  await tap("Use photo");
+  await untilJobIs(backend, job, uploaded(1));
+});
+
+test("a photo that the server refuses is shown for retaking", async () => {
+  intercept(/POST \/media/, answerWith(413, "too_large"), 1);
+  await takePhotos("load", 4);
+
+  await tap("Retake photo: Front");
+  await shootAndKeep();
+
+  await untilJobIs(backend, job, uploaded(4));
+  expect(await findButton("View photo: Front, sent")).toBeOnTheScreen();
+});
