@@ -16,6 +16,10 @@ export function onLive(event, listener) {
   return listeners.add((name, payload) => name === event && listener(payload));
 }
 
+export function isLive() {
+  return Boolean(socket?.connected);
+}
+
 /** Keeps one socket open for `token`, or none for null. Safe to call often. */
 export function keepLiveSocket(token) {
   if (socket && socket.auth.token !== token) {

@@ -4,7 +4,7 @@ import { focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
 import { api } from "@/services/api-client";
-import { keepLiveSocket, LIVE_CONNECTED, LIVE_LOST, onLive } from "@/services/live-socket";
+import { isLive, keepLiveSocket, LIVE_CONNECTED, LIVE_LOST, onLive } from "@/services/live-socket";
 import { onNetworkHint } from "@/services/network-hints";
 import { useTokenStore } from "@/services/session-token";
 import { useSignalStore } from "@/services/signal";
@@ -16,17 +16,25 @@ import { runQueue } from "./queue";
 import { refreshAccount, restoreSession, useSessionStore } from "./session-store";
 import { getWork } from "./work-store";
 
+const POLLS_PER_IDLE_ACCOUNT_CHECK = 6;
+
 const isSignedIn = () => useSessionStore.getState().phase === "signedIn";
 
 function followToken() {
   keepLiveSocket((isSignedIn() && useTokenStore.getState().token) || null);
 }
 
-function poll() {
+/** Between jobs the socket brings any change to the account, and the offers poll shows that there is signal. */
+function isIdleAndLive() {
+  const { job, unsettled } = getWork();
+  return !job && !unsettled && isLive() && receivesOffers(useSessionStore.getState());
+}
+
+function poll({ withAccount = true } = {}) {
   followToken();
   if (isSignedIn()) {
     runQueue();
-    refreshAccount();
+    if (withAccount) refreshAccount();
     pollOffers();
   } else if (useSessionStore.getState().phase === "loading") {
     restoreSession();
@@ -60,7 +68,11 @@ function onAppState(state) {
 
 /** Returns the function that stops. */
 export function keepInTouch() {
-  const timer = setInterval(poll, POLL_MILLIS);
+  let polls = 0;
+  const timer = setInterval(() => {
+    polls += 1;
+    poll({ withAccount: !isIdleAndLive() || polls % POLLS_PER_IDLE_ACCOUNT_CHECK === 0 });
+  }, POLL_MILLIS);
   const appState = AppState.addEventListener("change", onAppState);
   const stops = [
     () => clearInterval(timer),

@@ -10,7 +10,7 @@ import { checkForOffers, offersQuery, pollOffers } from "@/state/offers";
 import { usePositionStore } from "@/state/position-store";
 import { requestPushPermission } from "@/state/push-permission";
 import { queryClient } from "@/state/query-client";
-import { setOperator, startSession } from "@/state/session-store";
+import { refreshAccount, setOperator, startSession } from "@/state/session-store";
 
 import { setAppState } from "../../../jest/app-state";
 import { bodyOf, CARDIFF, milesNorthOf, pickupAt, withBackend } from "../../../jest/backend";
@@ -20,7 +20,7 @@ import {
   setNotificationChannelAsync,
   shownNotifications,
 } from "../../../jest/fakes/expo-notifications";
-import { allowSocket, dropRequest, holdReply, intercept, requestsTo } from "../../../jest/network";
+import { allowSocket, dropRequest, holdReply, intercept, network, requestsTo } from "../../../jest/network";
 import { eventually, killApp, setSignal, signInAs } from "../../../jest/phone";
 import { acceptNewJob, alertTitles, startShift, wakeWithFix } from "../../../jest/shift";
 
@@ -118,6 +118,14 @@ describe("live events", () => {
     poll.release();
     await polling;
     expect(listedIds()).toEqual([job.id]);
+  });
+
+  test("spare an idle operator most polls of the account", async () => {
+    await startShiftWithSocket();
+    await refreshAccount();
+    network.requests = [];
+    await eventually(() => expect(requestsTo(POLL)).toHaveLength(2));
+    expect(requestsTo(/GET \/me/).length).toBeLessThan(2);
   });
 
   test("are covered by the poll when the socket is down", async () => {

@@ -1,5 +1,6 @@
 import { MINUTE, SECOND, toMillis } from "@recovery/common/rules/time-spans";
 
+import { standInOperator } from "@/mock/stand-in-operators";
 import { api } from "@/services/api-client";
 import { serverNow } from "@/services/server-clock";
 import { getActiveJob } from "@/state/active-job-store";
@@ -67,6 +68,16 @@ test("Field case 9: reading the token throws on a locked phone, and the operator
   await flushQueue();
   expect((await backend.readJob(job.id)).status).toBe("enRoute");
 });
+
+test.each(["pending", "approved", "rejected", "suspended"])(
+  "a cold start with no signal keeps a %s account",
+  async (status) => {
+    setSignal(false);
+    await startSession({ token: "stand-in", operator: standInOperator(status) });
+    await coldStart();
+    expect(session()).toMatchObject({ phase: "signedIn", operator: standInOperator(status) });
+  },
+);
 
 test("a 401 signs out and forgets the customer, but the queue waits for the same operator alone", async () => {
   const operator = await startShift(backend);
