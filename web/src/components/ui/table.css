@@ -20,7 +20,6 @@
   color: var(--colour-text-muted);
   font-size: var(--type-small);
   font-weight: 700;
-  white-space: nowrap;
 }
 
 .table-frame [data-end] {

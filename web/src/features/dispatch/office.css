@@ -72,3 +72,14 @@
 .search-box .field-box {
   padding-left: var(--space-xxl);
 }
+
+@container (width < 26rem) {
+  .filters > fieldset {
+    flex-grow: 1;
+    font-size: var(--type-small);
+  }
+
+  .filters .choices label {
+    padding-inline: var(--space-xs);
+  }
+}

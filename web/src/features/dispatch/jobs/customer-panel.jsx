@@ -1,3 +1,5 @@
+import { POLL_MILLIS } from "@recovery/common/rules/live-events";
+import { SECOND, toMillis } from "@recovery/common/rules/time-spans";
 import { TEXT_REASON_LABELS } from "@recovery/common/rules/timeline";
 import { ExternalLink } from "lucide-react";
 
@@ -5,10 +7,13 @@ import { Button } from "@/components/ui/button";
 import { Fact, FactList } from "@/components/ui/fact-list";
 import { Notice } from "@/components/ui/notice";
 import { Pill } from "@/components/ui/pill";
+import { useNow } from "@/hooks/use-now";
 
 import { CopyButton } from "../components/copy-button";
 import { PhoneLink } from "../components/phone-link";
 import { isFinished } from "./job-states";
+
+const OVERDUE_MILLIS = 30 * SECOND;
 
 export function CustomerPanel({ job }) {
   return (
@@ -48,6 +53,7 @@ export function CustomerPanel({ job }) {
 
 /** Only the booking text carries the code and the link. */
 function UntextedWarning({ job }) {
+  const now = useNow(POLL_MILLIS);
   if (!job.customerPhoneTextable) {
     return (
       <Notice tone="warning" title="Read out the code">
@@ -56,11 +62,18 @@ function UntextedWarning({ job }) {
     );
   }
   const booking = job.messages.findLast(({ kind }) => kind === "booking");
-  if (booking?.status !== "failed" && booking?.status !== "notSent") return null;
+  const isWaiting = booking?.status === "waiting";
+  if (
+    !booking ||
+    booking.status === "sent" ||
+    (isWaiting && now - toMillis(booking.createdAt) < OVERDUE_MILLIS)
+  )
+    return null;
+  const cause = isWaiting ? "the gateway has not taken it yet" : TEXT_REASON_LABELS[booking.reason];
   return (
     <Notice tone="warning" title="The customer has not been texted">
-      The booking text was not sent{booking.reason && `, as ${TEXT_REASON_LABELS[booking.reason]}`}. Send them
-      the tracking link yourself, or read out the code.
+      The booking text has not gone{cause && `, as ${cause}`}. Send them the tracking link yourself, or read
+      out the code.
     </Notice>
   );
 }

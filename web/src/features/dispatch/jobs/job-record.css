@@ -17,6 +17,10 @@
   color-scheme: light;
 }
 
+.job-record .facts {
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 11.5rem), 1fr));
+}
+
 .job-record h2 {
   font-size: var(--type-title);
 }

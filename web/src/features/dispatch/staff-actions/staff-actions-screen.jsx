@@ -12,7 +12,7 @@ import { describeAction } from "./describe-action";
 const COLUMNS = [
   { heading: "What", cell: (row) => <Action {...row} /> },
   { heading: "Who", cell: ({ staffEmail }) => staffEmail },
-  { heading: "When", cell: ({ at }) => formatUkDateTime(at) },
+  { heading: "When", cell: ({ at }) => <span className="unbroken">{formatUkDateTime(at)}</span> },
 ];
 
 export function StaffActionsScreen() {

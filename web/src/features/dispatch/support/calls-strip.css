@@ -96,8 +96,8 @@
 }
 
 .call-card .job-map {
-  flex: 0 0 21rem;
-  height: 11rem;
+  flex: 0 1 21rem;
+  height: 13rem;
   min-height: 0;
   border-radius: var(--radius-sm);
 }
@@ -106,13 +106,14 @@
   white-space: normal;
 }
 
-@container (width < 56rem) {
+@container (width < 48rem) {
   .call-card {
     flex-wrap: wrap;
   }
 
+  /* It would push the other calls out of sight. The caller's name opens it in the drawer. */
   .call-card .job-map {
-    flex-basis: 100%;
+    display: none;
   }
 }
 

@@ -1,0 +1,241 @@
+import { execFile } from "node:child_process";
+import { once } from "node:events";
+import { writeFile } from "node:fs/promises";
+import { createServer } from "node:http";
+import path from "node:path";
+import { promisify } from "node:util";
+
+import { metresBetween } from "@recovery/common/rules/distance";
+import { pickupOf } from "@recovery/common/rules/job-steps";
+import { MINUTE } from "@recovery/common/rules/time-spans";
+
+import { box, button, expect, fillBoxes, jobDrawer, test, trackingPath } from "./support/office.mjs";
+import { bodyOf, CARDIFF, milesNorthOf } from "./support/service-client.mjs";
+
+const ALL_BUT_PIN_AND_PAY = {
+  "Customer's name": "Sample Caller",
+  "Customer's phone": "+44 (0)7700 900-123",
+  "Pickup address": "M4 near junction 32",
+  Registration: "ab12cde",
+  Make: "Ford",
+  Model: "Focus",
+  Colour: "Blue",
+  Condition: "Won't start",
+  "Destination pin": "51.5842, -2.9977",
+  "Destination address": "Sample Garage",
+  "Destination town": "Newport",
+};
+
+async function createdJob(page, service) {
+  await page.waitForURL(/\?job=/);
+  return service.readJob(new URL(page.url()).searchParams.get("job"));
+}
+
+test("a job is booked from the keyboard alone, as the caller says it", async ({ openDesk, service }) => {
+  const page = await openDesk("/jobs/new");
+  await expect(box(page, "Customer's name")).toBeFocused();
+  const answer = async (...answers) => {
+    for (const text of answers) await page.keyboard.type(`${text}\n`);
+  };
+  const choose = async (key) => {
+    await page.keyboard.press(key);
+    await page.keyboard.press("Enter");
+  };
+
+  await answer(
+    "Sample Caller",
+    "+44 (0)7700 900-123",
+    "51.52791, -3.24213",
+    "M4 near junction 32",
+    "Westbound",
+  );
+  await choose("ArrowRight");
+  await answer("ab12cde", "Ford", "Focus", "Blue", "Won't start", "");
+  await choose("ArrowRight");
+  await answer("");
+  await page.keyboard.press("Tab");
+  await answer("np201aa");
+  await expect(box(page, "Destination town")).toHaveValue("Newport");
+  await answer("Sample Garage", "", "", "14.5", "", "£1,250.50");
+  await page.keyboard.type("45");
+  await page.keyboard.press("Control+Enter");
+
+  const job = await createdJob(page, service);
+  expect(job).toMatchObject({
+    status: "open",
+    customerPhone: "+447700900123",
+    registration: "AB12 CDE",
+    pickupLat: 51.52791,
+    pickupDetail: "Westbound",
+    liveLane: true,
+    keysPresent: true,
+    passengers: 1,
+    fuelLeak: false,
+    tripMiles: 14.5,
+    earningsPence: 125050,
+  });
+  expect(Math.round((Date.parse(job.offerExpiresAt) - Date.parse(job.createdAt)) / MINUTE)).toBe(45);
+  await expect(jobDrawer(page, job)).toContainText(job.handoverCode);
+
+  await page.getByRole("link", { name: "New job" }).click();
+  await expect(box(page, "Customer's name")).toHaveValue("");
+});
+
+test("each error stands beside its field, and nothing typed is lost", async ({ openDesk, service }) => {
+  const page = await openDesk("/jobs/new");
+  await fillBoxes(page, {
+    ...ALL_BUT_PIN_AND_PAY,
+    "Pickup pin": "51.52791, -3.24213",
+    Make: "",
+    "Road miles": "far",
+    "Operator's pay": "85,50",
+    "Expires in": "0",
+  });
+  await button(page, "Create job").click();
+
+  await expect(box(page, "Make")).toBeFocused();
+  await expect(box(page, "Make")).toHaveAccessibleDescription("Enter the make.");
+  await expect(box(page, "Road miles")).toHaveAccessibleDescription(/miles in figures/);
+  await expect(box(page, "Operator's pay")).toHaveAccessibleDescription(/full stop before the pence/);
+  await expect(box(page, "Expires in")).toHaveAccessibleDescription(/whole minutes/);
+
+  await fillBoxes(page, { Make: "Ford", "Road miles": "", "Expires in": "" });
+  await page.getByRole("radio", { name: "Ask for quotes" }).check();
+  await page.context().setOffline(true);
+  await button(page, "Create job").click();
+  await expect(page.getByRole("alert")).toContainText("No connection");
+
+  await page.context().setOffline(false);
+  await button(page, "Create job").click();
+  expect(await createdJob(page, service)).toMatchObject({ type: "quote", earningsPence: null, make: "Ford" });
+});
+
+test("a number is refused or remarked on as it is typed", async ({ openDesk }) => {
+  const page = await openDesk("/jobs/new");
+  const phone = box(page, "Customer's phone");
+  for (const [typed, said] of [
+    ["07700 9001", /too short/],
+    ["0909 879 0123", /premium-rate/],
+    ["*#06#", /Dialler codes/],
+    ["02920180456", /^029 2018 0456 · Landline: no texts, so read out the code$/],
+    ["001 (202) 555-0123", /^\+1 202 555 0123 · International$/],
+  ]) {
+    await phone.fill(typed);
+    await phone.blur();
+    await expect(phone).toHaveAccessibleDescription(said);
+  }
+});
+
+test("a pasted place sets the pin, or says what is wrong and takes the pin away", async ({ openDesk }) => {
+  const page = await openDesk("/jobs/new");
+  const pin = box(page, "Pickup pin");
+  const marker = page.getByRole("group", { name: "Map of the pickup" }).getByText("Pickup", { exact: true });
+  for (const [pasted, said, markers] of [
+    ["https://waze.com/ul?ll=51.4816%2C-3.1791&navigate=yes", /Pin set at 51.48160, -3.17910/, 1],
+    ["https://maps.app.goo.gl/abc123", /shortened link/, 0],
+    [`51°28'53.8"N 3°10'44.8"W`, /Pin set at 51.4816\d, -3.1791\d/, 1],
+    ["-3.1791, 51.4816", /look swapped/, 0],
+    ["ST 1821 7644", /Pin set at 51.48/, 1],
+    ["48.8566, 2.3522", /outside the UK/, 0],
+    ["ZZ99 9ZZ", /postcode/i, 0],
+  ]) {
+    await pin.fill(pasted);
+    await pin.blur();
+    await expect(pin).toHaveAccessibleDescription(said);
+    await expect(marker).toHaveCount(markers);
+  }
+});
+
+test("only a full postcode places a pickup, while a destination takes a rougher one", async ({
+  openDesk,
+  server,
+  service,
+}) => {
+  const { dataDir } = server.context.config;
+  const table = path.join(dataDir, "sample-postcodes.csv");
+  await writeFile(table, "postcode,lat,lng\nCF10 1EP,51.4801,-3.1782\n");
+  const cli = path.resolve(import.meta.dirname, "../backend/cli.mjs");
+  await promisify(execFile)(process.execPath, [cli, "postcodes", "import", table], {
+    cwd: dataDir,
+    env: { DATA_DIR: dataDir },
+  });
+  const page = await openDesk("/jobs/new");
+
+  await fillBoxes(page, {
+    ...ALL_BUT_PIN_AND_PAY,
+    "Operator's pay": "85",
+    "Pickup pin": "SA1 1AA",
+    "Destination pin": "NP20 1AA",
+  });
+  await expect(box(page, "Destination pin")).toHaveAccessibleDescription(/the pin is approximate/);
+  await expect(box(page, "Pickup pin")).toHaveAccessibleDescription(/known only to its district.*too rough/);
+  await expect(page.getByRole("group", { name: "Map of the pickup" })).toContainText("Swansea");
+  await button(page, "Create job").click();
+  await expect(box(page, "Pickup pin")).toBeFocused();
+
+  await box(page, "Pickup pin").fill("cf101ep");
+  await expect(box(page, "Pickup pin")).toHaveAccessibleDescription(/Pin set at 51.48010, -3.17820/);
+  await button(page, "Create job").click();
+  expect(await createdJob(page, service)).toMatchObject({ pickupLat: 51.4801, pickupLng: -3.1782 });
+});
+
+test("an edit keeps a pin that the customer moved in the meantime", async ({ openDesk, service }) => {
+  const job = await service.addJob();
+  const page = await openDesk(`/jobs?job=${job.id}`);
+  await page.getByRole("link", { name: "Edit" }).click();
+  await expect(box(page, "Customer's phone")).toHaveValue("07700 900123");
+  await fillBoxes(page, { "Customer's phone": "07700 900321", "Exactly where": "" });
+
+  const moved = milesNorthOf(pickupOf(job), 0.2);
+  await bodyOf(service.anyone.post(`${trackingPath(job)}/pickup`, moved));
+  await button(page, "Save changes").click();
+
+  await expect(jobDrawer(page, job)).toContainText("Customer's number corrected");
+  const saved = await service.readJob(job.id);
+  expect(saved).toMatchObject({ customerPhone: "+447700900321", pickupDetail: null, tripStraightLine: true });
+  expect(metresBetween(pickupOf(saved), moved)).toBeLessThan(1);
+});
+
+const withStreetMap = test.extend({
+  // eslint-disable-next-line no-empty-pattern
+  settings: async ({}, use) => {
+    const tiles = createServer((request, response) => response.writeHead(204).end());
+    await once(tiles.listen(0, "127.0.0.1"), "listening");
+    await use({ MAP_TILE_URL: `http://127.0.0.1:${tiles.address().port}/{z}/{x}/{y}.png` });
+    tiles.close().closeAllConnections();
+  },
+});
+
+withStreetMap(
+  "over a street map, a click sets the pin and a drag moves it",
+  async ({ openDesk, service }) => {
+    const page = await openDesk("/jobs/new");
+    const pin = box(page, "Pickup pin");
+    const map = page.getByRole("group", { name: "Map of the pickup" });
+    const pinned = async () => {
+      const [lat, lng] = (await pin.inputValue()).split(",").map(Number);
+      return { lat, lng };
+    };
+    await expect(button(map, "Zoom in")).toBeVisible();
+    await pin.fill("CF10 1EP");
+    await expect(pin).toHaveAccessibleDescription(/click where the vehicle is/);
+
+    await map.click();
+    await expect(pin).toHaveAccessibleDescription(/Pin set at.*Drag it/);
+    const clicked = await pinned();
+    expect(metresBetween(clicked, CARDIFF)).toBeLessThan(5000);
+
+    const { x, y } = await map.locator(".map-marker").boundingBox();
+    await page.mouse.move(x + 22, y + 17);
+    await page.mouse.down();
+    await page.mouse.move(x + 102, y + 17, { steps: 5 });
+    await page.mouse.up();
+    await expect.poll(async () => (await pinned()).lng).toBeGreaterThan(clicked.lng);
+
+    const dragged = await pinned();
+
+    await fillBoxes(page, { ...ALL_BUT_PIN_AND_PAY, "Operator's pay": "85" });
+    await button(page, "Create job").click();
+    expect(pickupOf(await createdJob(page, service))).toEqual(dragged);
+  },
+);

@@ -1,0 +1,85 @@
+import { DAY } from "@recovery/common/rules/time-spans";
+
+import { DESKTOP } from "./support/browser.mjs";
+import { signIn, test as processTest } from "./support/fixtures.mjs";
+import { box, button, expect, fillBoxes, sectionLink, tableRow, test } from "./support/office.mjs";
+import { caller, STAFF } from "./support/service-client.mjs";
+
+test("a wrong password is refused, and the right one opens the address that was asked for", async ({
+  openWindow,
+}) => {
+  const page = await openWindow("/office/quotes", { viewport: DESKTOP });
+  await button(page, "Sign in").click();
+  await expect(box(page, "Email")).toHaveAccessibleDescription("Enter your email address.");
+  await expect(button(page, "sample staff")).toHaveCount(0);
+
+  await signIn(page, { ...STAFF, password: "not-the-password" });
+  await expect(page.getByRole("alert")).toBeVisible();
+  await expect(box(page, "Email")).toHaveValue(STAFF.email);
+
+  await signIn(page, STAFF);
+  await expect(page.getByRole("heading", { name: "Quotes" })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole("heading", { name: "Quotes" })).toBeVisible();
+});
+
+test("an expired session returns to sign-in and keeps a half-typed job", async ({ openDesk, server }) => {
+  const page = await openDesk("/jobs/new");
+  await fillBoxes(page, { "Customer's name": "Sample Caller", "Pickup pin": "51.5279, -3.2421" });
+
+  server.advanceClock(60 * DAY);
+  await expect(page.getByText("Your session has ended")).toBeVisible();
+  await signIn(page, STAFF);
+
+  await expect(box(page, "Customer's name")).toHaveValue("Sample Caller");
+  await expect(box(page, "Pickup pin")).toHaveAccessibleDescription(/Pin set at 51.52790, -3.24210/);
+});
+
+test("signing out ends the session on the server and leaves no caller's details behind", async ({
+  openDesk,
+  server,
+}) => {
+  const page = await openDesk("/jobs/new");
+  await box(page, "Customer's name").fill("Sample Caller");
+  const signingOut = page.waitForResponse("**/dispatch/logout");
+  await button(page, "Sign out").click();
+
+  const token = (await signingOut).request().headers().authorization.replace("Bearer ", "");
+  expect((await caller(server.url, token).get("/dispatch/me")).status).toBe(401);
+  await signIn(page, STAFF);
+  await expect(box(page, "Customer's name")).toHaveValue("");
+});
+
+test("polling keeps the lists fresh with no socket, and a lost connection is said", async ({
+  openDesk,
+  service,
+}) => {
+  const page = await openDesk();
+  const connection = page.getByRole("banner").getByRole("status");
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.reload();
+  await sectionLink(page, "Jobs").click();
+  await expect(page.getByText("No jobs here")).toBeVisible();
+  await expect(connection).toHaveText("Updating slowly");
+
+  const job = await service.addJob();
+  await expect(tableRow(page, job.reference)).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(connection).toHaveText("No connection");
+  await expect(page.getByText("This may be out of date")).toBeVisible();
+  await expect(tableRow(page, job.reference)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByText("This may be out of date")).toBeHidden();
+});
+
+processTest.describe("the demo", () => {
+  processTest.use({ command: "demo" });
+
+  processTest("offers its sample staff account", async ({ openWindow }) => {
+    const page = await openWindow("/office/", { viewport: DESKTOP });
+    await button(page, "Fill in the sample staff account").click();
+    await button(page, /^Sign in/).click();
+    await expect(page.getByRole("table", { name: "Live jobs" })).toBeVisible();
+  });
+});

@@ -1,0 +1,161 @@
+import { MINUTE } from "@recovery/common/rules/time-spans";
+import { formatUkTime } from "@recovery/common/rules/uk-time";
+
+import { addStaff } from "../backend/services/staff.mjs";
+import {
+  answerDialog,
+  box,
+  button,
+  expect,
+  fillBoxes,
+  region,
+  sectionLink,
+  tableRow,
+  test,
+} from "./support/office.mjs";
+import { bodyOf, CARDIFF, runJobTo, STAFF } from "./support/service-client.mjs";
+
+const COLLEAGUE = { email: "colleague@example.com", password: "second-desk-password" };
+
+const card = (page, name) => region(page, "Support calls").getByRole("article", { name });
+
+/** Answers a function that counts the tones which the page has started since. */
+async function listenForTones(page) {
+  await page.evaluate(() => {
+    const { start } = OscillatorNode.prototype;
+    window.tonesStarted = 0;
+    OscillatorNode.prototype.start = function (...when) {
+      window.tonesStarted += 1;
+      return start.apply(this, when);
+    };
+  });
+  return () => page.evaluate(() => window.tonesStarted);
+}
+
+test("a call rings, and its card is drawn from the live event alone", async ({ openDesk, service }) => {
+  const operator = await service.addOperator();
+  const job = await service.addJob();
+  await runJobTo(operator, job, "enRoute");
+  const page = await openDesk("/jobs/new");
+  await box(page, "Make").fill("Ford");
+  const countTones = await listenForTones(page);
+  await page.route("**/dispatch/support/calls?*", (route) => route.abort());
+
+  await bodyOf(operator.post("/support/calls", { kind: "call", jobId: job.id, step: "arrived", ...CARDIFF }));
+  const calling = card(page, "Calling now: Sample Operator");
+  await expect(calling).toContainText(`Job ${job.reference} · Ford Focus · Arrived`);
+  await expect(calling.getByRole("link", { name: "07700 900456" })).toHaveAttribute(
+    "href",
+    "tel:+447700900456",
+  );
+  await expect(calling.getByRole("group", { name: "Map of the caller" })).toContainText(operator.truckPlate);
+  await expect.poll(countTones).toBeGreaterThan(0);
+  await expect(box(page, "Make")).toBeFocused();
+  await expect(page).toHaveTitle(/^\(1\) /);
+
+  await button(calling, "Close").click();
+  await answerDialog(page, {}, "Close request");
+  await expect(calling).toHaveCount(0);
+});
+
+test("a call that arrives late says when it was made, doesn't ring, and leaves by itself", async ({
+  openDesk,
+  server,
+  service,
+}) => {
+  const operator = await service.addOperator({ status: "suspended" });
+  server.advanceClock(30 * MINUTE);
+  const page = await openDesk();
+  const countTones = await listenForTones(page);
+  const at = new Date(server.context.now() - 7 * MINUTE).toISOString();
+
+  await bodyOf(operator.post("/support/calls", { kind: "call", at }));
+  await expect(card(page, "Earlier call")).toContainText(
+    new RegExp(`Made at .*${formatUkTime(at)}.*Account suspended`),
+  );
+  expect(await countTones()).toBe(0);
+
+  server.advanceClock(20 * MINUTE);
+  await expect(card(page, "Earlier call")).toHaveCount(0);
+  await sectionLink(page, "Support").click();
+  await expect(tableRow(page, operator.name)).toContainText("Open");
+});
+
+test("a call back tops every section until its one owner closes it with a note", async ({
+  openDesk,
+  server,
+  service,
+}) => {
+  await addStaff(server.context, COLLEAGUE);
+  const operator = await service.addOperator();
+  await bodyOf(operator.post("/support/calls", { kind: "callback", ...CARDIFF }));
+  server.advanceClock(2.1 * MINUTE);
+  const mine = await openDesk();
+  const theirs = await openDesk("/", { staff: COLLEAGUE });
+
+  for (const label of ["Jobs", "Quotes", "Reports", "Operators", "Staff actions", "Support"]) {
+    await sectionLink(mine, label).click();
+    await expect(card(mine, "Call back")).toContainText(/Waiting \d min/);
+  }
+  await expect(sectionLink(mine, "Support")).toHaveAccessibleName(/Support 1 waiting/);
+
+  await button(theirs, "Claim").click();
+  await expect(card(mine, "Call back")).toContainText(`Claimed by ${COLLEAGUE.email}`);
+  await expect(card(mine, "Call back").getByRole("button")).toHaveCount(0);
+  await button(theirs, "Put back").click();
+  await button(mine, "Claim").click();
+  await expect(card(theirs, "Call back")).toContainText(`Claimed by ${STAFF.email}`);
+
+  await button(card(mine, "Call back"), "Close").click();
+  await button(mine, "Close request").click();
+  await expect(box(mine, "Note")).toHaveAccessibleDescription(/Say what was agreed/);
+  await answerDialog(mine, { Note: "Gave the gate code" }, "Close request");
+  await expect(card(theirs, "Call back")).toHaveCount(0);
+
+  await mine.getByRole("table").getByRole("link", { name: operator.name }).click();
+  await expect(mine.getByRole("dialog")).toContainText(
+    new RegExp(`Closed.*${STAFF.email}.*Gave the gate code`),
+  );
+});
+
+test("the rota is edited, previewed through the week, and says who takes calls now", async ({
+  openDesk,
+  server,
+  service,
+}) => {
+  const wednesdayNight = "2027-07-07T21:30:00Z";
+  server.setClock(wednesdayNight);
+  const page = await openDesk("/support");
+  const week = region(page, "Who takes calls");
+  const shift = (number) => page.getByRole("group", { name: `Shift ${number}` });
+  await expect(week).toContainText("Taking calls now 020 7946 0000");
+
+  await button(page, "Add a shift").click();
+  await fillBoxes(shift(1), { From: "25:00", Number: "0909 879 0123" });
+  await button(page, "Save numbers").click();
+  await expect(box(shift(1), "From")).toHaveAccessibleDescription(/24-hour clock/);
+  await expect(box(shift(1), "Number")).toHaveAccessibleDescription(/premium-rate/);
+
+  await fillBoxes(shift(1), { From: "10pm", Number: "07700 900999" });
+  await shift(1).getByRole("checkbox", { name: "Sun" }).uncheck();
+  await expect(week.getByRole("list", { name: "Mon" }).getByRole("listitem")).toHaveText([
+    "00:00 to 22:00: 020 7946 0000",
+    "22:00 to 24:00: 07700 900999",
+  ]);
+  await expect(week).toContainText(/Taking calls now 020 7946 0000.*not saved yet/);
+  await button(page, "Save numbers").click();
+  await expect(week).toContainText("Taking calls now 07700 900999");
+
+  await button(page, "Add a shift").click();
+  await box(shift(2), "Number").fill("0113 496 0000");
+  await button(page, "Move up: Shift 2").click();
+  await button(page, "Save numbers").click();
+  await expect(week).toContainText("Taking calls now 0113 496 0000");
+
+  await button(page, "Remove: Shift 1").click();
+  await button(page, "Save numbers").click();
+  await expect(week).toContainText("Taking calls now 07700 900999");
+  expect((await bodyOf(service.anyone.get("/support"))).rota).toEqual([
+    { days: [1, 2, 3, 4, 5, 6], from: "22:00", to: "06:00", phone: "+447700900999" },
+  ]);
+});

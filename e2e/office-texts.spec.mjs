@@ -1,0 +1,77 @@
+import { DAY, MINUTE } from "@recovery/common/rules/time-spans";
+
+import { startTestGateway } from "../backend/__tests__/support/test-gateway.mjs";
+import { button, expect, region, test } from "./support/office.mjs";
+
+test("with no gateway, texts show as not sent and the tracking link can be copied", async ({
+  openDesk,
+  service,
+}) => {
+  const job = await service.addJob({ customerPhone: "+12025550123" });
+  const page = await openDesk(`/jobs?job=${job.id}`);
+  await expect(region(page, "Customer")).toContainText(/International.*has not been texted/);
+  await expect(region(page, "Timeline")).toContainText('"Booking" not sent: no text gateway is set');
+
+  await button(page, "Copy tracking link").click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(job.trackingUrl);
+});
+
+test("for a landline, dispatch is told to read out the code", async ({ openDesk, service }) => {
+  const job = await service.addJob({ customerPhone: "+442920180456" });
+  const page = await openDesk(`/jobs?job=${job.id}`);
+  await expect(region(page, "Customer")).toContainText(
+    new RegExp(`Landline.*Read out the code.*${job.handoverCode}`),
+  );
+  await page.getByText('Automatic text "Booking"').click();
+  await expect(button(page, "Send again")).toHaveCount(0);
+});
+
+const withGateway = test.extend({
+  // eslint-disable-next-line no-empty-pattern
+  gateway: async ({}, use) => {
+    const gateway = await startTestGateway();
+    await use(gateway);
+    gateway.close();
+  },
+  settings: ({ gateway }, use) => use(gateway.settings),
+});
+
+withGateway(
+  "dispatch is warned while the booking text is stuck",
+  async ({ gateway, openDesk, server, service }) => {
+    gateway.answer = () => 503;
+    const job = await service.addJob();
+    server.advanceClock(MINUTE);
+    const page = await openDesk(`/?job=${job.id}`);
+    await expect(region(page, "Timeline")).toContainText('"Booking" waiting');
+    await expect(region(page, "Customer")).toContainText("the gateway has not taken it yet");
+
+    gateway.answer = () => 200;
+    server.advanceClock(MINUTE);
+    await expect(region(page, "Timeline")).toContainText('"Booking" sent');
+    await expect(region(page, "Customer")).not.toContainText("has not been texted");
+  },
+);
+
+withGateway(
+  "a failed text needs attention, and can be sent again",
+  async ({ gateway, openDesk, server, service }) => {
+    gateway.answer = () => 503;
+    const job = await service.addJob();
+    await expect.poll(() => gateway.tried.length).toBeGreaterThan(0);
+    server.advanceClock(2 * DAY);
+    const page = await openDesk();
+    await region(page, "Needs attention")
+      .getByRole("link", { name: /Failed text/ })
+      .click();
+    await expect(region(page, "Timeline")).toContainText('"Booking" failed');
+
+    gateway.answer = () => 200;
+    await button(page, "Send again").click();
+    await expect(region(page, "Timeline")).toContainText('"Booking" sent');
+    await expect(region(page, "Needs attention")).not.toContainText("Failed text");
+    expect(gateway.taken).toMatchObject([
+      { to: job.customerPhone, text: expect.stringContaining(job.trackingUrl) },
+    ]);
+  },
+);
