@@ -26,7 +26,7 @@ function tryInstalling(name, source) {
   run(folder, "npm", ["install", "--loglevel=error", source]);
   assert.ok(!existsSync(path.join(folder, "node_modules/expo")), "The package must need no Expo tooling.");
   const INSTALLED_CLI = path.join(folder, "node_modules/.bin/recovery-driver");
-  run(root, "npx", ["playwright", "test", "e2e/demo.spec.mjs"], { INSTALLED_CLI });
+  run(root, "npx", ["playwright", "test", "e2e/demo-drive.spec.mjs"], { INSTALLED_CLI });
 }
 
 try {
