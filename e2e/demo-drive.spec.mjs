@@ -19,6 +19,7 @@ test.describe("in the demo", () => {
     await button(page, /\(approved\)/)
       .first()
       .click();
+    await button(page, "Sign in").click();
     await page.getByRole("switch", { name: "Online" }).click();
     await button(page, /^Accept/)
       .first()

@@ -18,7 +18,7 @@ function drawSamplePhoto() {
   fill(colours.textSoft, CAR_WINDOWS);
   for (const x of [290, 670]) fill(colours.ground, `M${x - 56} 470a56 56 0 1 0 112 0a56 56 0 1 0-112 0`);
   Object.assign(pen, { fillStyle: colours.text, font: `64px ${fonts.heavy}`, textAlign: "center" });
-  pen.fillText("Sample photo", WIDTH / 2, 640);
+  pen.fillText("Sample photo", WIDTH / 2, 170);
   return canvas.toDataURL("image/jpeg");
 }
 

@@ -7,14 +7,14 @@ import { Type } from "@/components/type";
 import { colours, radii, space, tapHeights, tones } from "@/design/theme";
 
 // The badge shares a small map with the pin, so it grows less than other text.
-const TEXT_SCALE = 1.4;
+const TEXT_SCALE = 1.2;
 
 /** The straight-line distance and direction, with an arrow that agrees with the north-up map. */
-export function DistanceBadge({ headline, note, bearing, isDoubtful }) {
+export function DistanceBadge({ headline, note, bearing, isDoubtful, onLayout }) {
   const { ink } = tones[isDoubtful ? "warning" : "info"];
   const NoDirection = isDoubtful ? LocateOff : LocateFixed;
   return (
-    <View style={styles.corner}>
+    <View onLayout={onLayout} style={styles.corner}>
       <View accessible style={styles.badge}>
         {bearing == null ? (
           <NoDirection color={ink} size={20} />

@@ -2,6 +2,7 @@ import { Circle, G, Line, Text } from "react-native-svg";
 
 import { formatDistance, METRES_PER_MILE } from "@recovery/common/rules/distance";
 
+import { PIN_BOX } from "@/components/map/map-symbols";
 import { colours, fonts } from "@/design/theme";
 
 const RING_METRES = [
@@ -33,6 +34,7 @@ function placeLabels(rings, { pin, truck, size, padding }) {
     spot.y > padding.top - LABEL_SIZE &&
     spot.y < size.height - LABEL_ROOM &&
     distanceToWay(spot, pin, truck ?? pin) > LABEL_ROOM &&
+    apart(spot, { x: pin.x, y: pin.y - PIN_BOX.height / 2 }) > LABEL_ROOM &&
     taken.every((other) => apart(spot, other) > LABEL_ROOM * 1.5);
   return rings.map((ring) => {
     const spot = LABEL_BEARINGS.map((degrees) => (degrees * Math.PI) / 180)

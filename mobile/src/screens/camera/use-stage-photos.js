@@ -28,7 +28,9 @@ export function useStagePhotos(job, stage) {
   }
 
   const number = photos.length + 1;
-  const subtitle = retaking ? "Retake" : `Photo ${number} of ${number <= min ? min : `up to ${max}`}`;
+  const subtitle = retaking
+    ? "Retake"
+    : `Photo ${number} of ${number <= min && min > 1 ? min : `up to ${max}`}`;
   return {
     photos,
     grid: {

@@ -26,6 +26,7 @@ import { VehicleCard } from "@/screens/job/vehicle-card";
 
 // Enough of the next card shows to say that there is more below.
 const PEEK = 56;
+const TALLEST_GLANCE = 480;
 const SMALLEST_MAP = 190;
 
 export function ActiveJobScreen() {
@@ -64,7 +65,7 @@ function JobDetails({ job, notices }) {
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       contentContainerStyle={screenContent}
     >
-      <View style={[styles.atAGlance, { minHeight: height - PEEK }]}>
+      <View style={[styles.atAGlance, { minHeight: Math.min(height - PEEK, TALLEST_GLANCE) }]}>
         <JobStepper job={job} />
         <JobNotices job={job} notices={notices} />
         <JobMap job={job} onFullScreen={() => router.navigate("/job/map")} style={styles.map} />

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import Navigation from "lucide-react-native/icons/navigation";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { whyStepRefused } from "@recovery/common/rules/job-steps";
 
@@ -11,6 +11,9 @@ import { space } from "@/design/theme";
 import { useNavigate } from "@/hooks/use-navigate";
 import { ContactBar } from "@/screens/contact/contact-bar";
 import { NextStep } from "@/screens/job/next-step";
+
+// Above this text size, an icon no longer fits beside its word.
+const LARGE_TEXT = 1.2;
 
 /** Pinned under Active job and the full-screen map, so that each button is always in the same place. */
 export function JobActionBar({ job }) {
@@ -23,7 +26,9 @@ export function JobActionBar({ job }) {
 
 function LeadButtons({ job }) {
   const { navigate } = useNavigate(job);
+  const isTextLarge = useWindowDimensions().fontScale > LARGE_TEXT;
   if (job.status !== "arrived") {
+    if (isTextLarge) return <SquareButton icon={Navigation} label="Navigate" onPress={navigate} />;
     return <Button variant="secondary" size="job" icon={Navigation} label="Navigate" onPress={navigate} />;
   }
   // Beside the vehicle, the photos are the thing to do.
@@ -34,7 +39,7 @@ function LeadButtons({ job }) {
       <Button
         variant={needsPhotos ? "primary" : "secondary"}
         size="job"
-        icon={Camera}
+        icon={isTextLarge ? undefined : Camera}
         label="Load photos"
         onPress={() => router.navigate("/job/load-photos")}
         style={styles.photos}

@@ -1,4 +1,5 @@
 import FlaskConical from "lucide-react-native/icons/flask-conical";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { targetOf } from "@recovery/common/rules/job-steps";
@@ -18,7 +19,8 @@ import { changeMapSettings, useMapSettingsStore } from "@/state/map-settings-sto
 import { usePositionStore } from "@/state/position-store";
 
 // Keeps the pin's head clear of the badge, and both markers clear of the controls.
-const PADDING = { top: 100, right: 72, bottom: 26, left: 52 };
+const PADDING = { belowBadge: 50, right: 72, bottom: 26, left: 52 };
+const LIKELY_BADGE_HEIGHT = 51;
 const LOCATION_OFF = { headline: "Location is off", note: "Navigate still works", isDoubtful: true };
 
 /** The truck and where it is heading. With no `onFullScreen`, this is the full-screen map. */
@@ -27,6 +29,7 @@ export function JobMap({ job, onFullScreen, style }) {
   const { foreground, isSimulated } = useLocationPermission();
   const { notices } = useActiveJob();
   const now = useNow(SECOND);
+  const [badgeHeight, setBadgeHeight] = useState(LIKELY_BADGE_HEIGHT);
   const target = targetOf(job);
   const scene = {
     target,
@@ -42,7 +45,7 @@ export function JobMap({ job, onFullScreen, style }) {
     <TruckMap
       scene={scene}
       label={`Map of the exact ${target.kind}${scene.previous ? ", the old pin" : ""} and your truck`}
-      padding={PADDING}
+      padding={{ ...PADDING, top: badgeHeight + PADDING.belowBadge }}
       hasStreetMap={useHasStreetMap()}
       layers={useMapSettingsStore()}
       isFullScreen={!onFullScreen}
@@ -50,7 +53,10 @@ export function JobMap({ job, onFullScreen, style }) {
       onFullScreen={onFullScreen}
       style={style}
     >
-      <DistanceBadge {...(isLocationOff ? LOCATION_OFF : describeWay(fix, target, now))} />
+      <DistanceBadge
+        {...(isLocationOff ? LOCATION_OFF : describeWay(fix, target, now))}
+        onLayout={({ nativeEvent }) => setBadgeHeight(nativeEvent.layout.height)}
+      />
       {isSimulated ? (
         <Pill tone="warning" icon={FlaskConical} label="Simulated drive" style={styles.simulated} />
       ) : null}

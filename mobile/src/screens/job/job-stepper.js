@@ -41,7 +41,8 @@ export function JobStepper({ job }) {
           <Type
             variant="label"
             tone={index < done ? "info" : index === done ? "plain" : "muted"}
-            maxFontSizeMultiplier={1.2}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
             style={styles.name}
           >
             {JOB_STATUS_LABELS[step]}
