@@ -2,6 +2,7 @@ import { deleteCredentials } from "../db/credentials.mjs";
 import { deleteDocuments } from "../db/documents.mjs";
 import { findActiveJob } from "../db/jobs.mjs";
 import { unusedMediaOf } from "../db/media.mjs";
+import { eraseOperatorTraces } from "../db/operator-traces.mjs";
 import { updateOperator } from "../db/operators.mjs";
 import { clearProfileChanges } from "../db/profile-changes.mjs";
 import { conflict, invalid } from "../errors.mjs";
@@ -46,6 +47,7 @@ export function deleteAccount(context, { email, password, address }) {
     await deleteCredentials(trx, authId);
     await deleteDocuments(trx, id);
     await clearProfileChanges(trx, id);
+    await eraseOperatorTraces(trx, id);
     await endSessions(context, transaction, { operatorId: id });
     afterCommit(() => announceOperator(context, id));
     // If the photo store is down, the purge finishes this.

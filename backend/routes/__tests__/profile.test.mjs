@@ -3,9 +3,11 @@ import { before, it } from "node:test";
 
 import { DAY, MINUTE, SECOND } from "@recovery/common/rules/time-spans";
 
-import { bodyOf, runJobTo } from "../../../e2e/support/service-client.mjs";
+import { bodyOf, CARDIFF, runJobTo } from "../../../e2e/support/service-client.mjs";
+import { startTestGateway } from "../../__tests__/support/test-gateway.mjs";
 import { describeOnEachDatabase } from "../../__tests__/support/test-service.mjs";
 import { waitUntil } from "../../__tests__/support/test-socket.mjs";
+import supportCalls from "../../workers/watch-support-calls.mjs";
 
 const documentsOf = (url) => ({ licenceFront: url, licenceBack: url, id: url, selfie: url });
 
@@ -158,6 +160,25 @@ describeOnEachDatabase("An operator's own account", (start) => {
       404,
     );
     assert.notEqual((await service.addOperator(details)).id, operator.id);
+  });
+
+  it("leaves no text or position of a deleted operator", async (test) => {
+    const gateway = await startTestGateway();
+    test.after(gateway.close);
+    const own = await start({ settings: { ...gateway.settings, ON_CALL_MOBILE: "07700 900001" } });
+    const { db } = own.context;
+    const operator = await own.addOperator();
+    await bodyOf(operator.post("/support/calls", { kind: "callback", ...CARDIFF }));
+    own.advanceClock(10 * MINUTE);
+    await supportCalls.run(own.context);
+    await own.addJob();
+    const kindsStored = async () =>
+      (await db.selectFrom("messages").select("kind").orderBy("kind").execute()).map(({ kind }) => kind);
+    assert.deepEqual(await kindsStored(), ["booking", "callback", "offer"]);
+
+    await bodyOf(operator.post("/me/delete", { password: operator.password }));
+    assert.deepEqual(await kindsStored(), ["booking"]);
+    assert.equal((await bodyOf(own.staff.get("/dispatch/support/calls"))).calls[0].lat, null);
   });
 
   it("is either deleted or given the job when both are asked at once, never both", async () => {
