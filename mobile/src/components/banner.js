@@ -5,7 +5,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import X from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
 
-import { radii, space, tones } from "@/design/theme";
+import { leadingWords, radii, space, tones } from "@/design/theme";
 
 import { Button } from "./button";
 import { IconButton } from "./icon-button";
@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   },
   icon: { flexShrink: 0 },
   body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  words: leadingWords,
   dismiss: { margin: -space.xs },
 });

@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   label: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: space.xs },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: "100%" },
 });

@@ -1,15 +1,18 @@
 import { formatPounds } from "@recovery/common/rules/money";
 import { StyleSheet, View } from "react-native";
 
-import { space } from "@/design/theme";
+import { MAX_TEXT_SCALE, space } from "@/design/theme";
 
 import { Card } from "./card";
 import { Type } from "./type";
 
+const SMALL_CARD_TEXT_SCALE = 1.3;
 const PERIODS = { todayPence: "Today", weekPence: "This week", monthPence: "This month" };
 
 /** Three cards, small unless `large`. Until `totals` are known they show a dash, never a false £0.00. */
 export function EarningsTotals({ totals, large = false }) {
+  // Small cards stand above the offers, and must not push them off the screen.
+  const textScale = large ? MAX_TEXT_SCALE : SMALL_CARD_TEXT_SCALE;
   return (
     <View style={styles.row}>
       {Object.entries(PERIODS).map(([field, label]) => {
@@ -24,12 +27,13 @@ export function EarningsTotals({ totals, large = false }) {
             aria-label={`${label}: ${amount ?? "not loaded"}`}
             style={[styles.card, large && styles.large, large && isToday && styles.wide]}
           >
-            <Type variant="small" tone="muted">
+            <Type variant="small" tone="muted" maxFontSizeMultiplier={textScale}>
               {label}
             </Type>
             <Type
               variant={large ? (isToday ? "title" : "heading") : "strong"}
               tone={isToday ? "info" : "plain"}
+              maxFontSizeMultiplier={textScale}
               style={styles.amount}
             >
               {amount ?? "–"}

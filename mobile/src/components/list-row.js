@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { colours, pressedStyle, space } from "@/design/theme";
+import { colours, leadingWords, pressedStyle, space } from "@/design/theme";
 
 import { Card } from "./card";
 import { Type } from "./type";
@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
   },
   content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
+  words: { ...leadingWords, gap: 2 },
   outcome: { alignItems: "flex-end", gap: space.xxs },
 });

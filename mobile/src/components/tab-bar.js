@@ -29,7 +29,7 @@ export function TabBar({ tabs, current, onChoose }) {
               tone={name === current ? "plain" : "muted"}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.1}
               style={styles.label}
             >
               {label}

@@ -1,4 +1,5 @@
 import { colours, typeSizes } from "@recovery/common/design/tokens";
+import { PixelRatio } from "react-native";
 
 export * from "@recovery/common/design/tokens";
 
@@ -27,6 +28,9 @@ export const tones = {
 };
 
 export const pressedStyle = { opacity: 0.76, transform: [{ scale: 0.985 }] };
+
+/** Words at the start of a wrapping row. They take the whole line once large text leaves too little room. */
+export const leadingWords = { flexGrow: 1, flexShrink: 1, flexBasis: 150 * PixelRatio.getFontScale() };
 
 export const MAX_TEXT_SCALE = 2;
 /** Keeps lines readable on a tablet or in a desktop browser. */

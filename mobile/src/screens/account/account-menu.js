@@ -18,7 +18,7 @@ export function AccountMenu({ children }) {
       <LinkRow
         icon={LifeBuoy}
         label="Support"
-        detail="Ask for a call back, or get help in an emergency"
+        detail="Call backs and emergencies"
         onPress={() => router.push("/support")}
       />
       <LinkRow icon={UserPen} label="Edit your details" onPress={() => router.push("/profile")} />

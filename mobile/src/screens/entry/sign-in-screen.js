@@ -32,8 +32,9 @@ export function SignInScreen() {
   }
 
   return (
-    <ScreenFrame headerLeft={<BrandMark size={44} />}>
+    <ScreenFrame>
       <View style={styles.welcome}>
+        <BrandMark size={68} />
         <Type role="heading" aria-level={1} variant="title" maxFontSizeMultiplier={1.5}>
           Vehicle Recovery Driver
         </Type>
@@ -66,6 +67,6 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  welcome: { flexGrow: 1, justifyContent: "center", gap: space.xxs, paddingVertical: space.xs },
+  welcome: { flexGrow: 1, justifyContent: "center", gap: space.xs, paddingBottom: space.xs },
   forgotten: { marginVertical: -space.xs },
 });

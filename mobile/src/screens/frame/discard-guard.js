@@ -20,7 +20,7 @@ export function DiscardGuard({ when }) {
       danger
       visible={Boolean(blocked)}
       title="Leave without saving?"
-      message="What you have typed here will be lost."
+      message="What you have added here will be lost."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={discard}

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "re
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Ground } from "@/components/ground";
-import { MAX_CONTENT_WIDTH, space } from "@/design/theme";
+import { colours, MAX_CONTENT_WIDTH, space } from "@/design/theme";
 import { CallOverlays } from "@/screens/contact/call-overlays";
 
 import { FrameHeader } from "./frame-header";
@@ -51,5 +51,12 @@ export const screenContent = { flexGrow: 1, gap: space.sm, padding: space.md, pa
 const styles = StyleSheet.create({
   column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
   body: { flex: 1 },
-  footer: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.sm },
+  footer: {
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colours.edge,
+  },
 });

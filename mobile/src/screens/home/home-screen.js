@@ -33,7 +33,8 @@ export function HomeScreen() {
       <CurrentJobBanner />
       {lacksLocation ? <LocationBanner online={online} onOpenSettings={openSettings} /> : null}
       {lacksAlerts ? <AlertsBanner push={push} onOpenSettings={openSettings} /> : null}
-      <EarningsTotals totals={totals} />
+      {/* Under two banners, the totals would push the first Accept off a small screen. */}
+      {online && lacksLocation && lacksAlerts ? null : <EarningsTotals totals={totals} />}
       {online ? (
         <View style={styles.listHeading}>
           <Type role="heading" aria-level={1} variant="heading">

@@ -4,6 +4,7 @@ import { useActiveJob } from "@/hooks/use-active-job";
 import { useSessionStore } from "@/state/session-store";
 
 import { useFollowJob } from "./use-follow-job";
+import { useReturnToStart } from "./use-return-to-start";
 
 /** Where each state of an account starts. */
 function startOf({ phase, operator }) {
@@ -20,6 +21,8 @@ export function RootStack() {
   const { job, ending } = useActiveJob();
   const hasJob = isSignedIn && Boolean(job ?? ending);
   useFollowJob(hasJob ? (job?.id ?? `ended ${ending.jobId}`) : null);
+  useReturnToStart(hasJob, start);
+  useReturnToStart(isRejected, start);
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

@@ -9,7 +9,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Pill } from "@/components/pill";
 import { Type } from "@/components/type";
-import { colours, radii, space } from "@/design/theme";
+import { colours, leadingWords, radii, space } from "@/design/theme";
 
 import { OfferCountdown } from "./offer-countdown";
 
@@ -37,7 +37,10 @@ export function OfferFacts({ offer, brief = false }) {
         </View>
       </View>
       <View style={styles.route}>
-        <Leg icon={MapPin} colour={colours.good} lead={formatMiles(offer.pickupMiles)} rest="to the pickup" />
+        <View style={styles.pickup}>
+          <Leg icon={MapPin} colour={colours.good} lead={formatMiles(offer.pickupMiles)} rest="to pickup" />
+          <OfferCountdown expiresAt={offer.offerExpiresAt} />
+        </View>
         <Leg
           icon={Flag}
           colour={colours.violetSoft}
@@ -45,11 +48,12 @@ export function OfferFacts({ offer, brief = false }) {
           rest={`· ${describeTrip(offer)}`}
         />
       </View>
-      <View style={styles.pills}>
-        <OfferCountdown expiresAt={offer.offerExpiresAt} />
-        {offer.passengers ? <Pill icon={Users} label={countOf(offer.passengers, "passenger")} /> : null}
-        {offer.fuelLeak ? <Pill tone="danger" icon={Fuel} label="Fuel leak" /> : null}
-      </View>
+      {offer.passengers || offer.fuelLeak ? (
+        <View style={styles.pills}>
+          {offer.passengers ? <Pill icon={Users} label={countOf(offer.passengers, "passenger")} /> : null}
+          {offer.fuelLeak ? <Pill tone="danger" icon={Fuel} label="Fuel leak" /> : null}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -66,9 +70,9 @@ function Leg({ icon: Icon, colour, lead, rest }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: space.xs + 2 },
+  facts: { gap: space.xs },
   top: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", gap: space.xs },
-  vehicle: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  vehicle: leadingWords,
   price: {
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
@@ -76,7 +80,14 @@ const styles = StyleSheet.create({
     backgroundColor: colours.cyanWash,
   },
   route: { gap: space.xxs },
-  leg: { flexDirection: "row", alignItems: "center", gap: space.xs },
-  legWords: { flex: 1 },
+  pickup: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.xxs,
+  },
+  leg: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: space.xs },
+  legWords: { flexShrink: 1 },
   pills: { flexDirection: "row", flexWrap: "wrap", gap: space.xxs + 2 },
 });

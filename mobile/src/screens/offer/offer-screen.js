@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/card";
 import { AreaMap } from "@/components/map/area-map";
@@ -50,13 +50,10 @@ export function OfferScreen() {
 function PickupArea({ offer }) {
   const fix = usePositionStore((position) => position.fix);
   const point = { lat: offer.pickupApproxLat, lng: offer.pickupApproxLng };
-  return (
-    <View style={styles.map}>
-      <AreaMap point={point} fix={fix} hasStreetMap={useHasStreetMap()} />
-    </View>
-  );
+  const hasStreetMap = useHasStreetMap();
+  return <AreaMap point={point} fix={fix} hasStreetMap={hasStreetMap} style={styles.map} />;
 }
 
 const styles = StyleSheet.create({
-  map: { flexGrow: 1, minHeight: 200 },
+  map: { flexGrow: 1 },
 });

@@ -12,7 +12,7 @@ import { ConfirmSheet } from "@/components/confirm-sheet";
 import { DetailRow } from "@/components/detail-row";
 import { Pill } from "@/components/pill";
 import { Type } from "@/components/type";
-import { space } from "@/design/theme";
+import { leadingWords, space } from "@/design/theme";
 import { useQuotes, useWithdrawQuote } from "@/hooks/use-quotes";
 import { PagedList } from "@/screens/frame/paged-list";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
@@ -92,5 +92,5 @@ function QuoteCard({ quote, onWithdraw }) {
 const styles = StyleSheet.create({
   card: { gap: space.xs },
   top: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
-  job: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  job: leadingWords,
 });

@@ -11,6 +11,7 @@ import { useDocumentUploads } from "@/hooks/use-document-uploads";
 import { useOperator } from "@/hooks/use-operator";
 import { AccountMenu } from "@/screens/account/account-menu";
 import { PhotoCapture } from "@/screens/camera/photo-capture";
+import { DiscardGuard } from "@/screens/frame/discard-guard";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { pickPhoto } from "@/services/photo-library";
 import { sendDocuments } from "@/state/account-actions";
@@ -76,7 +77,7 @@ export function DocumentsScreen() {
           onRetry={() => upload(kind, uploads[kind].uri)}
         />
       ))}
-      {isRejected ? null : <AccountMenu />}
+      {isRejected ? <DiscardGuard when={missing < KINDS.length && submission.isIdle} /> : <AccountMenu />}
     </ScreenFrame>
   );
 }

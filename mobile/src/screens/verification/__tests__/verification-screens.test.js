@@ -1,0 +1,67 @@
+import { DOCUMENT_LABELS } from "@recovery/common/rules/accounts";
+import { screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { bodyOf, withBackend } from "../../../../jest/backend";
+import { findButton, tap } from "../../../../jest/controls";
+import { files } from "../../../../jest/fakes/expo-file-system";
+import { allowSocket, dropRequest, holdReply, intercept } from "../../../../jest/network";
+import { signInAs } from "../../../../jest/phone";
+import { renderApp } from "../../../../jest/render-app";
+
+const backend = withBackend();
+
+async function openAs(profile) {
+  const operator = await backend.addOperator(profile);
+  await signInAs(operator);
+  await renderApp();
+  return operator;
+}
+
+test("a document shows its progress, and a failed one can be retried", async () => {
+  await openAs({ status: "pending", documents: false });
+  intercept(/POST \/media/, dropRequest, 1);
+  await tap("Library: Selfie");
+  await screen.findByText("Not sent: no signal.");
+
+  const upload = holdReply(/POST \/media/);
+  await tap("Retry: Selfie");
+  await screen.findByRole("progressbar", { name: "Uploading: Selfie" });
+  upload.release();
+
+  await screen.findByText("3 more photos needed");
+  expect(await findButton("Submit documents")).toBeDisabled();
+});
+
+test("a rejected operator sends four new documents, and none stays on the phone", async () => {
+  await openAs({ status: "rejected" });
+  await tap("Send new documents");
+
+  for (const label of Object.values(DOCUMENT_LABELS)) await tap(`Library: ${label}`);
+  await tap("Submit documents");
+
+  await screen.findByText("Pending");
+  expect(router.canGoBack()).toBe(false);
+  expect([...files.keys()].filter((uri) => !uri.includes("/cache/"))).toEqual([]);
+});
+
+test("approval reaches the status screen by polling when the socket can't connect", async () => {
+  allowSocket(false);
+  const { id } = await openAs({ status: "pending" });
+  await screen.findByText("Pending");
+
+  await bodyOf(backend.staff.post(`/dispatch/operators/${id}/status`, { status: "approved" }));
+
+  expect(await screen.findByRole("switch", { name: "Online" })).toBeOnTheScreen();
+});
+
+test("suspension takes Home away and gives the reason", async () => {
+  const { id } = await openAs();
+  await screen.findByText("No jobs nearby right now");
+
+  const suspension = { status: "suspended", reason: "Insurance has lapsed" };
+  await bodyOf(backend.staff.post(`/dispatch/operators/${id}/status`, suspension));
+
+  await screen.findByText("Insurance has lapsed");
+  expect(screen.queryAllByRole("tab")).toHaveLength(0);
+});
