@@ -9,13 +9,17 @@ const TIME_TO_LEAVE = 2 * SECOND;
  */
 export function returnToApp() {
   return new Promise((resolve) => {
-    function finishIfActive(state) {
-      if (state !== "active") return;
+    let appState = AppState.currentState;
+    function finishIfActive() {
+      if (appState !== "active") return;
       subscription.remove();
       clearTimeout(neverLeft);
       resolve();
     }
-    const subscription = AppState.addEventListener("change", finishIfActive);
-    const neverLeft = setTimeout(() => finishIfActive(AppState.currentState), TIME_TO_LEAVE);
+    const subscription = AppState.addEventListener("change", (state) => {
+      appState = state;
+      finishIfActive();
+    });
+    const neverLeft = setTimeout(finishIfActive, TIME_TO_LEAVE);
   });
 }

@@ -14,13 +14,16 @@ const STORAGE_KEY = "support-numbers";
 // Signed in, a live event brings each change, and this only covers a socket that can't connect.
 const SIGNED_IN_REFRESH = MINUTE;
 
-/** `numbers` start as the one built into the app, so that there is never a moment without one. */
-export const useSupportStore = create(() => ({
-  numbers: { phone: buildSettings.supportPhone, backupPhone: null, rota: [] },
-}));
+/** `numbers` are the desk's `{ phone, backupPhone, rota }`, or null until this phone has heard them. */
+export const useSupportStore = create(() => ({ numbers: null }));
+
+/** Falls back on the number built into the app, so that there is never a moment without one. */
+export function orBuiltIn(numbers) {
+  return numbers ?? { phone: buildSettings.supportPhone, backupPhone: null, rota: [] };
+}
 
 export function currentSupportPhone() {
-  return supportPhoneAt(useSupportStore.getState().numbers, serverNow());
+  return supportPhoneAt(orBuiltIn(useSupportStore.getState().numbers), serverNow());
 }
 
 /** A Wi-Fi sign-in page answers 200 too, and must not replace numbers that work. */

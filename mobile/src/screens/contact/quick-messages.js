@@ -63,7 +63,6 @@ function MessageSheet({ parties, onClose }) {
           />
         ))}
       </View>
-      {/* Last, so that a double tap on Quick lands here and not on a message. */}
       <Type variant="small" tone="muted" style={styles.hint}>
         Each opens ready to send, with your name, your truck and the job reference.
       </Type>
@@ -93,5 +92,5 @@ const styles = StyleSheet.create({
   delays: { flexDirection: "row", gap: space.xs },
   choice: { minHeight: tapHeights.jobAction },
   delay: { flex: 1 },
-  hint: { minHeight: tapHeights.control, textAlign: "center" },
+  hint: { textAlign: "center" },
 });

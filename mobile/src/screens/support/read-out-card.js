@@ -7,13 +7,13 @@ import { space } from "@/design/theme";
 
 import { PositionReadOut } from "./position-read-out";
 
-function Fact({ label, children }) {
+function Plate({ label, registration }) {
   return (
-    <View style={styles.fact}>
+    <View style={styles.plate}>
       <Type variant="small" tone="muted">
         {label}
       </Type>
-      {children}
+      <NumberPlate large registration={registration} />
     </View>
   );
 }
@@ -21,24 +21,21 @@ function Fact({ label, children }) {
 /** What the desk will ask for, large enough to read with the phone on speaker. */
 export function ReadOutCard({ operator, job, fix }) {
   return (
-    <Card strong title="Read this out">
+    <Card strong style={styles.card}>
+      <View style={styles.row}>
+        <Type role="heading" aria-level={2} variant="heading">
+          Read this out
+        </Type>
+        {job ? (
+          <Type variant="heading" tone="info" selectable>
+            Job {job.reference}
+          </Type>
+        ) : null}
+      </View>
       {operator ? (
-        <View style={styles.facts}>
-          {job ? (
-            <Fact label="Job">
-              <Type variant="heading" selectable style={styles.reference}>
-                {job.reference}
-              </Type>
-            </Fact>
-          ) : null}
-          <Fact label="Your truck">
-            <NumberPlate registration={operator.truckPlate} />
-          </Fact>
-          {job?.registration ? (
-            <Fact label="Their vehicle">
-              <NumberPlate registration={job.registration} />
-            </Fact>
-          ) : null}
+        <View style={styles.row}>
+          <Plate label="Your truck" registration={operator.truckPlate} />
+          {job?.registration ? <Plate label="Customer's vehicle" registration={job.registration} /> : null}
         </View>
       ) : null}
       <PositionReadOut fix={fix} />
@@ -47,7 +44,7 @@ export function ReadOutCard({ operator, job, fix }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm, rowGap: space.xs },
-  fact: { maxWidth: "100%", flexGrow: 1, gap: 2 },
-  reference: { letterSpacing: 1 },
+  card: { gap: space.xs },
+  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: space.xs },
+  plate: { maxWidth: "100%", gap: 2 },
 });

@@ -1,10 +1,10 @@
 import { router, usePathname } from "expo-router";
-import Headset from "lucide-react-native/icons/headset";
 import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 
-import { Banner } from "@/components/banner";
+import { Button } from "@/components/button";
 import { space } from "@/design/theme";
+import { FollowUpStrip } from "@/screens/contact/follow-up-strip";
 import { dismissSupportOffer, useCallStore } from "@/state/call-store";
 
 /** Offers the Support screen to an operator who is back from calling the desk. */
@@ -17,17 +17,9 @@ export function SupportOffer() {
 
   if (!isBack || isOnSupport) return null;
   return (
-    <Banner
-      icon={Headset}
-      message="Details to read out, or nobody answered?"
-      action={{
-        label: "Support",
-        accessibilityLabel: "Open Support",
-        onPress: () => router.push("/support"),
-      }}
-      onDismiss={dismissSupportOffer}
-      style={styles.offer}
-    />
+    <FollowUpStrip question="Need more help?" onDismiss={dismissSupportOffer} style={styles.offer}>
+      <Button variant="secondary" label="Open Support" onPress={() => router.push("/support")} />
+    </FollowUpStrip>
   );
 }
 
