@@ -44,7 +44,7 @@ async function earnedJobIds({ email, password }) {
 }
 
 /** Everything wrong with what the server holds for one job. */
-function faultsOf({ confirmed, meddling, stepsAtRisk }, job, earnedIds) {
+function faultsOf({ confirmed, calls, meddling, stepsAtRisk }, job, earnedIds) {
   const confirmedOf = (kind) => confirmed.map((done) => done[kind]).filter(Boolean);
   const steps = stepsOf(job);
   const uploaded = job.photos.filter(({ mediaUrl }) => mediaUrl).map(({ id }) => id);
@@ -65,7 +65,7 @@ function faultsOf({ confirmed, meddling, stepsAtRisk }, job, earnedIds) {
     doubledSteps: doubled(steps.filter((step) => !meddling || step !== "accepted")),
     doubledPhotos: doubled(job.photos.map(({ mediaUrl }) => mediaUrl)),
     doubledReports: doubled(reports),
-    doubledContacts: doubled(job.contacts.map(({ at }) => at)),
+    doubledContacts: job.contacts.slice(calls),
     doubledTexts: meddling ? [] : doubled(job.messages.map(({ kind }) => kind)),
     wrongEarnings: earnings === Number(job.status === "delivered") ? [] : [earnings],
   };

@@ -29,7 +29,8 @@ const KILL_MID_TAP_ODDS = 0.03;
 const MOST_TURNS = 500;
 
 /** The next tap, as a function that resolves to what the phone has confirmed. */
-function chooseTap({ dice }, { job, plan, finishAt }, shown) {
+function chooseTap({ dice }, record, shown) {
+  const { job, plan, finishAt } = record;
   const photo = (stage) => async () => ({ photo: await addPhoto({ stage, uri: CAMERA_URI }) });
   const step = (status, take) => () => take().then(() => ({ step: status }));
   const report = (handBack) => async () => {
@@ -40,7 +41,11 @@ function chooseTap({ dice }, { job, plan, finishAt }, shown) {
   const lacks = (stage) => countPhotos(shown.photos, stage) < PHOTO_LIMITS[stage].min;
 
   const aside = dice.pick({ report: 0.05, call: 0.05 });
-  if (aside) return aside === "report" ? report(false) : () => recordContact({ kind: "call" });
+  if (aside === "report") return report(false);
+  if (aside === "call") {
+    record.calls += 1;
+    return () => recordContact({ kind: "call" });
+  }
   if (shown.status !== finishAt) {
     const status = nextStep(shown.status);
     return status === "loaded" && lacks("load") ? photo("load") : step(status, () => takeStep(status));
@@ -92,6 +97,7 @@ export async function workJob(shift) {
     plan,
     finishAt,
     confirmed: [],
+    calls: 0,
     meddling: null,
     stepsAtRisk: [],
   };

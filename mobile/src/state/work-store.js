@@ -85,20 +85,23 @@ export function closeWork(keep) {
 function change(owner, edit, onDiskFailure) {
   return inTurn(async () => {
     const before = getWork();
-    const after = owner && owner === getWorkOwner() ? edit(before) : before;
+    const isOwned = Boolean(owner) && owner === getWorkOwner();
+    const after = isOwned ? edit(before) : before;
     if (after !== before) {
       await writeStored(keyOf(owner), after).catch(onDiskFailure);
       useWorkStore.setState({ work: after });
     }
-    return { before, after };
+    return { before, after, isOwned };
   });
 }
 
 /** For what the operator does: on disk before it is shown, or else refused. */
-export function saveWork(edit) {
-  return change(getWorkOwner(), edit, (cause) => {
+export async function saveWork(edit) {
+  const saved = await change(getWorkOwner(), edit, (cause) => {
     throw new Error("That couldn't be saved. Free some space on your phone and try again.", { cause });
   });
+  if (!saved.isOwned) throw new Error("You have been signed out. Sign in and try again.");
+  return saved;
 }
 
 /** For what the server says to `owner`: shown even if the disk is full, since it can be asked for again. */

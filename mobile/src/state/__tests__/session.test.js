@@ -162,3 +162,10 @@ test("erasing leaves nothing of the operator on the phone", async () => {
   expect(everythingOnDisk()).not.toContain(job.id);
   expect(everythingOnDisk()).not.toContain(operator.email);
 });
+
+test("a tap that comes just as the session ends is refused, not shown as done", async () => {
+  await startShift(backend);
+  await acceptNewJob(backend);
+  await signOut();
+  await expect(takeStep("enRoute")).rejects.toThrow("signed out");
+});
