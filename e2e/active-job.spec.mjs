@@ -177,7 +177,7 @@ test("cancelled while loaded, it says where to leave the vehicle until that is c
   await page.reload();
   await expect(page.getByText("Sample storage yard, Newport")).toBeVisible();
   await expect(button(page, "Call customer")).toBeEnabled();
-  await button(page, "Vehicle is off").click();
+  await button(page, "Dropped off").click();
 
   await expect(page.getByText("No jobs nearby right now")).toBeVisible();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain("7700900123");

@@ -14,7 +14,7 @@ import Svg, {
 
 import { LocatorRings, MapLabel } from "@/components/map/locator-rings";
 import { plot } from "@/components/map/map-frame";
-import { OldPinSymbol, PIN_COLOURS, PinSymbol, TruckSymbol } from "@/components/map/map-symbols";
+import { OldPinSymbol, PIN_BOX, PIN_COLOURS, PinSymbol, TruckSymbol } from "@/components/map/map-symbols";
 import { colours } from "@/design/theme";
 
 const BEAM = "M0 0L-26-52A58 58 0 0 1 26-52Z";
@@ -101,6 +101,8 @@ function Way({ from, to, isOld }) {
 }
 
 function OldPin({ spot, pin }) {
+  // From far out the two are one spot, and the label would seem to belong to the new pin.
+  if (Math.hypot(spot.x - pin.x, spot.y - pin.y) < PIN_BOX.width / 2) return null;
   return (
     <G>
       <Line

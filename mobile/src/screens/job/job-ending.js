@@ -34,7 +34,7 @@ export function JobEnding({ ending }) {
   const { outcome, endedBy, endReason, vehicleOnTruck, contact } = ending;
   const { title, tone, Icon } = describeEnding(ending);
   const leave = (
-    <StepButton label={vehicleOnTruck ? "Vehicle is off" : "Back to Home"} onPress={dismissEnding} />
+    <StepButton label={vehicleOnTruck ? "Dropped off" : "Back to Home"} onPress={dismissEnding} />
   );
   const contactJob = contact && { id: ending.jobId, reference: ending.reference, ...contact };
   return (
@@ -96,7 +96,7 @@ function DropOff({ dropOff }) {
         {dropOff ?? "Call support to agree where it goes."}
       </Type>
       <Type variant="small" tone="soft">
-        You keep the customer's number until you confirm that the vehicle is off.
+        You keep the customer's number until you tap Dropped off.
       </Type>
     </Card>
   );

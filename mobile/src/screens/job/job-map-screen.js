@@ -36,6 +36,6 @@ export function JobMapScreen() {
 
 const styles = StyleSheet.create({
   map: { flex: 1, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
-  words: { flexGrow: 0, maxHeight: "40%" },
-  wordsContent: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.xs },
+  words: { flexGrow: 0, maxHeight: "42%" },
+  wordsContent: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xs },
 });
