@@ -2,7 +2,7 @@ import { Card } from "@/components/card";
 import { Type } from "@/components/type";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 
-// The first five match the iOS privacy manifest in app.config.js.
+// The first five match the iOS privacy manifest in plugins/privacy-manifest.js.
 const SECTIONS = {
   Location:
     "While you're online, your position sorts jobs by distance. From On my way until Delivered it is shared with dispatch and that job's customer, with the screen off too. Photos, problem reports and support calls carry the place where you made them.",
