@@ -7,9 +7,11 @@ import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { useCallBack } from "@/hooks/use-call-back";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 function describeRequest({ state, at }, mobile) {
   const asked = `Asked at ${formatUkTime(at)}.`;
-  const number = formatPhoneNumber(mobile);
+  const number = formatPhoneNumber(mobile).replace(" ", NO_BREAK_SPACE);
   return {
     waiting: {
       tone: "warning",

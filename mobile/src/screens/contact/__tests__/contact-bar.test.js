@@ -167,7 +167,7 @@ describe("Call and Text", () => {
       `I still have your vehicle. Please call me. Truck CV21 TOW, job ${job.reference}.`,
     );
     await expectContacts(job, [{ kind: "text" }]);
-    await tap("Vehicle is off");
+    await tap("Dropped off");
 
     await eventually(() => expect([...stored.values()].join()).not.toContain("7700900123"));
   });
