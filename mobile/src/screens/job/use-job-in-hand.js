@@ -1,4 +1,4 @@
-import { router, useIsFocused } from "expo-router";
+import { router, useIsFocused, useRouter } from "expo-router";
 import { useEffect } from "react";
 
 import { useActiveJob } from "@/hooks/use-active-job";
@@ -12,10 +12,12 @@ export function returnToJob() {
 export function useJobInHand() {
   const { job, ending } = useActiveJob();
   const isFocused = useIsFocused();
+  // The imperative router isn't there yet when this is the first screen drawn.
+  const { dismissTo } = useRouter();
   const hasEnded = Boolean(ending);
   useKeepAwake(Boolean(job));
   useEffect(() => {
-    if (hasEnded && isFocused) returnToJob();
-  }, [hasEnded, isFocused]);
+    if (hasEnded && isFocused) dismissTo("/job");
+  }, [hasEnded, isFocused, dismissTo]);
   return hasEnded ? null : job;
 }
