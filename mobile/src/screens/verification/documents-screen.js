@@ -1,8 +1,7 @@
 import { DOCUMENT_LABELS } from "@recovery/common/rules/accounts";
 import { countOf } from "@recovery/common/rules/typed-text";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useState } from "react";
 
 import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
@@ -10,7 +9,7 @@ import { Type } from "@/components/type";
 import { useDocumentUploads } from "@/hooks/use-document-uploads";
 import { useOperator } from "@/hooks/use-operator";
 import { AccountMenu } from "@/screens/account/account-menu";
-import { PhotoCapture } from "@/screens/camera/photo-capture";
+import { CameraScreen } from "@/screens/camera/camera-screen";
 import { DiscardGuard } from "@/screens/frame/discard-guard";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { pickPhoto } from "@/services/photo-library";
@@ -83,27 +82,16 @@ export function DocumentsScreen() {
 }
 
 function DocumentCamera({ kind, onPhoto, onClose }) {
-  // Android's back button closes the camera, rather than leaving with the photos taken so far.
-  useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
-
   return (
-    <ScreenFrame back={onClose} scroll={false} title={DOCUMENT_LABELS[kind]}>
-      <PhotoCapture
-        guide={HINTS[kind]}
-        facing={kind === "selfie" ? "front" : "back"}
-        onCancel={onClose}
-        onPhoto={(uri) => {
-          onPhoto(kind, uri);
-          onClose();
-        }}
-      />
-    </ScreenFrame>
+    <CameraScreen
+      title={DOCUMENT_LABELS[kind]}
+      guide={HINTS[kind]}
+      facing={kind === "selfie" ? "front" : "back"}
+      onClose={onClose}
+      onPhoto={(uri) => {
+        onPhoto(kind, uri);
+        onClose();
+      }}
+    />
   );
 }
