@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import { isDramaNumber, readUkMobile } from "@recovery/common/rules/phone-numbers";
+import { readUkMobile, whyNotRealNumber } from "@recovery/common/rules/phone-numbers";
 import { email, newPassword } from "@recovery/common/schemas/accounts";
 import { phoneNumber, typedField } from "@recovery/common/schemas/fields";
 import * as z from "zod";
@@ -80,8 +80,10 @@ function readSettings(env, { serving }) {
     faults.push("SUPPORT_PHONE: Set this to the number that operators and customers call at any hour.");
   }
   if (values.NODE_ENV === "production") {
-    const fictional = PHONE_SETTINGS.filter((name) => values[name] && isDramaNumber(values[name]));
-    faults.push(...fictional.map((name) => `${name}: That is an Ofcom drama number, which rings nowhere.`));
+    for (const name of PHONE_SETTINGS) {
+      const fault = whyNotRealNumber(values[name]);
+      if (fault) faults.push(`${name}: ${fault}`);
+    }
   }
   if (faults.length) throw new UsageError(`Check these settings (see --help):\n  ${faults.join("\n  ")}`);
   return values;

@@ -14,7 +14,7 @@ const sessionRoom = (tokenHash) => `session:${tokenHash}`;
 
 /** Who a socket belongs to and the rooms that it hears, or null. A client never chooses its rooms. */
 async function admit(context, { token, trackingToken }) {
-  if (typeof trackingToken === "string" && /^[\w-]+$/.test(trackingToken)) {
+  if (trackingToken) {
     const jobId = await findTrackedJobId(context, trackingToken);
     return jobId ? { role: "customer", rooms: [customerRoom(jobId)] } : null;
   }

@@ -8,11 +8,12 @@ export function newToken() {
   return randomBytes(32).toString("base64url");
 }
 
+export function randomText(characters, length) {
+  return Array.from({ length }, () => characters[randomInt(characters.length)]).join("");
+}
+
 export function newResetCode() {
-  return Array.from(
-    { length: RESET_CODE_LENGTH },
-    () => CODE_CHARACTERS[randomInt(CODE_CHARACTERS.length)],
-  ).join("");
+  return randomText(CODE_CHARACTERS, RESET_CODE_LENGTH);
 }
 
 export function digest(text) {

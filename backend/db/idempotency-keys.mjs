@@ -1,13 +1,13 @@
 const isKey =
-  ({ operatorId, key }) =>
+  ({ ownerId, key }) =>
   (eb) =>
-    eb.and({ operatorId, key });
+    eb.and({ ownerId, key });
 
 /** True for the first use of a key. A twin request in flight waits here until the first has ended. */
-export async function claimKey(trx, { operatorId, key, action, createdAt }) {
+export async function claimKey(trx, { ownerId, key, action, createdAt }) {
   const claimed = await trx
     .insertInto("idempotencyKeys")
-    .values({ operatorId, key, action, createdAt })
+    .values({ ownerId, key, action, createdAt })
     .onConflict((conflict) => conflict.doNothing())
     .returning("key")
     .executeTakeFirst();

@@ -42,10 +42,13 @@ export function insertSupportCall(trx, call) {
     .executeTakeFirst();
 }
 
-export function updateUnclosedCallback(trx, operatorId, changes) {
+/** A position from one job never passes to another, where it would mislead the desk and reveal the old pickup. */
+export function updateUnclosedCallback(trx, operatorId, { job, position }) {
+  const ifSameJob = (eb, column) => eb.case().when("jobId", "=", job.jobId).then(eb.ref(column)).end();
+  const keptPosition = (eb) => job && { lat: ifSameJob(eb, "lat"), lng: ifSameJob(eb, "lng") };
   return trx
     .updateTable("supportCalls")
-    .set({ operatorId, ...changes })
+    .set((eb) => ({ operatorId, ...job, ...(position ?? keptPosition(eb)) }))
     .where("operatorId", "=", operatorId)
     .where("kind", "=", "callback")
     .where("status", "in", UNCLOSED)
@@ -91,15 +94,20 @@ export function takeCallbacksToEscalate(trx, { receivedBefore, now }) {
     .execute();
 }
 
+function closing(db, now) {
+  return db.updateTable("supportCalls").set({ status: "closed", closedAt: now }).returning("id");
+}
+
 export function closeUnclaimedCalls(db, { receivedBefore, now }) {
-  return db
-    .updateTable("supportCalls")
-    .set({ status: "closed", closedAt: now })
+  return closing(db, now)
     .where("status", "=", "open")
     .where("kind", "=", "call")
     .where("receivedAt", "<=", receivedBefore)
-    .returning("id")
     .execute();
+}
+
+export function closeOperatorsCalls(trx, { operatorId, now }) {
+  return closing(trx, now).where("operatorId", "=", operatorId).where("status", "in", UNCLOSED).execute();
 }
 
 export function releaseClaims(db, claimedBefore) {

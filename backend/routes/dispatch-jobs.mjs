@@ -23,6 +23,7 @@ import {
   reviewJob,
 } from "../services/dispatch-actions.mjs";
 import { listJobs, readDispatchJob } from "../services/dispatch-jobs.mjs";
+import { idempotencyKeyOf } from "../services/idempotency.mjs";
 import { bookJob } from "../services/job-booking.mjs";
 import { editJob } from "../services/job-editing.mjs";
 import { listReports, resolveReport } from "../services/problem-reports.mjs";
@@ -51,8 +52,8 @@ export default function dispatchJobRoutes(app) {
 
   app.get("/dispatch/attention", forStaff({}), () => readAttention(context));
   app.get("/dispatch/jobs", forStaff({ querystring: jobsQuery }), ({ query }) => listJobs(context, query));
-  app.post("/dispatch/jobs", forStaff({ body: newJobSchema }), ({ staff, body }) =>
-    bookJob(context, { staff, booking: body }),
+  app.post("/dispatch/jobs", forStaff({ body: newJobSchema }), (request) =>
+    bookJob(context, { staff: request.staff, key: idempotencyKeyOf(request), booking: request.body }),
   );
   app.get("/dispatch/jobs/:id", forStaff({ params: idParams }), ({ params }) =>
     readDispatchJob(context, params.id),

@@ -51,8 +51,8 @@ export default function operatorJobRoutes(app) {
     recordContact(context, { ...writeOf(request), contact: request.body }),
   );
 
-  app.post("/location", whenApproved({ body: fixSchema }), ({ operator, body }) =>
-    recordPosition(context, { operator, fix: body }),
+  app.post("/location", whenApproved({ body: fixSchema }), (request) =>
+    recordPosition(context, { ...writeOf(request), fix: request.body }),
   );
   app.get("/jobs/history", whenApproved({ querystring: pageQuery }), ({ operator, query }) =>
     listHistory(context, { operator, ...query }),

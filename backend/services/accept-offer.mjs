@@ -46,7 +46,7 @@ async function takeOffer(context, transaction, { operatorId, jobId }) {
 export async function acceptOffer(context, { operator, jobId, key }) {
   const operatorId = operator.id;
   try {
-    await runOnce(context, { operatorId, key, action: `accept ${jobId}` }, (transaction) =>
+    await runOnce(context, { ownerId: operatorId, key, action: `accept ${jobId}` }, (transaction) =>
       takeOffer(context, transaction, { operatorId, jobId }),
     );
   } catch (error) {

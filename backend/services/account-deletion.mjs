@@ -1,6 +1,7 @@
 import { deleteCredentials } from "../db/credentials.mjs";
 import { deleteDocuments } from "../db/documents.mjs";
 import { findActiveJob } from "../db/jobs.mjs";
+import { NO_LAST_POSITION } from "../db/last-positions.mjs";
 import { unusedMediaOf } from "../db/media.mjs";
 import { eraseOperatorTraces } from "../db/operator-traces.mjs";
 import { updateOperator } from "../db/operators.mjs";
@@ -12,6 +13,7 @@ import { announceOperator } from "./operator-news.mjs";
 import { settleQuotes } from "./quote-settlement.mjs";
 import { endSessions } from "./sessions.mjs";
 import { withPassword } from "./sign-in.mjs";
+import { closeCallsOf } from "./support-calls.mjs";
 
 /** The row stays, for the job and pay records that point to it, but says nothing of the person. */
 function erasedFields(id, deletedAt) {
@@ -25,8 +27,7 @@ function erasedFields(id, deletedAt) {
     homeTown: null,
     homeLat: 0,
     homeLng: 0,
-    lastLat: null,
-    lastLng: null,
+    ...NO_LAST_POSITION,
     pushToken: null,
     status: "suspended",
     rejectReason: null,
@@ -48,6 +49,7 @@ export function deleteAccount(context, { email, password, address }) {
     await deleteDocuments(trx, id);
     await clearProfileChanges(trx, id);
     await eraseOperatorTraces(trx, id);
+    await closeCallsOf(context, transaction, id);
     await endSessions(context, transaction, { operatorId: id });
     afterCommit(() => announceOperator(context, id));
     // If the photo store is down, the purge finishes this.

@@ -20,6 +20,16 @@ export const NOBODY_ASSIGNED = {
   ...Object.fromEntries(STEP_TIMES.map((field) => [field, null])),
 };
 
+const ENDINGS = {
+  delivered: "This job has already been delivered.",
+  handedBack: "This job is no longer yours.",
+  cancelled: "Dispatch has cancelled this job.",
+};
+
+export function assignmentEnded({ outcome }) {
+  return conflict("job_ended", ENDINGS[outcome]);
+}
+
 export function isWorkingOn(operator, job) {
   return Boolean(job.assignmentId) && job.assignedOperatorId === operator.id;
 }
@@ -31,7 +41,7 @@ export function notTheirs(operator) {
 /** Locks the operator to whom dispatch is giving a job, and refuses with the reason if they can't take it. */
 export async function lockFreeOperator(trx, operatorId) {
   const operator = await lockOperator(trx, operatorId);
-  if (!operator || operator.deletedAt) throw notFound();
+  if (!operator) throw notFound();
   if (operator.status !== "approved") {
     throw conflict("conflict", `${operator.name} is ${operator.status}, so can't be given a job.`);
   }
@@ -73,7 +83,7 @@ function assignmentAt([latest, ...earlier], at) {
  * change, the assignment that the write belongs to, and the tap time, bounded by acceptance and by receipt.
  */
 export function writeToOwnJob(context, { operator, jobId, key, action, at }, work) {
-  const request = { operatorId: operator.id, key, action: `${action} ${jobId}` };
+  const request = { ownerId: operator.id, key, action: `${action} ${jobId}` };
   return runOnce(context, request, (transaction) =>
     changeJob(context, transaction, { jobId, actor: byOperator(operator) }, async (change) => {
       const assignments = await assignmentsOn(change.trx, { jobId, operatorId: operator.id });

@@ -21,13 +21,13 @@ async function subjectOfRepeat(trx, request) {
 
 /**
  * Runs `work({ trx, afterCommit })` in one transaction, unless it has already succeeded under this key.
- * `work` may answer the id of what it made, and a repeat answers the same id. No reply is stored: the caller
- * builds one from what the operator may see now.
+ * `work` may answer a text, such as the id of what it made, and a repeat answers the same. No reply is stored:
+ * the caller builds one from what the key's owner, an operator or a staff member, may see now.
  *
  * An ApiError that `work` throws undoes its writes. One that it returns keeps them, and is then thrown.
  */
-export async function runOnce(context, { operatorId, key, action }, work) {
-  const request = { operatorId, key, action, createdAt: isoNow(context) };
+export async function runOnce(context, { ownerId, key, action }, work) {
+  const request = { ownerId, key, action, createdAt: isoNow(context) };
   const outcome = await inTransaction(context, async (trx, afterCommit) => {
     if (!key) return work({ trx, afterCommit });
     if (!(await claimKey(trx, request))) return subjectOfRepeat(trx, request);

@@ -1,12 +1,13 @@
-import { randomInt, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 
 import { HANDOVER_CODE, pickupOf } from "@recovery/common/rules/job-steps";
 import { compactPlate } from "@recovery/common/rules/plates";
 
+import { randomText } from "../auth/secrets.mjs";
 import { insertJob } from "../db/jobs.mjs";
-import { inTransaction } from "../db/transaction.mjs";
 import { isoNow } from "./clock.mjs";
 import { readDispatchJob } from "./dispatch-jobs.mjs";
+import { runOnce } from "./idempotency.mjs";
 import { byStaff, JobChange } from "./job-change.mjs";
 import { offerExpiry } from "./offer-rules.mjs";
 import { confirmedFields, pickupFields, tripFields } from "./pickups.mjs";
@@ -15,10 +16,6 @@ import { newTrackingToken } from "./tracking-links.mjs";
 // Nothing that is misread or misheard as something else (0 and O, 1 and I), and no vowels to spell words.
 const REFERENCE_CHARACTERS = "23456789BCDFGHJKLMNPQRSTVWXYZ";
 const REFERENCE_LENGTH = 6;
-
-function randomText(characters, length) {
-  return Array.from({ length }, () => characters[randomInt(characters.length)]).join("");
-}
 
 /** Typed fields as the database holds them. */
 export function toJobColumns(fields) {
@@ -53,14 +50,14 @@ async function insertWithFreeReference(trx, job) {
   return (await insertJob(trx, { ...job, reference })) ?? insertWithFreeReference(trx, job);
 }
 
-export async function bookJob(context, { staff, booking }) {
-  const draft = newJob(context, booking);
-  await inTransaction(context, async (trx, afterCommit) => {
-    const job = await insertWithFreeReference(trx, draft);
-    const change = new JobChange(context, { trx, afterCommit }, { job, before: null, actor: byStaff(staff) });
+export async function bookJob(context, { staff, key, booking }) {
+  const jobId = await runOnce(context, { ownerId: staff.id, key, action: "booking" }, async (transaction) => {
+    const job = await insertWithFreeReference(transaction.trx, newJob(context, booking));
+    const change = new JobChange(context, transaction, { job, before: null, actor: byStaff(staff) });
     change.record("created");
     change.textCustomer("booking");
     await change.save();
+    return job.id;
   });
-  return readDispatchJob(context, draft.id);
+  return readDispatchJob(context, jobId);
 }

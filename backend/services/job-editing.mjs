@@ -1,10 +1,14 @@
 import { pickupOf } from "@recovery/common/rules/job-steps";
+import { jobChangeSchema } from "@recovery/common/schemas/dispatch-jobs";
+import { checkForm } from "@recovery/common/schemas/fields";
 
 import { conflict, invalid } from "../errors.mjs";
 import { readDispatchJob } from "./dispatch-jobs.mjs";
 import { toJobColumns } from "./job-booking.mjs";
 import { byStaff, changeJobAlone, refuseIfEnded } from "./job-change.mjs";
 import { isSamePlace, movePickup, remeasureTrip, tripFields } from "./pickups.mjs";
+
+const COORDINATES = ["pickupLat", "pickupLng", "destLat", "destLng"];
 
 export function setPay(change, earningsPence) {
   if (!earningsPence || earningsPence === change.job.earningsPence) return;
@@ -30,10 +34,11 @@ function differences(job, fields) {
 
 function editDetails(change, details) {
   if (Object.keys(details).length === 0) return;
+  const before = change.job;
   change.set(details);
   if ("pickupDetail" in details) change.set({ pickupDetailStale: 0 });
   if ("tripMiles" in details) change.set(tripFields(change.job, details.tripMiles));
-  else remeasureTrip(change);
+  else remeasureTrip(change, before);
   change.record("detailsChanged");
 }
 
@@ -44,16 +49,22 @@ function correctPhone(change, customerPhone) {
   change.textCustomer("booking");
 }
 
+/** An edit may give one coordinate of a place, so the places are checked as they would stand. */
+function editedPlaces(job, edits) {
+  const places = Object.fromEntries(COORDINATES.map((name) => [name, edits[name] ?? job[name]]));
+  const { data, fields } = checkForm(jobChangeSchema, places);
+  if (fields) throw invalid(fields);
+  return data;
+}
+
 export async function editJob(context, { staff, jobId, edits }) {
   const { pickupLat, pickupLng, customerPhone, earningsPence, ...details } = edits;
   await changeJobAlone(context, { jobId, actor: byStaff(staff) }, (change) => {
     refuseIfEnded(change.job);
     const changedDetails = differences(change.job, details);
-    const pickup = pickupOf(edits);
+    const pickup = pickupOf(editedPlaces(change.job, { ...details, pickupLat, pickupLng }));
     setOfferedPay(change, earningsPence);
-    if (pickupLat != null && pickupLng != null && !isSamePlace(pickup, pickupOf(change.job))) {
-      movePickup(change, pickup);
-    }
+    if (!isSamePlace(pickup, pickupOf(change.job))) movePickup(change, pickup);
     editDetails(change, changedDetails);
     correctPhone(change, customerPhone);
   });

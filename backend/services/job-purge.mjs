@@ -1,6 +1,7 @@
 import { DAY } from "@recovery/common/rules/time-spans";
 
 import { deleteKeysBefore } from "../db/idempotency-keys.mjs";
+import { eraseLastPositionsBefore } from "../db/last-positions.mjs";
 import { deleteLocationsBefore } from "../db/live-locations.mjs";
 import { isoNow } from "./clock.mjs";
 
@@ -10,5 +11,6 @@ const KEYS_KEPT = 30 * DAY;
 
 export async function purgeJobLeftovers(context) {
   await deleteLocationsBefore(context.db, isoNow(context, -POSITIONS_KEPT));
+  await eraseLastPositionsBefore(context.db, isoNow(context, -POSITIONS_KEPT));
   await deleteKeysBefore(context.db, isoNow(context, -KEYS_KEPT));
 }

@@ -2,19 +2,13 @@ import { STEP_TIME_FIELDS, whyStepRefused } from "@recovery/common/rules/job-ste
 
 import { updateAssignment } from "../db/assignments.mjs";
 import { photosOf } from "../db/job-photos.mjs";
-import { ApiError, conflict } from "../errors.mjs";
-import { writeToOwnJob } from "./assignments.mjs";
+import { ApiError } from "../errors.mjs";
+import { assignmentEnded, writeToOwnJob } from "./assignments.mjs";
 import { deliver, tryHandoverCode } from "./delivery.mjs";
 import { readJobAs } from "./operator-jobs.mjs";
 
-const ENDINGS = {
-  delivered: "This job has already been delivered.",
-  handedBack: "This job is no longer yours.",
-  cancelled: "Dispatch has cancelled this job.",
-};
-
 async function whyRefused({ trx, job }, assignment, step) {
-  if (assignment.outcome) return conflict("job_ended", ENDINGS[assignment.outcome]);
+  if (assignment.outcome) return assignmentEnded(assignment);
   const photos = await photosOf(trx, { jobId: job.id, assignmentId: assignment.id });
   const refusal = whyStepRefused({ ...job, photos }, step);
   return refusal && new ApiError(refusal.code === "out_of_order" ? 409 : 422, refusal.code, refusal.message);

@@ -3,9 +3,12 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { isTrackedStatus } from "@recovery/common/rules/job-steps";
 import { LIVE } from "@recovery/common/rules/live-events";
 
+import { saveLastPositions } from "../db/last-positions.mjs";
 import { activeJobsOf, saveLocations } from "../db/live-locations.mjs";
+import { inTransaction } from "../db/transaction.mjs";
 import { truckView } from "../views/job-records.mjs";
 import { isoNow } from "./clock.mjs";
+import { runOnce } from "./idempotency.mjs";
 
 const openBatches = new WeakMap();
 
@@ -15,19 +18,21 @@ function announceLocation({ live }, job, location) {
   live.toStaff(LIVE.truckMoved, { ...truck, jobId: job.id });
 }
 
-/** Stores the fixes of those who are on a job, and answers their jobs by operator. */
-async function saveBatch(context, fixes) {
+/** Stores every fix as its operator's last position, and on a job as the truck's. Answers jobs by operator. */
+async function saveBatch(context, fixesByOperator) {
   // In order of operator, so that two batches lock their rows in the same order.
-  const operatorIds = [...fixes.keys()].sort();
+  const operatorIds = [...fixesByOperator.keys()].sort();
+  const fixes = operatorIds.map((operatorId) => ({ ...fixesByOperator.get(operatorId), operatorId }));
   const active = await activeJobsOf(context.db, operatorIds);
   const jobs = new Map(active.map((job) => [job.assignedOperatorId, job]));
-  const locations = operatorIds
-    .filter((operatorId) => jobs.has(operatorId))
-    .map((operatorId) => {
-      const { id: jobId, assignmentId } = jobs.get(operatorId);
-      return { ...fixes.get(operatorId), operatorId, jobId, assignmentId };
-    });
-  const saved = locations.length > 0 ? await saveLocations(context.db, locations) : [];
+  const locations = fixes.flatMap((fix) => {
+    const job = jobs.get(fix.operatorId);
+    return job ? [{ ...fix, jobId: job.id, assignmentId: job.assignmentId }] : [];
+  });
+  const saved = await inTransaction(context, async (trx) => {
+    await saveLastPositions(trx, fixes);
+    return locations.length > 0 ? saveLocations(trx, locations) : [];
+  });
   for (const location of saved) announceLocation(context, jobs.get(location.operatorId), location);
   return jobs;
 }
@@ -45,10 +50,16 @@ function openBatch(context) {
   return openBatches.get(context);
 }
 
-export async function recordPosition(context, { operator, fix }) {
+/** A repeat keeps the time at which it first arrived, so that it can't pass for a newer fix. */
+function firstReceivedAt(context, { operator, key }) {
   const now = isoNow(context);
+  return key ? runOnce(context, { ownerId: operator.id, key, action: "position" }, () => now) : now;
+}
+
+export async function recordPosition(context, { operator, key, fix }) {
+  const receivedAt = await firstReceivedAt(context, { operator, key });
   // An old fix keeps its age, since the customer is shown it.
-  const updatedAt = fix.at && fix.at < now ? fix.at : now;
+  const updatedAt = fix.at && fix.at < receivedAt ? fix.at : receivedAt;
   const { fixes, saved } = openBatch(context);
   const overtaken = fixes.get(operator.id)?.updatedAt > updatedAt;
   if (!overtaken)

@@ -3,7 +3,7 @@ import { hash } from "node:crypto";
 import { offerListJson } from "../views/offer.mjs";
 import { inSpace, isInRange, nearestOffers } from "./nearest-offers.mjs";
 import { currentOffers } from "./offer-board.mjs";
-import { homeOf } from "./offer-rules.mjs";
+import { homeOf, whereaboutsOf } from "./offer-rules.mjs";
 
 /** The operator's offers as `{ etag, json() }`, so that an unchanged list is never put together. */
 export async function listOffers(context, { operator, position }) {
@@ -14,7 +14,8 @@ export async function listOffers(context, { operator, position }) {
     (offer) =>
       offer.expiresAt > now && isInRange(home, offer.pickup) && !offer.pastOperatorIds?.includes(operator.id),
   );
-  const list = { nearest: nearestOffers(offered, position ?? home), total: offered.length };
+  const from = position ?? whereaboutsOf(operator, now);
+  const list = { nearest: nearestOffers(offered, from), total: offered.length };
   const summary = list.nearest.map(({ offer, miles }) => offer.fingerprint + miles).join();
   return {
     etag: `"${hash("sha1", `${list.total} ${summary}`, "base64url")}"`,

@@ -8,13 +8,14 @@ import { historyDetailView, historyView } from "../views/operator-job.mjs";
 import { readAssignmentRecords, readWholeJob } from "./active-job.mjs";
 import { isWorkingOn, notTheirs } from "./assignments.mjs";
 import { isoNow } from "./clock.mjs";
-import { homeOf, isOnOffer, refuseUnlessOfferedTo } from "./offer-rules.mjs";
+import { isOnOffer, refuseUnlessOfferedTo, whereaboutsOf } from "./offer-rules.mjs";
 
 function readOffer(context, { operator, job, position }) {
   if (!operator.online) throw notTheirs(operator);
   refuseUnlessOfferedTo(operator, job, []);
   if (!isOnOffer(job, isoNow(context))) throw notFound();
-  const pickupMiles = roundMiles(milesBetween(position ?? homeOf(operator), approximatePickupOf(job)));
+  const from = position ?? whereaboutsOf(operator, context.now());
+  const pickupMiles = roundMiles(milesBetween(from, approximatePickupOf(job)));
   return { ...offerView(job), pickupMiles, status: job.status };
 }
 

@@ -2,6 +2,8 @@ import { formatCoordinates, milesBetween, roundMiles } from "@recovery/common/ru
 import { destinationOf, pickupOf } from "@recovery/common/rules/job-steps";
 import { approximatePin } from "@recovery/common/rules/offers";
 
+const SMALL_CORRECTION_MILES = 1;
+
 export function pickupFields({ lat, lng }) {
   const approximate = approximatePin({ lat, lng });
   return {
@@ -22,8 +24,11 @@ export function tripFields(job, roadMiles) {
   return { tripMiles: roundMiles(milesBetween(pickupOf(job), destinationOf(job))), tripStraightLine: 1 };
 }
 
-export function remeasureTrip(change) {
-  if (change.job.tripStraightLine) change.set(tripFields(change.job));
+/** Road miles outlast a small correction, but say nothing of a trip from or to somewhere else. */
+export function remeasureTrip(change, before) {
+  const { job } = change;
+  const movedFar = (endOf) => milesBetween(endOf(before), endOf(job)) > SMALL_CORRECTION_MILES;
+  if (job.tripStraightLine || [pickupOf, destinationOf].some(movedFar)) change.set(tripFields(job));
 }
 
 export function isSamePlace(one, other) {
@@ -40,7 +45,7 @@ export function movePickup(change, { lat, lng }) {
   if (job.assignmentId) {
     change.set({ previousPickup: JSON.stringify({ ...from, movedAt: now, movedBy: actor.role }) });
   }
-  remeasureTrip(change);
+  remeasureTrip(change, job);
   change.record("pinMoved", { from, to });
 }
 

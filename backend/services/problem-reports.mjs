@@ -6,7 +6,7 @@ import { findPhoto } from "../db/job-photos.mjs";
 import { findReport, insertReport, markReportResolved, pageOfReports } from "../db/problem-reports.mjs";
 import { invalid, notFound } from "../errors.mjs";
 import { dispatchReportView, operatorReportView } from "../views/job-records.mjs";
-import { writeToOwnJob } from "./assignments.mjs";
+import { assignmentEnded, writeToOwnJob } from "./assignments.mjs";
 import { handBack } from "./hand-back.mjs";
 import { byStaff, changeJobAlone } from "./job-change.mjs";
 import { isOwnPhoto } from "./job-photos.mjs";
@@ -21,6 +21,8 @@ async function usablePhotoId(change, photoId) {
 
 async function fileReport(change, { assignment, at }, problem) {
   const { category, text = null, lat, lng } = problem;
+  // One that dispatch overtook is still kept as a report, since the operator couldn't have known.
+  if (problem.handBack && assignment.endedBy === "operator") throw assignmentEnded(assignment);
   const leaving = problem.handBack && !assignment.outcome;
   if (leaving && !text && handBackNeedsReport(change.job.status)) {
     throw invalid({ text: "The vehicle is on your truck. Say what happened and where it is." });

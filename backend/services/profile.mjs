@@ -25,7 +25,7 @@ export async function readAccount(context, { operator }) {
 
 /** Runs `work(operator, trx)` once for each key, with the operator's row held, and answers the account as it now is. */
 export async function changeOwnAccount(context, { operatorId, key, action }, work) {
-  await runOnce(context, { operatorId, key, action }, async ({ trx, afterCommit }) => {
+  await runOnce(context, { ownerId: operatorId, key, action }, async ({ trx, afterCommit }) => {
     const operator = await lockOperator(trx, operatorId);
     if (!operator) throw unauthorised();
     await work(operator, trx);

@@ -44,8 +44,10 @@ async function settlePending(context, transaction, quoteId, status) {
 
 export async function sendQuote(context, { operator, jobId, key, quote }) {
   const operatorId = operator.id;
-  const quoteId = await runOnce(context, { operatorId, key, action: `quote ${jobId}` }, (transaction) =>
-    addQuote(context, transaction, { ...quote, operatorId, jobId }),
+  const quoteId = await runOnce(
+    context,
+    { ownerId: operatorId, key, action: `quote ${jobId}` },
+    (transaction) => addQuote(context, transaction, { ...quote, operatorId, jobId }),
   );
   return { quote: operatorQuoteView(await findQuote(context.db, quoteId)) };
 }
@@ -53,7 +55,7 @@ export async function sendQuote(context, { operator, jobId, key, quote }) {
 export async function withdrawQuote(context, { operator, quoteId, key }) {
   const { operatorId } = await requireQuote(context.db, quoteId);
   if (operatorId !== operator.id) throw notFound();
-  await runOnce(context, { operatorId, key, action: `withdraw ${quoteId}` }, (transaction) =>
+  await runOnce(context, { ownerId: operatorId, key, action: `withdraw ${quoteId}` }, (transaction) =>
     settlePending(context, transaction, quoteId, "withdrawn"),
   );
   return { quote: operatorQuoteView(await findQuote(context.db, quoteId)) };

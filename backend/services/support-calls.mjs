@@ -7,6 +7,7 @@ import { assignmentsOn } from "../db/assignments.mjs";
 import { findActiveJob } from "../db/jobs.mjs";
 import {
   changeOwnOrOpenCall,
+  closeOperatorsCalls,
   findSupportCall,
   insertSupportCall,
   pageOfSupportCalls,
@@ -51,25 +52,23 @@ async function jobOfCall(trx, { operatorId, jobId, step }) {
 
 async function saveCall(context, trx, operatorId, { kind, jobId, step, lat, lng, at }) {
   const receivedAt = isoNow(context);
-  const whereabouts = {
-    ...(await jobOfCall(trx, { operatorId, jobId, step })),
-    ...(lat != null && lng != null && { lat, lng }),
-  };
-  const call = { id: randomUUID(), operatorId, kind, status: "open", receivedAt, ...whereabouts };
+  const job = await jobOfCall(trx, { operatorId, jobId, step });
+  const position = lat != null && lng != null ? { lat, lng } : null;
+  const call = { id: randomUUID(), operatorId, kind, status: "open", receivedAt, ...job, ...position };
   if (await insertSupportCall(trx, { ...call, at: at && at < receivedAt ? at : receivedAt })) {
     const limit = { ...CALLBACK_LIMIT, key: `callback ${operatorId}` };
     if (kind === "callback") await countAttempt(context, limit, trx);
     return call.id;
   }
   // Asking again keeps the request's place in the queue, and tells the desk where the operator is now.
-  const waiting = await updateUnclosedCallback(trx, operatorId, whereabouts);
+  const waiting = await updateUnclosedCallback(trx, operatorId, { job, position });
   // Closed between the two statements: the phone's retry opens a new one.
   if (!waiting) throw unavailable();
   return waiting.id;
 }
 
 export async function recordSupportCall(context, { operatorId, key, body }) {
-  const request = { operatorId, key, action: `support ${body.kind}` };
+  const request = { ownerId: operatorId, key, action: `support ${body.kind}` };
   const id = await runOnce(context, request, async ({ trx, afterCommit }) => {
     const callId = await saveCall(context, trx, operatorId, body);
     afterCommit(() => announceSupportCall(context, callId));
@@ -90,4 +89,11 @@ export async function changeSupportCall(context, { id, staff, status, note }) {
     "conflict",
     call.status === "closed" ? "That is already closed." : `${owner} has claimed that.`,
   );
+}
+
+/** For a deleted account, whose number the desk no longer has. */
+export async function closeCallsOf(context, { trx, afterCommit }, operatorId) {
+  for (const { id } of await closeOperatorsCalls(trx, { operatorId, now: isoNow(context) })) {
+    afterCommit(() => announceSupportCall(context, id));
+  }
 }

@@ -1,9 +1,13 @@
-import { randomBytes } from "node:crypto";
+import { randomText } from "../auth/secrets.mjs";
 
-export const TRACKING_TOKEN_SHAPE = /^[\w-]{24}$/;
+// No - or _, which a messaging app may take for punctuation and leave off the end of a link.
+const TOKEN_CHARACTERS = "0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz";
+const TOKEN_LENGTH = 24;
+
+export const TRACKING_TOKEN_SHAPE = new RegExp(`^[${TOKEN_CHARACTERS}]{${TOKEN_LENGTH}}$`);
 
 export function newTrackingToken() {
-  return randomBytes(18).toString("base64url");
+  return randomText(TOKEN_CHARACTERS, TOKEN_LENGTH);
 }
 
 export function trackingUrlOf(context, job) {

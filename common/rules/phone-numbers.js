@@ -15,6 +15,10 @@ export function isDramaNumber(e164) {
   return DRAMA_MOBILE.test(e164) || DRAMA_OTHER.test(e164);
 }
 
+export function whyNotRealNumber(e164) {
+  return isDramaNumber(e164) ? "That is an Ofcom drama number, which rings nowhere." : null;
+}
+
 function parseDiallable(digits) {
   const number = parsePhoneNumberFromString(digits, "GB");
   return number && (number.isValid() || isDramaNumber(number.number)) ? number : null;

@@ -39,7 +39,7 @@ const jobFields = z.object({
   pickupLng: longitude,
   pickupAddress: line(200, "Enter the pickup address."),
   pickupDetail: optional(line(200)),
-  liveLane: yesOrNo.optional(),
+  liveLane: yesOrNo.nullable().transform(Boolean).optional(),
   destLat: latitude,
   destLng: longitude,
   destAddress: line(200, "Enter the destination address."),
@@ -62,7 +62,7 @@ export const newJobSchema = withUkPlaces(
   message: "Enter the pay for a fixed-price job.",
 });
 
-export const jobChangeSchema = withUkPlaces(jobFields.extend({ earningsPence: pay }).partial());
+export const jobChangeSchema = withUkPlaces(jobFields.extend({ earningsPence: pay.nullable() }).partial());
 export const cancellationSchema = z.object({ reason, dropOff: optional(line(200)) });
 export const releaseSchema = z.object({ reason });
 export const reassignmentSchema = z.object({ operatorId: id, earningsPence: optional(pay) });

@@ -62,13 +62,11 @@ export const instant = z.iso
   .transform((text) => new Date(text).toISOString())
   .refine((text) => /^\d{4}-/.test(text), "That time is out of range.");
 
-/** A refinement: the two fields come together or not at all, and lie in the UK. */
+/** A refinement: when both fields are given, they lie in the UK. */
 export function ukPlace(latField, lngField) {
   return (body, context) => {
     const [lat, lng] = [body[latField], body[lngField]];
-    if (lat == null && lng == null) return;
-    const message =
-      lat == null || lng == null ? "Give both latitude and longitude." : whyNotUkPlace({ lat, lng });
+    const message = lat != null && lng != null && whyNotUkPlace({ lat, lng });
     if (!message) return;
     for (const field of [latField, lngField]) context.addIssue({ code: "custom", path: [field], message });
   };

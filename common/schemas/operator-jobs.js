@@ -65,7 +65,7 @@ export const problemSchema = z.object({
 
 export const contactSchema = z.object({
   kind: choice(["call", "text"], "Choose call or text."),
-  to: choice(["customer", "destination"], "Choose customer or destination.").default("customer"),
+  to: optional(choice(["customer", "destination"], "Choose customer or destination.")),
   ...tapTime,
 });
 

@@ -42,6 +42,7 @@ async function createOperators(db) {
     .addColumn("online", "integer", flag)
     .addColumn("lastLat", "double precision")
     .addColumn("lastLng", "double precision")
+    .addColumn("lastPositionAt", "text")
     .addColumn("lastSeenAt", "text", required)
     .addColumn("lastOfferTextAt", "text")
     .addColumn("pushToken", "text")

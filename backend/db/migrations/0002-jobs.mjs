@@ -171,9 +171,9 @@ async function createQuotes(db) {
 async function createIdempotencyKeys(db) {
   await db.schema
     .createTable("idempotencyKeys")
-    .$call(texts(["operatorId", "key", "action", "createdAt"], required))
+    .$call(texts(["ownerId", "key", "action", "createdAt"], required))
     .addColumn("subjectId", "text")
-    .addPrimaryKeyConstraint("idempotencyKeysKey", ["operatorId", "key"])
+    .addPrimaryKeyConstraint("idempotencyKeysKey", ["ownerId", "key"])
     .execute();
   await indexer(db, "idempotencyKeys")("idempotencyKeysByAge", ["createdAt"]).execute();
 }

@@ -20,6 +20,9 @@ import {
   photoRecord,
   readAllPages,
   refused,
+  timeOf,
+  trackingTokenOf,
+  withKey,
 } from "../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../__tests__/support/test-service.mjs";
 import expireOffers from "../../workers/expire-offers.mjs";
@@ -44,6 +47,61 @@ describeOnEachDatabase("Dispatch's jobs", (start) => {
     const byRoad = await service.addJob({ tripMiles: 14.5 });
     assert.deepEqual([byRoad.tripMiles, byRoad.tripStraightLine], [14.5, false]);
     assert.equal((await edit(byRoad, { tripMiles: null })).tripMiles, 11.2);
+  });
+
+  it("are booked once for each key, even when the repeats race or come after the expiry", async () => {
+    const key = withKey();
+    const booking = jobBody({ registration: "ONE 1", offerExpiresAt: timeOf(service, MINUTE) });
+    const book = (body = booking) => service.staff.post("/dispatch/jobs", body, key);
+    await refused(book({ ...booking, offerExpiresAt: timeOf(service, -MINUTE) }), 422, "invalid");
+    const replies = await Promise.all([1, 2, 3, 4].map(() => bodyOf(book())));
+    service.advanceClock(2 * MINUTE);
+    const { job } = await bodyOf(book());
+    assert.deepEqual(idsOf(replies.map((reply) => reply.job)), Array(4).fill(job.id));
+    assert.deepEqual([idsOf(await list("q=ONE1")), kindsOf(job.messages)], [[job.id], ["booking"]]);
+
+    const operator = await service.addOperator();
+    assert.equal((await bodyOf(operator.patch("/me", { online: false }, key))).operator.online, false);
+  });
+
+  it("have links of letters and digits alone, which a messaging app takes whole", async () => {
+    const jobs = await Promise.all(Array.from({ length: 20 }, () => service.addJob()));
+    assert.match(jobs.map(trackingTokenOf).join(""), /^[A-Za-z\d]{480}$/);
+  });
+
+  it("take null for any optional field, and their own reply as an edit", async () => {
+    const optional = ["notes", "pickupDetail", "liveLane", "destPhone", "tripMiles", "earningsPence"];
+    const nulls = Object.fromEntries([...optional, "offerExpiresAt"].map((name) => [name, null]));
+    const job = await service.addJob({ type: "quote", ...nulls });
+    assert.equal(job.liveLane, false);
+    assert.deepEqual(await edit(job, job), job);
+
+    const { write, job: taken } = await jobAt(service, "accepted", { liveLane: true });
+    assert.equal((await edit(taken, { colour: "Red" })).liveLane, true);
+    await bodyOf(write("contacts", { kind: "call", to: null, at: null }));
+    assert.equal((await service.readJob(taken.id)).contacts[0].to, "customer");
+  });
+
+  it("move by one coordinate alone, but never out of the UK", async () => {
+    const job = await service.addJob();
+    const moved = await edit(job, { pickupLat: 51.53, destLng: -3 });
+    assert.deepEqual([moved.pickupLat, moved.pickupLng, moved.destLng], [51.53, job.pickupLng, -3]);
+    for (const field of ["pickupLng", "destLat"]) {
+      const { fields } = await refused(patch(job, { [field]: 12 }), 422, "invalid");
+      assert.match(fields[field], /outside the UK/);
+    }
+  });
+
+  it("keep their road miles through a small correction, but not when an end moves far", async () => {
+    const trip = async (changes) => {
+      const { tripMiles, tripStraightLine } = await edit(await service.addJob({ tripMiles: 14.5 }), changes);
+      return [tripMiles, tripStraightLine];
+    };
+    const birmingham = { destLat: 52.4862, destLng: -1.8904 };
+    assert.deepEqual(await trip({ pickupLat: 51.53 }), [14.5, false]);
+    assert.deepEqual(await trip(birmingham), [87.7, true]);
+    assert.deepEqual(await trip({ ...birmingham, tripMiles: 108 }), [108, false]);
+    assert.equal((await trip(pickupAt(milesNorthOf(CARDIFF, 40))))[1], true);
   });
 
   it("change only where a form that sends every field differs", async () => {

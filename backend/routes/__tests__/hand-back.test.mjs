@@ -52,6 +52,16 @@ describeOnEachDatabase("A job that ends early", (start) => {
     );
   });
 
+  it("can't be handed back twice, or after its delivery", async () => {
+    const [left, done] = [await jobAt(service, "enRoute"), await jobAt(service, "delivered")];
+    await bodyOf(left.write("problems", BREAKDOWN));
+    for (const { job, write } of [left, done]) {
+      await refused(write("problems", BREAKDOWN), 409, "job_ended");
+      await bodyOf(write("problems", { category: "other", handBack: false }));
+      assert.equal((await service.readJob(job.id)).reports.length, job === left.job ? 2 : 1);
+    }
+  });
+
   it("starts the next operator afresh, with none of the last one's photos, events or texts", async () => {
     const { operator, job, write } = await jobAt(service, "arrived");
     await addPhotos(operator, job.id, "load", 4);

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { it } from "node:test";
 
 import { LIVE } from "@recovery/common/rules/live-events";
-import { MINUTE } from "@recovery/common/rules/time-spans";
+import { DAY, MINUTE } from "@recovery/common/rules/time-spans";
 
 import { bodyOf, CARDIFF, milesNorthOf, pickupAt } from "../../../e2e/support/service-client.mjs";
 import {
@@ -15,6 +15,7 @@ import {
 } from "../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase, startTestService } from "../../__tests__/support/test-service.mjs";
 import expireOffers from "../../workers/expire-offers.mjs";
+import purgeJobLeftovers from "../../workers/purge-job-leftovers.mjs";
 
 const homeOf = ({ homeLat, homeLng }) => ({ lat: homeLat, lng: homeLng });
 const listOf = (operator, query = "") => bodyOf(operator.get(`/jobs/open${query}`));
@@ -39,6 +40,32 @@ describeOnEachDatabase("Offers", (start) => {
     await refused(operator.get("/jobs/open?lat=north&lng=0"), 422, "invalid");
     await refused(operator.get(`/jobs/${jobs[150.1].id}`), 404, "not_found");
     await refused(operator.post(`/jobs/${jobs[150.1].id}/accept`), 404, "not_found");
+  });
+
+  it("measures from the newest position sent for 15 minutes, and forgets it after a day", async () => {
+    const service = await start();
+    const operator = await service.addOperator();
+    const [home, away] = [homeOf(operator), milesNorthOf(homeOf(operator), 40)];
+    const [nearHome, nearTruck] = [
+      await service.addJob(pickupAt(home)),
+      await service.addJob(pickupAt(away)),
+    ];
+    const nearest = async (query) => (await listOf(operator, query)).jobs[0].id;
+
+    await bodyOf(operator.post("/location", { ...away, at: timeOf(service, -14 * MINUTE) }));
+    await bodyOf(operator.post("/location", { ...home, at: timeOf(service, -14.5 * MINUTE) }));
+    assert.equal(await nearest(), nearTruck.id);
+    assert.ok((await bodyOf(operator.get(`/jobs/${nearTruck.id}`))).job.pickupMiles < 1);
+    assert.equal(await nearest(`?lat=${home.lat}&lng=${home.lng}`), nearHome.id);
+    service.advanceClock(MINUTE);
+    assert.equal(await nearest(), nearHome.id);
+
+    const stored = () => service.context.db.selectFrom("operators").select(["lastLat", "lastLng"]).execute();
+    await purgeJobLeftovers.run(service.context);
+    assert.deepEqual(await stored(), [{ lastLat: away.lat, lastLng: away.lng }]);
+    service.advanceClock(DAY);
+    await purgeJobLeftovers.run(service.context);
+    assert.deepEqual(await stored(), [{ lastLat: null, lastLng: null }]);
   });
 
   it("lists the nearest hundred and counts the rest", async () => {

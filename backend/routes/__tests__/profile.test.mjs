@@ -162,7 +162,7 @@ describeOnEachDatabase("An operator's own account", (start) => {
     assert.notEqual((await service.addOperator(details)).id, operator.id);
   });
 
-  it("leaves no text or position of a deleted operator", async (test) => {
+  it("leaves no text, position or waiting call back of a deleted operator", async (test) => {
     const gateway = await startTestGateway();
     test.after(gateway.close);
     const own = await start({ settings: { ...gateway.settings, ON_CALL_MOBILE: "07700 900001" } });
@@ -171,14 +171,21 @@ describeOnEachDatabase("An operator's own account", (start) => {
     await bodyOf(operator.post("/support/calls", { kind: "callback", ...CARDIFF }));
     own.advanceClock(10 * MINUTE);
     await supportCalls.run(own.context);
-    await own.addJob();
+    const job = await own.addJob();
     const kindsStored = async () =>
       (await db.selectFrom("messages").select("kind").orderBy("kind").execute()).map(({ kind }) => kind);
     assert.deepEqual(await kindsStored(), ["booking", "callback", "offer"]);
 
+    await runJobTo(operator, job, "accepted");
+    await bodyOf(operator.post("/location", CARDIFF));
+    await bodyOf(own.staff.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "Got it going" }));
+
     await bodyOf(operator.post("/me/delete", { password: operator.password }));
-    assert.deepEqual(await kindsStored(), ["booking"]);
-    assert.equal((await bodyOf(own.staff.get("/dispatch/support/calls"))).calls[0].lat, null);
+    assert.deepEqual(await kindsStored(), ["accepted", "booking", "cancelled"]);
+    const [call] = (await bodyOf(own.staff.get("/dispatch/support/calls"))).calls;
+    assert.deepEqual([call.lat, call.status], [null, "closed"]);
+    assert.deepEqual(await db.selectFrom("liveLocations").selectAll().execute(), []);
+    assert.deepEqual(await db.selectFrom("operators").select("lastLat").execute(), [{ lastLat: null }]);
   });
 
   it("is either deleted or given the job when both are asked at once, never both", async () => {

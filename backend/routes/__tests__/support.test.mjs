@@ -57,6 +57,15 @@ describeOnEachDatabase("support numbers", (start) => {
     });
     assert.deepEqual(Object.keys(refused.body.error.fields).sort(), ["phone", "rota.0.to"]);
   });
+
+  it("can't be drama numbers in production", async () => {
+    const service = await start();
+    // Set here, since start-up would refuse the drama numbers that every test uses.
+    service.context.config.production = true;
+    const rota = [{ days: [5], from: "22:00", to: "06:00", phone: NIGHT_LINE }];
+    const { status, body } = await service.staff.put("/dispatch/support", { phone: SUPPORT_PHONE, rota });
+    assert.deepEqual([status, Object.keys(body.error.fields)], [422, ["phone", "rota.0.phone"]]);
+  });
 });
 
 describeOnEachDatabase("support calls", (start) => {
@@ -155,6 +164,18 @@ describeOnEachDatabase("support calls", (start) => {
       (await atDesk()).map(({ lat, at }) => [lat, at]),
       [[CARDIFF.lat, calls[0].at]],
     );
+  });
+
+  it("don't carry one job's position over to the next when asked for again", async () => {
+    const first = await service.addJob();
+    await runJobTo(operator, first, "arrived");
+    await ask({ ...CALLBACK, ...CARDIFF });
+    assert.equal((await ask(CALLBACK)).lat, CARDIFF.lat);
+
+    await bodyOf(service.staff.post(`/dispatch/jobs/${first.id}/cancel`, { reason: "Got it going" }));
+    const second = await runJobTo(operator, await service.addJob(), "accepted");
+    const { jobId, lat, lng } = await ask(CALLBACK);
+    assert.deepEqual([jobId, lat, lng], [second.id, null, null]);
   });
 
   it("don't reopen a closed request when the phone repeats it", async () => {

@@ -13,6 +13,7 @@ import {
   timeOf,
   trackingPathOf,
   trackingTokenOf,
+  withKey,
 } from "../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../__tests__/support/test-service.mjs";
 import { waitUntil } from "../../__tests__/support/test-socket.mjs";
@@ -63,6 +64,16 @@ describeOnEachDatabase("The customer's tracking", (start) => {
       const { lat, lng } = (await track(job)).truck;
       assert.deepEqual([lat, lng], [51.9, -index - 1]);
     }
+  });
+
+  it("doesn't move the truck back when a position with no time is repeated under its key", async () => {
+    const { operator, job } = await jobAt(service, "enRoute");
+    const [key, further] = [withKey(), milesNorthOf(CARDIFF, 1)];
+    await bodyOf(operator.post("/location", CARDIFF, key));
+    service.advanceClock(MINUTE);
+    await bodyOf(operator.post("/location", further));
+    await bodyOf(operator.post("/location", CARDIFF, key));
+    assert.equal((await track(job)).truck.lat, further.lat);
   });
 
   it("moves the pin within a mile of dispatch's, and the operator learns of it from a position's reply", async () => {
