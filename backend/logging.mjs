@@ -4,7 +4,7 @@ const WORD = /[^\s"'`(),=]+/g;
 const PLAIN_WORD = /^([^\d@]{1,19}|[a-z_.]+|[A-Z_:]+)$/;
 
 /** Hides every word that has a digit or an @, or is long enough to be a token. */
-export function scrub(text) {
+function scrub(text) {
   return String(text).replace(WORD, (word) => (PLAIN_WORD.test(word) ? word : "[hidden]"));
 }
 

@@ -2,8 +2,8 @@ import fastq from "fastq";
 
 import { ApiError, tooLarge } from "../errors.mjs";
 
-export const MAX_PHOTO_MEGAPIXELS = 50;
-export const STORED_EDGE_PIXELS = 2560;
+const MAX_PHOTO_MEGAPIXELS = 50;
+const STORED_EDGE_PIXELS = 2560;
 const JPEG_QUALITY = 82;
 // Each takes one of Node's four I/O threads, which file reads and writes need too.
 const ENCODED_AT_ONCE = 2;
@@ -20,7 +20,7 @@ async function loadSharp() {
   return sharp;
 }
 
-export function notAnImage() {
+function notAnImage() {
   return new ApiError(415, "not_an_image", "That isn't a photo that we can read. Send a JPEG, PNG or WebP.");
 }
 

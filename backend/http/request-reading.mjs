@@ -3,6 +3,7 @@ import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod
 import { invalid, notFound } from "../errors.mjs";
 
 export const MAX_BODY_BYTES = 64 * 1024;
+const KEY_MAX_LENGTH = 200;
 
 /** Routes give zod schemas. Replacing both of Fastify's compilers saves loading Ajv at start-up. */
 export const ZOD_COMPILERS = {
@@ -26,4 +27,12 @@ export function installRequestReading(app) {
     // Nothing is named with a NUL, and PostgreSQL fails a query that holds one.
     done(request.url.includes("%00") ? notFound() : undefined);
   });
+}
+
+export function idempotencyKeyOf(request) {
+  const key = request.headers["idempotency-key"];
+  if (key?.length > KEY_MAX_LENGTH) {
+    throw invalid({ "Idempotency-Key": `Use at most ${KEY_MAX_LENGTH} characters.` });
+  }
+  return key;
 }

@@ -7,16 +7,14 @@ import {
   signUpSchema,
 } from "@recovery/common/schemas/accounts";
 
+import { idempotencyKeyOf } from "../http/request-reading.mjs";
+import { forAnyone, forOperator } from "../http/route-access.mjs";
 import { deleteAccount } from "../services/account-deletion.mjs";
 import { submitDocuments } from "../services/documents.mjs";
-import { idempotencyKeyOf } from "../services/idempotency.mjs";
 import { resetPassword } from "../services/password-reset.mjs";
 import { changeProfile, readAccount } from "../services/profile.mjs";
 import { signIn, signOut } from "../services/sign-in.mjs";
 import { signUp } from "../services/sign-up.mjs";
-
-const forAnyone = (body) => ({ config: { access: "public" }, schema: { body } });
-const forOperator = (body) => ({ config: { access: "operator" }, schema: body && { body } });
 
 const attemptOf = ({ body, ip }) => ({ ...body, address: ip });
 const writeOf = (request) => ({ operatorId: request.operator.id, key: idempotencyKeyOf(request) });
@@ -24,9 +22,13 @@ const writeOf = (request) => ({ operatorId: request.operator.id, key: idempotenc
 export default function (app) {
   const { context } = app;
 
-  app.post("/auth/signup", forAnyone(signUpSchema), (request) => signUp(context, attemptOf(request)));
-  app.post("/auth/login", forAnyone(signInSchema), (request) => signIn(context, attemptOf(request)));
-  app.post("/auth/reset", forAnyone(passwordResetSchema), (request) =>
+  app.post("/auth/signup", forAnyone({ body: signUpSchema }), (request) =>
+    signUp(context, attemptOf(request)),
+  );
+  app.post("/auth/login", forAnyone({ body: signInSchema }), (request) =>
+    signIn(context, attemptOf(request)),
+  );
+  app.post("/auth/reset", forAnyone({ body: passwordResetSchema }), (request) =>
     resetPassword(context, attemptOf(request)),
   );
   app.post("/auth/logout", forOperator(), async ({ operator, tokenHash }) => {
@@ -35,13 +37,13 @@ export default function (app) {
   });
 
   app.get("/me", forOperator(), ({ operator }) => readAccount(context, { operator }));
-  app.patch("/me", forOperator(profileChangeSchema), (request) =>
+  app.patch("/me", forOperator({ body: profileChangeSchema }), (request) =>
     changeProfile(context, { ...writeOf(request), changes: request.body }),
   );
-  app.post("/me/documents", forOperator(documentsSchema), (request) =>
+  app.post("/me/documents", forOperator({ body: documentsSchema }), (request) =>
     submitDocuments(context, { ...writeOf(request), mediaUrls: request.body }),
   );
-  app.post("/me/delete", forOperator(accountDeletionSchema), async (request) => {
+  app.post("/me/delete", forOperator({ body: accountDeletionSchema }), async (request) => {
     await deleteAccount(context, { ...attemptOf(request), email: request.operator.email });
     return {};
   });

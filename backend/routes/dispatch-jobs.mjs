@@ -11,6 +11,8 @@ import {
 } from "@recovery/common/schemas/dispatch-jobs";
 import { choice, line, optional } from "@recovery/common/schemas/fields";
 
+import { idempotencyKeyOf } from "../http/request-reading.mjs";
+import { forStaff } from "../http/route-access.mjs";
 import { idParams, pageQuery } from "../http/route-schemas.mjs";
 import { readAttention } from "../services/attention.mjs";
 import {
@@ -23,7 +25,6 @@ import {
   reviewJob,
 } from "../services/dispatch-actions.mjs";
 import { listJobs, readDispatchJob } from "../services/dispatch-jobs.mjs";
-import { idempotencyKeyOf } from "../services/idempotency.mjs";
 import { bookJob } from "../services/job-booking.mjs";
 import { editJob } from "../services/job-editing.mjs";
 import { listReports, resolveReport } from "../services/problem-reports.mjs";
@@ -45,12 +46,10 @@ const ACTIONS = {
   "pickup-move": [decidePickupMove, pinDecisionSchema],
 };
 
-const forStaff = (schema) => ({ config: { access: "staff" }, schema });
-
 export default function dispatchJobRoutes(app) {
   const { context } = app;
 
-  app.get("/dispatch/attention", forStaff({}), () => readAttention(context));
+  app.get("/dispatch/attention", forStaff(), () => readAttention(context));
   app.get("/dispatch/jobs", forStaff({ querystring: jobsQuery }), ({ query }) => listJobs(context, query));
   app.post("/dispatch/jobs", forStaff({ body: newJobSchema }), (request) =>
     bookJob(context, { staff: request.staff, key: idempotencyKeyOf(request), booking: request.body }),

@@ -3,6 +3,7 @@ import { operatorStatusSchema } from "@recovery/common/schemas/accounts";
 import { choice, line, optional } from "@recovery/common/schemas/fields";
 import * as z from "zod";
 
+import { forStaff } from "../http/route-access.mjs";
 import { idParams, pageQuery } from "../http/route-schemas.mjs";
 import {
   listOperators,
@@ -12,8 +13,7 @@ import {
 } from "../services/dispatch-operators.mjs";
 import { issueResetCode } from "../services/password-reset.mjs";
 
-const config = { access: "staff" };
-const onOperator = (schema) => ({ config, schema: { params: idParams, ...schema } });
+const onOperator = (schema) => forStaff({ params: idParams, ...schema });
 
 const listQuery = pageQuery.extend({
   status: optional(choice(OPERATOR_STATUS_LABELS, "Choose a status.")),
@@ -24,7 +24,7 @@ const listQuery = pageQuery.extend({
 export default function (app) {
   const { context } = app;
 
-  app.get("/dispatch/operators", { config, schema: { querystring: listQuery } }, ({ query }) =>
+  app.get("/dispatch/operators", forStaff({ querystring: listQuery }), ({ query }) =>
     listOperators(context, query),
   );
   app.get("/dispatch/operators/:id", onOperator(), ({ params }) =>

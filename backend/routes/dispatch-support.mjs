@@ -5,6 +5,7 @@ import {
   supportSettingsSchema,
 } from "@recovery/common/schemas/support";
 
+import { forStaff } from "../http/route-access.mjs";
 import { idParams, pageQuery } from "../http/route-schemas.mjs";
 import { changeSupportCall, listSupportCalls, readSupportCall } from "../services/support-calls.mjs";
 import { changeSupport } from "../services/support.mjs";
@@ -19,24 +20,23 @@ const callsQuery = pageQuery.extend({
 
 export default function (app) {
   const { context } = app;
-  const staffRoute = (schema) => ({ config: { access: "staff" }, schema });
 
-  app.put("/dispatch/support", staffRoute({ body: supportSettingsSchema }), async ({ body }) =>
+  app.put("/dispatch/support", forStaff({ body: supportSettingsSchema }), async ({ body }) =>
     supportView(await changeSupport(context, body)),
   );
 
-  app.get("/dispatch/support/calls", staffRoute({ querystring: callsQuery }), async ({ query }) => {
+  app.get("/dispatch/support/calls", forStaff({ querystring: callsQuery }), async ({ query }) => {
     const { rows, nextCursor } = await listSupportCalls(context, query);
     return { calls: rows.map(dispatchCallView), nextCursor };
   });
 
-  app.get("/dispatch/support/calls/:id", staffRoute({ params: idParams }), async ({ params }) => ({
+  app.get("/dispatch/support/calls/:id", forStaff({ params: idParams }), async ({ params }) => ({
     call: dispatchCallView(await readSupportCall(context, params.id)),
   }));
 
   app.post(
     "/dispatch/support/calls/:id",
-    staffRoute({ params: idParams, body: supportCallChangeSchema }),
+    forStaff({ params: idParams, body: supportCallChangeSchema }),
     async ({ params, staff, body }) => ({
       call: dispatchCallView(await changeSupportCall(context, { id: params.id, staff, ...body })),
     }),

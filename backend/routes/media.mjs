@@ -1,7 +1,8 @@
 import multipart from "@fastify/multipart";
 
 import { invalid, tooLarge } from "../errors.mjs";
-import { idempotencyKeyOf } from "../services/idempotency.mjs";
+import { idempotencyKeyOf } from "../http/request-reading.mjs";
+import { forOperator, forOperatorOrStaff } from "../http/route-access.mjs";
 import { MAX_PHOTO_BYTES, readPhoto, uploadPhoto } from "../services/media.mjs";
 
 // Room for the form's boundaries and headers around the photo.
@@ -26,19 +27,15 @@ export default async function (app) {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 },
   });
 
-  app.post("/media", { config: { access: "operator" } }, (request) => {
+  app.post("/media", forOperator(), (request) => {
     if (request.headers["content-length"] > MAX_PHOTO_BYTES + FORM_BYTES) throw photoTooLarge();
     const { operator, ip: address } = request;
     const readBytes = () => readUploadedFile(request);
     return uploadPhoto(context, { operator, address, key: idempotencyKeyOf(request), readBytes });
   });
 
-  app.get(
-    "/media/:name",
-    { config: { access: "operatorOrStaff" } },
-    async ({ params, operator, staff }, reply) => {
-      const bytes = await readPhoto(context, { name: params.name, operator, staff });
-      return reply.type("image/jpeg").send(bytes);
-    },
-  );
+  app.get("/media/:name", forOperatorOrStaff(), async ({ params, operator, staff }, reply) => {
+    const bytes = await readPhoto(context, { name: params.name, operator, staff });
+    return reply.type("image/jpeg").send(bytes);
+  });
 }

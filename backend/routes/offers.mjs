@@ -1,9 +1,10 @@
 import { latitude, longitude } from "@recovery/common/schemas/fields";
 import * as z from "zod";
 
+import { idempotencyKeyOf } from "../http/request-reading.mjs";
+import { forApproved, forOperator } from "../http/route-access.mjs";
 import { idParams } from "../http/route-schemas.mjs";
 import { acceptOffer } from "../services/accept-offer.mjs";
-import { idempotencyKeyOf } from "../services/idempotency.mjs";
 import { listOffers } from "../services/open-offers.mjs";
 import { readJobAs } from "../services/operator-jobs.mjs";
 
@@ -13,9 +14,8 @@ const positionIn = ({ lat, lng }) => (lat === undefined || lng === undefined ? n
 
 export default function offerRoutes(app) {
   const { context } = app;
-  const config = { access: "approved" };
 
-  app.get("/jobs/open", { config, schema: { querystring: positionQuery } }, async (request, reply) => {
+  app.get("/jobs/open", forApproved({ querystring: positionQuery }), async (request, reply) => {
     const offers = await listOffers(context, {
       operator: request.operator,
       position: positionIn(request.query),
@@ -28,13 +28,13 @@ export default function offerRoutes(app) {
 
   app.get(
     "/jobs/:id",
-    { config: { access: "operator" }, schema: { params: idParams, querystring: positionQuery } },
+    forOperator({ params: idParams, querystring: positionQuery }),
     async ({ operator, params, query }) => ({
       job: await readJobAs(context, { operator, jobId: params.id, position: positionIn(query) }),
     }),
   );
 
-  app.post("/jobs/:id/accept", { config, schema: { params: idParams } }, (request) =>
+  app.post("/jobs/:id/accept", forApproved({ params: idParams }), (request) =>
     acceptOffer(context, {
       operator: request.operator,
       jobId: request.params.id,

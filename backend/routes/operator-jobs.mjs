@@ -8,9 +8,10 @@ import {
   stepSchema,
 } from "@recovery/common/schemas/operator-jobs";
 
+import { idempotencyKeyOf } from "../http/request-reading.mjs";
+import { forApproved, forOperator } from "../http/route-access.mjs";
 import { idParams, pageQuery } from "../http/route-schemas.mjs";
 import { readEarnings } from "../services/earnings.mjs";
-import { idempotencyKeyOf } from "../services/idempotency.mjs";
 import { recordContact } from "../services/job-contacts.mjs";
 import { addPhoto, completePhoto } from "../services/job-photos.mjs";
 import { takeStep } from "../services/job-steps.mjs";
@@ -19,11 +20,7 @@ import { listHistory } from "../services/operator-jobs.mjs";
 import { reportProblem } from "../services/problem-reports.mjs";
 
 // Open in every account status, so that the queue of an operator suspended mid-job still reaches dispatch.
-const queuedWrite = (body, params = idParams) => ({
-  config: { access: "operator" },
-  schema: { params, body },
-});
-const whenApproved = (schema) => ({ config: { access: "approved" }, schema });
+const queuedWrite = (body, params = idParams) => forOperator({ params, body });
 
 function writeOf(request) {
   return { operator: request.operator, jobId: request.params.id, key: idempotencyKeyOf(request) };
@@ -51,13 +48,13 @@ export default function operatorJobRoutes(app) {
     recordContact(context, { ...writeOf(request), contact: request.body }),
   );
 
-  app.post("/location", whenApproved({ body: fixSchema }), (request) =>
+  app.post("/location", forApproved({ body: fixSchema }), (request) =>
     recordPosition(context, { ...writeOf(request), fix: request.body }),
   );
-  app.get("/jobs/history", whenApproved({ querystring: pageQuery }), ({ operator, query }) =>
+  app.get("/jobs/history", forApproved({ querystring: pageQuery }), ({ operator, query }) =>
     listHistory(context, { operator, ...query }),
   );
-  app.get("/earnings", whenApproved({ querystring: pageQuery }), ({ operator, query }) =>
+  app.get("/earnings", forApproved({ querystring: pageQuery }), ({ operator, query }) =>
     readEarnings(context, { operator, ...query }),
   );
 }

@@ -3,9 +3,9 @@ import path from "node:path";
 import serveFiles from "@fastify/static";
 
 import { usePageHeaders } from "../http/page-headers.mjs";
+import { forAnyone } from "../http/route-access.mjs";
 
 const BUILT = path.resolve(import.meta.dirname, "../../dist");
-const PUBLIC = { config: { access: "public" } };
 const NAMED_BY_CONTENT = /[\\/](assets|_expo)[\\/]/;
 
 export default async function (app) {
@@ -23,14 +23,14 @@ export default async function (app) {
     return reply.header("cache-control", caching).sendFile(file, path.join(BUILT, build));
   }
 
-  app.get("/", PUBLIC, (request, reply) => send(reply, "web", "index.html"));
-  app.get("/assets/*", PUBLIC, (request, reply) => send(reply, "web", `assets/${request.params["*"]}`));
+  app.get("/", forAnyone(), (request, reply) => send(reply, "web", "index.html"));
+  app.get("/assets/*", forAnyone(), (request, reply) => send(reply, "web", `assets/${request.params["*"]}`));
 
-  app.get("/office", PUBLIC, (request, reply) => reply.redirect("/office/"));
-  app.get("/office/*", PUBLIC, (request, reply) => send(reply, "web", "office/index.html"));
+  app.get("/office", forAnyone(), (request, reply) => reply.redirect("/office/"));
+  app.get("/office/*", forAnyone(), (request, reply) => send(reply, "web", "office/index.html"));
 
-  app.get("/driver", PUBLIC, (request, reply) => reply.redirect("/driver/"));
-  app.get("/driver/*", PUBLIC, (request, reply) => {
+  app.get("/driver", forAnyone(), (request, reply) => reply.redirect("/driver/"));
+  app.get("/driver/*", forAnyone(), (request, reply) => {
     const file = request.params["*"];
     // Anything but a file is one of the app's own screens.
     return send(reply, "driver", path.extname(file) ? file : "index.html");

@@ -1,10 +1,11 @@
 import { readPostcode } from "@recovery/common/rules/postcodes";
 
 import { invalid, notFound } from "../errors.mjs";
+import { forAnyone } from "../http/route-access.mjs";
 import { lookUpPostcode } from "../services/postcodes.mjs";
 
 export default function (app) {
-  app.get("/geo/postcode/:code", { config: { access: "public" } }, async ({ params }) => {
+  app.get("/geo/postcode/:code", forAnyone(), async ({ params }) => {
     // Not a params schema, whose failures answer 404.
     const { value, error } = readPostcode(params.code);
     if (error) throw invalid({ postcode: error });

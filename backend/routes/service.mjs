@@ -1,11 +1,12 @@
+import { forAnyone } from "../http/route-access.mjs";
 import { checkHealth } from "../services/health.mjs";
 import { clientConfigView } from "../views/client-config.mjs";
-
-const PUBLIC = { config: { access: "public" } };
 
 export default function (app) {
   const { context } = app;
 
-  app.get("/health", PUBLIC, () => checkHealth(context));
-  app.get("/client-config", PUBLIC, async () => clientConfigView(context.config, await context.demo?.()));
+  app.get("/health", forAnyone(), () => checkHealth(context));
+  app.get("/client-config", forAnyone(), async () =>
+    clientConfigView(context.config, await context.demo?.()),
+  );
 }

@@ -1,26 +1,23 @@
 import { signInSchema } from "@recovery/common/schemas/accounts";
 
+import { forAnyone, forStaff } from "../http/route-access.mjs";
 import { pageQuery } from "../http/route-schemas.mjs";
 import { listStaffActions } from "../services/staff-actions.mjs";
 import { signInStaff, signOutStaff } from "../services/staff.mjs";
 import { staffView } from "../views/staff.mjs";
 
-const config = { access: "staff" };
-
 export default function (app) {
   const { context } = app;
 
-  app.post(
-    "/dispatch/login",
-    { config: { access: "public" }, schema: { body: signInSchema } },
-    ({ body, ip }) => signInStaff(context, { ...body, address: ip }),
+  app.post("/dispatch/login", forAnyone({ body: signInSchema }), ({ body, ip }) =>
+    signInStaff(context, { ...body, address: ip }),
   );
-  app.post("/dispatch/logout", { config }, async ({ tokenHash }) => {
+  app.post("/dispatch/logout", forStaff(), async ({ tokenHash }) => {
     await signOutStaff(context, { tokenHash });
     return {};
   });
-  app.get("/dispatch/me", { config }, async ({ staff }) => ({ staff: staffView(staff) }));
-  app.get("/dispatch/actions", { config, schema: { querystring: pageQuery } }, ({ query }) =>
+  app.get("/dispatch/me", forStaff(), async ({ staff }) => ({ staff: staffView(staff) }));
+  app.get("/dispatch/actions", forStaff({ querystring: pageQuery }), ({ query }) =>
     listStaffActions(context, query),
   );
 }

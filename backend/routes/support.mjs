@@ -1,17 +1,17 @@
 import { supportCallSchema } from "@recovery/common/schemas/support";
 
-import { idempotencyKeyOf } from "../services/idempotency.mjs";
+import { idempotencyKeyOf } from "../http/request-reading.mjs";
+import { forAnyone, forOperator } from "../http/route-access.mjs";
 import { listSupportCalls, recordSupportCall } from "../services/support-calls.mjs";
 import { readSupport } from "../services/support.mjs";
 import { operatorCallView, supportView } from "../views/support.mjs";
 
 export default function (app) {
   const { context } = app;
-  const config = { access: "operator" };
 
-  app.get("/support", { config: { access: "public" } }, async () => supportView(await readSupport(context)));
+  app.get("/support", forAnyone(), async () => supportView(await readSupport(context)));
 
-  app.post("/support/calls", { config, schema: { body: supportCallSchema } }, async (request) => {
+  app.post("/support/calls", forOperator({ body: supportCallSchema }), async (request) => {
     const { operator, body } = request;
     const call = await recordSupportCall(context, {
       operatorId: operator.id,
@@ -21,7 +21,7 @@ export default function (app) {
     return { call: operatorCallView(call) };
   });
 
-  app.get("/support/calls", { config }, async ({ operator }) => {
+  app.get("/support/calls", forOperator(), async ({ operator }) => {
     const { rows } = await listSupportCalls(context, { operatorId: operator.id });
     return { calls: rows.map(operatorCallView) };
   });

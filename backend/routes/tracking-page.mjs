@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 
 import { usePageHeaders } from "../http/page-headers.mjs";
+import { forAnyone } from "../http/route-access.mjs";
 import { readTracking } from "../services/tracking.mjs";
 import { trackingPageView } from "../views/tracking-page.mjs";
 
@@ -9,7 +10,7 @@ const PAGE = new URL("../../dist/web/track/index.html", import.meta.url);
 export default async function trackingPageRoutes(app) {
   await usePageHeaders(app);
 
-  app.get("/track/*", { config: { access: "public" } }, async ({ params }, reply) => {
+  app.get("/track/*", forAnyone(), async ({ params }, reply) => {
     // Messaging apps sometimes take a following full stop or slash into the link.
     const [token] = /^[\w-]*/.exec(params["*"]);
     // Without a view the page asks for one itself, and explains a dead link or a service that is down.

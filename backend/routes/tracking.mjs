@@ -1,16 +1,14 @@
 import { customerPickupSchema } from "@recovery/common/schemas/tracking";
 
+import { forAnyone } from "../http/route-access.mjs";
 import { movePickupAsCustomer, readTracking } from "../services/tracking.mjs";
 
 export default function trackingRoutes(app) {
   const { context } = app;
-  // The token in the path is the customer's only credential.
-  const config = { access: "public" };
 
-  app.get("/tracking/:token", { config }, ({ params }) => readTracking(context, params.token));
-  app.post(
-    "/tracking/:token/pickup",
-    { config, schema: { body: customerPickupSchema } },
-    ({ params, body }) => movePickupAsCustomer(context, { token: params.token, place: body }),
+  // The token in the path is the customer's only credential.
+  app.get("/tracking/:token", forAnyone(), ({ params }) => readTracking(context, params.token));
+  app.post("/tracking/:token/pickup", forAnyone({ body: customerPickupSchema }), ({ params, body }) =>
+    movePickupAsCustomer(context, { token: params.token, place: body }),
   );
 }

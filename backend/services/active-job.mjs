@@ -1,9 +1,9 @@
 import { eventsOf } from "../db/job-events.mjs";
 import { photosOf } from "../db/job-photos.mjs";
 import { findActiveJob } from "../db/jobs.mjs";
+import { messagesOfJob } from "../db/messages.mjs";
 import { wholeJobView } from "../views/operator-job.mjs";
 import { isoNow } from "./clock.mjs";
-import { messagesOfJob } from "./texts.mjs";
 
 export async function readAssignmentRecords(db, assignment) {
   const [photos, events] = await Promise.all([photosOf(db, assignment), eventsOf(db, assignment)]);

@@ -10,10 +10,10 @@ import {
   openReports,
   waitingQuotes,
 } from "../db/attention.mjs";
+import { failedTexts } from "../db/messages.mjs";
 import { pendingOperators } from "../db/operators.mjs";
 import { uncheckedProfileChanges } from "../db/profile-changes.mjs";
 import { attentionView } from "../views/attention.mjs";
-import { failedTexts } from "./texts.mjs";
 
 function group(rows) {
   const oldestFirst = rows.toSorted((a, b) => Date.parse(a.since) - Date.parse(b.since));

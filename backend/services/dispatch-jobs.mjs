@@ -5,12 +5,12 @@ import { hasAssignmentToReview } from "../db/assignments.mjs";
 import { findJobWithCrew, pageOfJobsInView, pageOfJobsMatching } from "../db/dispatch-jobs.mjs";
 import { eventsOf } from "../db/job-events.mjs";
 import { photosOf } from "../db/job-photos.mjs";
+import { messagesOfJob } from "../db/messages.mjs";
 import { reportsOf } from "../db/problem-reports.mjs";
 import { quotesOf } from "../db/quotes.mjs";
 import { notFound } from "../errors.mjs";
 import { dispatchJobView, jobRowView } from "../views/dispatch-job.mjs";
 import { isoNow } from "./clock.mjs";
-import { messagesOfJob } from "./texts.mjs";
 import { trackingUrlOf } from "./tracking-links.mjs";
 
 export async function readDispatchJob(context, jobId) {

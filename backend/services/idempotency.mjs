@@ -3,16 +3,6 @@ import { inTransaction } from "../db/transaction.mjs";
 import { ApiError, invalid } from "../errors.mjs";
 import { isoNow } from "./clock.mjs";
 
-const KEY_MAX_LENGTH = 200;
-
-export function idempotencyKeyOf(request) {
-  const key = request.headers["idempotency-key"];
-  if (key?.length > KEY_MAX_LENGTH) {
-    throw invalid({ "Idempotency-Key": `Use at most ${KEY_MAX_LENGTH} characters.` });
-  }
-  return key;
-}
-
 async function subjectOfRepeat(trx, request) {
   const first = await findKey(trx, request);
   if (first.action === request.action) return first.subjectId;

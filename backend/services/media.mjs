@@ -17,7 +17,7 @@ function mediaUrlFor(operatorId, key) {
 }
 
 /** The file is durable before its row exists, so a `mediaUrl` never points at nothing. */
-export async function storePhoto(context, { operatorId, bytes, key }) {
+async function storePhoto(context, { operatorId, bytes, key }) {
   const url = mediaUrlFor(operatorId, key);
   if (key && (await findMedia(context.db, url))) return url;
   await context.photos.put(basename(url), await reencodePhoto(bytes));

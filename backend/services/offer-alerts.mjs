@@ -7,7 +7,7 @@ import { isWithinOfferRadius, OFFER_RADIUS_MILES } from "@recovery/common/rules/
 import { operatorsOnDutyWithin } from "../db/offers.mjs";
 import { offerView } from "../views/offer.mjs";
 import { homeOf } from "./offer-rules.mjs";
-import { textQuietOperators } from "./texts.mjs";
+import { textQuietOperators } from "./quiet-operators.mjs";
 
 // A degree of latitude is a little over 69 miles, so the box errs on the large side.
 const RADIUS_DEGREES = OFFER_RADIUS_MILES / 69;

@@ -12,7 +12,7 @@ import { tryGuess } from "./guesses.mjs";
 import { clearAttempts } from "./rate-limits.mjs";
 import { endSessions, startSession } from "./sessions.mjs";
 
-export const RESET_CODE_MILLIS = 30 * MINUTE;
+const RESET_CODE_MILLIS = 30 * MINUTE;
 
 function wrongCode() {
   return invalid({ code: "That code is wrong or has run out. Call support for a new one." }, "wrong_code");

@@ -11,7 +11,7 @@ import { eraseMedia } from "./media.mjs";
 import { announceOperator } from "./operator-news.mjs";
 
 // Time to appeal, and for a phone long out of signal to say which job an upload belongs to.
-export const UNWANTED_PHOTOS_KEPT = 30 * DAY;
+const UNWANTED_PHOTOS_KEPT = 30 * DAY;
 
 /** Erases rejected operators' documents, photos that nothing uses, and lapsed sessions and limits. */
 export async function purgeAccountData(context) {

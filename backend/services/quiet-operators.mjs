@@ -4,8 +4,10 @@ import { HOUR, MINUTE, toMillis } from "@recovery/common/rules/time-spans";
 
 import { claimOfferTexts, operatorsDueOfferText, setSilentOperatorsOffline } from "../db/quiet-operators.mjs";
 import { inTransaction } from "../db/transaction.mjs";
+import { approximatePickupOf } from "../views/offer.mjs";
 import { offerText } from "../views/text-wording.mjs";
 import { isoNow } from "./clock.mjs";
+import { homeOf } from "./offer-rules.mjs";
 import { announceOperator } from "./operator-news.mjs";
 import { addToOutbox } from "./outbox.mjs";
 import { QUIET_AFTER } from "./presence.mjs";
@@ -23,11 +25,11 @@ export async function textQuietOperators(context, { job, operators }) {
     textedBefore: isoNow(context, -TEXT_AT_MOST_EVERY),
   };
   const dueIds = new Set((await operatorsDueOfferText(context.db, times)).map(({ id }) => id));
-  const pin = { lat: job.pickupApproxLat, lng: job.pickupApproxLng };
+  const pin = approximatePickupOf(job);
   const milesById = new Map(
     operators
       .filter(({ id }) => dueIds.has(id))
-      .map(({ id, homeLat, homeLng }) => [id, milesBetween({ lat: homeLat, lng: homeLng }, pin)])
+      .map((operator) => [operator.id, milesBetween(homeOf(operator), pin)])
       .sort(([, nearer], [, further]) => nearer - further)
       .slice(0, TEXTS_PER_JOB),
   );

@@ -11,7 +11,7 @@ import {
 import { isoNow } from "./clock.mjs";
 
 // Longer than any shift. An operator's session lasts until it is ended, so it never lapses mid-job.
-export const STAFF_SESSION_MILLIS = 16 * HOUR;
+const STAFF_SESSION_MILLIS = 16 * HOUR;
 const SESSIONS_PER_QUERY = 500;
 
 /** `owner` is `{operatorId}` or `{staffId}`. Answers the token, of which only a hash is kept. */

@@ -12,9 +12,6 @@ import { addToOutbox } from "./outbox.mjs";
 import { currentSupportPhone } from "./support.mjs";
 import { LATE_AFTER } from "./text-sender.mjs";
 
-export { failedTexts, messagesOfJob } from "../db/messages.mjs";
-export { textQuietOperators } from "./quiet-operators.mjs";
-
 const BOOKING_LIFETIME = DAY;
 const UPDATE_LIFETIME = HOUR;
 

@@ -11,7 +11,7 @@ const MOST_TIMES_LISTED = Math.floor(PROBLEM_TEXT_MAX / 50);
  * When this operator opened calls and texts to the customer's present number, as `{ calls, texts }`,
  * oldest first. Tries on a number that dispatch has since corrected say nothing about the customer.
  */
-export function customerAttempts({ timeline = [], acceptedAt = 0 }) {
+function customerAttempts({ timeline = [], acceptedAt = 0 }) {
   const corrections = timeline.filter(({ kind }) => kind === "phoneChanged").map(({ at }) => toMillis(at));
   const since = Math.max(toMillis(acceptedAt), ...corrections);
   const timesOf = (wanted) =>

@@ -39,7 +39,7 @@ export function bearingBetween(from, to) {
   return (Math.atan2(Math.sin(east) * Math.cos(toLat), northward) / RADIANS + 360) % 360;
 }
 
-export function compassPoint(bearing) {
+function compassPoint(bearing) {
   return COMPASS[Math.round(bearing / 45) % COMPASS.length];
 }
 

@@ -4,7 +4,7 @@ import { countOf } from "./typed-text.js";
 export const JOB_TYPES = ["fixed", "quote"];
 export const JOB_STEPS = ["accepted", "enRoute", "arrived", "loaded", "delivered"];
 export const ACTIVE_STATUSES = ["accepted", "enRoute", "arrived", "loaded"];
-export const TRACKED_STATUSES = ["enRoute", "arrived", "loaded"];
+const TRACKED_STATUSES = ["enRoute", "arrived", "loaded"];
 export const JOB_STATUS_LABELS = {
   open: "Open",
   accepted: "Accepted",

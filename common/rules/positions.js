@@ -4,11 +4,11 @@ import { SECOND, toMillis } from "./time-spans.js";
 // A fix is `{ lat, lng, heading?, accuracy?, at }`, with the accuracy in metres.
 
 export const SEND_EVERY_MILLIS = 10 * SECOND;
-export const SEND_EVERY_METRES = 50;
-export const STALE_AFTER_MILLIS = 45 * SECOND;
+const SEND_EVERY_METRES = 50;
+const STALE_AFTER_MILLIS = 45 * SECOND;
 export const POOR_ACCURACY_METRES = 100;
 export const ARRIVAL_NEAR_METRES = 150;
-export const ARRIVAL_FAR_METRES = 1000;
+const ARRIVAL_FAR_METRES = 1000;
 export const CUSTOMER_MOVE_LIMIT_METRES = METRES_PER_MILE;
 
 export function isFixDue(lastSent, fix) {

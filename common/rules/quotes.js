@@ -8,7 +8,7 @@ export const QUOTE_STATUS_LABELS = {
   declined: "Declined",
   withdrawn: "Withdrawn",
 };
-export const SLOT_MILLIS = 30 * MINUTE;
+const SLOT_MILLIS = 30 * MINUTE;
 
 export function minutesUntil(instant, now) {
   return Math.round((toMillis(instant) - toMillis(now)) / MINUTE);

@@ -3,7 +3,7 @@ import { JOB_STATUS_LABELS, PROBLEM_LABELS } from "./job-steps.js";
 import { formatPounds } from "./money.js";
 import { toMillis } from "./time-spans.js";
 
-export const TEXT_STATUS_LABELS = { sent: "Sent", waiting: "Waiting", failed: "Failed", notSent: "Not sent" };
+const TEXT_STATUS_LABELS = { sent: "Sent", waiting: "Waiting", failed: "Failed", notSent: "Not sent" };
 export const TEXT_KIND_LABELS = {
   booking: "Booking",
   accepted: "Truck found",
@@ -55,11 +55,11 @@ const SENTENCES = {
   pinMoveDeclined: () => "Dispatch kept the pickup where it was",
 };
 
-export function describeEvent({ kind, detail, actor }) {
+function describeEvent({ kind, detail, actor }) {
   return SENTENCES[kind]?.(detail ?? {}, actor) ?? "Job updated";
 }
 
-export function describeText({ kind, status, reason }) {
+function describeText({ kind, status, reason }) {
   const outcome = TEXT_STATUS_LABELS[status].toLowerCase();
   return withReason(`Automatic text "${TEXT_KIND_LABELS[kind]}" ${outcome}`, TEXT_REASON_LABELS[reason]);
 }

@@ -4,7 +4,7 @@ import { startOfDay } from "date-fns/startOfDay";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import { startOfMonth } from "date-fns/startOfMonth";
 
-import { DAY, HOUR, MINUTE, toMillis } from "./time-spans.js";
+import { DAY, HOUR, toMillis } from "./time-spans.js";
 
 export const WEEKDAY_NAMES = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
 const MONTH_NAMES = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
@@ -24,7 +24,7 @@ function ukOffset(millis) {
 }
 
 /** A date whose getters read what a UK clock shows at that instant, in any time zone. */
-export function ukClock(instant) {
+function ukClock(instant) {
   const millis = toMillis(instant);
   return new UTCDateMini(millis + ukOffset(millis));
 }
@@ -47,13 +47,6 @@ export function ukPeriodStarts(now) {
     week: instantOf(startOfISOWeek(clock)),
     month: instantOf(startOfMonth(clock)),
   };
-}
-
-/** The next instant after `now` at which a UK clock shows that minute of the day. */
-export function nextUkTime(minuteOfDay, now) {
-  const today = startOfDay(ukClock(now)).getTime() + minuteOfDay * MINUTE;
-  const laterToday = instantOf(new UTCDateMini(today));
-  return laterToday > toMillis(now) ? laterToday : instantOf(new UTCDateMini(today + DAY));
 }
 
 /** "14:05" */
