@@ -21,7 +21,7 @@ function boundedText(tidy, max, whenEmpty) {
   return typedField((typed) => {
     const value = tidy(typed.replace(CONTROL_CHARACTERS, ""));
     if (!value) return { error: whenEmpty };
-    return value.length > max ? { error: `Use at most ${max} characters.` } : { value };
+    return [...value].length > max ? { error: `Use at most ${max} characters.` } : { value };
   });
 }
 
@@ -56,9 +56,13 @@ export const mediaUrl = z
 export const latitude = z.number({ error: "Give a latitude." }).min(-90).max(90);
 export const longitude = z.number({ error: "Give a longitude." }).min(-180).max(180);
 
-/** Always in UTC with milliseconds, so that stored times sort as text. */
-export const instant = z.iso
-  .datetime({ offset: true, error: "Give the time in ISO 8601, such as 2027-01-06T03:00:00Z." })
+const ISO_TIME = { offset: true, error: "Give the time in ISO 8601, such as 2027-01-06T03:00:00Z." };
+
+/** Seconds may be left out. Always stored in UTC with milliseconds, so that times sort as text. */
+export const instant = z
+  .union([z.iso.datetime(ISO_TIME), z.iso.datetime({ ...ISO_TIME, precision: z.TimePrecision.Minute })], {
+    error: ISO_TIME.error,
+  })
   .transform((text) => new Date(text).toISOString())
   .refine((text) => /^\d{4}-/.test(text), "That time is out of range.");
 
