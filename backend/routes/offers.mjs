@@ -1,4 +1,4 @@
-import { latitude, longitude } from "@recovery/common/schemas/fields";
+import { id, latitude, longitude, optional } from "@recovery/common/schemas/fields";
 import * as z from "zod";
 
 import { idempotencyKeyOf } from "../http/request-reading.mjs";
@@ -6,10 +6,11 @@ import { forApproved, forOperator } from "../http/route-access.mjs";
 import { idParams } from "../http/route-schemas.mjs";
 import { acceptOffer } from "../services/accept-offer.mjs";
 import { listOffers } from "../services/open-offers.mjs";
-import { readJobAs } from "../services/operator-jobs.mjs";
+import { readJobAs, readPastSpell } from "../services/operator-jobs.mjs";
 
 const inQuery = (field) => z.preprocess((text) => (text ? Number(text) : undefined), field.optional());
 const positionQuery = z.object({ lat: inQuery(latitude), lng: inQuery(longitude) });
+const jobQuery = positionQuery.extend({ assignmentId: optional(id) });
 const positionIn = ({ lat, lng }) => (lat === undefined || lng === undefined ? null : { lat, lng });
 
 export default function offerRoutes(app) {
@@ -28,10 +29,14 @@ export default function offerRoutes(app) {
 
   app.get(
     "/jobs/:id",
-    forOperator({ params: idParams, querystring: positionQuery }),
-    async ({ operator, params, query }) => ({
-      job: await readJobAs(context, { operator, jobId: params.id, position: positionIn(query) }),
-    }),
+    forOperator({ params: idParams, querystring: jobQuery }),
+    async ({ operator, params, query }) => {
+      const { assignmentId } = query;
+      const read = assignmentId ? readPastSpell : readJobAs;
+      return {
+        job: await read(context, { operator, jobId: params.id, assignmentId, position: positionIn(query) }),
+      };
+    },
   );
 
   app.post("/jobs/:id/accept", forApproved({ params: idParams }), (request) =>

@@ -19,15 +19,28 @@ function readOffer(context, { operator, job, position }) {
   return { ...offerView(job), pickupMiles, status: job.status };
 }
 
+/** The operator's latest ended spell on a job, or the one named. */
+async function findPastSpell({ db }, { operator, jobId, assignmentId }) {
+  const assignments = await assignmentsOn(db, { jobId, operatorId: operator.id });
+  const ended = assignments.find(({ id, endedAt }) => endedAt && (!assignmentId || id === assignmentId));
+  return (
+    ended && historyDetailView(ended, await readAssignmentRecords(db, { jobId, assignmentId: ended.id }))
+  );
+}
+
+export async function readPastSpell(context, { operator, jobId, assignmentId }) {
+  const spell = await findPastSpell(context, { operator, jobId, assignmentId });
+  if (!spell) throw notFound();
+  return spell;
+}
+
 /** As much of a job as the operator may see now: the whole job, their history of it, or its offer. */
 export async function readJobAs(context, { operator, jobId, position }) {
   const job = await findJob(context.db, jobId);
   if (job && isWorkingOn(operator, job)) return readWholeJob(context, job);
-
-  const assignments = await assignmentsOn(context.db, { jobId, operatorId: operator.id });
-  const ended = assignments.find(({ endedAt }) => endedAt);
-  if (!ended) return readOffer(context, { operator, job, position });
-  return historyDetailView(ended, await readAssignmentRecords(context.db, { jobId, assignmentId: ended.id }));
+  return (
+    (await findPastSpell(context, { operator, jobId })) ?? readOffer(context, { operator, job, position })
+  );
 }
 
 export async function listHistory(context, { operator, before }) {

@@ -130,6 +130,21 @@ describeOnEachDatabase("A job that ends early", (start) => {
     assert.equal((await service.readJob(job.id)).photos.length, 1);
   });
 
+  it("opens each of an operator's ended spells on one job, and nobody else's", async () => {
+    const { operator, job, write, dispatch } = await jobAt(service, "enRoute");
+    const giveBack = () => bodyOf(dispatch("reassign", { operatorId: operator.id }));
+    const first = (await bodyOf(write("problems", BREAKDOWN))).job;
+    await giveBack();
+    await bodyOf(dispatch("release", { reason: "Too far away" }));
+    const second = (await bodyOf(operator.get(`/jobs/${job.id}`))).job;
+    await giveBack();
+
+    const open = (caller, { assignmentId }) => caller.get(`/jobs/${job.id}?assignmentId=${assignmentId}`);
+    for (const spell of [first, second]) assert.deepEqual((await bodyOf(open(operator, spell))).job, spell);
+    assert.notEqual(first.assignmentId, second.assignmentId);
+    await refused(open(await service.addOperator(), first), 404, "not_found");
+  });
+
   it("needs a place to leave a loaded vehicle when cancelled, and shows it to the operator", async () => {
     const { operator, job, dispatch } = await jobAt(service, "loaded");
     assert.ok((await refused(dispatch("cancel", { reason: "Garage shut" }), 422, "invalid")).fields.dropOff);
