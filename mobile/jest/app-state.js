@@ -1,17 +1,22 @@
 import { AppState } from "react-native";
 
-const listeners = new Set();
+const listeners = { change: new Set(), focus: new Set() };
 
 export function installAppState() {
   AppState.currentState = "active";
   AppState.addEventListener = (event, listener) => {
-    if (event === "change") listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
+    listeners[event]?.add(listener);
+    return { remove: () => listeners[event]?.delete(listener) };
   };
 }
 
 /** "active", "inactive" or "background". */
 export function setAppState(state) {
   AppState.currentState = state;
-  [...listeners].forEach((listener) => listener(state));
+  [...listeners.change].forEach((listener) => listener(state));
+}
+
+/** Android only: the app was active all along, and just regains the focus. */
+export function closeNotificationShade() {
+  [...listeners.focus].forEach((listener) => listener());
 }

@@ -4,11 +4,13 @@ const real = jest.requireActual("expo-linking");
 const openURL = jest.fn();
 const canOpenURL = jest.fn();
 const openSettings = jest.fn();
+const sendIntent = jest.fn();
 
 function resetFake() {
   openURL.mockReset().mockResolvedValue(true);
   canOpenURL.mockReset().mockResolvedValue(true);
   openSettings.mockReset().mockResolvedValue();
+  sendIntent.mockReset().mockResolvedValue();
 }
 resetFake();
 
@@ -20,5 +22,6 @@ module.exports = {
   openURL,
   canOpenURL,
   openSettings,
+  sendIntent,
   resetFake,
 };

@@ -11,7 +11,11 @@ export const locationPermission = {};
 export const runningTasks = new Map();
 const watchers = new Set();
 
-const statusOf = async (kind) => ({ status: locationPermission[kind] });
+async function statusOf(kind) {
+  const { isSwitchedOn, isPrecise, [kind]: status } = locationPermission;
+  if (Platform.OS === "android") return { status, android: { accuracy: isPrecise ? "fine" : "coarse" } };
+  return { status: isSwitchedOn ? status : "denied", ios: { accuracy: isPrecise ? "full" : "reduced" } };
+}
 
 function answerPrompt(kind) {
   if (locationPermission[kind] === "undetermined") locationPermission[kind] = locationPermission.answer;
@@ -23,11 +27,14 @@ async function startTask(name, options) {
   if (Platform.OS === "android" && AppState.currentState === "background") {
     throw new Error("Couldn't start the foreground service while the app is in the background");
   }
-  runningTasks.set(name, options);
+  if (locationPermission.isSwitchedOn) runningTasks.set(name, options);
+  // Android accepts the task, but asks the system for no positions.
+  else if (Platform.OS === "ios") throw new Error("Location services are disabled");
 }
 
 export const getForegroundPermissionsAsync = () => statusOf("foreground");
 export const getBackgroundPermissionsAsync = () => statusOf("background");
+export const hasServicesEnabledAsync = async () => locationPermission.isSwitchedOn;
 export const requestForegroundPermissionsAsync = jest.fn();
 export const requestBackgroundPermissionsAsync = jest.fn();
 export const startLocationUpdatesAsync = jest.fn();
@@ -51,7 +58,13 @@ export async function reportPosition({ lat, lng, heading = -1, accuracy = 5, spe
 }
 
 export function resetFake() {
-  Object.assign(locationPermission, { foreground: "granted", background: "granted", answer: "granted" });
+  Object.assign(locationPermission, {
+    foreground: "granted",
+    background: "granted",
+    answer: "granted",
+    isSwitchedOn: true,
+    isPrecise: true,
+  });
   runningTasks.clear();
   watchers.clear();
   requestForegroundPermissionsAsync.mockReset().mockImplementation(() => answerPrompt("foreground"));

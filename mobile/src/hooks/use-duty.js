@@ -31,6 +31,7 @@ export function useDuty() {
     }
   }
 
-  const lacksLocation = foreground !== "granted" && (wasRefused || (online && foreground === "denied"));
+  const isBarred = foreground === "denied" || foreground === "switchedOff";
+  const lacksLocation = foreground !== "granted" && (wasRefused || (online && isBarred));
   return { online, wanted, setOnline, lacksLocation, openSettings };
 }

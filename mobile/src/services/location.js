@@ -47,11 +47,17 @@ export function onLocation(listener) {
 
 export const deviceLocation = {
   async readPermissions() {
-    const [foreground, background] = await Promise.all([
+    const [foreground, background, isSwitchedOn] = await Promise.all([
       Location.getForegroundPermissionsAsync(),
       Location.getBackgroundPermissionsAsync(),
+      Location.hasServicesEnabledAsync(),
     ]);
-    return { foreground: foreground.status, background: background.status };
+    return {
+      // With the phone's own switch off, Android still says "granted" and iOS says "denied".
+      foreground: isSwitchedOn ? foreground.status : "switchedOff",
+      background: background.status,
+      isApproximate: foreground.ios?.accuracy === "reduced" || foreground.android?.accuracy === "coarse",
+    };
   },
 
   requestForeground: () => Location.requestForegroundPermissionsAsync(),

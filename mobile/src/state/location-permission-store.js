@@ -2,10 +2,14 @@ import { create } from "zustand";
 
 import { locationSource } from "@/state/location-source";
 
-/** Each permission is "granted", "denied" or "undetermined", and null until it has been read. */
+/**
+ * Each permission is "granted", "denied" or "undetermined", and null until it has been read.
+ * `foreground` is "switchedOff" while location is off for the whole phone.
+ */
 export const useLocationPermissionStore = create(() => ({
   foreground: null,
   background: null,
+  isApproximate: false,
   isSimulated: false,
 }));
 

@@ -4,6 +4,7 @@ import { create } from "zustand";
 import { PushChannel } from "@/services/push-channel";
 
 import { keepInTouch } from "./keep-in-touch";
+import { restoreMapSettings } from "./map-settings-store";
 import { startSupport } from "./support-store";
 import { startTracking } from "./tracking";
 
@@ -12,6 +13,7 @@ const useRunningStore = create(() => ({ stops: null }));
 /** Starts everything that runs above the screens, once. Returns `stopApp`. */
 export function startApp() {
   if (!useRunningStore.getState().stops) {
+    restoreMapSettings();
     // With notifications refused, an open app can still be felt.
     const stopBuzzing = PushChannel.onMessage(({ shown }) => shown || Vibration.vibrate());
     useRunningStore.setState({ stops: [keepInTouch(), startTracking(), startSupport(), stopBuzzing] });

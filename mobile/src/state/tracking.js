@@ -1,15 +1,14 @@
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { create } from "zustand";
 
 import { isTrackedStatus } from "@recovery/common/rules/job-steps";
 import { POLL_MILLIS } from "@recovery/common/rules/live-events";
 import { isStale } from "@recovery/common/rules/positions";
 
-import { onLive } from "@/services/live-socket";
+import { LIVE_CONNECTED, onLive } from "@/services/live-socket";
 import { getActiveJob, subscribeToActiveJob } from "@/state/active-job-store";
 import { refreshLocationPermissions, useLocationPermissionStore } from "@/state/location-permission-store";
 import { locationSource } from "@/state/location-source";
-import { restoreMapSettings } from "@/state/map-settings-store";
 import { checkForOffers } from "@/state/offers";
 import { sendWaitingPosition, sharePosition, stopSharingPosition } from "@/state/position-sender";
 import {
@@ -45,6 +44,8 @@ function mayShare() {
 async function applyPace() {
   const { foreground } = useLocationPermissionStore.getState();
   if (useSessionStore.getState().phase === "loading" || foreground === null) return;
+  // Started now, Android's task would never report. One that is already running recovers by itself.
+  if (foreground === "switchedOff" && wantedPace()) return useTaskStore.setState({ pace: UNKNOWN });
   const pace = foreground === "granted" ? wantedPace() : null;
   if (pace === useTaskStore.getState().pace) return;
   const source = await locationSource();
@@ -107,14 +108,16 @@ async function resumeTracking() {
 /** Tracking follows the session and the job, above any screen. Returns a function that stops following. */
 export function startTracking() {
   const appState = AppState.addEventListener("change", (state) => state === "active" && resumeTracking());
+  // Android's location switch is in the notification shade, which covers the app without pausing it.
+  const shade = Platform.OS === "android" && AppState.addEventListener("focus", refreshLocationPermissions);
   const stops = [
     useSessionStore.subscribe(followSession),
     subscribeToActiveJob(followJob),
     useLocationPermissionStore.subscribe(syncTracking),
-    onLive("connect", sendWaitingPosition),
+    onLive(LIVE_CONNECTED, sendWaitingPosition),
     () => appState.remove(),
+    () => shade && shade.remove(),
   ];
-  restoreMapSettings();
   restorePosition().then(resumeTracking);
   return () => stops.forEach((stop) => stop());
 }

@@ -6,6 +6,8 @@ import Truck from "lucide-react-native/icons/truck";
 
 import { Banner } from "@/components/banner";
 import { useActiveJob } from "@/hooks/use-active-job";
+import { useLocationPermission } from "@/hooks/use-location-permission";
+import { LocationSwitchBanner } from "@/screens/frame/location-switch-banner";
 
 export function CurrentJobBanner() {
   const { job, ending } = useActiveJob();
@@ -21,6 +23,7 @@ export function CurrentJobBanner() {
 }
 
 export function LocationBanner({ online, onOpenSettings }) {
+  if (useLocationPermission().foreground === "switchedOff") return <LocationSwitchBanner />;
   return (
     <Banner
       tone="warning"

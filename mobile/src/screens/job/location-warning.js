@@ -4,6 +4,7 @@ import { isTrackedStatus } from "@recovery/common/rules/job-steps";
 
 import { Banner } from "@/components/banner";
 import { useLocationPermission } from "@/hooks/use-location-permission";
+import { LocationSwitchBanner } from "@/screens/frame/location-switch-banner";
 
 const WARNINGS = {
   foreground: {
@@ -16,18 +17,23 @@ const WARNINGS = {
     message: "Allow location all the time, so that the customer can follow you while you navigate.",
     request: "requestBackground",
   },
+  approximate: {
+    title: "Location is approximate",
+    message: "Your truck may show a mile or more out. Turn on precise location.",
+  },
 };
 
 export function LocationWarning({ job }) {
   const permission = useLocationPermission();
+  if (permission.foreground === "switchedOff") return <LocationSwitchBanner />;
   const needed = isTrackedStatus(job.status) ? ["foreground", "background"] : ["foreground"];
   const missing = needed.find((kind) => permission[kind] !== null && permission[kind] !== "granted");
-  if (!missing) return null;
+  if (!missing && !permission.isApproximate) return null;
 
-  const { title, message, request } = WARNINGS[missing];
+  const { title, message, request } = WARNINGS[missing ?? "approximate"];
   // After a refusal the system won't show its prompt again.
   const action =
-    permission[missing] === "denied"
+    !request || permission[missing] === "denied"
       ? { label: "Open settings", onPress: permission.openSettings }
       : { label: "Allow location", onPress: permission[request] };
   return <Banner tone="warning" icon={LocateOff} title={title} message={message} action={action} />;
