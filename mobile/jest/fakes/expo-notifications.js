@@ -1,6 +1,6 @@
 import { power } from "../power";
 
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { NONE: 2, HIGH: 6 };
 export const AndroidNotificationPriority = { MAX: "max" };
 export const AndroidNotificationVisibility = { PUBLIC: 1 };
 
@@ -11,6 +11,10 @@ export const shownNotifications = [];
 
 export const setNotificationHandler = jest.fn();
 export const setNotificationChannelAsync = jest.fn(async () => {});
+
+export async function getNotificationChannelAsync() {
+  return { importance: AndroidImportance[notificationPermission.isChannelBlocked ? "NONE" : "HIGH"] };
+}
 
 export async function getPermissionsAsync() {
   const { status } = notificationPermission;
@@ -29,6 +33,6 @@ export async function scheduleNotificationAsync({ content, trigger }) {
 }
 
 export function resetFake() {
-  Object.assign(notificationPermission, { status: "granted", answer: "granted" });
+  Object.assign(notificationPermission, { status: "granted", answer: "granted", isChannelBlocked: false });
   shownNotifications.length = 0;
 }

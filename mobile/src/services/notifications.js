@@ -26,10 +26,17 @@ async function ensureChannel() {
   });
 }
 
+/** Android can block job alerts alone, and still report that the app may notify. */
+async function isChannelBlocked() {
+  if (Platform.OS !== "android") return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 /** "granted", "denied" (only the phone's settings can change it) or "undetermined" (it can be asked for). */
 export async function readNotificationPermission() {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return "granted";
+  if (granted) return (await isChannelBlocked()) ? "denied" : "granted";
   return canAskAgain ? "undetermined" : "denied";
 }
 
