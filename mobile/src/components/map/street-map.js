@@ -48,14 +48,14 @@ export function StreetMap({ scene, frame, size, layers, isFollowing, onMoved }) 
       mapType={layers.satellite ? "hybrid" : "standard"}
       showsTraffic={layers.traffic}
       customMapStyle={layers.night ? NIGHT_STYLE : DAY_STYLE}
+      // The app is always dark, and a map left to follow it would have no day style.
+      userInterfaceStyle="light"
       // North stays up, as the badge's compass words assume.
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      loadingEnabled
-      loadingBackgroundColor={colours.mapLand}
-      loadingIndicatorColor={colours.cyan}
+      // No `loadingEnabled`: on Android its cover hides the pin until every tile has come.
       onMapReady={() => setIsReady(true)}
       onRegionChangeStart={noticeGesture}
       onRegionChangeComplete={noticeGesture}

@@ -98,6 +98,8 @@ describe("with a Google key", () => {
     for (const layer of ["Satellite", "Traffic", "Night style"]) await tap(layer, "switch");
 
     expect(googleMap().props).toMatchObject({ mapType: "hybrid", showsTraffic: false, customMapStyle: [] });
+    expect(googleMap().props.userInterfaceStyle).toBe("light");
+    expect(googleMap().props.loadingEnabled).toBeUndefined();
     for (const name of ["Call customer", "Text customer", "Navigate", "Arrived"]) await findButton(name);
   });
 
