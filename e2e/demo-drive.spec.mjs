@@ -52,6 +52,6 @@ test("the real service has no simulated drive and no sample photos", async ({ se
   await page.evaluate(removeCamera);
   await button(page, "Load photos").click();
   await button(page, "Add photo: Front").click();
-  await expect(button(page, "Choose a photo")).toBeVisible();
+  await expect(button(page, "Use the camera app")).toBeVisible();
   await expect(button(page, "Use a sample photo")).toBeHidden();
 });

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 export const CommonResolutions = { QHD_4_3: { width: 1920, height: 2560 } };
 
-/** The phone's camera: its `permission`, the `answer` to the prompt, and whether it `hasTorch`. */
+/** The phone's camera: its `permission`, the `answer` to the prompt, and whether it `hasTorch` or `isBroken`. */
 export const cameraHardware = {};
 export const capturePhotoToFile = jest.fn();
 
@@ -25,7 +25,9 @@ export const useCameraDevice = (position) => ({ position, hasTorch: cameraHardwa
 export const usePhotoOutput = (options) => ({ options, capturePhotoToFile });
 
 export function Camera(props) {
-  const announceStarted = useEffectEvent(() => props.onStarted());
+  const announceStarted = useEffectEvent(() =>
+    cameraHardware.isBroken ? props.onError(new Error("No session")) : props.onStarted(),
+  );
   useEffect(() => {
     if (props.isActive) announceStarted();
   }, [props.isActive]);
@@ -33,7 +35,12 @@ export function Camera(props) {
 }
 
 export function resetFake() {
-  Object.assign(cameraHardware, { permission: "not-determined", answer: "authorized", hasTorch: true });
+  Object.assign(cameraHardware, {
+    permission: "not-determined",
+    answer: "authorized",
+    hasTorch: true,
+    isBroken: false,
+  });
   // Like the library, this gives a bare path with no file:// in front.
   capturePhotoToFile.mockReset().mockImplementation(async () => ({
     filePath: `/cache/shot-${capturePhotoToFile.mock.calls.length}.jpg`,

@@ -4,14 +4,20 @@ import { Platform, ScrollView, StyleSheet } from "react-native";
 import { Button } from "@/components/button";
 import { StateView } from "@/components/state-view";
 import { colours, space } from "@/design/theme";
-import { pickPhoto } from "@/services/photo-library";
+import { shootWithCameraApp } from "@/services/camera-app";
 import { openSystemSettings } from "@/services/system-settings";
 import { showToast } from "@/state/toast-store";
 
-/** A job can't be finished without photos, so a camera that won't start always leaves another way. */
+/**
+ * A job can't be finished without photos, so a camera that won't start leaves another way. It is never the
+ * library, since each photo is recorded as taken here and now.
+ */
 export function NoCamera({ isRefused, onRetry, onPicked }) {
-  async function chooseFromLibrary() {
-    const uri = await pickPhoto().catch(() => showToast("That photo can't be opened. Choose another."));
+  // On a phone, the camera app needs the same permission.
+  const needsSettings = isRefused && Platform.OS !== "web";
+
+  async function openCameraApp() {
+    const uri = await shootWithCameraApp().catch(() => showToast("That won't open either. Call support."));
     if (uri) onPicked(uri);
   }
 
@@ -21,14 +27,16 @@ export function NoCamera({ isRefused, onRetry, onPicked }) {
         tone="warning"
         icon={CameraOff}
         title={isRefused ? "The camera isn't allowed" : "The camera won't start"}
-        message={isRefused ? "Allow it in settings, or choose a photo." : "Try again, or choose a photo."}
+        message={isRefused ? "Allow it in settings to take photos." : "Try again, or use the camera app."}
       />
-      {isRefused && Platform.OS !== "web" ? (
+      {needsSettings ? (
         <Button variant="secondary" label="Open settings" onPress={openSystemSettings} />
       ) : (
-        <Button variant="secondary" label="Try again" onPress={onRetry} />
+        <>
+          <Button variant="secondary" label="Try again" onPress={onRetry} />
+          <Button variant="secondary" label="Use the camera app" onPress={openCameraApp} />
+        </>
       )}
-      <Button variant="secondary" label="Choose a photo" onPress={chooseFromLibrary} />
     </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { launchImageLibraryAsync } from "expo-image-picker";
+import { launchCameraAsync } from "expo-image-picker";
 
 import { getActiveJob } from "@/state/active-job-store";
 
@@ -90,18 +90,21 @@ test("a shot that fails says so, and the next one works", async () => {
   await untilJobIs(backend, job, uploaded(1));
 });
 
-test("with the camera refused, the job can still be done from the photo library", async () => {
+test("a refused camera leads to settings alone, since a library photo would pass as just taken", async () => {
   cameraHardware.answer = "denied";
-  launchImageLibraryAsync.mockResolvedValueOnce({
-    canceled: false,
-    assets: [{ uri: "file:///library/1.jpg" }],
-  });
   await tap("Add photo: Front");
   await findButton("Open settings");
+  expect(screen.queryByRole("button", { name: /Choose a photo|camera app/ })).toBeNull();
+});
 
-  await tap("Choose a photo");
+test("when the camera won't start, the phone's camera app takes the photo", async () => {
+  cameraHardware.isBroken = true;
+  await tap("Add photo: Front");
+  await tap("Use the camera app");
   await tap("Use photo");
+
   await untilJobIs(backend, job, uploaded(1));
+  expect(launchCameraAsync).toHaveBeenCalledTimes(1);
 });
 
 test("a photo that the server refuses is shown for retaking", async () => {
