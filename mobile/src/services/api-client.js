@@ -21,9 +21,9 @@ function lockedPhone() {
   throw new ApiError({ code: "phone_locked", message: "Unlock your phone and try again." });
 }
 
-/** Resolves to `{ status, data, headers }`. Options are axios's, and `idempotencyKey`. */
-export async function sendRequest(method, path, { idempotencyKey, headers, ...options } = {}) {
-  const token = await readToken().catch(lockedPhone);
+/** Resolves to `{ status, data, headers }`. Options are axios's, `idempotencyKey`, and another `asToken`. */
+export async function sendRequest(method, path, { idempotencyKey, asToken, headers, ...options } = {}) {
+  const token = asToken ?? (await readToken().catch(lockedPhone));
   const noteSilence = watchForSilence();
   const sentAt = Date.now();
   const reply = await http

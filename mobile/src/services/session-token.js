@@ -1,6 +1,8 @@
 import { create } from "zustand";
 
-import { tokenVault } from "./token-vault";
+import { vaultFor } from "./token-vault";
+
+const tokenVault = vaultFor("token");
 
 /** `token` is undefined until the vault has been read, and null when signed out. */
 export const useTokenStore = create(() => ({ token: undefined }));

@@ -1,11 +1,14 @@
 import * as SecureStore from "expo-secure-store";
 
-const KEY = "recovery.token";
+const PREFIX = "recovery.";
 // The default can't be read on a locked iPhone, where the location task still has to send.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
 
-export const tokenVault = {
-  read: () => SecureStore.getItemAsync(KEY, OPTIONS),
-  write: (token) => SecureStore.setItemAsync(KEY, token, OPTIONS),
-  remove: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
-};
+/** One secret string. `read` resolves to null when there is none, and rejects while the vault is locked. */
+export function vaultFor(name) {
+  return {
+    read: () => SecureStore.getItemAsync(PREFIX + name, OPTIONS),
+    write: (secret) => SecureStore.setItemAsync(PREFIX + name, secret, OPTIONS),
+    remove: () => SecureStore.deleteItemAsync(PREFIX + name, OPTIONS),
+  };
+}

@@ -1,9 +1,9 @@
 import { readStored, removeStored, writeStored } from "./storage";
 
-const KEY = "token";
-
-export const tokenVault = {
-  read: () => readStored(KEY),
-  write: (token) => writeStored(KEY, token),
-  remove: () => removeStored(KEY),
-};
+export function vaultFor(name) {
+  return {
+    read: () => readStored(name),
+    write: (secret) => writeStored(name, secret),
+    remove: () => removeStored(name),
+  };
+}

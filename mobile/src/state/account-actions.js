@@ -1,17 +1,24 @@
 import { api } from "@/services/api-client";
 
 import { setOperator, signOut, startSession } from "./session-store";
+import { sendOwedSignOuts } from "./sign-outs";
+
+async function enter(path, body) {
+  // Sent afterwards, an earlier sign-out would put this operator offline again.
+  await sendOwedSignOuts();
+  await startSession(await api.post(path, body));
+}
 
 export async function signIn(credentials) {
-  await startSession(await api.post("/auth/login", credentials));
+  await enter("/auth/login", credentials);
 }
 
 export async function signUp(details) {
-  await startSession(await api.post("/auth/signup", details));
+  await enter("/auth/signup", details);
 }
 
 export async function resetPassword(reset) {
-  await startSession(await api.post("/auth/reset", reset));
+  await enter("/auth/reset", reset);
 }
 
 export async function changeAccount(changes) {

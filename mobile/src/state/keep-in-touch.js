@@ -14,6 +14,7 @@ import { readPushPermission } from "./push-permission";
 import { queryClient } from "./query-client";
 import { runQueue } from "./queue";
 import { refreshAccount, restoreSession, useSessionStore } from "./session-store";
+import { sendOwedSignOuts } from "./sign-outs";
 import { getWork } from "./work-store";
 
 const POLLS_PER_IDLE_ACCOUNT_CHECK = 6;
@@ -32,6 +33,7 @@ function isIdleAndLive() {
 
 function poll({ withAccount = true } = {}) {
   followToken();
+  sendOwedSignOuts();
   if (isSignedIn()) {
     runQueue();
     if (withAccount) refreshAccount();

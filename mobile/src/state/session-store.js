@@ -1,4 +1,3 @@
-import { SECOND } from "@recovery/common/rules/time-spans";
 import { create } from "zustand";
 
 import { api, whenSessionEnds } from "@/services/api-client";
@@ -9,12 +8,13 @@ import { readStored, removeStored, writeStored } from "@/services/storage";
 
 import { outdateReads, reconcileJob, watchFreshness } from "./job-sync";
 import { queryClient } from "./query-client";
+import { endOnServer } from "./sign-outs";
 import { singleFlight } from "./single-flight";
+import { showToast } from "./toast-store";
 import { withoutCustomer } from "./work-changes";
 import { closeWork, getWork, openWork } from "./work-store";
 
 const OPERATOR_KEY = "operator";
-const SIGN_OUT_WAIT = 3 * SECOND;
 const STALE_READ_TRIES = 3;
 
 /** `wasExpired` is true when the server, not the operator, ended the last session. */
@@ -74,10 +74,17 @@ whenSessionEnds(async () => {
   if (session().phase === "signedIn") await endSession({ keepWork: withoutCustomer, wasExpired: true });
 });
 
+async function tellServerOfSignOut() {
+  const isTold = await readToken()
+    .then((token) => !token || endOnServer(token))
+    .catch(() => false);
+  if (!isTold) showToast("Dispatch will be told that you signed out when this app next has a signal.");
+}
+
 /** Unsent work waits for this operator's next sign-in, unless `erase` says that the account is gone. */
 export async function signOut({ erase = false } = {}) {
   if (erase) await Promise.all(getWork().photos.map(({ uri }) => discardPhoto(uri)));
-  else await api.post("/auth/logout", {}, { timeout: SIGN_OUT_WAIT }).catch(() => {});
+  else await tellServerOfSignOut();
   await endSession({ keepWork: erase ? () => null : withoutCustomer, wasExpired: false });
 }
 

@@ -3,6 +3,7 @@ import { MINUTE, SECOND, toMillis } from "@recovery/common/rules/time-spans";
 import { standInOperator } from "@/mock/stand-in-operators";
 import { api } from "@/services/api-client";
 import { serverNow } from "@/services/server-clock";
+import { signIn } from "@/state/account-actions";
 import { getActiveJob } from "@/state/active-job-store";
 import { takeStep } from "@/state/job-actions";
 import { queryClient } from "@/state/query-client";
@@ -13,7 +14,7 @@ import { bodyOf, withBackend } from "../../../jest/backend";
 import { files } from "../../../jest/fakes/expo-file-system";
 import { AFTER_FIRST_UNLOCK, keychain } from "../../../jest/fakes/expo-secure-store";
 import { allowSocket, dropRequest, holdReply, intercept, network, requestsTo } from "../../../jest/network";
-import { coldStart, eventually, setSignal, signInAs } from "../../../jest/phone";
+import { coldStart, eventually, killApp, setSignal, signInAs } from "../../../jest/phone";
 import { acceptNewJob, everythingOnDisk, flushQueue, startShift, takePhotos } from "../../../jest/shift";
 
 const backend = withBackend();
@@ -149,6 +150,51 @@ test("signing out ends the server's session and empties the cache and the vault"
   expect(queryClient.getQueryData(["earnings"])).toBeUndefined();
   expect(keychain.items.size).toBe(0);
   expect((await operator.get("/me")).status).toBe(401);
+});
+
+describe("signing out with no signal", () => {
+  async function signOutUnheard() {
+    const operator = await startShift(backend);
+    setSignal(false);
+    await signOut();
+    expect(session().phase).toBe("signedOut");
+    return operator;
+  }
+
+  test("ends the session and goes offline once there is signal, even after a restart", async () => {
+    const operator = await signOutUnheard();
+    await coldStart();
+    expect((await bodyOf(operator.get("/me"))).operator.online).toBe(true);
+
+    setSignal(true);
+    await eventually(() => expect(keychain.items.size).toBe(0));
+    expect((await operator.get("/me")).status).toBe(401);
+    const { email, password } = operator;
+    expect((await api.post("/auth/login", { email, password })).operator.online).toBe(false);
+  });
+
+  test("reaches the server before the next sign-in does", async () => {
+    const { email, password } = await signOutUnheard();
+    await killApp();
+    setSignal(true);
+    network.requests = [];
+    await signIn({ email, password });
+
+    expect(requestsTo(/auth/).map(({ path }) => path)).toEqual(["/auth/logout", "/auth/login"]);
+  });
+
+  test("leaves a later session alone when the old one has already ended", async () => {
+    const operator = await signOutUnheard();
+    await killApp();
+    await bodyOf(operator.post("/auth/logout"));
+    setSignal(true);
+    await signInAs(await backend.addOperator());
+    await coldStart();
+
+    await eventually(() => expect(keychain.items.size).toBe(1));
+    expect(requestsTo(/logout/).at(-1).status).toBe(401);
+    expect(session().phase).toBe("signedIn");
+  });
 });
 
 test("erasing leaves nothing of the operator on the phone", async () => {

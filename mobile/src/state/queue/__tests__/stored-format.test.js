@@ -1,6 +1,6 @@
 // stored-format-1.json is a phone's storage as the first release wrote it, mid-job with no signal.
 // Never regenerate it: every later release has to open it.
-import { tokenVault } from "@/services/token-vault";
+import { vaultFor } from "@/services/token-vault";
 import { getActiveJob } from "@/state/active-job-store";
 import { useSessionStore } from "@/state/session-store";
 import { getWork } from "@/state/work-store";
@@ -23,7 +23,7 @@ async function installStorage({ token, operatorId = storedOperator.id, jobId = s
   const live = (text) => text.replaceAll(storedOperator.id, operatorId).replaceAll(storedWork.job.id, jobId);
   for (const [key, value] of Object.entries(formatOne)) stored.set(live(key), live(JSON.stringify(value)));
   for (const { uri } of storedWork.photos) files.set(live(uri), GREY_PIXEL);
-  await tokenVault.write(token);
+  await vaultFor("token").write(token);
 }
 
 test("a queue stored by the first release opens whole, and all of it reaches the server", async () => {
