@@ -1,10 +1,13 @@
 import { useMemo } from "react";
 
+import { setAsideOf } from "@/state/queue";
+import { useStallStore } from "@/state/queue/stalls";
 import { useWorkStore } from "@/state/work-store";
 
 /** What has yet to reach the server. `uploadProgress` is a fraction while a photo is leaving, otherwise null. */
 export function useQueue() {
   const { work, upload } = useWorkStore();
+  const restsUntil = useStallStore((stalls) => stalls.restsUntil);
   return useMemo(
     () => ({
       // A photo counts once, under photos, though its record is a write too.
@@ -12,8 +15,8 @@ export function useQueue() {
       waitingPhotos: work.photos.filter(({ state }) => state === "queued").length,
       uploadProgress: upload?.progress ?? null,
       waitingSupport: work.supportCalls.map(({ body: { kind, at } }) => ({ kind, at })),
-      setAside: work.setAside,
+      setAside: setAsideOf(work, restsUntil),
     }),
-    [work, upload],
+    [work, upload, restsUntil],
   );
 }

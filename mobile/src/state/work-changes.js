@@ -6,7 +6,7 @@ export function isClosingWrite({ kind, body }) {
   return (kind === "step" && body.status === "delivered") || (kind === "problem" && body.handBack);
 }
 
-export function isClosing(work, jobId) {
+function isClosing(work, jobId) {
   return work.writes.some((write) => write.jobId === jobId && isClosingWrite(write));
 }
 

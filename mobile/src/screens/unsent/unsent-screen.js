@@ -3,6 +3,7 @@ import { formatUkTime } from "@recovery/common/rules/uk-time";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 
 import { Banner } from "@/components/banner";
+import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { DetailRow } from "@/components/detail-row";
 import { ProgressBar } from "@/components/progress-bar";
@@ -11,9 +12,30 @@ import { Type } from "@/components/type";
 import { useQueue } from "@/hooks/use-queue";
 import { useHasSignal } from "@/hooks/use-signal";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { dismissSetAside } from "@/state/queue";
+import { dismissSetAside, giveUpStalled, retryStalled } from "@/state/queue";
 
 const SUPPORT_LABELS = { call: "Note of your support call", callback: "Call-back request" };
+
+function SetAsideEntry({ id, label, message, isStalled }) {
+  if (!isStalled)
+    return <Banner tone="danger" title={label} message={message} onDismiss={() => dismissSetAside(id)} />;
+  return (
+    <>
+      <Banner
+        tone="warning"
+        title={label}
+        message={message}
+        action={{ label: "Try now", onPress: () => retryStalled(id) }}
+      />
+      <Button
+        variant="quiet"
+        label="Stop trying"
+        accessibilityLabel={`Stop trying: ${label}`}
+        onPress={() => giveUpStalled(id)}
+      />
+    </>
+  );
+}
 
 export function UnsentScreen() {
   const { waitingWrites, waitingPhotos, uploadProgress, waitingSupport, setAside } = useQueue();
@@ -24,16 +46,10 @@ export function UnsentScreen() {
       {setAside.length ? (
         <Card title="Set aside">
           <Type variant="small" tone="soft">
-            Dispatch's system refused these, so they won't be tried again. Call support if one matters.
+            Dispatch's system hasn't taken these. Call support if one matters.
           </Type>
-          {setAside.map(({ id, label, message }) => (
-            <Banner
-              key={id}
-              tone="danger"
-              title={label}
-              message={message}
-              onDismiss={() => dismissSetAside(id)}
-            />
+          {setAside.map((entry) => (
+            <SetAsideEntry key={entry.id} {...entry} />
           ))}
         </Card>
       ) : null}

@@ -4,8 +4,12 @@ import { serverInstant } from "@/services/server-clock";
 import { tidyPhotos } from "../job-sync";
 import { getWorkOwner, noteInWork } from "../work-store";
 import { photoLane } from "./photo-lane";
+import { endRest } from "./stalls";
 import { supportLane } from "./support-lane";
 import { writeLane } from "./write-lane";
+
+const LANES = [supportLane, writeLane, photoLane];
+const STALLED = "Dispatch's system keeps failing on this. It is kept, and tried again every five minutes.";
 
 /** Sends whatever is waiting. Resolves when each lane is empty or stuck, and never rejects. */
 export async function runQueue() {
@@ -22,6 +26,23 @@ export async function queueSupportCall(body) {
     return isRepeat ? work : { ...work, supportCalls: [...work.supportCalls, request] };
   });
   supportLane.flush();
+}
+
+/** What the server has refused, and with `isStalled` what it keeps failing on. */
+export function setAsideOf(work, restsUntil) {
+  const stalled = LANES.flatMap((lane) => lane.entriesOf(work)).filter(({ id }) => id in restsUntil);
+  return [...stalled.map((entry) => ({ ...entry, message: STALLED, isStalled: true })), ...work.setAside];
+}
+
+export async function retryStalled(id) {
+  endRest(id);
+  await Promise.all(LANES.map((lane) => lane.flush()));
+}
+
+/** The item stays in view as a refused one, with its photo if it has one. */
+export async function giveUpStalled(id) {
+  await Promise.all(LANES.map((lane) => lane.giveUp(id)));
+  await runQueue();
 }
 
 export async function dismissSetAside(id) {

@@ -5,7 +5,7 @@ import { isShelved } from "@/services/photo-shelf";
 
 import { applyNews } from "../job-sync";
 import { getWorkOwner, noteInWork, useWorkStore } from "../work-store";
-import { createLane, isRefusal } from "./lane";
+import { createLane } from "./lane";
 
 const LOST = { status: 410, code: "photo_lost", message: "The photo is no longer on this phone." };
 
@@ -25,16 +25,14 @@ function withPhoto(work, { uploadId }, changes) {
   return { ...work, photos };
 }
 
+const entryOf = ({ uploadId, jobId, reference }) => ({
+  id: uploadId,
+  jobId,
+  label: `Photo, job ${reference}`,
+});
+
 function withRefusal(work, photo, { message }) {
-  const { id: photoId, uploadId, jobId, reference } = photo;
-  const entry = {
-    id: uploadId,
-    jobId,
-    label: `Photo, job ${reference}`,
-    message,
-    photoId,
-    heldPhotoId: photoId,
-  };
+  const entry = { ...entryOf(photo), message, photoId: photo.id, heldPhotoId: photo.id };
   return { ...withPhoto(work, photo, { state: "failed" }), setAside: [...work.setAside, entry] };
 }
 
@@ -69,19 +67,15 @@ async function attach(photo, owner) {
   );
 }
 
-async function send(photo, owner) {
-  try {
-    await (photo.mediaUrl ? attach(photo, owner) : upload(photo, owner));
-  } catch (error) {
-    if (!isRefusal(error)) throw error;
-    await noteInWork(owner, (work) => withRefusal(work, photo, error));
-  }
+/** Photos whose records the write lane has sent. */
+function waiting({ photos, writes }) {
+  const lacksRecord = ({ id }) => writes.some(({ kind, body }) => kind === "photo" && body.id === id);
+  return photos.filter((photo) => photo.state === "queued" && !lacksRecord(photo));
 }
 
-/** The oldest waiting photo, once the write lane has sent its record. */
-function next({ photos, writes }) {
-  const photo = photos.find(({ state }) => state === "queued");
-  return writes.some(({ kind, body }) => kind === "photo" && body.id === photo?.id) ? undefined : photo;
-}
-
-export const photoLane = createLane({ next, send });
+export const photoLane = createLane({
+  waiting,
+  send: (photo, owner) => (photo.mediaUrl ? attach(photo, owner) : upload(photo, owner)),
+  refuse: (photo, owner, error) => noteInWork(owner, (work) => withRefusal(work, photo, error)),
+  entryOf,
+});

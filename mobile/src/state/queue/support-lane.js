@@ -3,24 +3,28 @@ import { api } from "@/services/api-client";
 
 import { queryClient } from "../query-client";
 import { noteInWork } from "../work-store";
-import { createLane, isRefusal } from "./lane";
+import { createLane } from "./lane";
 
-async function send({ id, body }, owner) {
-  const refused = [];
-  try {
-    await api.post("/support/calls", body, { idempotencyKey: id });
-    // First, so that the request shows as received the moment that it stops showing as waiting.
-    await queryClient.invalidateQueries({ queryKey: ["support-calls"] });
-  } catch (error) {
-    if (!isRefusal(error)) throw error;
-    const label = body.kind === "callback" ? "Request for a call back" : "Note of your call to support";
-    refused.push({ id, jobId: body.jobId ?? null, label, message: error.message });
-  }
-  await noteInWork(owner, (work) => ({
-    ...work,
-    supportCalls: work.supportCalls.filter((waiting) => waiting.id !== id),
-    setAside: [...work.setAside, ...refused],
+const LABELS = { callback: "Request for a call back", call: "Note of your call to support" };
+
+const entryOf = ({ id, body }) => ({ id, jobId: body.jobId ?? null, label: LABELS[body.kind] });
+
+function withoutCall(work, call) {
+  return { ...work, supportCalls: work.supportCalls.filter(({ id }) => id !== call.id) };
+}
+
+async function send(call, owner) {
+  await api.post("/support/calls", call.body, { idempotencyKey: call.id });
+  // First, so that the request shows as received the moment that it stops showing as waiting.
+  await queryClient.invalidateQueries({ queryKey: ["support-calls"] });
+  await noteInWork(owner, (work) => withoutCall(work, call));
+}
+
+function refuse(call, owner, { message }) {
+  return noteInWork(owner, (work) => ({
+    ...withoutCall(work, call),
+    setAside: [...work.setAside, { ...entryOf(call), message }],
   }));
 }
 
-export const supportLane = createLane({ next: (work) => work.supportCalls[0], send });
+export const supportLane = createLane({ waiting: (work) => work.supportCalls, send, refuse, entryOf });

@@ -7,7 +7,7 @@ import { applyNews, outdateReads } from "../job-sync";
 import { refreshQueriesAfterJob } from "../query-client";
 import { refreshAccount } from "../session-store";
 import { isClosingWrite, withEndingCorrected, withJob, withNotices } from "../work-changes";
-import { createLane, isRefusal } from "./lane";
+import { createLane } from "./lane";
 import { photoLane, withPhotoRecord } from "./photo-lane";
 
 const ROUTES = { step: "status", photo: "photos", problem: "problems", contact: "contacts" };
@@ -27,12 +27,12 @@ function withSuccess(work, write, { job, photo }) {
   return isActiveStatus(job?.status) && rest.job?.id === job.id ? withJob(rest, job) : rest;
 }
 
+function entryOf({ id, jobId, kind, body, reference }) {
+  return { id, jobId, label: `${LABELS[kind](body)}, job ${reference}` };
+}
+
 function withSetAside(work, write, message, extra) {
-  const label = `${LABELS[write.kind](write.body)}, job ${write.reference}`;
-  return {
-    ...work,
-    setAside: [...work.setAside, { id: write.id, jobId: write.jobId, label, message, ...extra }],
-  };
+  return { ...work, setAside: [...work.setAside, { ...entryOf(write), message, ...extra }] };
 }
 
 /** The ending that the phone showed was premature, so the server is asked how the job really stands. */
@@ -76,20 +76,30 @@ function withRefusal(work, write, error) {
   return withSetAside(rest, write, error.message);
 }
 
-async function send(write, owner) {
-  const path = `/jobs/${write.jobId}/${ROUTES[write.kind]}`;
-  const { reply, refusal } = await api.post(path, write.body, { idempotencyKey: write.id }).then(
-    (reply) => ({ reply }),
-    (error) => (isRefusal(error) ? { refusal: error } : Promise.reject(error)),
-  );
+async function settle(write, owner, edit) {
   outdateReads();
-  await applyNews(owner, (work) =>
-    refusal ? withRefusal(work, write, refusal) : withSuccess(work, write, reply),
-  );
-
+  await applyNews(owner, edit);
   if (write.kind === "photo") photoLane.nudge();
   if (isClosingWrite(write)) refreshQueriesAfterJob();
-  if (refusal) await refreshAccount();
 }
 
-export const writeLane = createLane({ next: (work) => work.writes[0], send });
+async function send(write, owner) {
+  const path = `/jobs/${write.jobId}/${ROUTES[write.kind]}`;
+  const reply = await api.post(path, write.body, { idempotencyKey: write.id });
+  await settle(write, owner, (work) => withSuccess(work, write, reply));
+}
+
+async function refuse(write, owner, error) {
+  await settle(write, owner, (work) => withRefusal(work, write, error));
+  await refreshAccount();
+}
+
+/** Sent ahead of an earlier step or photo, a step would be refused, and a hand-back would misplace the vehicle. */
+function needs(write, earlier) {
+  if (write.jobId !== earlier.jobId) return false;
+  if (earlier.kind === "step") return write.kind === "step" || isClosingWrite(write);
+  if (earlier.kind !== "photo") return false;
+  return earlier.body.stage === "problem" ? write.body.photoId === earlier.body.id : write.kind === "step";
+}
+
+export const writeLane = createLane({ waiting: (work) => work.writes, send, refuse, entryOf, needs });
