@@ -1,8 +1,18 @@
 @font-face {
   font-family: Inter;
-  font-weight: 100 900;
+  font-weight: 500 800;
   font-display: swap;
-  src: url("@fontsource-variable/inter/files/inter-latin-wght-normal.woff2") format("woff2");
+  unicode-range: U+20-7E, U+A3, U+B7, U+2026;
+  src: url("@fonts/inter-everyday.woff2") format("woff2");
+}
+
+/* Fetched only by a page with an accent, a dash or a curly quote on it. */
+@font-face {
+  font-family: Inter;
+  font-weight: 500 800;
+  font-display: swap;
+  unicode-range: U+C0-FF, U+2013-201D;
+  src: url("@fonts/inter-accents.woff2") format("woff2");
 }
 
 *,
