@@ -75,6 +75,32 @@ test("the page catches up by itself after a loss of signal", async ({ service, o
   await expect(button(page, "I'm with the vehicle")).toBeHidden();
 });
 
+test("a download lost to a poor signal costs only the map", async ({ service, openWindow }) => {
+  const [job, operator] = await Promise.all([service.addJob(), service.addOperator()]);
+  const page = await openWindow("about:blank");
+  await page.route(/assets\/(leaflet-map|live-socket)/, (route) => route.abort());
+  await page.goto(job.trackingUrl);
+  await expect(page.getByText("The map didn't load")).toBeVisible();
+  await runJobTo(operator, job, "enRoute");
+  await expect(heading(page)).toHaveText("Your truck is on its way");
+
+  await page.unrouteAll();
+  await button(page, "Reload the page").click();
+  await expect(page.getByText("Natural Earth")).toBeVisible();
+});
+
+test("close up, the drawn map has a scale in yards and names the nearest town", async ({
+  service,
+  openWindow,
+}) => {
+  const [job, operator] = await Promise.all([service.addJob(), service.addOperator()]);
+  await runJobTo(operator, job, "enRoute");
+  await bodyOf(operator.post("/location", milesNorthOf(pickupOf(job), 0.1)));
+  const map = (await openWindow(job.trackingUrl)).getByRole("group", { name: "Map" });
+  await expect(map.locator(".map-scale")).toHaveText(/^\d+ yd$/);
+  await expect(map).toContainText("Near Radyr");
+});
+
 test("the status and code are readable before any script, and users' text stays text", async ({
   service,
   openWindow,

@@ -1,54 +1,45 @@
-import { divIcon, layerGroup, marker, polygon } from "leaflet";
-import { useEffect } from "react";
+import { divIcon, gridLayer, layerGroup, marker, polygon } from "leaflet";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useMap } from "react-leaflet";
-import { coast, towns } from "virtual:map-base";
+import { coast } from "virtual:map-base";
 
 import { escapeHtml } from "./escape-html";
+import { townLabels } from "./town-labels";
 
 const CREDIT = "Natural Earth, GeoNames (CC BY 4.0)";
-const LABEL_ROOM = { x: 130, y: 48 };
 
-/** The biggest towns in view whose names don't crowd each other. */
-function townsToName(map) {
-  const view = map.getBounds();
-  const named = [];
-  for (const [name, lat, lng] of towns) {
-    if (!view.contains([lat, lng])) continue;
-    const { x, y } = map.project([lat, lng]);
-    const isCrowded = named.some(
-      (other) => Math.abs(other.x - x) < LABEL_ROOM.x && Math.abs(other.y - y) < LABEL_ROOM.y,
-    );
-    if (!isCrowded) named.push({ name, lat, lng, x, y });
-  }
-  return named;
-}
-
-/** A coast and town names, for a service with no street map. It needs no other host. */
-export function DrawnBase() {
+/** A coast, a grid and town names, for a service with no street map. It needs no other host. */
+export function DrawnBase({ markers }) {
   const map = useMap();
+  const [names] = useState(() => layerGroup());
+
+  const nameTowns = useEffectEvent(() => {
+    names.clearLayers();
+    for (const { text, point, isSignpost } of townLabels(map, markers)) {
+      const icon = divIcon({
+        className: isSignpost ? "map-signpost" : "map-town",
+        iconSize: [6, 6],
+        html: `<span aria-hidden="true">${escapeHtml(text)}</span>`,
+      });
+      names.addLayer(marker(point, { icon, interactive: false, keyboard: false, zIndexOffset: -1000 }));
+    }
+  });
+
   useEffect(() => {
     const outlines = coast.map((ring) => [ring]);
-    const land = polygon(outlines, { className: "map-land", interactive: false, attribution: CREDIT }).addTo(
-      map,
-    );
-    const names = layerGroup().addTo(map);
-    function nameTowns() {
-      names.clearLayers();
-      for (const { name, lat, lng } of townsToName(map)) {
-        const html = `<span aria-hidden="true">${escapeHtml(name)}</span>`;
-        const icon = divIcon({ className: "map-town", iconSize: [6, 6], html });
-        names.addLayer(
-          marker([lat, lng], { icon, interactive: false, keyboard: false, zIndexOffset: -1000 }),
-        );
-      }
-    }
-    nameTowns();
-    map.on("moveend", nameTowns);
+    const base = layerGroup([
+      polygon(outlines, { className: "map-land", interactive: false, attribution: CREDIT }),
+      // Fixed to the ground, so that movement shows where there is nothing else to see.
+      gridLayer({ className: "map-grid", pane: "shadowPane" }),
+      names,
+    ]).addTo(map);
+    const onMoved = () => nameTowns();
+    onMoved();
+    map.on("moveend", onMoved);
     return () => {
-      map.off("moveend", nameTowns);
-      land.remove();
-      names.remove();
+      map.off("moveend", onMoved);
+      base.remove();
     };
-  }, [map]);
+  }, [map, names]);
   return null;
 }

@@ -21,13 +21,15 @@
   position: absolute;
   inset: 0;
   display: grid;
-  place-items: center;
+  place-content: center;
+  justify-items: center;
+  gap: var(--space-xs);
 }
 
 .job-map-recentre {
   position: absolute;
   right: var(--space-xs);
-  bottom: var(--space-xl);
+  bottom: var(--tap-control);
   z-index: 1000;
   border-radius: var(--radius-sm);
   background: var(--colour-panel);
@@ -49,20 +51,29 @@
   line-height: var(--tap-control);
 }
 
-.job-map .leaflet-container :is(.leaflet-control-attribution, .leaflet-control-scale-line) {
-  border-color: var(--colour-text-muted);
+.job-map .leaflet-container :is(.leaflet-control-attribution, .map-scale) {
   background: var(--colour-ground);
   color: var(--colour-text-soft);
   font-size: 11px;
-  text-shadow: none;
 }
 
 .job-map .leaflet-container .leaflet-control-attribution {
   padding-right: var(--space-md);
 }
 
-.job-map .leaflet-container .leaflet-control-scale {
-  margin: 0 0 var(--space-sm) var(--space-sm);
+.job-map .leaflet-container .map-scale {
+  margin: 0 0 var(--space-lg) var(--space-sm);
+  border: solid var(--colour-text-muted);
+  border-width: 0 1px 2px;
+  text-align: center;
+  white-space: nowrap;
+}
+
+.map-grid .leaflet-tile {
+  --line: color-mix(in srgb, var(--colour-map-road) 35%, transparent) 1px, transparent 0;
+
+  background-image: linear-gradient(var(--line)), linear-gradient(to right, var(--line));
+  background-size: 25% 25%;
 }
 
 .map-land {
@@ -77,13 +88,23 @@
   background: var(--colour-map-main-road);
 }
 
-.map-town span {
+:is(.map-town, .map-signpost) span {
   position: absolute;
-  top: -7px;
-  left: 10px;
   color: var(--colour-text-muted);
   font-size: 13px;
+}
+
+.map-town span {
+  top: -7px;
+  left: 10px;
   white-space: nowrap;
+}
+
+.map-signpost span {
+  bottom: 48px;
+  left: var(--space-md);
+  width: 80px;
+  line-height: 1.25;
 }
 
 .map-marker svg {

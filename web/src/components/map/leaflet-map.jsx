@@ -1,42 +1,49 @@
 import "leaflet/dist/leaflet.css";
 
 import { UK_BOUNDS } from "@recovery/common/rules/distance";
-import { lazy, Suspense } from "react";
-import { AttributionControl, MapContainer, ScaleControl, TileLayer, useMapEvent } from "react-leaflet";
+import { Suspense } from "react";
+import { AttributionControl, MapContainer, TileLayer, useMapEvent } from "react-leaflet";
 
 import { useClientConfig } from "@/hooks/use-client-config";
 
+import { escapeHtml } from "./escape-html";
+import { lazyPart } from "./lazy-part";
 import { MapCamera } from "./map-camera";
 import { MapMarker } from "./map-marker";
-import { escapeHtml } from "./escape-html";
+import { ScaleBar } from "./scale-bar";
 
-const DrawnBase = lazy(() => import("./drawn-base").then((module) => ({ default: module.DrawnBase })));
-const GoogleBase = lazy(() => import("./google-base").then((module) => ({ default: module.GoogleBase })));
+const DrawnBase = lazyPart(async () => (await import("./drawn-base")).DrawnBase);
+const GoogleBase = lazyPart(async () => (await import("./google-base")).GoogleBase);
 
 const WHOLE_UK = [
   [UK_BOUNDS.south, UK_BOUNDS.west],
   [UK_BOUNDS.north, UK_BOUNDS.east],
 ];
 const MAX_ZOOM = 19;
+const STREET_ZOOM = 16;
+const TOWN_ZOOM = 12;
 
-export function LeafletMap({ markers, centre, onPlace }) {
+export function LeafletMap({ markers, centre, onPlace, hasBadge }) {
   const config = useClientConfig();
   const place = config.hasStreetMap && onPlace ? ({ lat, lng }) => onPlace({ lat, lng }) : undefined;
   return (
     <MapContainer
       bounds={WHOLE_UK}
       minZoom={4}
+      zoomSnap={0.5}
       maxZoom={MAX_ZOOM}
       attributionControl={false}
       scrollWheelZoom={Boolean(place)}
     >
-      <Suspense>{config.isLoaded && <Base config={config} />}</Suspense>
+      <Suspense>{config.isLoaded && <Base config={config} markers={markers} />}</Suspense>
       <AttributionControl prefix={false} />
-      <ScaleControl metric={false} />
+      <ScaleBar />
       <MapCamera
         points={markers}
         centre={centre}
-        closestZoom={config.hasStreetMap ? 16 : 13}
+        // Without streets, only the towns around a lone pin say where it is.
+        closestZoom={config.hasStreetMap || markers.length > 1 ? STREET_ZOOM : TOWN_ZOOM}
+        hasBadge={hasBadge}
         isPlacing={Boolean(place)}
       />
       {place && <PlaceOnClick onPlace={place} />}
@@ -47,9 +54,9 @@ export function LeafletMap({ markers, centre, onPlace }) {
   );
 }
 
-function Base({ config }) {
+function Base({ config, markers }) {
   if (config.googleMapsBrowserKey) return <GoogleBase apiKey={config.googleMapsBrowserKey} />;
-  if (!config.mapTileUrl) return <DrawnBase />;
+  if (!config.mapTileUrl) return <DrawnBase markers={markers} />;
   return (
     <TileLayer
       url={config.mapTileUrl}

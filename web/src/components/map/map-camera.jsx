@@ -6,11 +6,12 @@ import { useMap } from "react-leaflet";
 import { Button } from "@/components/ui/button";
 
 const AREA_ZOOM = 12;
-const PADDING = { paddingTopLeft: [96, 112], paddingBottomRight: [64, 60] };
+// Room for a pin above its point and a label below, clear of the zoom buttons and the scale.
+const PADDING = { top: 52, underBadge: 116, left: 96, right: 60, bottom: 60 };
 const HAND_EVENTS = ["dragstart", "dblclick", "keydown"];
 
 /** Keeps the points in view until someone moves the map, then offers Recentre. */
-export function MapCamera({ points, centre, closestZoom, isPlacing }) {
+export function MapCamera({ points, centre, closestZoom, isPlacing, hasBadge }) {
   const map = useMap();
   const [isFollowing, setFollowing] = useState(true);
   const pointsKey = points.map(({ lat, lng }) => `${lat},${lng}`).join(" ");
@@ -21,10 +22,15 @@ export function MapCamera({ points, centre, closestZoom, isPlacing }) {
     // A pin set by hand is already in view; one that was pasted may not be.
     const isLost = isPlacing && !map.getBounds().contains(bounds);
     if (!isFollowing && !isLost) return;
-    map.fitBounds(bounds, { ...PADDING, maxZoom: closestZoom, animate: false });
+    map.fitBounds(bounds, {
+      paddingTopLeft: [PADDING.left, hasBadge ? PADDING.underBadge : PADDING.top],
+      paddingBottomRight: [PADDING.right, PADDING.bottom],
+      maxZoom: closestZoom,
+      animate: false,
+    });
   });
 
-  useEffect(() => frame(), [pointsKey, closestZoom, isFollowing]);
+  useEffect(() => frame(), [pointsKey, closestZoom, isFollowing, hasBadge]);
 
   const [centreLat, centreLng] = [centre?.lat, centre?.lng];
   useEffect(() => {

@@ -11,34 +11,12 @@ export function PinCorrection({ token, isPending, isWithVehicle, onWithVehicle, 
   const { hasStreetMap } = useClientConfig();
   const move = useMovePickup(token);
   const send = (findPoint) => move.mutate(findPoint, { onSuccess: onDraftDone });
+  // Browsers give no position to a page served over plain HTTP.
+  const canShare = window.isSecureContext;
 
   return (
     <section className="panel tracking-column">
       <h2>Is the pin in the right place?</h2>
-      {!isWithVehicle ? (
-        <>
-          {/* The person who booked is often at home, and their position would send the truck there. */}
-          <p className="soft">If you are with the vehicle, you can show the driver exactly where it is.</p>
-          <Button onClick={onWithVehicle}>I'm with the vehicle</Button>
-        </>
-      ) : draft ? (
-        <div className="tracking-choices">
-          <Button variant="primary" icon={MapPin} busy={move.isPending} onClick={() => send(() => draft)}>
-            Move the pickup here
-          </Button>
-          <Button onClick={onDraftDone}>Leave it as it was</Button>
-        </div>
-      ) : (
-        <>
-          <p className="soft">
-            Share your phone's position{hasStreetMap && ", or drag the pin on the map"}. Stay somewhere safe
-            while you do.
-          </p>
-          <Button icon={LocateFixed} busy={move.isPending} onClick={() => send(findMyPosition)}>
-            Share my position
-          </Button>
-        </>
-      )}
       {move.error && (
         <Notice tone="danger">{Object.values(move.error.fields ?? {})[0] ?? move.error.message}</Notice>
       )}
@@ -51,6 +29,34 @@ export function PinCorrection({ token, isPending, isWithVehicle, onWithVehicle, 
         <Notice title="Our team is checking the new place">
           The pin stays where it is until they confirm it.
         </Notice>
+      )}
+      {!canShare && !hasStreetMap ? (
+        <p className="soft">If it isn't, call us and we will move it.</p>
+      ) : !isWithVehicle ? (
+        <>
+          {/* The person who booked is often at home, and their position would send the truck there. */}
+          <p className="soft">If you are with the vehicle, you can show the driver exactly where it is.</p>
+          <Button onClick={onWithVehicle}>I'm with the vehicle</Button>
+        </>
+      ) : draft ? (
+        <div className="tracking-choices">
+          <Button variant="primary" icon={MapPin} busy={move.isPending} onClick={() => send(() => draft)}>
+            Move the pickup here
+          </Button>
+          <Button onClick={onDraftDone}>Leave it as it was</Button>
+        </div>
+      ) : !canShare ? (
+        <p className="soft">Drag the pin on the map. Stay somewhere safe while you do.</p>
+      ) : (
+        <>
+          <p className="soft">
+            Share your phone's position{hasStreetMap && ", or drag the pin on the map"}. Stay somewhere safe
+            while you do.
+          </p>
+          <Button icon={LocateFixed} busy={move.isPending} onClick={() => send(findMyPosition)}>
+            Share my position
+          </Button>
+        </>
       )}
     </section>
   );

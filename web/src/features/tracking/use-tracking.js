@@ -1,3 +1,4 @@
+import { isTrackedStatus } from "@recovery/common/rules/job-steps";
 import { LIVE, POLL_MILLIS } from "@recovery/common/rules/live-events";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
@@ -20,9 +21,12 @@ export function useTracking(token, firstView) {
   const query = useQuery({
     queryKey,
     queryFn: async () => {
+      const shownTruck = () => queryClient.getQueryData(queryKey)?.truck;
+      const before = shownTruck();
       const view = await request(`/tracking/${token ?? "none"}`);
       // A live position may have overtaken this reply on its way.
-      return view.truck ? withNewerTruck(view, queryClient.getQueryData(queryKey)?.truck) : view;
+      const isOvertaken = shownTruck() !== before && isTrackedStatus(view.status);
+      return isOvertaken ? withNewerTruck(view, shownTruck()) : view;
     },
     initialData: firstView,
     staleTime: POLL_MILLIS,
@@ -37,19 +41,23 @@ export function useTracking(token, firstView) {
     if (!isLive) return;
     const refetch = () => queryClient.invalidateQueries({ queryKey });
     // Loaded late, so that the status and code don't wait for it.
-    const opening = import("@/services/live-socket").then(({ openLiveSocket }) =>
-      openLiveSocket(
-        { trackingToken: token },
-        {
-          connect: refetch,
-          [LIVE.jobChanged]: refetch,
-          [LIVE.supportChanged]: refetch,
-          [LIVE.truckMoved]: (truck) =>
-            queryClient.setQueryData(queryKey, (view) => withNewerTruck(view, truck)),
-        },
-      ),
-    );
-    return () => void opening.then((close) => close());
+    const opening = import("@/services/live-socket")
+      .then(
+        ({ openLiveSocket }) =>
+          openLiveSocket(
+            { trackingToken: token },
+            {
+              connect: refetch,
+              [LIVE.jobChanged]: refetch,
+              [LIVE.supportChanged]: refetch,
+              [LIVE.truckMoved]: (truck) =>
+                queryClient.setQueryData(queryKey, (view) => withNewerTruck(view, truck)),
+            },
+          ),
+        // If it is lost on the way, polling does its work.
+      )
+      .catch(() => null);
+    return () => void opening.then((close) => close?.());
   }, [isLive, queryClient, token]);
 
   return query;

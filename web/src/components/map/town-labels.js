@@ -1,0 +1,59 @@
+import { describeOffset, METRES_PER_MILE, metresBetween } from "@recovery/common/rules/distance";
+import { bounds } from "leaflet";
+import { towns } from "virtual:map-base";
+
+const TOWNS = towns.map(([name, lat, lng]) => ({ name, lat, lng }));
+const LABEL_ROOM = { x: 130, y: 48 };
+const NEAR_METRES = 3 * METRES_PER_MILE;
+const LETTER_WIDTH = 7.5;
+
+/** What a name would be hidden by, in pixels: the markers, the zoom buttons, and the scale and credit. */
+function obstacles(map, markers) {
+  const size = map.getSize();
+  const ofMarkers = markers.map((marker) => {
+    const { x, y } = map.latLngToContainerPoint(marker);
+    const top = y - (marker.kind === "truck" ? 18 : 42);
+    return bounds([x - 42, top], [x + 42, top + 64]);
+  });
+  return [bounds([0, 0], [56, 102]), bounds([0, size.y - 36], size), ...ofMarkers];
+}
+
+/** The biggest towns whose names can be read whole, and don't crowd each other. */
+function townsInView(map, markers) {
+  const view = map.getBounds();
+  const frame = bounds([0, 0], map.getSize());
+  const inTheWay = obstacles(map, markers);
+  const named = [];
+  for (const town of TOWNS) {
+    if (!view.contains(town)) continue;
+    const { x, y } = map.latLngToContainerPoint(town);
+    const box = bounds([x - 3, y - 8], [x + 10 + town.name.length * LETTER_WIDTH, y + 8]);
+    const isCrowded = named.some(
+      (other) => Math.abs(other.x - x) < LABEL_ROOM.x && Math.abs(other.y - y) < LABEL_ROOM.y,
+    );
+    if (isCrowded || !frame.contains(box) || inTheWay.some((other) => other.overlaps(box))) continue;
+    named.push({ text: town.name, point: town, x, y });
+  }
+  return named;
+}
+
+/** "Near Radyr" or "8 miles north of Brecon", in the bottom left corner. */
+function signpost(map) {
+  const middle = map.getCenter();
+  const nearest = TOWNS.reduce((best, town) =>
+    metresBetween(middle, town) < metresBetween(middle, best) ? town : best,
+  );
+  const lead =
+    metresBetween(middle, nearest) < NEAR_METRES ? "Near" : `${describeOffset(nearest, middle)} of`;
+  return {
+    text: `${lead} ${nearest.name}`,
+    point: map.containerPointToLatLng([0, map.getSize().y]),
+    isSignpost: true,
+  };
+}
+
+/** What to write on the drawn base, as `{ text, point, isSignpost? }`. A view with no town names the nearest. */
+export function townLabels(map, markers) {
+  const named = townsInView(map, markers);
+  return named.length > 0 ? named : [signpost(map)];
+}
