@@ -1,3 +1,5 @@
+import { MINUTE } from "@recovery/common/rules/time-spans";
+
 import {
   answerDialog,
   button,
@@ -77,6 +79,36 @@ test("a job marked done after the fact needs attention until it is checked", asy
   await expect(page.getByRole("img", { name: "Delivery photo 1" })).toBeVisible();
   await button(page, "Mark as checked").click();
   await expect(region(page, "Needs attention")).toContainText("All clear");
+});
+
+test("the overview's map follows a truck whose job is past the first page", async ({ openDesk, service }) => {
+  const operator = await service.addOperator();
+  await runJobTo(operator, await service.addJob(), "enRoute");
+  await bodyOf(operator.post("/location", CARDIFF));
+  await Promise.all(Array.from({ length: 50 }, () => service.addJob()));
+  const road = region(await openDesk(), "On the road");
+  await expect(road).toContainText("1 truck working · 50 vehicles waiting");
+  await expect(road.getByText(operator.truckPlate)).toBeVisible();
+});
+
+test("a job stands out as stalled while other trucks keep moving", async ({ openDesk, server, service }) => {
+  const [idle, driving] = await Promise.all([service.addOperator(), service.addOperator()]);
+  const job = await service.addJob();
+  await runJobTo(idle, job, "accepted");
+  await runJobTo(driving, await service.addJob(), "enRoute");
+  const page = await openDesk("/jobs");
+  const drive = () => bodyOf(driving.post("/location", CARDIFF));
+  await drive();
+  await expect(tableRow(page, job.reference)).toContainText("Accepted");
+  await page.waitForResponse(/dispatch\/attention/);
+
+  server.advanceClock(11 * MINUTE);
+  await expect
+    .poll(async () => {
+      await drive();
+      return tableRow(page, job.reference).textContent();
+    })
+    .toContain("Stalled");
 });
 
 test("a link to a job that doesn't exist says so", async ({ openDesk }) => {

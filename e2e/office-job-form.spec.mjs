@@ -9,22 +9,17 @@ import { metresBetween } from "@recovery/common/rules/distance";
 import { pickupOf } from "@recovery/common/rules/job-steps";
 import { MINUTE } from "@recovery/common/rules/time-spans";
 
-import { box, button, expect, fillBoxes, jobDrawer, test, trackingPath } from "./support/office.mjs";
-import { bodyOf, CARDIFF, milesNorthOf } from "./support/service-client.mjs";
-
-const ALL_BUT_PIN_AND_PAY = {
-  "Customer's name": "Sample Caller",
-  "Customer's phone": "+44 (0)7700 900-123",
-  "Pickup address": "M4 near junction 32",
-  Registration: "ab12cde",
-  Make: "Ford",
-  Model: "Focus",
-  Colour: "Blue",
-  Condition: "Won't start",
-  "Destination pin": "51.5842, -2.9977",
-  "Destination address": "Sample Garage",
-  "Destination town": "Newport",
-};
+import {
+  ALL_BUT_PIN_AND_PAY,
+  box,
+  button,
+  expect,
+  fillBoxes,
+  jobDrawer,
+  region,
+  test,
+} from "./support/office.mjs";
+import { bodyOf, CARDIFF } from "./support/service-client.mjs";
 
 async function createdJob(page, service) {
   await page.waitForURL(/\?job=/);
@@ -169,7 +164,7 @@ test("only a full postcode places a pickup, while a destination takes a rougher 
   });
   await expect(box(page, "Destination pin")).toHaveAccessibleDescription(/the pin is approximate/);
   await expect(box(page, "Pickup pin")).toHaveAccessibleDescription(/known only to its district.*too rough/);
-  await expect(page.getByRole("group", { name: "Map of the pickup" })).toContainText("Swansea");
+  await expect(region(page, "Pickup")).toContainText(/Paste one of these instead.*postcodes import.*Swansea/);
   await button(page, "Create job").click();
   await expect(box(page, "Pickup pin")).toBeFocused();
 
@@ -179,21 +174,61 @@ test("only a full postcode places a pickup, while a destination takes a rougher 
   expect(await createdJob(page, service)).toMatchObject({ pickupLat: 51.4801, pickupLng: -3.1782 });
 });
 
-test("an edit keeps a pin that the customer moved in the meantime", async ({ openDesk, service }) => {
-  const job = await service.addJob();
-  const page = await openDesk(`/jobs?job=${job.id}`);
-  await page.getByRole("link", { name: "Edit" }).click();
-  await expect(box(page, "Customer's phone")).toHaveValue("07700 900123");
-  await fillBoxes(page, { "Customer's phone": "07700 900321", "Exactly where": "" });
+test("the destination's town comes and goes with its postcode, unless it was typed", async ({ openDesk }) => {
+  const page = await openDesk("/jobs/new");
+  const [pin, town] = [box(page, "Destination pin"), box(page, "Destination town")];
+  for (const [typed, shown] of [
+    ["NP20 1AA", "Newport"],
+    ["SA1 1AA", "Swansea"],
+    ["51.4545, -2.5879", ""],
+  ]) {
+    await pin.fill(typed);
+    await expect(town).toHaveValue(shown);
+  }
+  await town.fill("Caerleon");
+  await pin.fill("NP20 1AA");
+  await expect(pin).toHaveAccessibleDescription(/the pin is approximate/);
+  await expect(town).toHaveValue("Caerleon");
+});
 
-  const moved = milesNorthOf(pickupOf(job), 0.2);
-  await bodyOf(service.anyone.post(`${trackingPath(job)}/pickup`, moved));
-  await button(page, "Save changes").click();
+test.describe("when a booking's reply is lost", () => {
+  async function bookUnheard(openDesk) {
+    const page = await openDesk("/jobs/new");
+    await fillBoxes(page, {
+      ...ALL_BUT_PIN_AND_PAY,
+      "Pickup pin": "51.527913, -3.242137",
+      "Road miles": "14.55",
+      "Operator's pay": "85",
+      "Expires in": "20",
+    });
+    await page.route("**/dispatch/jobs", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await button(page, "Create job").click();
+    await expect(page.getByRole("alert")).toContainText("No connection");
+    return page;
+  }
+  const allJobs = async (service) => (await bodyOf(service.staff.get("/dispatch/jobs"))).jobs;
 
-  await expect(jobDrawer(page, job)).toContainText("Customer's number corrected");
-  const saved = await service.readJob(job.id);
-  expect(saved).toMatchObject({ customerPhone: "+447700900321", pickupDetail: null, tripStraightLine: true });
-  expect(metresBetween(pickupOf(saved), moved)).toBeLessThan(1);
+  test("trying again books nothing twice, even after a reload", async ({ openDesk, service }) => {
+    const page = await bookUnheard(openDesk);
+    await page.reload();
+    await button(page, "Create job").click();
+    const { id } = await createdJob(page, service);
+    expect(await allJobs(service)).toMatchObject([{ id }]);
+  });
+
+  test("a change made since is neither dropped in silence nor booked unasked", async ({
+    openDesk,
+    service,
+  }) => {
+    const page = await bookUnheard(openDesk);
+    await box(page, "Make").fill("Fiat");
+    await button(page, "Create job").click();
+    await expect(page.getByRole("alert")).toContainText("Your earlier try did book job");
+    expect(await allJobs(service)).toMatchObject([{ make: "Ford" }]);
+
+    await button(page, "Create job").click();
+    expect(await createdJob(page, service)).toMatchObject({ make: "Fiat" });
+  });
 });
 
 const withStreetMap = test.extend({

@@ -1,4 +1,4 @@
-import { MINUTE } from "@recovery/common/rules/time-spans";
+import { MINUTE, SECOND } from "@recovery/common/rules/time-spans";
 import { formatUkTime } from "@recovery/common/rules/uk-time";
 
 import { addStaff } from "../backend/services/staff.mjs";
@@ -56,6 +56,25 @@ test("a call rings, and its card is drawn from the live event alone", async ({ o
   await button(calling, "Close").click();
   await answerDialog(page, {}, "Close request");
   await expect(calling).toHaveCount(0);
+});
+
+test("an operator who rings again has one card, and closing it closes each try", async ({
+  openDesk,
+  server,
+  service,
+}) => {
+  const operator = await service.addOperator();
+  const page = await openDesk();
+  for (let tries = 0; tries < 3; tries += 1) {
+    await bodyOf(operator.post("/support/calls", { kind: "call" }));
+    server.advanceClock(SECOND);
+  }
+  await expect(card(page, "Calling now")).toHaveText([/3 tries/]);
+
+  await button(card(page, "Calling now"), "Close").click();
+  await answerDialog(page, {}, "Close request");
+  await expect(card(page, "Calling now")).toHaveCount(0);
+  expect((await bodyOf(service.staff.get("/dispatch/support/calls?status=unclosed"))).calls).toEqual([]);
 });
 
 test("a call that arrives late says when it was made, doesn't ring, and leaves by itself", async ({

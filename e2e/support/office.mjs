@@ -6,6 +6,21 @@ import { STAFF } from "./service-client.mjs";
 
 export { button, expect };
 
+/** What a caller says, by the label of each box. */
+export const ALL_BUT_PIN_AND_PAY = {
+  "Customer's name": "Sample Caller",
+  "Customer's phone": "+44 (0)7700 900-123",
+  "Pickup address": "M4 near junction 32",
+  Registration: "ab12cde",
+  Make: "Ford",
+  Model: "Focus",
+  Colour: "Blue",
+  Condition: "Won't start",
+  "Destination pin": "51.5842, -2.9977",
+  "Destination address": "Sample Garage",
+  "Destination town": "Newport",
+};
+
 /** The service runs in this process, so that a test can move its clock: `server.advanceClock(millis)`. */
 export const test = base.extend({
   server: async ({ settings }, use) => {

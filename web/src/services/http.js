@@ -5,7 +5,7 @@ const CLOCK_TOLERANCE_MILLIS = 2000;
 let clockOffset = 0;
 
 /** `status` is 0 when the server gave no answer. */
-export class RequestError extends Error {
+class RequestError extends Error {
   constructor(status, { message = "The server had a problem. Try again.", ...details } = {}) {
     super(message);
     Object.assign(this, { status, ...details });
@@ -21,21 +21,24 @@ function noteServerClock(reply) {
   clockOffset = Math.abs(offset) > CLOCK_TOLERANCE_MILLIS ? offset : 0;
 }
 
+function refuseAsUnreachable() {
+  throw new RequestError(0, { message: "No connection to the service. Check your signal and try again." });
+}
+
 /** Resolves to the reply's JSON, or to its bytes with `as: "blob"`. */
-export async function request(path, { method = "GET", body, token, as = "json" } = {}) {
+export async function request(path, { method = "GET", body, token, headers, as = "json" } = {}) {
   const reply = await fetch(path, {
     method,
     headers: {
       ...(body && { "Content-Type": "application/json" }),
       ...(token && { Authorization: `Bearer ${token}` }),
+      ...headers,
     },
     body: body && JSON.stringify(body),
     signal: AbortSignal.timeout(TIMEOUT_MILLIS),
-  }).catch(() => {
-    throw new RequestError(0, { message: "No connection to the service. Check your signal and try again." });
-  });
+  }).catch(refuseAsUnreachable);
   // A photo may come from the browser's cache, with the date that it was first fetched.
   if (as === "json") noteServerClock(reply);
   if (!reply.ok) throw new RequestError(reply.status, (await reply.json().catch(() => ({}))).error);
-  return reply.status === 204 ? null : reply[as]();
+  return reply.status === 204 ? null : reply[as]().catch(refuseAsUnreachable);
 }

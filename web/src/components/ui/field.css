@@ -15,7 +15,7 @@
   border: 0;
 }
 
-.field[data-span="full"] {
+.field-grid > [data-span="full"] {
   grid-column: 1 / -1;
 }
 
@@ -40,6 +40,7 @@
 }
 
 .field-box {
+  text-overflow: ellipsis;
   width: 100%;
   padding: 10px var(--space-sm);
   color: var(--colour-text);

@@ -22,5 +22,5 @@
   align-items: center;
   justify-content: space-between;
   gap: var(--space-sm);
-  margin: 0 calc(-1 * var(--space-sm)) var(--space-xxs) 0;
+  margin: 0 calc(-1 * var(--space-sm)) var(--space-xs) 0;
 }

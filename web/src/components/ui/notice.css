@@ -11,6 +11,8 @@
 
 .notice > svg {
   flex: none;
+  align-self: start;
+  margin-top: 1px;
   color: var(--tone);
 }
 
@@ -22,4 +24,8 @@
 .notice-text {
   flex: 1 1 180px;
   min-width: 0;
+}
+
+.notice:has(> .press) > svg {
+  align-self: center;
 }

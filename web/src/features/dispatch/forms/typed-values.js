@@ -14,7 +14,7 @@ export function checkTyped(schema, values, readers) {
   return errors.length > 0 ? { fields: { ...checked.fields, ...Object.fromEntries(errors) } } : checked;
 }
 
-export function unlessEmpty(read) {
+function unlessEmpty(read) {
   return (typed) => (tidyTyped(typed) ? read(typed) : { value: null });
 }
 

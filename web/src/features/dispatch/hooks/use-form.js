@@ -24,8 +24,12 @@ export function useForm({ initial, check, onSubmit, draftKey }) {
   const { data, fields } = check(values);
   const update = (change) => setProgress((progress) => ({ ...progress, ...change }));
 
+  /** A value of `undefined` takes a change back, so that the field follows `initial` again. */
   function set(changed) {
-    setChanges((earlier) => ({ ...earlier, ...changed }));
+    setChanges((earlier) => {
+      const held = Object.entries({ ...earlier, ...changed }).filter(([, value]) => value !== undefined);
+      return held.length > 0 ? Object.fromEntries(held) : undefined;
+    });
     update({ refusal: null });
   }
 
@@ -38,8 +42,12 @@ export function useForm({ initial, check, onSubmit, draftKey }) {
     return refusal?.fields?.[name] ?? (tried || visited.includes(name) ? fields?.[name] : undefined);
   }
 
+  function setOne(name, value) {
+    set({ [name]: value === initial[name] ? undefined : value });
+  }
+
   /** Props for a control. Its error shows on leaving it, unless it was only tabbed through. */
-  function field(name, value = values[name], onChange = (changed) => set({ [name]: changed })) {
+  function field(name, value = values[name], onChange = (changed) => setOne(name, changed)) {
     const onBlur = () => value !== "" && update({ visited: [...visited, name] });
     return { name, value, error: errorOf(name), onChange, onBlur };
   }

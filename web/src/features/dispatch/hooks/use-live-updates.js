@@ -1,9 +1,9 @@
-import { LIVE } from "@recovery/common/rules/live-events";
+import { LIVE, POLL_MILLIS } from "@recovery/common/rules/live-events";
 import { useEffect, useState } from "react";
 
 import { openLiveSocket } from "@/services/live-socket";
 
-import { moveTruck } from "../queries/jobs";
+import { moveTruck, pollJobs } from "../queries/jobs";
 import { queryClient } from "../queries/query-client";
 import { showCall } from "../queries/support";
 import { useSessionStore } from "../state/session-store";
@@ -59,6 +59,11 @@ export function useLiveUpdates() {
       },
     );
   }, [token]);
+
+  useEffect(() => {
+    const timer = setInterval(() => document.hidden || pollJobs(), POLL_MILLIS);
+    return () => clearInterval(timer);
+  }, []);
 
   return isLive;
 }

@@ -1,7 +1,11 @@
+import { describeOffset, metresBetween } from "@recovery/common/rules/distance";
+import { pickupOf } from "@recovery/common/rules/job-steps";
 import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { useLocation } from "wouter";
 
 import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
 
 import { Loaded } from "../components/loaded";
 import { useForm } from "../hooks/use-form";
@@ -50,6 +54,7 @@ function JobEditor({ job }) {
     <JobForm
       form={form}
       initial={initial}
+      warning={<PickupClash job={job} form={form} />}
       buttons={
         <>
           <Button onClick={leave}>{form.isChanged ? "Discard changes" : "Back to the job"}</Button>
@@ -59,5 +64,17 @@ function JobEditor({ job }) {
         </>
       }
     />
+  );
+}
+
+/** A pin typed here would undo a move that the customer or a colleague has made since the form opened. */
+function PickupClash({ job, form }) {
+  const [opened] = useState(pickupOf(job));
+  const pickup = pickupOf(job);
+  if (form.busy || !form.values.pickupSource || metresBetween(opened, pickup) === 0) return null;
+  return (
+    <Notice tone="warning" title={`The pickup has moved ${describeOffset(opened, pickup)} since you began`}>
+      Saving replaces it with your pin. Empty the Pickup pin box to keep the move.
+    </Notice>
   );
 }

@@ -12,6 +12,15 @@
   border-radius: var(--radius-sm);
 }
 
+.job-form-ways {
+  margin: var(--space-xxs) 0;
+  padding-left: var(--space-lg);
+}
+
+.job-form-ways b {
+  white-space: nowrap;
+}
+
 .job-form-bar {
   position: sticky;
   bottom: 0;

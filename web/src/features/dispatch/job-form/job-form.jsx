@@ -31,7 +31,7 @@ function moveOnEnter(event) {
 }
 
 /** The questions, in the order that a call goes: who, where, what, and where to. */
-export function JobForm({ form, initial, buttons, children }) {
+export function JobForm({ form, initial, warning, buttons, children }) {
   const pickup = usePlace(form, initial, "pickup");
   const destination = usePlace(form, initial, "destination");
 
@@ -86,6 +86,7 @@ export function JobForm({ form, initial, buttons, children }) {
       </FormPart>
       {children}
       <div className="job-form-bar stack">
+        {warning}
         <FormRefusal form={form} />
         <div className="cluster" data-align="end">
           <span className="job-form-shortcut muted">Enter moves to the next box. Ctrl + Enter sends.</span>

@@ -50,3 +50,9 @@ export function checkNewJob(values, now) {
 export function checkJobChange(values) {
   return checkTyped(jobChangeSchema, values, READERS);
 }
+
+/** Whether a job holds what these checked fields ask for. */
+export function isBookedAs(job, fields) {
+  const gist = (booking) => JSON.stringify([valuesOfJob(booking), booking.earningsPence ?? null]);
+  return gist(job) === gist(fields);
+}

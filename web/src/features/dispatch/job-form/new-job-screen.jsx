@@ -12,12 +12,15 @@ import { Screen } from "../layout/screen";
 import { createJob } from "../queries/jobs";
 import { showToast } from "../state/toast-store";
 import { FormPart, JobForm } from "./job-form";
-import { BLANK_JOB, checkNewJob } from "./job-values";
+import { BLANK_JOB, checkNewJob, isBookedAs } from "./job-values";
 
 const TYPES = [
   { value: "fixed", label: "Fixed price" },
   { value: "quote", label: "Ask for quotes" },
 ];
+
+// crypto.randomUUID is missing from a page served over plain HTTP.
+const randomKey = () => crypto.getRandomValues(new Uint32Array(4)).join("-");
 
 export function NewJobScreen() {
   const [, navigate] = useLocation();
@@ -26,7 +29,16 @@ export function NewJobScreen() {
     initial: BLANK_JOB,
     check: (values) => checkNewJob(values, serverNow()),
     onSubmit: async (fields) => {
-      const job = await createJob(fields);
+      // Kept with the draft, so that trying again after a lost reply, or a reload, books nothing twice.
+      const bookingKey = form.values.bookingKey ?? randomKey();
+      form.set({ bookingKey });
+      const job = await createJob(fields, bookingKey);
+      if (form.values.bookingKey && !isBookedAs(job, fields)) {
+        form.set({ bookingKey: undefined });
+        throw new Error(
+          `Your earlier try did book job ${job.reference}, without your changes since. Edit it from Jobs, or press Create job to book a second one.`,
+        );
+      }
       showToast(`Job ${job.reference} is on offer`);
       navigate(`/jobs?job=${job.id}`);
     },

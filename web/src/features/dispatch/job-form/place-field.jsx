@@ -1,5 +1,6 @@
 import { JobMap } from "@/components/map/job-map";
 import { TextField } from "@/components/ui/field";
+import { Notice } from "@/components/ui/notice";
 import { useClientConfig } from "@/hooks/use-client-config";
 
 import { describePoint } from "../components/describe-point";
@@ -9,15 +10,39 @@ const MARKER_LABELS = { pickup: "Pickup", destination: "Destination" };
 export function PlaceField({ label, place }) {
   const { hasStreetMap } = useClientConfig();
   return (
-    <TextField
-      label={label}
-      span="full"
-      placeholder="Postcode, coordinates, grid reference or map link"
-      spellCheck={false}
-      {...place.field}
-      error={errorOf(place, hasStreetMap)}
-      hint={hintOf(place, hasStreetMap)}
-    />
+    <div className="stack" data-span="full">
+      <TextField
+        label={label}
+        placeholder="Postcode, coordinates, grid reference or map link"
+        spellCheck={false}
+        {...place.field}
+        error={errorOf(place, hasStreetMap)}
+        hint={hintOf(place, hasStreetMap)}
+      />
+      {place.isRough && place.kind === "pickup" && !hasStreetMap && <OtherWays />}
+    </div>
+  );
+}
+
+/** With no street map to click and no full postcode table, as on a fresh install. */
+function OtherWays() {
+  return (
+    <Notice title="Paste one of these instead">
+      <ul className="job-form-ways">
+        <li>
+          Coordinates, such as <b>51.4816, -3.1791</b>. The caller gets them by pressing and holding the spot
+          in their map app.
+        </li>
+        <li>A Google Maps, Apple Maps or Waze link to a dropped pin.</li>
+        <li>
+          A grid reference, such as <b>ST 1821 7644</b>.
+        </li>
+      </ul>
+      <p className="soft">
+        Postcodes set a pickup once whoever runs this service has loaded them with{" "}
+        <code>recovery-driver postcodes import</code>.
+      </p>
+    </Notice>
   );
 }
 
@@ -40,10 +65,8 @@ function describeRough({ postcode, precision, town }) {
 function errorOf({ kind, field, found, isRough, isLookingUp, readingError, lookUpError }, hasStreetMap) {
   if (lookUpError) return lookUpError;
   if (isRough && kind === "pickup") {
-    const next = hasStreetMap
-      ? "The map is centred there: click where the vehicle is."
-      : "Ask the caller for a map link, coordinates or a grid reference.";
-    return `${describeRough(found)}, which is too rough for a pickup. ${next}`;
+    const why = `${describeRough(found)}, which is too rough for a pickup.`;
+    return hasStreetMap ? `${why} The map is centred there: click where the vehicle is.` : why;
   }
   return field.error && !isLookingUp ? (readingError ?? field.error) : undefined;
 }

@@ -13,7 +13,7 @@ const FIELDS = {
 
 /**
  * One of a job's two pins, set from its box or from the map. The pin always follows the box: text that
- * names no place takes the pin away, and an empty box gives back the pin that the job had.
+ * names no place takes the pin away, and an empty box gives back the pin that the job has now.
  */
 export function usePlace(form, initial, kind) {
   const names = FIELDS[kind];
@@ -27,11 +27,20 @@ export function usePlace(form, initial, kind) {
   const isRough = Boolean(found) && found.precision !== "postcode";
   const pinValues = (pin) => ({ [names.lat]: pin?.lat ?? null, [names.lng]: pin?.lng ?? null });
 
+  function setSource(text) {
+    const pin = tidyTyped(text)
+      ? pinValues(readPlace(text).value)
+      : { [names.lat]: undefined, [names.lng]: undefined };
+    form.set({ [names.source]: text || undefined, ...pin });
+  }
+
   function type(text) {
-    const typed = readPlace(text).value;
-    const original = { lat: initial[names.lat], lng: initial[names.lng] };
-    const pin = !tidyTyped(text) ? original : postcode && typed?.postcode === postcode ? point : typed;
-    form.set({ [names.source]: text, ...pinValues(pin) });
+    if (postcode && readPlace(text).value?.postcode === postcode) return form.set({ [names.source]: text });
+    setSource(text);
+    // A town that came with a postcode goes with it.
+    if (kind === "destination" && values.destTown === values.foundTown) {
+      form.set({ destTown: undefined, foundTown: undefined });
+    }
   }
 
   const takePostcode = useEffectEvent(() => {
@@ -39,7 +48,7 @@ export function usePlace(form, initial, kind) {
     if (point || (isRough && kind === "pickup")) return;
     // The town follows the postcode until somebody types their own.
     const takesTown =
-      kind === "destination" && found.town && ["", values.foundTown].includes(values.destTown);
+      kind === "destination" && found.town && ["", initial.destTown].includes(values.destTown);
     form.set({ ...pinValues(found), ...(takesTown && { destTown: found.town, foundTown: found.town }) });
   });
   useEffect(() => {
@@ -55,6 +64,6 @@ export function usePlace(form, initial, kind) {
     readingError: reading.error,
     lookUpError: lookUp.error?.message,
     field: form.field(names.lat, source, type),
-    placeByHand: (clicked) => type(formatCoordinates(clicked)),
+    placeByHand: (clicked) => setSource(formatCoordinates(clicked)),
   };
 }

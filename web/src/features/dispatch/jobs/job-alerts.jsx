@@ -1,4 +1,4 @@
-import { describeOffset } from "@recovery/common/rules/distance";
+import { describeOffset, formatDistance } from "@recovery/common/rules/distance";
 import { pickupOf } from "@recovery/common/rules/job-steps";
 import { formatUkTime } from "@recovery/common/rules/uk-time";
 
@@ -7,6 +7,7 @@ import { Notice } from "@/components/ui/notice";
 
 import { ActionButton } from "../components/action-button";
 import { describePoint } from "../components/describe-point";
+import { PhoneLink } from "../components/phone-link";
 import { actOnJob } from "../queries/jobs";
 import { pickupMarker } from "./job-markers";
 import { isFinished } from "./job-states";
@@ -57,8 +58,8 @@ function PinMove({ job }) {
         <p>
           Their pin is {describeOffset(pickupOf(job), pendingPickup)} of ours, at{" "}
           {describePoint(pendingPickup)}
-          {pendingPickup.accuracy != null && `, good to ${Math.round(pendingPickup.accuracy)} m`}. Ring them
-          if in doubt.
+          {pendingPickup.accuracy != null && `, good to ${formatDistance(pendingPickup.accuracy)}`}. If in
+          doubt, ring them on <PhoneLink number={job.customerPhone} />
         </p>
         <div>
           <JobMap

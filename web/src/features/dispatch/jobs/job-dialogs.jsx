@@ -13,6 +13,7 @@ import { serverNow } from "@/services/http";
 
 import { FormDialog } from "../forms/form-dialog";
 import { ExpiryField, PayField } from "../forms/offer-fields";
+import { ReasonField } from "../forms/reason-field";
 import { checkTyped, expiryReader, poundsAsTyped, readOptionalPounds } from "../forms/typed-values";
 import { actOnJob, changeJob } from "../queries/jobs";
 import { describePay } from "./job-states";
@@ -37,7 +38,7 @@ export function CancelDialog({ job, onClose }) {
     >
       {(form) => (
         <>
-          <TextField label="Reason" multiline rows={2} {...form.field("reason")} />
+          <ReasonField form={form} hasOperator={Boolean(job.operator)} />
           {isLoaded && (
             <TextField
               label="Where to leave the vehicle"
@@ -66,15 +67,7 @@ export function TakeBackDialog({ job, onClose }) {
       onSubmit={(body) => actOnJob(job.id, "release", body)}
       onClose={onClose}
     >
-      {(form) => (
-        <TextField
-          label="Reason"
-          multiline
-          rows={2}
-          hint="The operator sees this."
-          {...form.field("reason")}
-        />
-      )}
+      {(form) => <ReasonField form={form} />}
     </FormDialog>
   );
 }

@@ -55,6 +55,15 @@
   min-width: 0;
 }
 
+@page {
+  margin: 16mm 14mm;
+
+  @bottom-right {
+    content: "Page " counter(page) " of " counter(pages);
+    font: 9pt sans-serif;
+  }
+}
+
 @media print {
   html:has(.job-record) {
     color-scheme: light;

@@ -102,7 +102,7 @@
   .sidebar-count {
     position: absolute;
     top: 0;
-    left: 52%;
+    left: 56%;
     min-width: 1.125rem;
     padding: 0 var(--space-xxs);
     line-height: 1.125rem;

@@ -1,11 +1,10 @@
 import { operatorStatusSchema } from "@recovery/common/schemas/accounts";
 import { checkForm } from "@recovery/common/schemas/fields";
 
-import { TextField } from "@/components/ui/field";
-
 import { ActionButton } from "../components/action-button";
 import { DialogButton } from "../components/dialog-button";
 import { FormDialog } from "../forms/form-dialog";
+import { ReasonField } from "../forms/reason-field";
 import { setOperatorStatus } from "../queries/operators";
 
 const REFUSALS = {
@@ -62,15 +61,7 @@ function RefusalDialog({ operator, status, verb, lead, onClose }) {
       onSubmit={(change) => setOperatorStatus(operator.id, change)}
       onClose={onClose}
     >
-      {(form) => (
-        <TextField
-          label="Reason"
-          multiline
-          rows={3}
-          hint="The operator sees this."
-          {...form.field("reason")}
-        />
-      )}
+      {(form) => <ReasonField form={form} />}
     </FormDialog>
   );
 }

@@ -9,11 +9,18 @@ import { useNow } from "@/hooks/use-now";
 
 import { useDrawer } from "../hooks/use-drawer";
 import { pickupMarker, truckMarker } from "../jobs/job-markers";
-import { jobsQuery } from "../queries/jobs";
+import { everyLiveJobQuery, jobsQuery } from "../queries/jobs";
+
+function useLiveJobs() {
+  const newest = useQuery(jobsQuery({ view: "live" })).data;
+  const hasMore = Boolean(newest?.nextCursor);
+  const every = useQuery({ ...everyLiveJobQuery, enabled: hasMore }).data;
+  return (hasMore && every ? every : newest)?.jobs ?? [];
+}
 
 /** Each live job once: its truck when that is sending positions, otherwise the vehicle that is waiting. */
 export function TrucksMap() {
-  const { data: { jobs = [], nextCursor } = {} } = useQuery(jobsQuery({ view: "live" }));
+  const jobs = useLiveJobs();
   const now = useNow(POLL_MILLIS);
   const [, navigate] = useLocation();
   const { hrefOf } = useDrawer();
@@ -28,9 +35,7 @@ export function TrucksMap() {
       <div className="cluster" data-align="apart">
         <h2>On the road</h2>
         <span className="muted">
-          {nextCursor
-            ? `The newest ${jobs.length} live jobs`
-            : `${countOf(trucks, "truck")} working · ${jobs.length - trucks} waiting for one`}
+          {countOf(trucks, "truck")} working · {countOf(jobs.length - trucks, "vehicle")} waiting
         </span>
       </div>
       <JobMap label="Map of trucks and waiting vehicles" markers={markers} />

@@ -20,9 +20,11 @@ export function readDesk(path, filters = {}) {
 }
 
 /** Settles once the screen shows the result. A refusal refreshes too, since it means that the screen was behind. */
-export async function writeDesk(path, body = {}, method = "POST") {
+export async function writeDesk(path, body = {}, { method = "POST", headers } = {}) {
   try {
-    const reply = await withStaffToken((token) => request(`/dispatch${path}`, { method, body, token }));
+    const reply = await withStaffToken((token) =>
+      request(`/dispatch${path}`, { method, body, token, headers }),
+    );
     await queryClient.invalidateQueries();
     return reply;
   } catch (error) {

@@ -1,23 +1,56 @@
 import { readDesk, writeDesk } from "./desk-api";
 import { queryClient } from "./query-client";
 
-export function jobsQuery(filters) {
-  return { queryKey: ["jobs", "list", filters], queryFn: () => readDesk("/jobs", filters) };
+// Each position written into a query starts its own timer again, so on a busy night it would never poll.
+const POLLED_BY_HAND = { refetchInterval: false, meta: { holdsTrucks: true } };
+
+/** Only polling tells of a job that has stalled, since that is no event. */
+export function pollJobs() {
+  queryClient.refetchQueries(
+    { type: "active", predicate: (query) => query.meta?.holdsTrucks },
+    { cancelRefetch: false },
+  );
 }
+
+export function jobsQuery(filters) {
+  return {
+    ...POLLED_BY_HAND,
+    queryKey: ["jobs", "list", filters],
+    queryFn: () => readDesk("/jobs", filters),
+  };
+}
+
+/** Every page of the live jobs. Live events leave it to polling, since each would start it again from the top. */
+export const everyLiveJobQuery = {
+  ...POLLED_BY_HAND,
+  queryKey: ["every-live-job"],
+  queryFn: async () => {
+    const jobs = [];
+    let before;
+    do {
+      const page = await readDesk("/jobs", { view: "live", before });
+      jobs.push(...page.jobs);
+      before = page.nextCursor;
+    } while (before);
+    return { jobs };
+  },
+};
 
 export function jobQuery(id) {
   return {
+    ...POLLED_BY_HAND,
     queryKey: ["jobs", "detail", id],
     queryFn: async () => (await readDesk(`/jobs/${encodeURIComponent(id)}`)).job,
   };
 }
 
-export async function createJob(fields) {
-  return (await writeDesk("/jobs", fields)).job;
+/** A repeat with the same `key` answers the job that the first try made. */
+export async function createJob(fields, key) {
+  return (await writeDesk("/jobs", fields, { headers: { "Idempotency-Key": key } })).job;
 }
 
 export async function changeJob(id, fields) {
-  return (await writeDesk(`/jobs/${id}`, fields, "PATCH")).job;
+  return (await writeDesk(`/jobs/${id}`, fields, { method: "PATCH" })).job;
 }
 
 /** `action` is the route's last part: cancel, release, reassign, deliver, reoffer, pickup-move or review. */
@@ -33,8 +66,10 @@ export function resendText(id) {
 export function moveTruck({ jobId, ...truck }) {
   const isMoved = (job) => job.id === jobId;
   queryClient.setQueryData(jobQuery(jobId).queryKey, (job) => job && { ...job, truck });
-  queryClient.setQueriesData({ queryKey: ["jobs", "list"] }, (page) => {
-    if (!page?.jobs.some(isMoved)) return undefined;
-    return { ...page, jobs: page.jobs.map((job) => (isMoved(job) ? { ...job, truck } : job)) };
-  });
+  for (const queryKey of [["jobs", "list"], everyLiveJobQuery.queryKey]) {
+    queryClient.setQueriesData({ queryKey }, (page) => {
+      if (!page?.jobs.some(isMoved)) return undefined;
+      return { ...page, jobs: page.jobs.map((job) => (isMoved(job) ? { ...job, truck } : job)) };
+    });
+  }
 }

@@ -2,7 +2,8 @@ import { POLL_MILLIS } from "@recovery/common/rules/live-events";
 
 import { request } from "@/services/http";
 
-const NO_ANSWER = 0;
+/** No answer, or the server's own trouble, says nothing about the postcode. */
+const mayPass = (status) => status === 0 || status >= 500;
 
 export function postcodeQuery(postcode) {
   return {
@@ -10,6 +11,6 @@ export function postcodeQuery(postcode) {
     queryFn: () => request(`/geo/postcode/${encodeURIComponent(postcode)}`),
     enabled: Boolean(postcode),
     staleTime: "static",
-    refetchInterval: ({ state }) => state.error?.status === NO_ANSWER && POLL_MILLIS,
+    refetchInterval: ({ state }) => mayPass(state.error?.status) && POLL_MILLIS,
   };
 }

@@ -6,7 +6,7 @@ import { queryClient } from "./query-client";
 export const supportNumbersQuery = { queryKey: ["support-numbers"], queryFn: () => request("/support") };
 
 export function saveSupportNumbers(settings) {
-  return writeDesk("/support", settings, "PUT");
+  return writeDesk("/support", settings, { method: "PUT" });
 }
 
 export function supportCallsQuery(filters) {

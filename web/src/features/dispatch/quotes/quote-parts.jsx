@@ -38,6 +38,7 @@ export function QuoteDecision({ quote: { id, status, operator, job, pricePence }
     <div className="cluster" data-align="end">
       {operator.busy && <span className="muted">On another job</span>}
       <ActionButton
+        variant="primary"
         aria-label={`Accept ${subject}`}
         disabled={operator.busy}
         action={() => acceptQuote(id)}

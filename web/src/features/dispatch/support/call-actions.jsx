@@ -9,6 +9,7 @@ import { DialogButton } from "../components/dialog-button";
 import { FormDialog } from "../forms/form-dialog";
 import { changeCall } from "../queries/support";
 import { useSessionStore } from "../state/session-store";
+import { useWaitingCalls } from "./use-waiting-calls";
 
 const callBackClosingSchema = supportCallChangeSchema.extend({
   note: paragraph(500, "Say what was agreed, for the next shift."),
@@ -43,6 +44,14 @@ export function CallActions({ call }) {
 
 function CloseCallDialog({ call, onClose }) {
   const isCallBack = call.kind === "callback";
+  const earlierTries = useWaitingCalls().find(({ id }) => id === call.id)?.earlierTries ?? [];
+
+  async function close(change) {
+    // These go first, or the next of them would ring in its place.
+    await Promise.all(earlierTries.map(({ id }) => changeCall(id, change)));
+    await changeCall(call.id, change);
+  }
+
   return (
     <FormDialog
       title={`Close the ${isCallBack ? "call back for" : "call from"} ${call.operator.name}`}
@@ -50,7 +59,7 @@ function CloseCallDialog({ call, onClose }) {
       done="Closed"
       initial={{ status: "closed", note: "" }}
       check={(values) => checkForm(isCallBack ? callBackClosingSchema : supportCallChangeSchema, values)}
-      onSubmit={(change) => changeCall(call.id, change)}
+      onSubmit={close}
       onClose={onClose}
     >
       {(form) => (

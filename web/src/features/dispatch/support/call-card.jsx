@@ -1,6 +1,7 @@
 import { Clock, PhoneCall, PhoneIncoming } from "lucide-react";
 
 import { NumberPlate } from "@/components/ui/number-plate";
+import { Pill } from "@/components/ui/pill";
 
 import { DrawerLink } from "../components/drawer-link";
 import { PhoneLink } from "../components/phone-link";
@@ -34,6 +35,7 @@ export function CallCard({ call, now }) {
           <strong className="toned" role={isLive ? "alert" : undefined}>
             {heading}
           </strong>
+          {call.earlierTries.length > 0 && <Pill tone="warning">{call.earlierTries.length + 1} tries</Pill>}
           {isCallBack && (
             <span className="soft">
               Waiting <Elapsed since={call.at} />
@@ -53,7 +55,7 @@ export function CallCard({ call, now }) {
           <NumberPlate>{call.operator.truckPlate}</NumberPlate>
           <AccountWarning operator={call.operator} />
         </p>
-        <p className="soft">
+        <p className="call-card-job soft">
           <CallJob call={call} />
         </p>
         {isLive && (

@@ -20,6 +20,14 @@ export function isWaiting(call, now) {
   return call.kind === "callback" || sinceReceived(call, now) < CALL_SHOWN_FOR_MILLIS;
 }
 
+/** Someone who gets no answer rings again. Their newest call stands for those that nobody took. */
+export function isRepeatedBy(call, later) {
+  const arePromptCalls = [call, later].every(({ kind, late }) => kind === "call" && !late);
+  return (
+    arePromptCalls && call.status === "open" && call.operatorId === later.operatorId && call.at < later.at
+  );
+}
+
 /** Whoever is on the line comes first, then call backs that nobody has, longest wait first. */
 export function byUrgency(now) {
   const rank = (call) => {

@@ -122,8 +122,22 @@
     display: none;
   }
 
-  .call-card .call-actions,
-  .call-card .call-actions .press {
+  .call-card {
+    gap: var(--space-xs);
+    padding-inline: var(--space-sm) var(--space-xs);
+  }
+
+  .call-card[data-live="true"] :is(.call-actions, .press) {
     flex-grow: 1;
+  }
+
+  /* These stay up for long, so on a phone they keep to who and when. The drawer has the rest. */
+  .call-card[data-live="false"] :is(.number-plate, .call-card-job) {
+    display: none;
+  }
+
+  .call-card[data-live="false"] .call-card-text {
+    flex-basis: 8rem;
+    font-size: var(--type-small);
   }
 }

@@ -4,11 +4,15 @@ import { useQuery } from "@tanstack/react-query";
 import { useNow } from "@/hooks/use-now";
 
 import { unclosedCallsQuery } from "../queries/support";
-import { byUrgency, isWaiting } from "./call-states";
+import { byUrgency, isRepeatedBy, isWaiting } from "./call-states";
 
 /** The calls and call-back requests that stand at the top of every section. */
 export function useWaitingCalls() {
   const { data: calls = [] } = useQuery(unclosedCallsQuery);
   const now = useNow(POLL_MILLIS);
-  return calls.filter((call) => isWaiting(call, now)).sort(byUrgency(now));
+  const waiting = calls.filter((call) => isWaiting(call, now));
+  return waiting
+    .filter((call) => !waiting.some((later) => isRepeatedBy(call, later)))
+    .map((call) => ({ ...call, earlierTries: waiting.filter((earlier) => isRepeatedBy(earlier, call)) }))
+    .sort(byUrgency(now));
 }
