@@ -1,7 +1,10 @@
-import { useState } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
 
 import { uploadImage } from "@/services/media-upload";
 import { discardPhoto, keepPhoto } from "@/services/photo-files";
+import { sendDocuments } from "@/state/account-actions";
+import { forgetDocumentDrafts, keepDocumentDrafts, readDocumentDrafts } from "@/state/document-drafts";
 
 async function resizeAndUpload(uri, onProgress) {
   const resized = await keepPhoto(uri);
@@ -9,12 +12,28 @@ async function resizeAndUpload(uri, onProgress) {
   return uploadImage(resized, { onProgress }).finally(() => discardPhoto(resized));
 }
 
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+const mediaUrlsOf = (uploads) => mapValues(uploads, ({ mediaUrl }) => mediaUrl);
+
 /**
  * Uploads each document as soon as it is chosen. `uploads[kind]` is `{ uri, progress }`, and gains a
- * `mediaUrl` when it is done or an `error` when it has failed.
+ * `mediaUrl` when it is done or an `error` when it has failed. One from before a restart has no `uri`.
  */
-export function useDocumentUploads() {
+export function useDocumentUploads(operatorId) {
   const [uploads, setUploads] = useState({});
+
+  useEffect(() => {
+    readDocumentDrafts(operatorId).then((drafts) =>
+      setUploads((all) => ({ ...mapValues(drafts, (mediaUrl) => ({ mediaUrl })), ...all })),
+    );
+  }, [operatorId]);
+
+  // As text, so that an upload's progress writes nothing.
+  const drafts = Object.keys(uploads).length ? JSON.stringify(mediaUrlsOf(uploads)) : null;
+  useEffect(() => {
+    if (drafts) keepDocumentDrafts(operatorId, JSON.parse(drafts));
+  }, [operatorId, drafts]);
 
   function upload(kind, uri) {
     const attempt = Symbol(kind);
@@ -31,5 +50,12 @@ export function useDocumentUploads() {
     );
   }
 
-  return { uploads, upload };
+  const submission = useMutation({
+    mutationFn: () => sendDocuments(mediaUrlsOf(uploads)).then(forgetDocumentDrafts),
+    // The server drops an upload that is left unsubmitted for weeks.
+    onError: ({ fields }) =>
+      setUploads((all) => ({ ...all, ...mapValues(fields ?? {}, (error) => ({ error })) })),
+  });
+
+  return { uploads, upload, submission };
 }

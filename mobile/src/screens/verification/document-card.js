@@ -11,9 +11,12 @@ import { FieldMessage } from "@/components/field-message";
 import { ProgressBar } from "@/components/progress-bar";
 import { Type } from "@/components/type";
 import { colours, radii, space } from "@/design/theme";
+import { useMediaSource } from "@/hooks/use-media-source";
 
 export function DocumentCard({ label, hint, isSelfie, upload, onCamera, onLibrary, onRetry }) {
   const Placeholder = isSelfie ? ScanFace : IdCard;
+  const uploaded = useMediaSource(upload?.uri ? null : upload?.mediaUrl);
+  const source = upload?.uri ? { uri: upload.uri } : uploaded;
   const control = (name, icon, onPress) => (
     <Button
       variant="secondary"
@@ -28,8 +31,8 @@ export function DocumentCard({ label, hint, isSelfie, upload, onCamera, onLibrar
     <Card style={styles.card}>
       <View style={styles.top}>
         <View aria-hidden style={styles.thumbnail}>
-          {upload ? (
-            <Image source={{ uri: upload.uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+          {source ? (
+            <Image source={source} resizeMethod="resize" style={StyleSheet.absoluteFill} />
           ) : (
             <Placeholder color={colours.violetSoft} size={26} />
           )}
@@ -39,7 +42,7 @@ export function DocumentCard({ label, hint, isSelfie, upload, onCamera, onLibrar
           <UploadState label={label} hint={hint} upload={upload} />
         </View>
       </View>
-      {upload?.error ? control("Retry", RotateCw, onRetry) : null}
+      {upload?.error && upload.uri ? control("Retry", RotateCw, onRetry) : null}
       <View style={styles.controls}>
         {control("Camera", Camera, onCamera)}
         {control("Library", Images, onLibrary)}

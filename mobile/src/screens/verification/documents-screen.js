@@ -1,6 +1,5 @@
 import { DOCUMENT_LABELS } from "@recovery/common/rules/accounts";
 import { countOf } from "@recovery/common/rules/typed-text";
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { Banner } from "@/components/banner";
@@ -10,10 +9,8 @@ import { useDocumentUploads } from "@/hooks/use-document-uploads";
 import { useOperator } from "@/hooks/use-operator";
 import { AccountMenu } from "@/screens/account/account-menu";
 import { CameraScreen } from "@/screens/camera/camera-screen";
-import { DiscardGuard } from "@/screens/frame/discard-guard";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { pickPhoto } from "@/services/photo-library";
-import { sendDocuments } from "@/state/account-actions";
 import { showToast } from "@/state/toast-store";
 
 import { DocumentCard } from "./document-card";
@@ -26,13 +23,18 @@ const HINTS = {
   selfie: "Your whole face, in good light.",
 };
 
+function whyNotReady(uploads) {
+  const missing = KINDS.filter((kind) => !uploads[kind]?.mediaUrl);
+  if (!missing.length) return null;
+  const areOnTheirWay = missing.every((kind) => uploads[kind] && !uploads[kind].error);
+  return areOnTheirWay ? "Still uploading" : `${countOf(missing.length, "more photo")} needed`;
+}
+
 export function DocumentsScreen() {
-  const { status, rejectReason } = useOperator();
-  const { uploads, upload } = useDocumentUploads();
+  const { id, status, rejectReason } = useOperator();
+  const { uploads, upload, submission } = useDocumentUploads(id);
   const [cameraKind, setCameraKind] = useState(null);
-  const submission = useMutation({ mutationFn: sendDocuments });
   const isRejected = status === "rejected";
-  const missing = KINDS.filter((kind) => !uploads[kind]?.mediaUrl).length;
 
   async function chooseFromLibrary(kind) {
     const uri = await pickPhoto().catch(() => showToast("That photo can't be opened. Try the camera."));
@@ -54,10 +56,8 @@ export function DocumentsScreen() {
             size="job"
             label="Submit documents"
             busy={submission.isPending}
-            disabledReason={missing ? `${countOf(missing, "more photo")} needed` : null}
-            onPress={() =>
-              submission.mutate(Object.fromEntries(KINDS.map((kind) => [kind, uploads[kind].mediaUrl])))
-            }
+            disabledReason={whyNotReady(uploads)}
+            onPress={() => submission.mutate()}
           />
         </>
       }
@@ -76,7 +76,7 @@ export function DocumentsScreen() {
           onRetry={() => upload(kind, uploads[kind].uri)}
         />
       ))}
-      {isRejected ? <DiscardGuard when={missing < KINDS.length && submission.isIdle} /> : <AccountMenu />}
+      {isRejected ? null : <AccountMenu />}
     </ScreenFrame>
   );
 }

@@ -2,11 +2,13 @@ import { DOCUMENT_LABELS } from "@recovery/common/rules/accounts";
 import { screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
+import { keepDocumentDrafts } from "@/state/document-drafts";
+
 import { bodyOf, withBackend } from "../../../../jest/backend";
 import { findButton, tap } from "../../../../jest/controls";
 import { files } from "../../../../jest/fakes/expo-file-system";
 import { allowSocket, dropRequest, holdReply, intercept } from "../../../../jest/network";
-import { signInAs } from "../../../../jest/phone";
+import { killApp, signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";
 
 const backend = withBackend();
@@ -31,6 +33,39 @@ test("a document shows its progress, and a failed one can be retried", async () 
 
   await screen.findByText("3 more photos needed");
   expect(await findButton("Submit documents")).toBeDisabled();
+});
+
+test("documents that were uploaded before the app was killed need not be taken again", async () => {
+  await openAs({ status: "pending", documents: false });
+  const [last, ...others] = Object.values(DOCUMENT_LABELS);
+  for (const label of others) await tap(`Library: ${label}`);
+  await screen.findByText("1 more photo needed");
+
+  await killApp();
+  await renderApp();
+  await screen.findByText("1 more photo needed");
+  await tap(`Library: ${last}`);
+  await tap("Submit documents");
+
+  expect(await screen.findByText("Pending")).toBeOnTheScreen();
+});
+
+test("a kept upload that the server no longer has is asked for again", async () => {
+  const stranger = await backend.addOperator();
+  const { mediaUrl } = await bodyOf(stranger.upload());
+  const operator = await backend.addOperator({ status: "pending", documents: false });
+  await keepDocumentDrafts(operator.id, { selfie: mediaUrl });
+  await signInAs(operator);
+  await renderApp();
+  const { selfie, ...others } = DOCUMENT_LABELS;
+  for (const label of Object.values(others)) await tap(`Library: ${label}`);
+
+  await tap("Submit documents");
+  await screen.findByText("1 more photo needed");
+  await tap(`Library: ${selfie}`);
+  await tap("Submit documents");
+
+  expect(await screen.findByText("Pending")).toBeOnTheScreen();
 });
 
 test("a rejected operator sends four new documents, and none stays on the phone", async () => {
