@@ -8,9 +8,10 @@ export function useHistory() {
   return usePagedList({ queryKey: ["history", "list"], path: "/jobs/history", field: "jobs" });
 }
 
-export function usePastJob(id) {
+/** The record of one spell on a job: the latest, unless `assignmentId` names another. */
+export function usePastJob(id, assignmentId) {
   return useQuery({
-    queryKey: ["history", "job", id],
-    queryFn: async () => (await api.get(`/jobs/${encodeURIComponent(id)}`)).job,
+    queryKey: ["history", "job", id, assignmentId],
+    queryFn: async () => (await api.get(`/jobs/${encodeURIComponent(id)}`, { params: { assignmentId } })).job,
   });
 }

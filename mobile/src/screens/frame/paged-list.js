@@ -10,7 +10,13 @@ import { screenContent } from "./screen-frame";
 /** Draws a `usePagedList`, with its loading, failed and `empty` states. Other props go to the `FlatList`. */
 export function PagedList({ list: { query, rows }, empty, ...listProps }) {
   const [isPulled, setPulled] = useState(false);
-  const loadMore = () => query.fetchNextPage({ cancelRefetch: false });
+
+  async function loadMore() {
+    const { data, isError } = await query.fetchNextPage({ cancelRefetch: false });
+    // A refresh that was already under way answers in the page's place.
+    const isSwallowed = !isError && data?.pages.length === query.data.pages.length;
+    if (isSwallowed) await query.fetchNextPage({ cancelRefetch: false });
+  }
 
   async function refresh() {
     setPulled(true);

@@ -22,7 +22,7 @@ function renderJob({ item: job }) {
     <ListRow
       title={`${job.make} ${job.model}`}
       lines={[`To ${job.destTown} · ${job.reference}`, formatUkDateTime(job.endedAt)]}
-      onPress={() => router.push(`/history/${job.id}`)}
+      onPress={() => router.push(`/history/${job.id}?assignmentId=${job.assignmentId}`)}
     >
       {job.earningsPence == null ? null : <Type variant="heading">{formatPounds(job.earningsPence)}</Type>}
       <OutcomePill outcome={job.outcome} />

@@ -16,8 +16,8 @@ import { describeTrip } from "@/screens/offer/offer-facts";
 import { OutcomePill } from "./outcome-pill";
 
 export function PastJobScreen() {
-  const { id } = useLocalSearchParams();
-  const { data: job, error, isPending, refetch } = usePastJob(id);
+  const { id, assignmentId } = useLocalSearchParams();
+  const { data: job, error, isPending, refetch } = usePastJob(id, assignmentId);
   return (
     <ScreenFrame back title="Past job" subtitle={job?.reference}>
       {job?.outcome ? (

@@ -1,8 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { queryClient } from "@/state/query-client";
 
 import { bodyOf, runJobTo, withBackend } from "../../../../jest/backend";
 import { findButton, tap } from "../../../../jest/controls";
-import { requestsTo } from "../../../../jest/network";
+import { holdReply, requestsTo } from "../../../../jest/network";
 import { eventually, setSignal, signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";
 
@@ -21,7 +23,26 @@ test("a delivery shows in Earnings, and opens its record", async () => {
   expect(await screen.findByText("AB12 CDE")).toBeOnTheScreen();
 });
 
-test("history fetches the older page when asked, and then has no more to offer", async () => {
+test("two spells on one job each open their own record", async () => {
+  const operator = await backend.addOperator();
+  const job = await backend.addJob();
+  const dispatch = (action, body) => bodyOf(backend.staff.post(`/dispatch/jobs/${job.id}/${action}`, body));
+  await runJobTo(operator, job, "accepted");
+  await dispatch("release", { reason: "Wrong truck" });
+  await dispatch("reassign", { operatorId: operator.id });
+  await dispatch("cancel", { reason: "Customer got going" });
+  await signInAs(operator);
+  await renderApp("/jobs");
+
+  await tap(/Handed back/);
+  await screen.findByText("Wrong truck");
+  await tap("Back");
+  await tap(/Cancelled/);
+
+  expect(await screen.findByText("Customer got going")).toBeOnTheScreen();
+});
+
+test("history fetches the older page when asked, even during a refresh, and then has no more to offer", async () => {
   const operator = await backend.addOperator();
   for (let count = 0; count < MORE_THAN_A_PAGE; count += 1) {
     const job = await backend.addJob();
@@ -30,8 +51,13 @@ test("history fetches the older page when asked, and then has no more to offer",
   }
   await signInAs(operator);
   await renderApp("/jobs");
+  const showOlder = await findButton("Show older", { busy: false });
+  const refresh = holdReply(/history$/);
+  await act(() => void queryClient.invalidateQueries());
+  await refresh.answered;
 
-  await fireEvent.press(await findButton("Show older", { busy: false }));
+  setTimeout(refresh.release);
+  await fireEvent.press(showOlder);
 
   await eventually(() => expect(screen.queryByText("Show older")).toBeNull());
   expect(requestsTo(/history\?before=/)).not.toHaveLength(0);
