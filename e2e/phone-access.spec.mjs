@@ -9,7 +9,7 @@ const SMALLEST_CONTROL = 44;
 /** Waits for `text`, then holds the screen to axe-core, the size of a thumb and the support button. */
 async function checkScreen(page, text) {
   await expect(page.getByText(text).first()).toBeVisible();
-  await expect(button(page, "Call support 24/7").first()).toBeInViewport();
+  await expect(button(page, "Call support 24/7")).toBeInViewport();
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
   expect(serious.map(({ id, nodes }) => `${text}: ${id} ${nodes[0].html}`)).toEqual([]);

@@ -68,6 +68,6 @@ test("a signed-out phone learns a new number, and dials it with the server down"
   await expect(phone.getByText("Taking calls now: 020 7946 0999")).toBeVisible();
   await server.kill("SIGKILL");
 
-  await button(phone, "Call support 24/7").first().click();
+  await button(phone, "Call support 24/7").click();
   await expect.poll(() => links).toEqual([`tel:${NIGHT_LINE}`]);
 });

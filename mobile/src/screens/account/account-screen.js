@@ -28,7 +28,7 @@ export function AccountScreen() {
   }
 
   return (
-    <ScreenFrame aboveTabs title="Account">
+    <ScreenFrame aboveTabs ownSupportButton title="Account" footer={<SupportCallButton wide />}>
       <Card strong title={operator.name}>
         <DetailRow label="Email" value={operator.email} />
         <DetailRow label="Mobile" value={formatPhoneNumber(operator.mobile)} />
@@ -40,7 +40,6 @@ export function AccountScreen() {
           <NumberPlate registration={operator.truckPlate} />
         </DetailRow>
       </Card>
-      <SupportCallButton wide />
       <AccountMenu>
         <LinkRow icon={Bell} label="Test notifications" onPress={testAlerts} />
         <LinkRow

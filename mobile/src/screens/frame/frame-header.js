@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/icon-button";
 import { Type } from "@/components/type";
-import { space } from "@/design/theme";
+import { space, tapHeights } from "@/design/theme";
 import { SupportCallButton } from "@/screens/support/support-call-button";
 
 import { goBack } from "./go-back";
@@ -11,7 +11,7 @@ import { goBack } from "./go-back";
 // The header never scrolls away, so it grows less than the content under it.
 const HEADER_TEXT_SCALE = 1.3;
 
-export function FrameHeader({ title, subtitle, headerLeft, headerRight, back, large }) {
+export function FrameHeader({ title, subtitle, headerLeft, headerRight, back, large, ownSupportButton }) {
   return (
     <View style={styles.header}>
       {back ? (
@@ -41,13 +41,14 @@ export function FrameHeader({ title, subtitle, headerLeft, headerRight, back, la
         ) : null}
       </View>
       {headerRight}
-      <SupportCallButton />
+      {ownSupportButton ? null : <SupportCallButton />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
+    minHeight: tapHeights.control + 2 * space.xs,
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,

@@ -13,6 +13,7 @@ import { Toast } from "./toast";
 /**
  * What every screen stands in. `back` is true, or a function to run instead of going back.
  * With `scroll` off, the children fill the space and bring their own padding.
+ * `ownSupportButton` is for a screen that shows the wide support button, in place of the header's.
  */
 export function ScreenFrame({ footer, scroll = true, aboveTabs = false, children, ...header }) {
   const insets = useSafeAreaInsets();

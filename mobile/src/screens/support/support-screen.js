@@ -27,14 +27,14 @@ export function SupportScreen() {
   const callBackup = useSingleTap(() => callSupport(backup));
 
   return (
-    <ScreenFrame title="Support" back footer={<EmergencyCall fix={fix} />}>
-      <ReadOutCard operator={operator} job={job ?? ending} fix={fix} />
+    <ScreenFrame title="Support" back ownSupportButton footer={<EmergencyCall fix={fix} />}>
       <View style={styles.desk}>
         <SupportCallButton wide />
         <Type variant="small" tone="soft" selectable style={styles.number}>
           Taking calls now: {formatPhoneNumber(current)}
         </Type>
       </View>
+      <ReadOutCard operator={operator} job={job ?? ending} fix={fix} />
       <Card title="If nobody answers">
         {backup ? (
           <Button

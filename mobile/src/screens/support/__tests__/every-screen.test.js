@@ -51,7 +51,7 @@ const ACCOUNT_STATES = {
 
 /** Everything must be dialled by the time that the tap returns, so nothing is waited for. */
 async function dialledByOneTap() {
-  const [button] = await screen.findAllByRole("button", { name: "Call support 24/7" });
+  const button = await screen.findByRole("button", { name: "Call support 24/7" });
   openURL.mockClear();
   const press = fireEvent.press(button);
   const dialled = openURL.mock.calls.flat();
