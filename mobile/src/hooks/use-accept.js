@@ -1,39 +1,39 @@
-import { useCallback, useRef, useState } from "react";
+import { useDeferredValue } from "react";
+import { create } from "zustand";
 
 import { feelRefusal, feelSuccess, feelTap } from "@/services/haptics";
 import { acceptOffer } from "@/state/job-actions";
 import { showToast } from "@/state/toast-store";
 
-import { useActiveJob } from "./use-active-job";
+import { useJobFact } from "./use-active-job";
 import { useHasSignal } from "./use-signal";
 
 const REFUSALS = { taken: "Taken by another driver", expired: "That offer has expired" };
 const NO_ANSWER = "No answer yet. If the job is yours, it will open when the signal is back.";
 
+// Shared, so that one offer is accepted at a time and a tap redraws only its own button.
+const useAcceptingStore = create(() => ({ id: null }));
+
 /** Winning needs no handling here: the app follows the active job wherever it comes from. */
-export function useAccept() {
-  const { job, ending } = useActiveJob();
+async function accept(id) {
+  if (useAcceptingStore.getState().id) return;
+  useAcceptingStore.setState({ id });
+  feelTap();
+  const refusal = await acceptOffer(id).then(
+    (result) => REFUSALS[result],
+    (error) => (error.noSignal ? NO_ANSWER : error.message),
+  );
+  useAcceptingStore.setState({ id: null });
+  if (!refusal) return feelSuccess();
+  feelRefusal();
+  showToast(refusal);
+}
+
+export function useAccept(offerId) {
+  const isAccepting = useAcceptingStore(({ id }) => id === offerId);
   const hasSignal = useHasSignal();
-  const [acceptingId, setAcceptingId] = useState(null);
-  const isAccepting = useRef(false);
-
-  const accept = useCallback(async (id) => {
-    if (isAccepting.current) return;
-    isAccepting.current = true;
-    setAcceptingId(id);
-    feelTap();
-    const refusal = await acceptOffer(id).then(
-      (result) => REFUSALS[result],
-      (error) => (error.noSignal ? NO_ANSWER : error.message),
-    );
-    isAccepting.current = false;
-    setAcceptingId(null);
-    if (!refusal) return feelSuccess();
-    feelRefusal();
-    showToast(refusal);
-  }, []);
-
-  const isBusy = Boolean(job ?? ending?.vehicleOnTruck);
+  // Deferred, so that the pin of a job just won doesn't wait for every other Accept to turn grey.
+  const isBusy = useDeferredValue(useJobFact(({ job, ending }) => Boolean(job ?? ending?.vehicleOnTruck)));
   const whyNot = isBusy ? "Finish your current job first" : hasSignal ? null : "Needs a signal";
-  return { accept, acceptingId, whyNot };
+  return { accept: () => void accept(offerId), isAccepting, whyNot };
 }

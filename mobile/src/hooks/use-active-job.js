@@ -11,3 +11,8 @@ function select(state) {
 export function useActiveJob() {
   return useWorkStore(useShallow(select));
 }
+
+/** One plain value out of `useActiveJob()`, for what must not be redrawn on every change to the job. */
+export function useJobFact(pick) {
+  return useWorkStore((state) => pick(select(state)));
+}

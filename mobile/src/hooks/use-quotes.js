@@ -1,18 +1,29 @@
 import { POLL_MILLIS } from "@recovery/common/rules/live-events";
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { api } from "@/services/api-client";
 import { queryClient } from "@/state/query-client";
 
 import { usePagedList } from "./use-paged-list";
 
-const queryKey = ["quotes", "list"];
-const refreshQuotes = () => queryClient.invalidateQueries({ queryKey });
-const hasPending = ({ state }) => state.data?.pages[0].quotes.some((quote) => quote.status === "pending");
+const refreshQuotes = () => queryClient.invalidateQueries({ queryKey: ["quotes"] });
+const isPending = ({ status }) => status === "pending";
 
 export function useQuotes() {
-  const refetchInterval = (query) => (hasPending(query) ? POLL_MILLIS : false);
-  return usePagedList({ queryKey, path: "/quotes", field: "quotes", refetchInterval });
+  const refetchInterval = ({ state }) => (state.data?.pages[0].quotes.some(isPending) ? POLL_MILLIS : false);
+  return usePagedList({ queryKey: ["quotes", "list"], path: "/quotes", field: "quotes", refetchInterval });
+}
+
+/** The operator's pending quote on a job, if any. Every card shares one read of the newest quotes. */
+export function usePendingQuote(jobId) {
+  const findPending = (page) => page?.quotes.find((quote) => quote.jobId === jobId && isPending(quote));
+  return useQuery({
+    queryKey: ["quotes", "newest"],
+    queryFn: () => api.get("/quotes"),
+    select: findPending,
+    staleTime: Infinity,
+    refetchInterval: ({ state }) => (findPending(state.data) ? POLL_MILLIS : false),
+  }).data;
 }
 
 export async function sendQuote(jobId, quote) {

@@ -8,7 +8,7 @@ import { OfferAction } from "@/screens/offer/offer-action";
 import { OfferFacts } from "@/screens/offer/offer-facts";
 
 /** Memoised, so that a poll redraws only the offers that changed. */
-export const OfferCard = memo(function OfferCard({ offer, hasJustMoved, ...action }) {
+export const OfferCard = memo(function OfferCard({ offer, hasJustMoved }) {
   return (
     <Card strong style={hasJustMoved && styles.ignoresTaps}>
       <Pressable
@@ -19,7 +19,7 @@ export const OfferCard = memo(function OfferCard({ offer, hasJustMoved, ...actio
       >
         <OfferFacts brief offer={offer} />
       </Pressable>
-      <OfferAction offer={offer} {...action} />
+      <OfferAction offer={offer} />
     </Card>
   );
 });

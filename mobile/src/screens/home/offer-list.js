@@ -4,7 +4,6 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { StateView } from "@/components/state-view";
 import { Type } from "@/components/type";
-import { useAccept } from "@/hooks/use-accept";
 import { useOffers } from "@/hooks/use-offers";
 import { useOperator } from "@/hooks/use-operator";
 import { useSteadyList } from "@/hooks/use-steady-list";
@@ -19,24 +18,15 @@ export function OfferList({ header }) {
   const { data, error, isPending, refetch } = useOffers();
   const { jobs: offers, total } = data ?? NO_OFFERS;
   const { items, movedFrom, touchProps, scrollProps } = useSteadyList(offers);
-  const { accept, acceptingId, whyNot } = useAccept();
 
   return (
     <View style={styles.fill} {...touchProps}>
       <FlatList
         data={items}
         keyExtractor={(offer) => offer.id}
-        renderItem={({ item, index }) => (
-          <OfferCard
-            offer={item}
-            hasJustMoved={index >= movedFrom}
-            isAccepting={item.id === acceptingId}
-            whyNot={whyNot}
-            onAccept={accept}
-          />
-        )}
-        initialNumToRender={6}
-        windowSize={7}
+        renderItem={({ item, index }) => <OfferCard offer={item} hasJustMoved={index >= movedFrom} />}
+        initialNumToRender={4}
+        windowSize={5}
         contentContainerStyle={screenContent}
         ListHeaderComponent={header}
         ListEmptyComponent={

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useEffect, useRef, useState } from "react";
+import { memo, useDeferredValue, useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { formatPounds } from "@recovery/common/rules/money";
@@ -51,12 +51,16 @@ export function ActiveJobScreen() {
 function JobDetails({ job, notices }) {
   const scroller = useRef(null);
   const [height, setHeight] = useState(0);
-  const newestNotice = notices.at(-1)?.id;
+  const topic = `${job.status} ${notices.at(-1)?.id}`;
+  const shownTopic = useRef(topic);
+  // The cards are below the fold, so the pin and the next step are drawn first and never wait for them.
+  const settledJob = useDeferredValue(job, null);
 
   // A new step or notice changes what stands at the top.
   useEffect(() => {
-    scroller.current.scrollTo({ y: 0 });
-  }, [job.status, newestNotice]);
+    if (shownTopic.current !== topic) scroller.current.scrollTo({ y: 0 });
+    shownTopic.current = topic;
+  }, [topic]);
 
   return (
     <ScrollView
@@ -73,15 +77,23 @@ function JobDetails({ job, notices }) {
         <HazardPills job={job} />
         <LocationWarning job={job} />
       </View>
+      {settledJob ? <JobCards job={settledJob} /> : null}
+    </ScrollView>
+  );
+}
+
+const JobCards = memo(function JobCards({ job }) {
+  return (
+    <>
       <VehicleCard job={job} />
       <PlaceCard job={job} />
       <TripCard job={job} />
       <Card title="Timeline">
         <Timeline rows={timelineRows(job)} />
       </Card>
-    </ScrollView>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   atAGlance: { gap: space.xs },

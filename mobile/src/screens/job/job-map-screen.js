@@ -8,10 +8,9 @@ import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { JobActionBar } from "@/screens/job/job-action-bar";
 import { JobMap } from "@/screens/job/job-map";
 import { JobNotices } from "@/screens/job/job-notices";
+import { PLACE_TITLES } from "@/screens/job/place-card";
 import { PlaceHeadline } from "@/screens/job/place-headline";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
-
-const TITLES = { pickup: "Pickup", destination: "Destination" };
 
 export function JobMapScreen() {
   const job = useJobInHand();
@@ -20,7 +19,7 @@ export function JobMapScreen() {
   return (
     <ScreenFrame
       back={returnToJob}
-      title={TITLES[targetOf(job).kind]}
+      title={PLACE_TITLES[targetOf(job).kind]}
       subtitle={job.registration}
       scroll={false}
       footer={<JobActionBar job={job} />}

@@ -13,7 +13,7 @@ import { useNavigate } from "@/hooks/use-navigate";
 import { copyText } from "@/services/clipboard";
 import { showToast } from "@/state/toast-store";
 
-const TITLES = { pickup: "Pickup", destination: "Destination" };
+export const PLACE_TITLES = { pickup: "Pickup", destination: "Destination" };
 
 /** Where the truck is heading, in each form that someone might ask for. */
 export function PlaceCard({ job }) {
@@ -21,7 +21,7 @@ export function PlaceCard({ job }) {
   const { appName, changeApp } = useNavigate(job);
   const gridReference = gridReferenceOf(target);
   return (
-    <Card title={TITLES[target.kind]} style={styles.card}>
+    <Card title={PLACE_TITLES[target.kind]} style={styles.card}>
       <View>
         <CopyRow label="Address" value={target.address} />
         <CopyRow label="Coordinates" value={formatCoordinates(target)} />

@@ -1,6 +1,6 @@
 import { Stack } from "expo-router";
 
-import { useActiveJob } from "@/hooks/use-active-job";
+import { useJobFact } from "@/hooks/use-active-job";
 import { useSessionStore } from "@/state/session-store";
 
 import { useFollowJob } from "./use-follow-job";
@@ -18,9 +18,9 @@ export function RootStack() {
   const start = useSessionStore(startOf);
   const isRejected = useSessionStore((session) => session.operator?.status === "rejected");
   const isSignedIn = start !== "/sign-in";
-  const { job, ending } = useActiveJob();
-  const hasJob = isSignedIn && Boolean(job ?? ending);
-  useFollowJob(hasJob ? (job?.id ?? `ended ${ending.jobId}`) : null);
+  const subject = useJobFact(({ job, ending }) => job?.id ?? (ending && `ended ${ending.jobId}`));
+  const hasJob = isSignedIn && Boolean(subject);
+  useFollowJob(hasJob ? subject : null);
   useReturnToStart(hasJob, start);
   useReturnToStart(isRejected, start);
 

@@ -1,25 +1,21 @@
 import { formatPounds } from "@recovery/common/rules/money";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
+import Hourglass from "lucide-react-native/icons/hourglass";
 import Tag from "lucide-react-native/icons/tag";
 
 import { Button } from "@/components/button";
+import { useAccept } from "@/hooks/use-accept";
+import { usePendingQuote } from "@/hooks/use-quotes";
 
 /** Accept, or Send quote for a job with no price. */
-export function OfferAction({ offer, isAccepting, whyNot, onAccept }) {
-  const vehicle = `${offer.make} ${offer.model}`;
-  if (offer.type === "quote") {
-    return (
-      <Button
-        size="job"
-        variant="secondary"
-        icon={Tag}
-        label="Send quote"
-        accessibilityLabel={`Send quote for ${vehicle}`}
-        onPress={() => router.push(`/quote/${offer.id}`)}
-      />
-    );
-  }
+export function OfferAction({ offer }) {
+  const Action = offer.type === "quote" ? QuoteAction : AcceptAction;
+  return <Action offer={offer} vehicle={`${offer.make} ${offer.model}`} />;
+}
+
+function AcceptAction({ offer, vehicle }) {
+  const { accept, isAccepting, whyNot } = useAccept(offer.id);
   return (
     <Button
       size="job"
@@ -28,7 +24,27 @@ export function OfferAction({ offer, isAccepting, whyNot, onAccept }) {
       accessibilityLabel={`Accept ${vehicle}, ${formatPounds(offer.earningsPence)}`}
       busy={isAccepting}
       disabledReason={whyNot}
-      onPress={() => onAccept(offer.id)}
+      onPress={accept}
+    />
+  );
+}
+
+function openQuotes() {
+  if (router.canDismiss()) router.dismissTo("/quotes");
+  else router.navigate("/quotes");
+}
+
+function QuoteAction({ offer, vehicle }) {
+  const pending = usePendingQuote(offer.id);
+  const label = pending ? `You quoted ${formatPounds(pending.pricePence)}` : "Send quote";
+  return (
+    <Button
+      size="job"
+      variant={pending ? "quiet" : "secondary"}
+      icon={pending ? Hourglass : Tag}
+      label={label}
+      accessibilityLabel={`${label} for ${vehicle}`}
+      onPress={pending ? openQuotes : () => router.push(`/quote/${offer.id}`)}
     />
   );
 }

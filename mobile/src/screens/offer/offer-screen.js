@@ -4,7 +4,6 @@ import { StyleSheet } from "react-native";
 import { Card } from "@/components/card";
 import { AreaMap } from "@/components/map/area-map";
 import { Type } from "@/components/type";
-import { useAccept } from "@/hooks/use-accept";
 import { useOffer } from "@/hooks/use-offer";
 import { useHasStreetMap } from "@/hooks/use-street-map";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
@@ -12,12 +11,12 @@ import { usePositionStore } from "@/state/position-store";
 
 import { ClosedOffer } from "./closed-offer";
 import { OfferAction } from "./offer-action";
+import { OfferTimeBar } from "./offer-countdown";
 import { OfferFacts } from "./offer-facts";
 
 export function OfferScreen() {
   const { id } = useLocalSearchParams();
   const reading = useOffer(id);
-  const { accept, acceptingId, whyNot } = useAccept();
   const { offer } = reading;
 
   if (!offer) {
@@ -28,16 +27,10 @@ export function OfferScreen() {
     );
   }
   return (
-    <ScreenFrame
-      back
-      title="Job offer"
-      subtitle={offer.reference}
-      footer={
-        <OfferAction offer={offer} isAccepting={acceptingId === id} whyNot={whyNot} onAccept={accept} />
-      }
-    >
+    <ScreenFrame back title="Job offer" subtitle={offer.reference} footer={<OfferAction offer={offer} />}>
       <Card strong>
         <OfferFacts offer={offer} />
+        <OfferTimeBar offer={offer} />
       </Card>
       <PickupArea offer={offer} />
       <Type variant="small" tone="muted">

@@ -9,7 +9,7 @@ import { findButton, tap } from "../../../../jest/controls";
 import { wakeLocks } from "../../../../jest/fakes/expo-keep-awake";
 import { locationPermission } from "../../../../jest/fakes/expo-location";
 import { notificationPermission } from "../../../../jest/fakes/expo-notifications";
-import { intercept, requestsTo } from "../../../../jest/network";
+import { holdReply, intercept, requestsTo } from "../../../../jest/network";
 import { eventually, killApp, setSignal, signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";
 
@@ -73,6 +73,35 @@ test("Accept is felt, and opens the job", async () => {
 
   await findButton(/^On my way/);
   await eventually(() => expect(notificationAsync).toHaveBeenCalledWith("success"));
+});
+
+test("while one Accept is on its way it alone is redrawn, and a second offer is not asked for", async () => {
+  await backend.addJob();
+  await backend.addJob({ model: "Transit" });
+  await openHome();
+  const reply = holdReply(/accept$/);
+  await findButton(/^Accept Ford Transit/);
+  const drawing = screen.getByText("Ford Focus").props.style;
+
+  await tap(/^Accept Ford Focus/);
+  await findButton(/^Accept Ford Focus/, { busy: true });
+  await tap(/^Accept Ford Transit/);
+
+  expect(screen.getByText("Ford Focus").props.style).toBe(drawing);
+  reply.release();
+  await findButton(/^On my way/);
+  expect(requestsTo(/accept$/)).toHaveLength(1);
+});
+
+test("an offer's own screen shows its time running out, and accepts it", async () => {
+  const job = await backend.addJob({ offerExpiresAt: new Date(Date.now() + 300_000).toISOString() });
+  await signInAs(await backend.addOperator());
+  await renderApp(`/offer/${job.id}`);
+  await screen.findByText(/^[45]:\d\d left$/);
+
+  await tap(/^Accept/);
+
+  expect(await findButton(/^On my way/)).toBeOnTheScreen();
 });
 
 test("losing the race says who won, and stays on Home", async () => {

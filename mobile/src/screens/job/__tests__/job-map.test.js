@@ -114,7 +114,7 @@ describe("with a Google key", () => {
     expect((await marker("Pickup")).props.coordinate).toEqual(coordinateOf(moved));
     expect([PICKUP, moved].every((place) => holds(shownRegion(), place))).toBe(true);
     expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
-    expect(screen.getByText("Dispatch moved the pickup 240 yd north-east")).toBeOnTheScreen();
+    expect(await screen.findByText("Dispatch moved the pickup 240 yd north-east")).toBeOnTheScreen();
 
     await tap("New route");
     await eventually(() => expect(screen.queryByText(/^Pickup moved/)).toBeNull());

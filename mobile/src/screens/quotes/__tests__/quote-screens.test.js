@@ -71,6 +71,21 @@ test("a pending quote can be withdrawn", async () => {
   expect(screen.queryByRole("button", { name: /^Withdraw/ })).toBeNull();
 });
 
+test("a job that has been quoted for says so and leads to the quote, until that is declined", async () => {
+  const operator = await openQuoteForm();
+  await sendQuote();
+  await screen.findByText("Pending");
+
+  await tap("Home", "tab");
+  await tap("You quoted £150.00 for Ford Focus");
+  await screen.findByRole("tab", { name: "Quotes", selected: true });
+
+  await tap("Home", "tab");
+  const { quotes } = await bodyOf(operator.get("/quotes"));
+  await bodyOf(backend.staff.post(`/dispatch/quotes/${quotes[0].id}/decline`));
+  expect(await findButton("Send quote for Ford Focus")).toBeOnTheScreen();
+});
+
 test("an accepted quote becomes the active job", async () => {
   const operator = await openQuoteForm();
   await sendQuote();

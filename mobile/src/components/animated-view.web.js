@@ -1,0 +1,2 @@
+// A browser runs transitions itself, so its bundle is spared Reanimated.
+export { View as AnimatedView } from "react-native";
