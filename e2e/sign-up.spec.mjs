@@ -83,6 +83,19 @@ test("a rejected operator reads why, retries a failed upload and is pending agai
   await expect(heading(page, "Pending")).toBeVisible();
 });
 
+test("Enter moves on from the email, and signs in from the password", async ({ service, openPhone }) => {
+  const { email, password } = await service.addOperator();
+  const page = await openPhone();
+
+  await page.getByLabel("Email").fill(email);
+  await page.keyboard.press("Enter");
+  await expect(page.getByLabel("Password")).toBeFocused();
+  await page.keyboard.type(password);
+  await page.keyboard.press("Enter");
+
+  await expect(homeTab(page)).toBeVisible();
+});
+
 test("a forgotten password is reset with the code that dispatch gives", async ({ service, openPhone }) => {
   const operator = await service.addOperator();
   const { code } = await bodyOf(service.staff.post(`/dispatch/operators/${operator.id}/reset-code`));

@@ -2,11 +2,22 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useId } from "react";
 import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
 
-import { colours, gradients, pressedStyle, radii, space, tapHeights, tones } from "@/design/theme";
+import {
+  colours,
+  gradients,
+  MAX_TEXT_SCALE,
+  pressedStyle,
+  radii,
+  space,
+  tapHeights,
+  tones,
+} from "@/design/theme";
 
 import { Type } from "./type";
 
 const LABEL_TONES = { primary: "onBright", secondary: "plain", danger: "danger", quiet: "info" };
+// A job button starts large and is pinned over the content, where a second line would move its neighbours.
+const TEXT_SCALES = { control: MAX_TEXT_SCALE, job: 1.5 };
 
 /** A button is disabled only by giving the reason, which it shows under its label. */
 export function Button({
@@ -24,6 +35,7 @@ export function Button({
   const reasonId = useId();
   const tone = disabledReason ? "muted" : LABEL_TONES[variant];
   const { ink } = tones[tone];
+  const textProps = { maxFontSizeMultiplier: TEXT_SCALES[size], style: styles.text };
   return (
     <Pressable
       role="button"
@@ -48,12 +60,12 @@ export function Button({
       <View style={styles.face}>
         {busy ? <ActivityIndicator aria-hidden color={ink} /> : null}
         {Icon && !busy ? <Icon color={ink} size={size === "job" ? 22 : 18} strokeWidth={2.4} /> : null}
-        <Type variant={size === "job" ? "heading" : "strong"} tone={tone} style={styles.text}>
+        <Type variant={size === "job" ? "heading" : "strong"} tone={tone} {...textProps}>
           {label}
         </Type>
       </View>
       {disabledReason ? (
-        <Type id={reasonId} variant="small" tone="soft" style={styles.text}>
+        <Type id={reasonId} variant="small" tone="soft" {...textProps}>
           {disabledReason}
         </Type>
       ) : null}

@@ -1,13 +1,13 @@
 import Check from "lucide-react-native/icons/check";
-import { Pressable, StyleSheet, View } from "react-native";
+import { PixelRatio, Pressable, StyleSheet, View } from "react-native";
 
 import { colours, pressedStyle, radii, space, tapHeights } from "@/design/theme";
 
 import { FieldMessage } from "./field-message";
 import { Type } from "./type";
 
-/** One choice out of `options`, which maps each value to its label. */
-export function ChoiceGroup({ label, options, value, onChange, error, hint }) {
+/** One choice out of `options`, which maps each value to its label. `asGrid` lines up many short ones. */
+export function ChoiceGroup({ label, options, value, onChange, error, hint, asGrid = false }) {
   return (
     <View style={styles.field}>
       <Type aria-hidden variant="label" tone="soft">
@@ -23,11 +23,14 @@ export function ChoiceGroup({ label, options, value, onChange, error, hint }) {
             onPress={() => onChange(option)}
             style={({ pressed }) => [
               styles.choice,
+              asGrid && styles.cell,
               option === value && styles.chosen,
               pressed && pressedStyle,
             ]}
           >
-            {option === value ? <Check color={colours.cyan} size={16} strokeWidth={3} /> : null}
+            {option === value ? (
+              <Check color={colours.cyan} size={12} strokeWidth={3.5} style={styles.tick} />
+            ) : null}
             <Type variant="strong" tone={option === value ? "plain" : "soft"} style={styles.label}>
               {optionLabel}
             </Type>
@@ -49,13 +52,15 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: space.xxs,
     paddingHorizontal: space.xs,
     borderRadius: radii.sm,
     borderWidth: 1,
     borderColor: colours.edge,
     backgroundColor: colours.wash,
   },
+  cell: { flexGrow: 0, width: PixelRatio.getFontScale() > 1.1 ? "48%" : "23%", paddingHorizontal: 0 },
   chosen: { borderColor: colours.cyan, backgroundColor: colours.cyanWash },
+  // Out of the flow, so that choosing never moves the other choices under the thumb.
+  tick: { position: "absolute", top: 3, right: 5 },
   label: { flexShrink: 1 },
 });

@@ -27,5 +27,5 @@ export function LinkRow({ icon: Icon, label, detail, tone, onPress }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: tapHeights.control, flexDirection: "row", alignItems: "center", gap: space.sm },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.xxs + 2 },
 });

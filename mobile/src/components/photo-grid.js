@@ -8,6 +8,8 @@ import { Image, Pressable, StyleSheet, View } from "react-native";
 import { Type } from "@/components/type";
 import { colours, pressedStyle, radii, space, tones } from "@/design/theme";
 
+// The caption lies over the photo.
+const CAPTION_SCALE = 1.5;
 const UPLOAD_STATES = {
   queued: { word: "Waiting", tone: "soft", Icon: Clock },
   uploading: { word: "Sending", tone: "info", Icon: CloudUpload },
@@ -35,13 +37,15 @@ export function PhotoTile({ source, label, uploadState, onPress }) {
         <Image aria-hidden source={source} resizeMode="cover" style={StyleSheet.absoluteFill} />
       ) : null}
       <View style={styles.caption}>
-        <Type variant="label" numberOfLines={1} style={styles.name}>
+        <Type variant="label" maxFontSizeMultiplier={CAPTION_SCALE}>
           {label}
         </Type>
-        <Icon color={tones[tone].ink} size={14} strokeWidth={2.6} />
-        <Type variant="label" tone={tone} maxFontSizeMultiplier={1.3}>
-          {word}
-        </Type>
+        <View style={styles.state}>
+          <Icon color={tones[tone].ink} size={14} strokeWidth={2.6} />
+          <Type variant="label" tone={tone} maxFontSizeMultiplier={CAPTION_SCALE}>
+            {word}
+          </Type>
+        </View>
       </View>
     </Pressable>
   );
@@ -89,11 +93,11 @@ const styles = StyleSheet.create({
   prompt: { textAlign: "center" },
   caption: {
     flexDirection: "row",
-    alignItems: "center",
-    gap: space.xxs,
-    paddingHorizontal: space.xs,
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    paddingHorizontal: space.xs - 2,
     paddingVertical: space.xxs,
     backgroundColor: colours.cardStrong,
   },
-  name: { flex: 1 },
+  state: { flexDirection: "row", alignItems: "center", gap: space.xxs },
 });

@@ -22,7 +22,13 @@ export function ProfileFields({ form }) {
           onSubmitEditing={() => form.focus("mobile")}
           {...form.field("name")}
         />
-        <TextField label="Mobile" inputMode="tel" autoComplete="tel" {...form.field("mobile")} />
+        <TextField
+          label="Mobile"
+          inputMode="tel"
+          autoComplete="tel"
+          onSubmitEditing={() => form.focus("homePostcode")}
+          {...form.field("mobile")}
+        />
         <HomePostcodeField form={form} />
       </Card>
       <Card title="Your truck">

@@ -1,3 +1,4 @@
+import Info from "lucide-react-native/icons/info";
 import { StyleSheet, View } from "react-native";
 
 import { Type } from "@/components/type";
@@ -8,25 +9,38 @@ export function Toast() {
   const message = useToastStore((state) => state.message);
   if (!message) return null;
   return (
-    <View role="alert" aria-live="assertive" style={styles.toast}>
-      <Type variant="strong" tone="onBright" style={styles.text}>
-        {message}
-      </Type>
+    <View style={styles.place}>
+      <View role="alert" aria-live="assertive" style={styles.toast}>
+        <Info color={colours.textOnBright} size={18} strokeWidth={2.4} style={styles.icon} />
+        <Type variant="strong" tone="onBright" maxFontSizeMultiplier={1.5} style={styles.text}>
+          {message}
+        </Type>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  place: {
     position: "absolute",
     left: space.md,
     right: space.md,
     bottom: space.sm,
+    alignItems: "center",
     pointerEvents: "none",
-    padding: space.sm,
-    borderRadius: radii.sm,
+  },
+  // Only as wide as its words, so that it hides little and isn't taken for a button.
+  toast: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs + 2,
+    borderRadius: radii.lg,
     backgroundColor: colours.textSoft,
     boxShadow: elevation.floating,
   },
-  text: { textAlign: "center" },
+  icon: { flexShrink: 0 },
+  text: { flexShrink: 1 },
 });

@@ -67,6 +67,7 @@ export function QuoteFormScreen() {
         label="Price"
         prefix="£"
         inputMode="decimal"
+        onSubmitEditing={() => form.focus("etaMinutes")}
         hint={`What you'll be paid, from ${formatPounds(QUOTE_PRICE_PENCE.min)} to ${formatPounds(QUOTE_PRICE_PENCE.max)}.`}
         {...form.field("pricePence")}
       />
@@ -89,5 +90,5 @@ export function QuoteFormScreen() {
 
 function SlotChoice(choice) {
   const slots = arrivalSlots(useNow(MINUTE)).map((start) => [start, formatUkTime(start)]);
-  return <ChoiceGroup label="Half hour starting at" options={Object.fromEntries(slots)} {...choice} />;
+  return <ChoiceGroup asGrid label="Half hour starting at" options={Object.fromEntries(slots)} {...choice} />;
 }
