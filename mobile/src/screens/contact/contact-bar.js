@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { SquareButton } from "@/components/square-button";
 import { Type } from "@/components/type";
 import { space } from "@/design/theme";
+import { useIsTextLarge } from "@/hooks/use-large-text";
 import { useSingleTap } from "@/hooks/use-single-tap";
 import { callCustomer, callDestination, textCustomer } from "@/state/job-contacts";
 import { useSessionStore } from "@/state/session-store";
@@ -34,7 +35,7 @@ export function ContactBar({ job, lead, children }) {
   const lineNote = describeLine(job);
   const whyNoText = job.customerPhoneTextable ? null : lineNote;
   const canCallGarage = job.status === "loaded" && Boolean(job.destPhone);
-  const hasUpperRow = Boolean(lead) || canCallGarage;
+  const hasUpperRow = useIsTextLarge() || Boolean(lead) || canCallGarage;
   const quickMessages = <QuickMessages parties={parties} disabledReason={whyNoText} />;
 
   return (
@@ -78,7 +79,7 @@ export function ContactBar({ job, lead, children }) {
 
 const styles = StyleSheet.create({
   bar: { gap: space.xs },
-  row: { flexDirection: "row", alignItems: "flex-end", gap: space.xs },
+  row: { flexDirection: "row", alignItems: "flex-end", justifyContent: "flex-end", gap: space.xs },
   wide: { flex: 1 },
   garage: { paddingHorizontal: space.xs },
 });

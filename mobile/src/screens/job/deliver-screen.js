@@ -90,6 +90,7 @@ function Deliver({ job, retroactive }) {
           inputMode="numeric"
           autoComplete="off"
           placeholder="····"
+          maxFontSizeMultiplier={1.3}
           onChangeText={entry.type}
           onSubmitEditing={() => entry.isComplete && entry.submit()}
           style={styles.code}

@@ -1,19 +1,17 @@
 import { router } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import Navigation from "lucide-react-native/icons/navigation";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { whyStepRefused } from "@recovery/common/rules/job-steps";
 
 import { Button } from "@/components/button";
 import { SquareButton } from "@/components/square-button";
 import { space } from "@/design/theme";
+import { useIsTextLarge } from "@/hooks/use-large-text";
 import { useNavigate } from "@/hooks/use-navigate";
 import { ContactBar } from "@/screens/contact/contact-bar";
 import { NextStep } from "@/screens/job/next-step";
-
-// Above this text size, an icon no longer fits beside its word.
-const LARGE_TEXT = 1.2;
 
 /** Pinned under Active job and the full-screen map, so that each button is always in the same place. */
 export function JobActionBar({ job }) {
@@ -26,7 +24,7 @@ export function JobActionBar({ job }) {
 
 function LeadButtons({ job }) {
   const { navigate } = useNavigate(job);
-  const isTextLarge = useWindowDimensions().fontScale > LARGE_TEXT;
+  const isTextLarge = useIsTextLarge();
   if (job.status !== "arrived") {
     if (isTextLarge) return <SquareButton icon={Navigation} label="Navigate" onPress={navigate} />;
     return <Button variant="secondary" size="job" icon={Navigation} label="Navigate" onPress={navigate} />;
