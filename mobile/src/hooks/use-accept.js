@@ -35,5 +35,5 @@ export function useAccept(offerId) {
   // Deferred, so that the pin of a job just won doesn't wait for every other Accept to turn grey.
   const isBusy = useDeferredValue(useJobFact(({ job, ending }) => Boolean(job ?? ending?.vehicleOnTruck)));
   const whyNot = isBusy ? "Finish your current job first" : hasSignal ? null : "Needs a signal";
-  return { accept: () => void accept(offerId), isAccepting, whyNot };
+  return { accept, isAccepting, whyNot };
 }

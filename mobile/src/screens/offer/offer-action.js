@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Tag from "lucide-react-native/icons/tag";
+import { memo } from "react";
 
 import { Button } from "@/components/button";
 import { useAccept } from "@/hooks/use-accept";
@@ -15,7 +16,11 @@ export function OfferAction({ offer }) {
 }
 
 function AcceptAction({ offer, vehicle }) {
-  const { accept, isAccepting, whyNot } = useAccept(offer.id);
+  return <AcceptButton offer={offer} vehicle={vehicle} {...useAccept(offer.id)} />;
+}
+
+// Memoised, or it would be redrawn at once, however long `whyNot` is deferred.
+const AcceptButton = memo(function AcceptButton({ offer, vehicle, accept, isAccepting, whyNot }) {
   return (
     <Button
       size="job"
@@ -24,10 +29,10 @@ function AcceptAction({ offer, vehicle }) {
       accessibilityLabel={`Accept ${vehicle}, ${formatPounds(offer.earningsPence)}`}
       busy={isAccepting}
       disabledReason={whyNot}
-      onPress={accept}
+      onPress={() => void accept(offer.id)}
     />
   );
-}
+});
 
 function openQuotes() {
   if (router.canDismiss()) router.dismissTo("/quotes");
