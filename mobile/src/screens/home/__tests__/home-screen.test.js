@@ -9,7 +9,7 @@ import { findButton, tap } from "../../../../jest/controls";
 import { wakeLocks } from "../../../../jest/fakes/expo-keep-awake";
 import { locationPermission } from "../../../../jest/fakes/expo-location";
 import { notificationPermission } from "../../../../jest/fakes/expo-notifications";
-import { holdReply, intercept, requestsTo } from "../../../../jest/network";
+import { intercept, requestsTo } from "../../../../jest/network";
 import { eventually, killApp, setSignal, signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";
 
@@ -79,7 +79,10 @@ test("while one Accept is on its way it alone is redrawn, and a second offer is 
   await backend.addJob();
   await backend.addJob({ model: "Transit" });
   await openHome();
-  const reply = holdReply(/accept$/);
+  // The request is held, not its reply: once the server has it, the socket would open the job.
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  intercept(/accept$/, (send) => released.then(send));
   await findButton(/^Accept Ford Transit/);
   const drawing = screen.getByText("Ford Focus").props.style;
 
@@ -88,7 +91,7 @@ test("while one Accept is on its way it alone is redrawn, and a second offer is 
   await tap(/^Accept Ford Transit/);
 
   expect(screen.getByText("Ford Focus").props.style).toBe(drawing);
-  reply.release();
+  release();
   await findButton(/^On my way/);
   expect(requestsTo(/accept$/)).toHaveLength(1);
 });
