@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+
 import { Server } from "socket.io";
 
 import { identify } from "./services/sessions.mjs";
@@ -6,6 +8,8 @@ import { findTrackedJobId } from "./services/tracking.mjs";
 // Clients send nothing but their token.
 const MAX_MESSAGE_BYTES = 4096;
 const JOIN_TIMEOUT_MILLIS = 10000;
+
+const ROOMS_PER_TURN = 500;
 
 const STAFF_ROOM = "staff";
 const operatorRoom = (id) => `operator:${id}`;
@@ -40,8 +44,14 @@ function guardSockets(io, context) {
 }
 
 function liveChannels(io) {
+  // Writing to thousands of sockets at once would hold up every request, so a crowd is told in parts.
+  async function emit(rooms, event, payload) {
+    for (let from = 0; from < rooms.length; from += ROOMS_PER_TURN) {
+      if (from > 0) await nextTurn();
+      io.to(rooms.slice(from, from + ROOMS_PER_TURN)).emit(event, payload);
+    }
+  }
   // Socket.IO takes an empty list of rooms to mean everyone.
-  const emit = (rooms, event, payload) => void (rooms.length && io.to(rooms).emit(event, payload));
   const close = (rooms) => void (rooms.length && io.in(rooms).disconnectSockets(true));
   return {
     toOperators: (ids, event, payload) => emit(ids.map(operatorRoom), event, payload),

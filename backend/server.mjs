@@ -3,11 +3,13 @@ import { UsageError } from "./errors.mjs";
 import { startWorkers } from "./scheduler.mjs";
 
 const DRAIN_MILLIS = 10000;
+// After a restart the whole fleet reconnects at once.
+const WAITING_CONNECTIONS = 4096;
 const IDLE_SWEEP_MILLIS = 50;
 
 async function listen(app, { host, port }) {
   try {
-    await app.listen({ host, port });
+    await app.listen({ host, port, backlog: WAITING_CONNECTIONS });
   } catch (error) {
     await app.close();
     const setting = ["EADDRINUSE", "EACCES"].includes(error.code) ? "PORT" : "HOST";

@@ -22,13 +22,28 @@ function openFile(file) {
   return database;
 }
 
+/** Rows come back as arrays and are named here, which is much quicker than letting the addon name them. */
+function prepare(database, sql) {
+  const statement = database.prepare(sql);
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  function toRow(values) {
+    const row = {};
+    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+    return row;
+  }
+  statement.raw();
+  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+}
+
 function withStatementCache(database) {
   const statements = new Map();
   return {
     prepare(sql) {
       if (!statements.has(sql)) {
-        if (statements.size >= STATEMENTS_KEPT) statements.clear();
-        statements.set(sql, database.prepare(sql));
+        // A change of schema outdates the column names that statements hold.
+        if (statements.size >= STATEMENTS_KEPT || /^(alter|drop) /i.test(sql)) statements.clear();
+        statements.set(sql, prepare(database, sql));
       }
       return statements.get(sql);
     },

@@ -1,4 +1,6 @@
+import { isPostgres } from "./connection.mjs";
 import { isDeadlock } from "./failures.mjs";
+import { inWriteTurn } from "./write-turns.mjs";
 
 const MAX_TRIES = 3;
 
@@ -20,7 +22,10 @@ async function commit(db, work) {
  * The write stands even if an `afterCommit` effect fails, so such a failure is only logged.
  */
 export async function inTransaction(context, work) {
-  const { result, effects } = await commit(context.db, work);
+  const { db } = context;
+  const { result, effects } = await (isPostgres(db)
+    ? commit(db, work)
+    : inWriteTurn(db, () => commit(db, work)));
   for (const effect of effects) {
     try {
       await effect();

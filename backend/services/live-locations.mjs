@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
+import { setImmediate as nextTurn, setTimeout as sleep } from "node:timers/promises";
 
 import { isTrackedStatus } from "@recovery/common/rules/job-steps";
 import { LIVE } from "@recovery/common/rules/live-events";
@@ -10,7 +10,9 @@ import { truckView } from "../views/job-records.mjs";
 import { isoNow } from "./clock.mjs";
 import { runOnce } from "./idempotency.mjs";
 
-const openBatches = new WeakMap();
+const BETWEEN_BATCHES_MILLIS = 25;
+
+const latestBatches = new WeakMap();
 
 function announceLocation({ live }, job, location) {
   const truck = truckView(location);
@@ -37,17 +39,18 @@ async function saveBatch(context, fixesByOperator) {
   return jobs;
 }
 
-/** Fixes that arrive together share one durable write, so a slow disk makes bigger batches, not a queue. */
+/** Fixes that arrive during or just after one durable write share the next, so load makes bigger batches. */
 function openBatch(context) {
-  if (!openBatches.has(context)) {
-    const fixes = new Map();
-    const saved = nextTurn().then(() => {
-      openBatches.delete(context);
-      return saveBatch(context, fixes);
-    });
-    openBatches.set(context, { fixes, saved });
-  }
-  return openBatches.get(context);
+  const last = latestBatches.get(context);
+  if (last?.isOpen) return last;
+  const batch = { isOpen: true, fixes: new Map() };
+  batch.saved = Promise.all([last?.rested, nextTurn()]).then(() => {
+    batch.isOpen = false;
+    return saveBatch(context, batch.fixes);
+  });
+  batch.rested = batch.saved.catch(() => {}).then(() => sleep(BETWEEN_BATCHES_MILLIS));
+  latestBatches.set(context, batch);
+  return batch;
 }
 
 /** A repeat keeps the time at which it first arrived, so that it can't pass for a newer fix. */

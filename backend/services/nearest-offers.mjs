@@ -1,5 +1,5 @@
 // Each poll weighs every open job, and trigonometry was most of its cost. So places are turned into points
-// in space once, jobs are sifted by the straight line through the earth, and the real rules do the rest.
+// in space once, and jobs are sifted and ordered by the straight line through the earth.
 import { milesBetween, roundMiles } from "@recovery/common/rules/distance";
 import { isWithinOfferRadius, OFFER_RADIUS_MILES, OFFERS_LISTED } from "@recovery/common/rules/offers";
 
@@ -18,6 +18,11 @@ export function inSpace({ lat, lng }) {
 
 function chordMiles(from, to) {
   return Math.sqrt((from.x - to.x) ** 2 + (from.y - to.y) ** 2 + (from.z - to.z) ** 2);
+}
+
+/** The great circle over a chord. */
+function arcMiles(chord) {
+  return 2 * EARTH_RADIUS_MILES * Math.asin(Math.min(1, chord / (2 * EARTH_RADIUS_MILES)));
 }
 
 /** `isWithinOfferRadius`, for two places `inSpace`. */
@@ -47,8 +52,10 @@ export function nearestOffers(offers, position) {
   chords.forEach((miles, index) => {
     if (miles < reach) keys.push(Math.floor(miles * SORT_STEPS_PER_MILE) * offers.length + index);
   });
-  return [...new Float64Array(keys).sort().subarray(0, OFFERS_LISTED)].map((key) => {
-    const offer = offers[key % offers.length];
-    return { offer, miles: roundMiles(milesBetween(from, offer.approximatePickup)) };
-  });
+  const nearest = [];
+  for (const key of new Float64Array(keys).sort().subarray(0, OFFERS_LISTED)) {
+    const index = key % offers.length;
+    nearest.push({ offer: offers[index], miles: roundMiles(arcMiles(chords[index])) });
+  }
+  return nearest;
 }

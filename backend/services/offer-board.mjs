@@ -14,7 +14,7 @@ function boardEntry(job) {
   const jsonStart = offerJsonStart(job);
   return {
     jsonStart,
-    fingerprint: hash("sha1", jsonStart, "base64url").slice(0, 10),
+    fingerprint: hash("sha1", jsonStart, "buffer").readUIntBE(0, 6),
     pickup: inSpace(pickupOf(job)),
     approximatePickup: inSpace(approximatePickupOf(job)),
     expiresAt: Date.parse(job.offerExpiresAt),

@@ -5,6 +5,15 @@ import { inSpace, isInRange, nearestOffers } from "./nearest-offers.mjs";
 import { currentOffers } from "./offer-board.mjs";
 import { homeOf, whereaboutsOf } from "./offer-rules.mjs";
 
+function etagOf({ nearest, total }) {
+  const summary = new Float64Array(2 * nearest.length);
+  nearest.forEach(({ offer, miles }, index) => {
+    summary[2 * index] = offer.fingerprint;
+    summary[2 * index + 1] = miles;
+  });
+  return `"${total}-${hash("sha1", summary, "base64url")}"`;
+}
+
 /** The operator's offers as `{ etag, json() }`, so that an unchanged list is never put together. */
 export async function listOffers(context, { operator, position }) {
   const open = operator.online ? await currentOffers(context) : [];
@@ -16,9 +25,5 @@ export async function listOffers(context, { operator, position }) {
   );
   const from = position ?? whereaboutsOf(operator, now);
   const list = { nearest: nearestOffers(offered, from), total: offered.length };
-  const summary = list.nearest.map(({ offer, miles }) => offer.fingerprint + miles).join();
-  return {
-    etag: `"${hash("sha1", `${list.total} ${summary}`, "base64url")}"`,
-    json: () => offerListJson(list),
-  };
+  return { etag: etagOf(list), json: () => offerListJson(list) };
 }

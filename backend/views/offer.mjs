@@ -18,6 +18,8 @@ const OFFER_FIELDS = [
   "offerExpiresAt",
 ];
 
+const ROOM_FOR_NUMBER = 16;
+
 export function approximatePickupOf(job) {
   return { lat: job.pickupApproxLat, lng: job.pickupApproxLng };
 }
@@ -38,10 +40,32 @@ export function offerView(job) {
 
 /** An offer's JSON up to its last value, `pickupMiles`, which differs for each operator. */
 export function offerJsonStart(job) {
-  return `${JSON.stringify(offerView(job)).slice(0, -1)},"pickupMiles":`;
+  return Buffer.from(`${JSON.stringify(offerView(job)).slice(0, -1)},"pickupMiles":`);
 }
 
+// Printing a fraction costs far more than printing two whole numbers.
+function tenthsText(miles) {
+  const tenths = Math.round(miles * 10);
+  return `${Math.floor(tenths / 10)}.${tenths % 10}`;
+}
+
+function putAscii(bytes, start, text) {
+  for (let index = 0; index < text.length; index += 1) bytes[start + index] = text.charCodeAt(index);
+  return start + text.length;
+}
+
+/** Joined as bytes, which is several times quicker than joining text and then encoding it. */
 export function offerListJson({ nearest, total }) {
-  const offers = nearest.map(({ offer, miles }) => `${offer.jsonStart}${miles}}`);
-  return `{"jobs":[${offers.join(",")}],"total":${total}}`;
+  const size = nearest.reduce(
+    (sum, { offer }) => sum + offer.jsonStart.length + ROOM_FOR_NUMBER,
+    2 * ROOM_FOR_NUMBER,
+  );
+  const json = Buffer.allocUnsafe(size);
+  let end = json.write('{"jobs":[');
+  for (const { offer, miles } of nearest) {
+    json.set(offer.jsonStart, end);
+    end = putAscii(json, end + offer.jsonStart.length, `${tenthsText(miles)}},`);
+  }
+  if (nearest.length > 0) end -= 1;
+  return json.subarray(0, putAscii(json, end, `],"total":${total}}`));
 }
