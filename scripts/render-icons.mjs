@@ -15,7 +15,7 @@ const ICONS = {
   "icon.png": { size: 1024, scale: 0.92, opaque: true },
   "adaptive-icon.png": { size: 1024, scale: 0.64 },
   "splash-icon.png": { size: 512, scale: 0.92, radius: ROUNDED },
-  "brand-mark.png": { size: 144, scale: 0.92, radius: ROUNDED },
+  "app-badge.png": { size: 144, scale: 0.92, radius: ROUNDED },
   "favicon.png": { size: 64, scale: 1, radius: ROUNDED },
   // Android draws only the outline of a status bar icon, in white.
   "notification-icon.png": { size: 96, scale: 1.3, silhouette: true },

@@ -2,15 +2,25 @@ import { Pressable, StyleSheet } from "react-native";
 
 import { colours, pressedStyle, radii, tapHeights } from "@/design/theme";
 
-export function IconButton({ icon: Icon, accessibilityLabel, bare = false, style, onPress }) {
+/** With `isOn` it is a switch. */
+export function IconButton({
+  icon: Icon,
+  accessibilityLabel,
+  bare = false,
+  isOn,
+  colour = colours.textSoft,
+  style,
+  onPress,
+}) {
   return (
     <Pressable
-      role="button"
+      role={isOn === undefined ? "button" : "switch"}
+      aria-checked={isOn}
       aria-label={accessibilityLabel}
       onPress={onPress}
       style={({ pressed }) => [styles.button, !bare && styles.framed, pressed && pressedStyle, style]}
     >
-      <Icon color={colours.textSoft} size={22} strokeWidth={2.2} />
+      <Icon color={colour} size={22} strokeWidth={2.2} />
     </Pressable>
   );
 }

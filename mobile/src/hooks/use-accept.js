@@ -3,7 +3,7 @@ import { create } from "zustand";
 
 import { feelRefusal, feelSuccess, feelTap } from "@/services/haptics";
 import { acceptOffer } from "@/state/job-actions";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
 import { useJobFact } from "./use-active-job";
 import { useHasSignal } from "./use-signal";
@@ -26,7 +26,7 @@ async function accept(id) {
   useAcceptingStore.setState({ id: null });
   if (!refusal) return feelSuccess();
   feelRefusal();
-  showToast(refusal);
+  flashToast(refusal);
 }
 
 export function useAccept(offerId) {

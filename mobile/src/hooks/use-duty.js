@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { feelTap } from "@/services/haptics";
 import { changeAccount } from "@/state/account-actions";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
 import { useLocationPermission } from "./use-location-permission";
 import { useOperator } from "./use-operator";
@@ -24,7 +24,7 @@ export function useDuty() {
       if (!isRefused) await changeAccount({ online: next });
       return next && !isRefused;
     } catch (error) {
-      showToast(error.noSignal ? `Going ${next ? "online" : "offline"} needs a signal` : error.message);
+      flashToast(error.noSignal ? `Going ${next ? "online" : "offline"} needs a signal` : error.message);
       return online;
     } finally {
       setWanted(null);

@@ -1,9 +1,9 @@
 import { useRef, useState } from "react";
 
 import { feelRefusal, feelSuccess } from "@/services/haptics";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
-const sayWhy = (error) => showToast(error.message);
+const sayWhy = (error) => flashToast(error.message);
 
 /** `run(write)` does one write at a time, and resolves to whether it was saved. */
 export function useJobWrite(onFailure = sayWhy) {

@@ -4,10 +4,10 @@ import {
   requestForegroundLocation,
   useLocationPermissionStore,
 } from "@/state/location-permission-store";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
 async function openSettings() {
-  if (!(await openSystemSettings())) showToast("Allow location in this site's settings, then try again.");
+  if (!(await openSystemSettings())) flashToast("Allow location in this site's settings, then try again.");
 }
 
 /** The requests resolve to whether the permission is now granted. */

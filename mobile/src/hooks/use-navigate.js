@@ -9,7 +9,7 @@ import { installedNavigationApps, navigationAppName, openNavigation } from "@/se
 import { getActiveJob } from "@/state/active-job-store";
 import { dismissNotice } from "@/state/job-actions";
 import { changeMapSettings, useMapSettingsStore } from "@/state/map-settings-store";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 import { syncTracking } from "@/state/tracking";
 import { getWork } from "@/state/work-store";
 
@@ -26,7 +26,7 @@ async function leaveFor(app) {
   if (!job) return;
   const opened = await openNavigation(app, targetOf(job));
   if (opened !== "app") changeMapSettings({ navigationApp: null });
-  if (!opened) return showToast("No map app would open. Copy the coordinates from this screen.");
+  if (!opened) return flashToast("No map app would open. Copy the coordinates from this screen.");
   const answered = getWork().notices.filter(({ kind }) => kind === moveNoticeKind(job));
   await Promise.all(answered.map(({ id }) => dismissNotice(id)));
 }
@@ -62,7 +62,7 @@ export function useNavigate(job) {
     const apps = await installedNavigationApps(targetOf(job));
     if (apps.length) return choose(apps);
     changeMapSettings({ navigationApp: null });
-    showToast("No navigation app is installed, so Navigate opens Google Maps on the web.");
+    flashToast("No navigation app is installed, so Navigate opens Google Maps on the web.");
   });
 
   return { appName: app && navigationAppName(app), navigate, changeApp };

@@ -10,7 +10,7 @@ import { outdateReads, reconcileJob, watchFreshness } from "./job-sync";
 import { queryClient } from "./query-client";
 import { endOnServer } from "./sign-outs";
 import { singleFlight } from "./single-flight";
-import { showToast } from "./toast-store";
+import { flashToast } from "./toast-store";
 import { withoutCustomer } from "./work-changes";
 import { closeWork, getWork, openWork } from "./work-store";
 
@@ -78,7 +78,7 @@ async function tellServerOfSignOut() {
   const isTold = await readToken()
     .then((token) => !token || endOnServer(token))
     .catch(() => false);
-  if (!isTold) showToast("Dispatch will be told that you signed out when this app next has a signal.");
+  if (!isTold) flashToast("Dispatch will be told that you signed out when this app next has a signal.");
 }
 
 /** Unsent work waits for this operator's next sign-in, unless `erase` says that the account is gone. */

@@ -6,7 +6,7 @@ import { PushChannel } from "@/services/push-channel";
 import { keepInTouch } from "./keep-in-touch";
 import { restoreMapSettings } from "./map-settings-store";
 import { startSupport } from "./support-store";
-import { startTracking } from "./tracking";
+import { startLocating } from "./tracking";
 
 const useRunningStore = create(() => ({ stops: null }));
 
@@ -16,7 +16,7 @@ export function startApp() {
     restoreMapSettings();
     // With notifications refused, an open app can still be felt.
     const stopBuzzing = PushChannel.onMessage(({ shown }) => shown || Vibration.vibrate());
-    useRunningStore.setState({ stops: [keepInTouch(), startTracking(), startSupport(), stopBuzzing] });
+    useRunningStore.setState({ stops: [keepInTouch(), startLocating(), startSupport(), stopBuzzing] });
   }
   return stopApp;
 }

@@ -7,7 +7,7 @@ export const useToastStore = create(() => ({ message: null }));
 
 let hideTimer;
 
-export function showToast(message) {
+export function flashToast(message) {
   clearTimeout(hideTimer);
   hideTimer = setTimeout(() => useToastStore.setState({ message: null }), TOAST_MILLIS);
   useToastStore.setState({ message });

@@ -106,7 +106,7 @@ async function resumeTracking() {
 }
 
 /** Tracking follows the session and the job, above any screen. Returns a function that stops following. */
-export function startTracking() {
+export function startLocating() {
   const appState = AppState.addEventListener("change", (state) => state === "active" && resumeTracking());
   // Android's location switch is in the notification shade, which covers the app without pausing it.
   const shade = Platform.OS === "android" && AppState.addEventListener("focus", refreshLocationPermissions);

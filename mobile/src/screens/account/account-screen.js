@@ -13,7 +13,7 @@ import { usePushPermission } from "@/hooks/use-push";
 import { useUnsentWork } from "@/hooks/use-unsent-work";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SupportCallButton } from "@/screens/support/support-call-button";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
 import { AccountMenu } from "./account-menu";
 
@@ -24,7 +24,7 @@ export function AccountScreen() {
 
   async function testAlerts() {
     const wasShown = await push.test();
-    showToast(wasShown ? "Test alert sent" : "Alerts are off. Allow them in your phone's settings.");
+    flashToast(wasShown ? "Test alert sent" : "Alerts are off. Allow them in your phone's settings.");
   }
 
   return (

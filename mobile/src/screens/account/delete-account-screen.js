@@ -10,7 +10,7 @@ import { useUnsentWork } from "@/hooks/use-unsent-work";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SubmitButton } from "@/screens/frame/submit-button";
 import { deleteAccount } from "@/state/account-actions";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
 export function DeleteAccountScreen() {
   const { job } = useActiveJob();
@@ -20,7 +20,7 @@ export function DeleteAccountScreen() {
     initialValues: { password: "" },
     async onSubmit(confirmation) {
       await deleteAccount(confirmation);
-      showToast("Your account has been deleted");
+      flashToast("Your account has been deleted");
     },
   });
   return (

@@ -10,7 +10,7 @@ import { goBack } from "@/screens/frame/go-back";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SubmitButton } from "@/screens/frame/submit-button";
 import { changeAccount } from "@/state/account-actions";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
 import { ProfileFields } from "./profile-fields";
 
@@ -23,7 +23,7 @@ export function ProfileScreen() {
     async onSubmit(profile) {
       const changes = Object.entries(profile).filter(([field, value]) => value !== operator[field]);
       await changeAccount(Object.fromEntries(changes));
-      showToast("Details saved");
+      flashToast("Details saved");
       goBack();
     },
   });

@@ -6,7 +6,7 @@ import { StateView } from "@/components/state-view";
 import { colours, space } from "@/design/theme";
 import { shootWithCameraApp } from "@/services/camera-app";
 import { openSystemSettings } from "@/services/system-settings";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
 /**
  * A job can't be finished without photos, so a camera that won't start leaves another way. It is never the
@@ -17,7 +17,7 @@ export function NoCamera({ isRefused, onRetry, onPicked }) {
   const needsSettings = isRefused && Platform.OS !== "web";
 
   async function openCameraApp() {
-    const uri = await shootWithCameraApp().catch(() => showToast("That won't open either. Call support."));
+    const uri = await shootWithCameraApp().catch(() => flashToast("That won't open either. Call support."));
     if (uri) onPicked(uri);
   }
 

@@ -15,7 +15,7 @@ import { useJobWrite } from "@/hooks/use-job-write";
 import { useSamplePhoto } from "@/hooks/use-sample-photo";
 import { NoCamera } from "@/screens/camera/no-camera";
 import { feelTap } from "@/services/haptics";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
 const STARTING = { status: "starting" };
 
@@ -28,7 +28,9 @@ export function PhotoCapture({ guide, facing = "back", onPhoto, onCancel }) {
   const [isShooting, setIsShooting] = useState(false);
   const [shot, setShot] = useState(null);
   const makeSample = useSamplePhoto();
-  const saving = useJobWrite(() => showToast("The photo could not be saved. Free some space and try again."));
+  const saving = useJobWrite(() =>
+    flashToast("The photo could not be saved. Free some space and try again."),
+  );
   const hasNoCamera = status === "refused" || status === "unavailable";
 
   useEffect(() => {
@@ -47,7 +49,7 @@ export function PhotoCapture({ guide, facing = "back", onPhoto, onCancel }) {
     try {
       setShot(await camera.current.takePhoto());
     } catch {
-      showToast("The camera didn't take that one. Try again.");
+      flashToast("The camera didn't take that one. Try again.");
     } finally {
       setIsShooting(false);
     }

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/banner";
-import { BrandMark } from "@/components/brand-mark";
+import { AppBadge } from "@/components/app-badge";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { EmailField } from "@/components/email-field";
@@ -34,7 +34,7 @@ export function SignInScreen() {
   return (
     <ScreenFrame>
       <View style={styles.welcome}>
-        <BrandMark size={68} />
+        <AppBadge size={68} />
         <Type role="heading" aria-level={1} variant="title" maxFontSizeMultiplier={1.5}>
           Vehicle Recovery Driver
         </Type>

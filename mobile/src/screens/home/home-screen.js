@@ -1,7 +1,7 @@
 import Moon from "lucide-react-native/icons/moon";
 import { StyleSheet, View } from "react-native";
 
-import { BrandMark } from "@/components/brand-mark";
+import { AppBadge } from "@/components/app-badge";
 import { EarningsTotals } from "@/components/earnings-totals";
 import { StateView } from "@/components/state-view";
 import { Toggle } from "@/components/toggle";
@@ -52,7 +52,7 @@ export function HomeScreen() {
       scroll={!online}
       headerLeft={
         <>
-          <BrandMark size={44} />
+          <AppBadge size={44} />
           <Toggle
             framed
             label={(wanted ?? online) ? "Online" : "Offline"}

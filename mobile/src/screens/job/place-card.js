@@ -11,7 +11,7 @@ import { Type } from "@/components/type";
 import { colours, pressedStyle, space, tapHeights } from "@/design/theme";
 import { useNavigate } from "@/hooks/use-navigate";
 import { copyText } from "@/services/clipboard";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
 export const PLACE_TITLES = { pickup: "Pickup", destination: "Destination" };
 
@@ -40,7 +40,7 @@ export function PlaceCard({ job }) {
 
 function CopyRow({ label, value }) {
   async function copy() {
-    showToast((await copyText(value)) ? `${label} copied` : "That could not be copied.");
+    flashToast((await copyText(value)) ? `${label} copied` : "That could not be copied.");
   }
   const accessibilityLabel = `Copy ${label.toLowerCase()}: ${value}`;
   return (

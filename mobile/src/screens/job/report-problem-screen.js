@@ -19,7 +19,7 @@ import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
 import { addPhoto, reportProblem } from "@/state/job-actions";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
 const OUTCOMES = { keep: "Keep the job", handBack: "Hand it back" };
 const LOADED_HAND_BACK = "Say what happened, and where the vehicle is now.";
@@ -55,7 +55,7 @@ function ReportProblem({ job, initialValues }) {
     await reportProblem({ category, text, handBack, photoId: photoIds.current[photoUri] });
     // A hand-back ends the job, and its ending takes this screen's place.
     if (handBack) return;
-    showToast("Problem reported");
+    flashToast("Problem reported");
     returnToJob();
   }
 

@@ -18,7 +18,7 @@ import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SubmitButton } from "@/screens/frame/submit-button";
 import { ClosedOffer } from "@/screens/offer/closed-offer";
 import { OfferFacts } from "@/screens/offer/offer-facts";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
 import { QUOTE_FORM_SCHEMAS } from "./quote-form-schema";
 
@@ -34,7 +34,7 @@ export function QuoteFormScreen() {
     initialValues: { pricePence: "", etaMinutes: "" },
     async onSubmit(quote) {
       await sendQuote(id, quote);
-      showToast("Quote sent");
+      flashToast("Quote sent");
       router.dismissTo("/quotes");
     },
   });

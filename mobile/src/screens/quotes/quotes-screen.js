@@ -16,7 +16,7 @@ import { leadingWords, space } from "@/design/theme";
 import { useQuotes, useWithdrawQuote } from "@/hooks/use-quotes";
 import { PagedList } from "@/screens/frame/paged-list";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
 const STATUS_TONES = { pending: "warning", accepted: "good", declined: "danger", withdrawn: "soft" };
 const EMPTY = {
@@ -32,7 +32,7 @@ export function QuotesScreen() {
 
   function withdraw() {
     withdrawal.mutate(withdrawingId, {
-      onError: (error) => showToast(error.message),
+      onError: (error) => flashToast(error.message),
       onSettled: () => setWithdrawingId(null),
     });
   }

@@ -11,7 +11,7 @@ import { AccountMenu } from "@/screens/account/account-menu";
 import { CameraScreen } from "@/screens/camera/camera-screen";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { pickPhoto } from "@/services/photo-library";
-import { showToast } from "@/state/toast-store";
+import { flashToast } from "@/state/toast-store";
 
 import { DocumentCard } from "./document-card";
 
@@ -37,7 +37,7 @@ export function DocumentsScreen() {
   const isRejected = status === "rejected";
 
   async function chooseFromLibrary(kind) {
-    const uri = await pickPhoto().catch(() => showToast("That photo can't be opened. Try the camera."));
+    const uri = await pickPhoto().catch(() => flashToast("That photo can't be opened. Try the camera."));
     if (uri) upload(kind, uri);
   }
 

@@ -2,14 +2,14 @@ import { useMutation } from "@tanstack/react-query";
 
 import { Button } from "@/components/ui/button";
 
-import { showToast } from "../state/toast-store";
+import { flashToast } from "../state/toast-store";
 
 /** A one-press change. It is busy while `action` runs, then says `done`, or why it was refused. */
 export function ActionButton({ action, done, ...buttonProps }) {
   const { mutate, isPending } = useMutation({
     mutationFn: action,
-    onSuccess: () => done && showToast(done),
-    onError: (error) => showToast(error.message, "danger"),
+    onSuccess: () => done && flashToast(done),
+    onError: (error) => flashToast(error.message, "danger"),
   });
   return <Button busy={isPending} onClick={() => mutate()} {...buttonProps} />;
 }

@@ -2,7 +2,7 @@ import { Button } from "@/components/ui/button";
 import { Modal } from "@/components/ui/modal";
 
 import { useForm } from "../hooks/use-form";
-import { showToast } from "../state/toast-store";
+import { flashToast } from "../state/toast-store";
 import { FormRefusal } from "./form-refusal";
 
 /** A short form in a dialog. `children(form)` draws its fields, and `done` is said once it has been sent. */
@@ -20,7 +20,7 @@ export function FormDialog({
     ...formProps,
     onSubmit: async (data) => {
       await formProps.onSubmit(data);
-      showToast(done);
+      flashToast(done);
       onClose();
     },
   });

@@ -11,7 +11,7 @@ import { Loaded } from "../components/loaded";
 import { useForm } from "../hooks/use-form";
 import { Screen } from "../layout/screen";
 import { changeJob, jobQuery } from "../queries/jobs";
-import { showToast } from "../state/toast-store";
+import { flashToast } from "../state/toast-store";
 import { JobForm } from "./job-form";
 import { checkJobChange, valuesOfJob } from "./job-values";
 
@@ -40,7 +40,7 @@ function JobEditor({ job }) {
       // Sending only these keeps what the customer or a colleague has changed in the meantime.
       const changes = Object.entries(fields).filter(([name]) => changedNames.includes(name));
       if (changes.length > 0) await changeJob(job.id, Object.fromEntries(changes));
-      showToast(`Job ${job.reference} saved`);
+      flashToast(`Job ${job.reference} saved`);
       backToJob();
     },
   });

@@ -10,7 +10,7 @@ import { ExpiryField, PayField } from "../forms/offer-fields";
 import { useForm } from "../hooks/use-form";
 import { Screen } from "../layout/screen";
 import { createJob } from "../queries/jobs";
-import { showToast } from "../state/toast-store";
+import { flashToast } from "../state/toast-store";
 import { FormPart, JobForm } from "./job-form";
 import { BLANK_JOB, checkNewJob, isBookedAs } from "./job-values";
 
@@ -39,7 +39,7 @@ export function NewJobScreen() {
           `Your earlier try did book job ${job.reference}, without your changes since. Edit it from Jobs, or press Create job to book a second one.`,
         );
       }
-      showToast(`Job ${job.reference} is on offer`);
+      flashToast(`Job ${job.reference} is on offer`);
       navigate(`/jobs?job=${job.id}`);
     },
   });

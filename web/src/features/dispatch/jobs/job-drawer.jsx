@@ -12,7 +12,7 @@ import { Loaded } from "../components/loaded";
 import { jobQuery } from "../queries/jobs";
 import { JobQuotes } from "../quotes/job-quotes";
 import { JobReports } from "../reports/job-reports";
-import { CustomerPanel } from "./customer-panel";
+import { CustomerContact } from "./customer-contact";
 import { JobActions } from "./job-actions";
 import { JobAlerts } from "./job-alerts";
 import { JourneyFacts, VehicleFacts, WorkFacts } from "./job-facts";
@@ -62,7 +62,7 @@ function JobDetails({ job }) {
         </DrawerSection>
       )}
       <DrawerSection title="Customer">
-        <CustomerPanel job={job} />
+        <CustomerContact job={job} />
       </DrawerSection>
       <DrawerSection title="Journey">
         <div>

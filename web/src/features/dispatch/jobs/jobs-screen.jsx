@@ -1,6 +1,6 @@
 import { Search, Truck } from "lucide-react";
 
-import { EmptyState } from "@/components/ui/empty-state";
+import { NothingHere } from "@/components/ui/nothing-here";
 
 import { FilterChoice } from "../components/filter-choice";
 import { SearchBox } from "../components/search-box";
@@ -36,13 +36,13 @@ export function JobsScreen() {
         filters={q ? { view: "all", q } : { view }}
         empty={
           q ? (
-            <EmptyState icon={Search} title="No job matches that">
+            <NothingHere icon={Search} title="No job matches that">
               Type the whole reference, registration or customer's phone number.
-            </EmptyState>
+            </NothingHere>
           ) : (
-            <EmptyState icon={Truck} title="No jobs here">
+            <NothingHere icon={Truck} title="No jobs here">
               Press New job when a customer rings.
-            </EmptyState>
+            </NothingHere>
           )
         }
       />

@@ -4,7 +4,7 @@
   gap: var(--space-sm);
 }
 
-.desk-brand-mark {
+.desk-app-badge {
   display: grid;
   flex: none;
   place-items: center;

@@ -5,7 +5,7 @@ import "./brand.css";
 export function Brand() {
   return (
     <div className="desk-brand">
-      <span className="desk-brand-mark">
+      <span className="desk-app-badge">
         <Truck size={22} aria-hidden />
       </span>
       <div className="desk-brand-name">

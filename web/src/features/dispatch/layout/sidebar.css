@@ -1,4 +1,4 @@
-.sidebar {
+.desk-nav {
   display: grid;
   grid-template: auto 1fr auto / minmax(0, 1fr);
   gap: var(--space-lg);
@@ -8,17 +8,17 @@
   background: var(--colour-card);
 }
 
-.sidebar .desk-brand {
+.desk-nav .desk-brand {
   padding-left: var(--space-xxs);
 }
 
-.sidebar nav {
+.desk-nav nav {
   display: flex;
   flex-direction: column;
   gap: var(--space-xxs);
 }
 
-.sidebar nav a {
+.desk-nav nav a {
   position: relative;
   display: flex;
   align-items: center;
@@ -33,16 +33,16 @@
   white-space: nowrap;
 }
 
-.sidebar nav a:hover {
+.desk-nav nav a:hover {
   background: var(--colour-wash);
 }
 
-.sidebar nav a[aria-current] {
+.desk-nav nav a[aria-current] {
   background: var(--colour-cyan-wash);
   color: var(--colour-cyan);
 }
 
-.sidebar-count {
+.desk-nav-count {
   min-width: 1.5rem;
   margin-left: auto;
   padding: 1px 7px;
@@ -54,7 +54,7 @@
   text-align: center;
 }
 
-.sidebar-foot {
+.desk-nav-foot {
   display: grid;
   grid-template-columns: minmax(0, 1fr) auto;
   align-items: center;
@@ -63,18 +63,18 @@
   border-top: 1px solid var(--colour-edge);
 }
 
-.sidebar-foot .press {
+.desk-nav-foot .press {
   grid-area: 1 / 2 / span 2;
 }
 
-.sidebar-email {
+.desk-nav-email {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
 }
 
 @media (width < 50rem) {
-  .sidebar {
+  .desk-nav {
     grid-template: auto auto / minmax(0, 1fr) auto;
     gap: var(--space-xxs);
     padding: var(--space-xs) var(--space-sm);
@@ -82,24 +82,24 @@
     border-bottom: 1px solid var(--colour-edge);
   }
 
-  .sidebar nav {
+  .desk-nav nav {
     flex-flow: row wrap;
     grid-area: 2 / 1 / auto / -1;
     gap: 0;
   }
 
-  .sidebar nav a {
+  .desk-nav nav a {
     flex: 1 0 var(--tap-control);
     justify-content: center;
     gap: 0;
     padding: 0;
   }
 
-  .sidebar-label {
+  .desk-nav-label {
     font-size: 0;
   }
 
-  .sidebar-count {
+  .desk-nav-count {
     position: absolute;
     top: 0;
     left: 56%;
@@ -108,13 +108,13 @@
     line-height: 1.125rem;
   }
 
-  .sidebar-foot {
+  .desk-nav-foot {
     display: flex;
     padding: 0;
     border: 0;
   }
 
-  .sidebar-email {
+  .desk-nav-email {
     display: none;
   }
 }

@@ -23,15 +23,15 @@ export function Sidebar() {
   const currentPath = `/${path.split("/")[1]}`;
 
   return (
-    <header className="sidebar">
+    <header className="desk-nav">
       <Brand />
       <nav aria-label="Sections">
         {SECTIONS.map(({ path: href, label, icon: Icon }) => (
           <Link key={href} href={href} title={label} aria-current={href === currentPath ? "page" : undefined}>
             <Icon size={18} aria-hidden />
-            <span className="sidebar-label">{label}</span>
+            <span className="desk-nav-label">{label}</span>
             {counts[href] > 0 && (
-              <span className="sidebar-count" data-tone={href === "/support" ? "danger" : "warning"}>
+              <span className="desk-nav-count" data-tone={href === "/support" ? "danger" : "warning"}>
                 {counts[href]}
                 <span className="unseen"> waiting</span>
               </span>
@@ -39,9 +39,9 @@ export function Sidebar() {
           </Link>
         ))}
       </nav>
-      <div className="sidebar-foot">
+      <div className="desk-nav-foot">
         <Connection isReachable={!attention.isError} />
-        <span className="sidebar-email muted">{email}</span>
+        <span className="desk-nav-email muted">{email}</span>
         <Button variant="quiet" icon={LogOut} aria-label="Sign out" title="Sign out" onClick={signOut} />
       </div>
     </header>

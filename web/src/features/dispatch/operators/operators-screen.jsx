@@ -2,7 +2,7 @@ import { OPERATOR_STATUS_LABELS, TRUCK_TYPE_LABELS } from "@recovery/common/rule
 import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
 import { Users } from "lucide-react";
 
-import { EmptyState } from "@/components/ui/empty-state";
+import { NothingHere } from "@/components/ui/nothing-here";
 import { NumberPlate } from "@/components/ui/number-plate";
 import { TwoLines } from "@/components/ui/table";
 
@@ -82,11 +82,11 @@ export function OperatorsScreen() {
         columns={COLUMNS}
         toneOf={(operator) => (whatToCheck(operator) ? "warning" : undefined)}
         empty={
-          <EmptyState icon={Users} title="No operators here">
+          <NothingHere icon={Users} title="No operators here">
             {q || show
               ? "Try another filter or search."
               : "Operators sign up in the phone app, then wait for you."}
-          </EmptyState>
+          </NothingHere>
         }
       />
     </Screen>

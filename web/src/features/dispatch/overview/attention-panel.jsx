@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { CircleCheck } from "lucide-react";
 
-import { EmptyState } from "@/components/ui/empty-state";
+import { NothingHere } from "@/components/ui/nothing-here";
 import { TwoLines } from "@/components/ui/table";
 
 import { DrawerLink } from "../components/drawer-link";
@@ -23,9 +23,9 @@ export function AttentionPanel() {
 function AttentionList({ items, counts }) {
   if (items.length === 0) {
     return (
-      <EmptyState icon={CircleCheck} title="All clear">
+      <NothingHere icon={CircleCheck} title="All clear">
         Stalled jobs, quotes, reports and new operators will show here.
-      </EmptyState>
+      </NothingHere>
     );
   }
   const byUrgency = Object.keys(ATTENTION_KINDS).flatMap((kind) =>

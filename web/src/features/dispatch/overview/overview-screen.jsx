@@ -1,6 +1,6 @@
 import { Truck } from "lucide-react";
 
-import { EmptyState } from "@/components/ui/empty-state";
+import { NothingHere } from "@/components/ui/nothing-here";
 
 import { JobsTable } from "../jobs/jobs-table";
 import { NewJobButton } from "../jobs/new-job-button";
@@ -22,9 +22,9 @@ export function OverviewScreen() {
           label="Live jobs"
           filters={{ view: "live" }}
           empty={
-            <EmptyState icon={Truck} title="No live jobs">
+            <NothingHere icon={Truck} title="No live jobs">
               Press New job when a customer rings.
-            </EmptyState>
+            </NothingHere>
           }
         />
       </div>

@@ -1,7 +1,7 @@
 import { QUOTE_STATUS_LABELS } from "@recovery/common/rules/quotes";
 import { BadgePoundSterling } from "lucide-react";
 
-import { EmptyState } from "@/components/ui/empty-state";
+import { NothingHere } from "@/components/ui/nothing-here";
 import { TwoLines } from "@/components/ui/table";
 
 import { DrawerLink } from "../components/drawer-link";
@@ -44,9 +44,9 @@ export function QuotesScreen() {
         rowsKey="quotes"
         columns={COLUMNS}
         empty={
-          <EmptyState icon={BadgePoundSterling} title={`No ${status} quotes`}>
+          <NothingHere icon={BadgePoundSterling} title={`No ${status} quotes`}>
             Operators quote for a job that is created with Ask for quotes.
-          </EmptyState>
+          </NothingHere>
         }
       />
     </Screen>

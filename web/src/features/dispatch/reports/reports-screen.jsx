@@ -1,6 +1,6 @@
 import { Flag } from "lucide-react";
 
-import { EmptyState } from "@/components/ui/empty-state";
+import { NothingHere } from "@/components/ui/nothing-here";
 import { TwoLines } from "@/components/ui/table";
 
 import { DrawerLink } from "../components/drawer-link";
@@ -44,9 +44,9 @@ export function ReportsScreen() {
         rowsKey="reports"
         columns={COLUMNS}
         empty={
-          <EmptyState icon={Flag} title={`No ${status} reports`}>
+          <NothingHere icon={Flag} title={`No ${status} reports`}>
             Operators report problems from the job on their phone.
-          </EmptyState>
+          </NothingHere>
         }
       />
     </Screen>

@@ -1,7 +1,7 @@
 import { formatUkDateTime } from "@recovery/common/rules/uk-time";
 import { ScrollText } from "lucide-react";
 
-import { EmptyState } from "@/components/ui/empty-state";
+import { NothingHere } from "@/components/ui/nothing-here";
 
 import { DrawerLink } from "../components/drawer-link";
 import { PagedTable } from "../components/paged-table";
@@ -24,9 +24,9 @@ export function StaffActionsScreen() {
         rowsKey="actions"
         columns={COLUMNS}
         empty={
-          <EmptyState icon={ScrollText} title="Nothing yet">
+          <NothingHere icon={ScrollText} title="Nothing yet">
             Each job, approval and other change will be recorded here.
-          </EmptyState>
+          </NothingHere>
         }
       />
     </Screen>

@@ -10,7 +10,7 @@ export function dismissToast() {
   useToastStore.setState({ toast: null });
 }
 
-export function showToast(message, tone = "good") {
+export function flashToast(message, tone = "good") {
   useToastStore.setState({ toast: { message, tone } });
   clearTimeout(timer);
   timer = setTimeout(dismissToast, SHOWN_FOR_MILLIS[tone]);

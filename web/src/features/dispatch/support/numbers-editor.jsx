@@ -10,7 +10,7 @@ import { FormRefusal } from "../forms/form-refusal";
 import { PhoneField } from "../forms/phone-field";
 import { useForm } from "../hooks/use-form";
 import { saveSupportNumbers } from "../queries/support";
-import { showToast } from "../state/toast-store";
+import { flashToast } from "../state/toast-store";
 import { RotaRow } from "./rota-row";
 import { RotaWeek } from "./rota-week";
 import "./numbers-editor.css";
@@ -32,7 +32,7 @@ export function NumbersEditor({ saved }) {
     check: (values) => checkForm(supportSettingsSchema, values),
     onSubmit: async (settings) => {
       await saveSupportNumbers(settings);
-      showToast("Saved. Operators' phones are picking up the new numbers.");
+      flashToast("Saved. Operators' phones are picking up the new numbers.");
     },
   });
   const { rota } = form.values;

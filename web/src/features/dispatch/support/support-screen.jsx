@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { Headset } from "lucide-react";
 
-import { EmptyState } from "@/components/ui/empty-state";
+import { NothingHere } from "@/components/ui/nothing-here";
 import { TwoLines } from "@/components/ui/table";
 
 import { DrawerLink } from "../components/drawer-link";
@@ -61,9 +61,9 @@ export function SupportScreen() {
         rowsKey="calls"
         columns={COLUMNS}
         empty={
-          <EmptyState icon={Headset} title="No calls here">
+          <NothingHere icon={Headset} title="No calls here">
             When an operator taps Call support 24/7, the call shows at the top of every section.
-          </EmptyState>
+          </NothingHere>
         }
       />
     </Screen>

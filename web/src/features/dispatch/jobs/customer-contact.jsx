@@ -15,7 +15,7 @@ import { isFinished } from "./job-states";
 
 const OVERDUE_MILLIS = 30 * SECOND;
 
-export function CustomerPanel({ job }) {
+export function CustomerContact({ job }) {
   return (
     <>
       <FactList>

@@ -1,6 +1,6 @@
-import "./empty-state.css";
+import "./nothing-here.css";
 
-export function EmptyState({ icon: Icon, title, children }) {
+export function NothingHere({ icon: Icon, title, children }) {
   return (
     <div className="nothing-here">
       <Icon size={28} aria-hidden />

@@ -1,10 +1,10 @@
 import { Image } from "react-native";
 
-export function BrandMark({ size }) {
+export function AppBadge({ size }) {
   return (
     <Image
       aria-hidden
-      source={require("../../assets/brand-mark.png")}
+      source={require("../../assets/app-badge.png")}
       style={{ width: size, height: size, borderRadius: size * 0.27 }}
     />
   );
