@@ -43,6 +43,7 @@ JSON
     -master.port="$master" -master.volumeSizeLimitMB=64 -volume.port="$(free_port)" -filer.port="$(free_port)" \
     -s3 -s3.port.iceberg=0 -s3.port="$s3" -s3.config="$services/s3.json" >"$services/seaweedfs.log" 2>&1 &
   seaweedfs_pid=$!
+  disown
   export TEST_S3_ENDPOINT=http://127.0.0.1:$s3
   curl -fsS -o /dev/null --retry 60 --retry-delay 1 --retry-all-errors -X PUT \
     --aws-sigv4 aws:amz:us-east-1:s3 --user test-access:test-secret \
