@@ -1,16 +1,7 @@
 import { inTransaction } from "../db/transaction.mjs";
+import { inTurn } from "../in-turn.mjs";
 import { guessLimits } from "./account-limits.mjs";
 import { countAttempts, refundAttempts } from "./rate-limits.mjs";
-
-const lastInLine = new Map();
-
-function inTurn(key, work) {
-  const turn = (lastInLine.get(key) ?? Promise.resolve()).then(work, work);
-  const leave = () => lastInLine.get(key) === turn && lastInLine.delete(key);
-  lastInLine.set(key, turn);
-  turn.then(leave, leave);
-  return turn;
-}
 
 /**
  * Tries a password or a code. `check()` throws for a wrong one; what it answers goes to

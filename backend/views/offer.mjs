@@ -54,7 +54,7 @@ function putAscii(bytes, start, text) {
   return start + text.length;
 }
 
-/** Joined as bytes, which is several times quicker than joining text and then encoding it. */
+/** Joined as bytes, so that each offer is encoded once rather than on every poll. */
 export function offerListJson({ nearest, total }) {
   const size = nearest.reduce(
     (sum, { offer }) => sum + offer.jsonStart.length + ROOM_FOR_NUMBER,
