@@ -20,6 +20,18 @@ export async function signIn(page, { email, password }) {
   await button(page, /^Sign in/).click();
 }
 
+/** The browser also logs each request that is refused or has no signal, which tests bring about on purpose. */
+function isComplaint(message) {
+  return !/^(Failed to load resource|WebSocket connection to)/.test(message.text());
+}
+
+/** Sets the browser's own font size, which the phone app follows as it does a phone's. */
+async function enlargeText(page, scale) {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Page.setFontSizes", { fontSizes: { standard: 16 * scale } });
+  await page.reload();
+}
+
 /** Each test gets a service of its own, and a separate browser profile for each window that it opens. */
 export const test = base.extend({
   settings: [{}, { option: true }],
@@ -54,11 +66,17 @@ export const test = base.extend({
   },
 
   openPhone: async ({ openWindow }, use) => {
-    await use(async (operator, options) => {
+    const complaints = [];
+    const note = (message) => isComplaint(message) && complaints.push(message.text());
+    await use(async (operator, { textScale, ...options } = {}) => {
       const page = await openWindow("/driver/", options);
+      page.on("console", note);
+      (await page.consoleMessages()).forEach(note);
+      if (textScale) await enlargeText(page, textScale);
       if (operator) await signIn(page, operator);
       return page;
     });
+    expect(complaints).toEqual([]);
   },
 
   openOffice: async ({ openWindow }, use) => {

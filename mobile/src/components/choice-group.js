@@ -1,6 +1,7 @@
 import Check from "lucide-react-native/icons/check";
-import { PixelRatio, Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
+import { startingTextScale } from "@/design/text-scale";
 import { colours, pressedStyle, radii, space, tapHeights } from "@/design/theme";
 
 import { FieldMessage } from "./field-message";
@@ -58,7 +59,7 @@ const styles = StyleSheet.create({
     borderColor: colours.edge,
     backgroundColor: colours.wash,
   },
-  cell: { flexGrow: 0, width: PixelRatio.getFontScale() > 1.1 ? "48%" : "23%", paddingHorizontal: 0 },
+  cell: { flexGrow: 0, width: startingTextScale > 1.1 ? "48%" : "23%", paddingHorizontal: 0 },
   chosen: { borderColor: colours.cyan, backgroundColor: colours.cyanWash },
   // Out of the flow, so that choosing never moves the other choices under the thumb.
   tick: { position: "absolute", top: 3, right: 5 },

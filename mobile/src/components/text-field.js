@@ -1,9 +1,10 @@
 import { useId, useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { colours, fonts, MAX_TEXT_SCALE, radii, space, tapHeights } from "@/design/theme";
 
 import { FieldMessage } from "./field-message";
+import { ScaledTextInput } from "./scaled-text";
 import { Type } from "./type";
 
 // Safari zooms the page in on any smaller input.
@@ -24,7 +25,7 @@ export function TextField({ label, error, hint, prefix, trailing, style, onFocus
             {prefix}
           </Type>
         ) : null}
-        <TextInput
+        <ScaledTextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? messageId : undefined}

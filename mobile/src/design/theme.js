@@ -1,5 +1,6 @@
 import { colours, typeSizes } from "@recovery/common/design/tokens";
-import { PixelRatio } from "react-native";
+
+import { startingTextScale } from "./text-scale";
 
 export * from "@recovery/common/design/tokens";
 
@@ -30,7 +31,7 @@ export const tones = {
 export const pressedStyle = { opacity: 0.76, transform: [{ scale: 0.985 }] };
 
 /** Words at the start of a wrapping row. They take the whole line once large text leaves too little room. */
-export const leadingWords = { flexGrow: 1, flexShrink: 1, flexBasis: 150 * PixelRatio.getFontScale() };
+export const leadingWords = { flexGrow: 1, flexShrink: 1, flexBasis: 150 * startingTextScale };
 
 export const MAX_TEXT_SCALE = 2;
 /** Keeps lines readable on a tablet or in a desktop browser. */

@@ -1,9 +1,6 @@
-import { useActionSheet } from "@expo/react-native-action-sheet";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-
 import { targetOf } from "@recovery/common/rules/job-steps";
 
-import { colours, radii, typeStyles } from "@/design/theme";
+import { useChooser } from "@/components/chooser";
 import { useSingleTap } from "@/hooks/use-single-tap";
 import { installedNavigationApps, navigationAppName, openNavigation } from "@/services/navigation-apps";
 import { getActiveJob } from "@/state/active-job-store";
@@ -33,22 +30,17 @@ async function leaveFor(app) {
 
 /** `navigate` asks which app to use only the first time, and `changeApp` asks again. */
 export function useNavigate(job) {
-  const { showActionSheetWithOptions } = useActionSheet();
-  const insets = useSafeAreaInsets();
+  const showChooser = useChooser();
   const app = useMapSettingsStore((settings) => settings.navigationApp);
 
   function choose(apps, onChosen) {
-    const sheet = {
+    showChooser({
       title: "Navigate with",
-      options: [...apps.map(navigationAppName), "Cancel"],
-      cancelButtonIndex: apps.length,
-      ...SHEET_LOOK,
-      containerStyle: { ...SHEET_LOOK.containerStyle, paddingBottom: insets.bottom },
-    };
-    showActionSheetWithOptions(sheet, (index) => {
-      if (!apps[index]) return;
-      changeMapSettings({ navigationApp: apps[index] });
-      onChosen?.(apps[index]);
+      labels: apps.map(navigationAppName),
+      onChosen(index) {
+        changeMapSettings({ navigationApp: apps[index] });
+        onChosen?.(apps[index]);
+      },
     });
   }
 
@@ -67,17 +59,3 @@ export function useNavigate(job) {
 
   return { appName: app && navigationAppName(app), navigate, changeApp };
 }
-
-const SHEET_LOOK = {
-  userInterfaceStyle: "dark",
-  useModal: true,
-  showSeparators: true,
-  containerStyle: {
-    backgroundColor: colours.panel,
-    borderTopLeftRadius: radii.lg,
-    borderTopRightRadius: radii.lg,
-  },
-  separatorStyle: { backgroundColor: colours.edge },
-  titleTextStyle: { ...typeStyles.label, color: colours.textSoft },
-  textStyle: { ...typeStyles.heading, color: colours.text },
-};

@@ -3,9 +3,11 @@ import { accountDeletionSchema } from "@recovery/common/schemas/accounts";
 import { Banner } from "@/components/banner";
 import { Card } from "@/components/card";
 import { PasswordField } from "@/components/password-field";
+import { PasswordForm } from "@/components/password-form";
 import { Type } from "@/components/type";
 import { useActiveJob } from "@/hooks/use-active-job";
 import { useForm } from "@/hooks/use-form";
+import { useOperator } from "@/hooks/use-operator";
 import { useUnsentWork } from "@/hooks/use-unsent-work";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SubmitButton } from "@/screens/frame/submit-button";
@@ -13,6 +15,7 @@ import { deleteAccount } from "@/state/account-actions";
 import { flashToast } from "@/state/toast-store";
 
 export function DeleteAccountScreen() {
+  const { email } = useOperator();
   const { job } = useActiveJob();
   const { waiting } = useUnsentWork();
   const form = useForm({
@@ -43,7 +46,9 @@ export function DeleteAccountScreen() {
       {waiting ? (
         <Banner tone="warning" title={`${waiting} not sent yet`} message="Unsent work will be lost." />
       ) : null}
-      <PasswordField hint="So that we know it's you." {...form.field("password")} />
+      <PasswordForm username={email}>
+        <PasswordField hint="So that we know it's you." {...form.field("password")} />
+      </PasswordForm>
     </ScreenFrame>
   );
 }

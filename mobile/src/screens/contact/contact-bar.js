@@ -7,8 +7,8 @@ import { StyleSheet, View } from "react-native";
 
 import { SquareButton } from "@/components/square-button";
 import { Type } from "@/components/type";
+import { useIsTextLarge } from "@/design/large-text";
 import { space } from "@/design/theme";
-import { useIsTextLarge } from "@/hooks/use-large-text";
 import { useSingleTap } from "@/hooks/use-single-tap";
 import { callCustomer, callDestination, textCustomer } from "@/state/job-contacts";
 import { useSessionStore } from "@/state/session-store";

@@ -8,6 +8,7 @@ import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { EmailField } from "@/components/email-field";
 import { PasswordField } from "@/components/password-field";
+import { PasswordForm } from "@/components/password-form";
 import { Type } from "@/components/type";
 import { space } from "@/design/theme";
 import { useForm } from "@/hooks/use-form";
@@ -48,8 +49,10 @@ export function SignInScreen() {
         />
       ) : null}
       <Card strong>
-        <EmailField {...form.field("email")} onSubmitEditing={() => form.focus("password")} />
-        <PasswordField {...form.field("password")} enterKeyHint="go" onSubmitEditing={form.submit} />
+        <PasswordForm>
+          <EmailField {...form.field("email")} onSubmitEditing={() => form.focus("password")} />
+          <PasswordField {...form.field("password")} enterKeyHint="go" onSubmitEditing={form.submit} />
+        </PasswordForm>
         <SubmitButton form={form} label="Sign in" />
         <Button
           variant="quiet"

@@ -6,6 +6,7 @@ import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { EmailField } from "@/components/email-field";
 import { PasswordField } from "@/components/password-field";
+import { PasswordForm } from "@/components/password-form";
 import { Type } from "@/components/type";
 import { useForm } from "@/hooks/use-form";
 import { ProfileFields } from "@/screens/account/profile-fields";
@@ -36,14 +37,16 @@ export function SignUpScreen() {
       <Type tone="soft">It's free. We check your driving licence and ID before your first job.</Type>
       <ProfileFields form={form} />
       <Card title="Your sign-in">
-        <EmailField {...form.field("email")} onSubmitEditing={() => form.focus("password")} />
-        <PasswordField
-          isNew
-          hint={`At least ${PASSWORD_MIN_LENGTH} characters.`}
-          enterKeyHint="go"
-          onSubmitEditing={form.submit}
-          {...form.field("password")}
-        />
+        <PasswordForm>
+          <EmailField {...form.field("email")} onSubmitEditing={() => form.focus("password")} />
+          <PasswordField
+            isNew
+            hint={`At least ${PASSWORD_MIN_LENGTH} characters.`}
+            enterKeyHint="go"
+            onSubmitEditing={form.submit}
+            {...form.field("password")}
+          />
+        </PasswordForm>
       </Card>
       <Button variant="quiet" label="What we collect, and why" onPress={() => router.push("/privacy")} />
       <DiscardGuard when={form.changed && !form.busy} />

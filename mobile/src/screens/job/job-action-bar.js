@@ -7,8 +7,8 @@ import { whyStepRefused } from "@recovery/common/rules/job-steps";
 
 import { Button } from "@/components/button";
 import { SquareButton } from "@/components/square-button";
+import { useIsTextLarge } from "@/design/large-text";
 import { space } from "@/design/theme";
-import { useIsTextLarge } from "@/hooks/use-large-text";
 import { useNavigate } from "@/hooks/use-navigate";
 import { ContactBar } from "@/screens/contact/contact-bar";
 import { NextStep } from "@/screens/job/next-step";

@@ -1,4 +1,3 @@
-import { ActionSheetProvider } from "@expo/react-native-action-sheet";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { DarkTheme, SplashScreen, ThemeProvider } from "expo-router";
@@ -7,6 +6,7 @@ import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { ChooserProvider } from "@/components/chooser";
 import { fontFiles } from "@/design/font-files";
 import { colours } from "@/design/theme";
 import { queryClient } from "@/state/query-client";
@@ -35,7 +35,7 @@ export function RootLayout() {
       <StatusBar style="light" />
       <QueryClientProvider client={queryClient}>
         <ThemeProvider value={NIGHT_THEME}>
-          <ActionSheetProvider>{isReady ? <RootStack /> : <></>}</ActionSheetProvider>
+          <ChooserProvider>{isReady ? <RootStack /> : <></>}</ChooserProvider>
         </ThemeProvider>
       </QueryClientProvider>
     </GestureHandlerRootView>
