@@ -1,4 +1,4 @@
-const OF_A_JOB = {
+const SENTENCES = {
   "POST /dispatch/jobs": "Created a job",
   "PATCH /dispatch/jobs/:id": "Changed a job",
   "POST /dispatch/jobs/:id/cancel": "Cancelled a job",
@@ -8,21 +8,15 @@ const OF_A_JOB = {
   "POST /dispatch/jobs/:id/reoffer": "Offered a job again",
   "POST /dispatch/jobs/:id/pickup-move": "Decided a customer's pin move",
   "POST /dispatch/jobs/:id/review": "Checked a delivery",
-};
-const OF_AN_OPERATOR = {
   "POST /dispatch/operators/:id/status (approved)": "Approved an operator",
   "POST /dispatch/operators/:id/status (rejected)": "Rejected an operator",
   "POST /dispatch/operators/:id/status (suspended)": "Suspended an operator",
   "POST /dispatch/operators/:id/status (pending)": "Set an operator back to pending",
   "POST /dispatch/operators/:id/review": "Checked a changed name or plate",
   "POST /dispatch/operators/:id/reset-code": "Issued a password reset code",
-};
-const OF_A_CALL = {
   "POST /dispatch/support/calls/:id (claimed)": "Claimed a call",
   "POST /dispatch/support/calls/:id (open)": "Put a call back",
   "POST /dispatch/support/calls/:id (closed)": "Closed a call",
-};
-const OTHERS = {
   "POST /dispatch/quotes/:id/accept": "Accepted a quote",
   "POST /dispatch/quotes/:id/decline": "Declined a quote",
   "POST /dispatch/reports/:id/resolve": "Resolved a report",
@@ -31,9 +25,7 @@ const OTHERS = {
   "POST /dispatch/logout": "Signed out",
 };
 
-/** The server records the route. This gives it in words, with the kind of drawer that shows its subject. */
+/** The server records the route. This gives it in words. */
 export function describeAction(action) {
-  const drawers = Object.entries({ job: OF_A_JOB, operator: OF_AN_OPERATOR, call: OF_A_CALL });
-  const [drawer, sentences] = drawers.find(([, known]) => action in known) ?? [null, OTHERS];
-  return { sentence: sentences[action] ?? action, drawer };
+  return SENTENCES[action] ?? action;
 }

@@ -2,6 +2,7 @@ import { formatUkDateTime } from "@recovery/common/rules/uk-time";
 import { ScrollText } from "lucide-react";
 
 import { NothingHere } from "@/components/ui/nothing-here";
+import { TwoLines } from "@/components/ui/table";
 
 import { DrawerLink } from "../components/drawer-link";
 import { PagedTable } from "../components/paged-table";
@@ -10,9 +11,16 @@ import { staffActionsQuery } from "../queries/staff";
 import { describeAction } from "./describe-action";
 
 const COLUMNS = [
-  { heading: "What", cell: (row) => <Action {...row} /> },
-  { heading: "Who", cell: ({ staffEmail }) => staffEmail },
-  { heading: "When", cell: ({ at }) => <span className="unbroken">{formatUkDateTime(at)}</span> },
+  {
+    heading: "What, and by whom",
+    cell: (row) => (
+      <TwoLines detail={row.staffEmail}>
+        <Action {...row} />
+      </TwoLines>
+    ),
+  },
+  { heading: "About", cell: (row) => <Subject {...row} /> },
+  { heading: "When", cell: ({ at }) => <span className="soft">{formatUkDateTime(at)}</span> },
 ];
 
 export function StaffActionsScreen() {
@@ -33,12 +41,21 @@ export function StaffActionsScreen() {
   );
 }
 
-function Action({ action, subjectId }) {
-  const { sentence, drawer } = describeAction(action);
-  if (!drawer || !subjectId) return <strong>{sentence}</strong>;
+function Action({ action, subjectId, job, operator }) {
+  const [kind, id] = action.includes("/support/calls/")
+    ? ["call", operator && subjectId]
+    : job
+      ? ["job", job.id]
+      : ["operator", operator?.id];
+  if (!id) return <strong>{describeAction(action)}</strong>;
   return (
-    <DrawerLink kind={drawer} id={subjectId} fillsRow>
-      {sentence}
+    <DrawerLink kind={kind} id={id} fillsRow>
+      {describeAction(action)}
     </DrawerLink>
   );
+}
+
+function Subject({ job, operator }) {
+  if (!job) return operator?.name;
+  return <TwoLines detail={operator?.name}>Job {job.reference}</TwoLines>;
 }
