@@ -47,8 +47,8 @@ export const test = base.extend({
 
   openWindow: async ({ browser, server }, use) => {
     const contexts = [];
-    const crashes = [];
-    await use(async (address, { position = CARDIFF, ...options } = {}) => {
+    const complaints = [];
+    await use(async (address, { position = CARDIFF, textScale, ...options } = {}) => {
       const context = await browser.newContext({
         viewport: PHONE,
         geolocation: toGeolocation(position),
@@ -57,26 +57,22 @@ export const test = base.extend({
       });
       contexts.push(context);
       const page = await context.newPage();
-      page.on("pageerror", (error) => crashes.push(error.message));
+      page.on("pageerror", (error) => complaints.push(error.message));
+      page.on("console", (message) => isComplaint(message) && complaints.push(message.text()));
       await page.goto(new URL(address, server.url).href);
+      if (textScale) await enlargeText(page, textScale);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(crashes).toEqual([]);
+    expect(complaints).toEqual([]);
   },
 
   openPhone: async ({ openWindow }, use) => {
-    const complaints = [];
-    const note = (message) => isComplaint(message) && complaints.push(message.text());
-    await use(async (operator, { textScale, ...options } = {}) => {
+    await use(async (operator, options) => {
       const page = await openWindow("/driver/", options);
-      page.on("console", note);
-      (await page.consoleMessages()).forEach(note);
-      if (textScale) await enlargeText(page, textScale);
       if (operator) await signIn(page, operator);
       return page;
     });
-    expect(complaints).toEqual([]);
   },
 
   openOffice: async ({ openWindow }, use) => {
