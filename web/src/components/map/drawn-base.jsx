@@ -1,5 +1,5 @@
 import { divIcon, gridLayer, layerGroup, marker, polygon } from "leaflet";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect } from "react";
 import { useMap } from "react-leaflet";
 import { coast } from "virtual:map-base";
 
@@ -8,22 +8,21 @@ import { townLabels } from "./town-labels";
 
 const CREDIT = "Natural Earth, GeoNames (CC BY 4.0)";
 
-/** A coast, a grid and town names, for a service with no street map. It needs no other host. */
+function nameMarker({ text, point, isSignpost }) {
+  const icon = divIcon({
+    className: isSignpost ? "map-signpost" : "map-town",
+    iconSize: [6, 6],
+    html: `<span aria-hidden="true">${escapeHtml(text)}</span>`,
+  });
+  return marker(point, { icon, interactive: false, keyboard: false, zIndexOffset: -1000 });
+}
+
+/**
+ * A coast, a grid and town names, for a service with no street map. It needs no other host.
+ * `markers` are those drawn in the present view, which the names keep clear of.
+ */
 export function DrawnBase({ markers }) {
   const map = useMap();
-  const [names] = useState(() => layerGroup());
-
-  const nameTowns = useEffectEvent(() => {
-    names.clearLayers();
-    for (const { text, point, isSignpost } of townLabels(map, markers)) {
-      const icon = divIcon({
-        className: isSignpost ? "map-signpost" : "map-town",
-        iconSize: [6, 6],
-        html: `<span aria-hidden="true">${escapeHtml(text)}</span>`,
-      });
-      names.addLayer(marker(point, { icon, interactive: false, keyboard: false, zIndexOffset: -1000 }));
-    }
-  });
 
   useEffect(() => {
     const outlines = coast.map((ring) => [ring]);
@@ -31,15 +30,13 @@ export function DrawnBase({ markers }) {
       polygon(outlines, { className: "map-land", interactive: false, attribution: CREDIT }),
       // Fixed to the ground, so that movement shows where there is nothing else to see.
       gridLayer({ className: "map-grid", pane: "shadowPane" }),
-      names,
     ]).addTo(map);
-    const onMoved = () => nameTowns();
-    onMoved();
-    map.on("moveend", onMoved);
-    return () => {
-      map.off("moveend", onMoved);
-      base.remove();
-    };
-  }, [map, names]);
+    return () => void base.remove();
+  }, [map]);
+
+  useEffect(() => {
+    const names = layerGroup(townLabels(map, markers).map(nameMarker)).addTo(map);
+    return () => void names.remove();
+  }, [map, markers]);
   return null;
 }

@@ -107,13 +107,15 @@
   line-height: 1.25;
 }
 
-.map-marker svg {
+/* Presses land on the marker itself, since its drawing may be replaced in the middle of one. */
+.map-marker > svg {
+  pointer-events: none;
   fill: currentColor;
   stroke: var(--colour-ground);
   stroke-width: 2;
 }
 
-.map-marker span {
+.map-marker-label {
   position: absolute;
   top: 100%;
   left: 50%;
@@ -125,6 +127,33 @@
   font-size: 13px;
   font-weight: 700;
   white-space: nowrap;
+}
+
+.map-marker-label[data-above="true"] {
+  top: auto;
+  bottom: 100%;
+}
+
+.map-marker-group circle {
+  stroke-width: 4;
+}
+
+.map-group-pins {
+  fill: var(--colour-ground);
+  stroke: var(--colour-good);
+}
+
+.map-group-trucks {
+  fill: none;
+  stroke: var(--colour-cyan);
+}
+
+.map-marker-group text {
+  stroke: none;
+  font-size: 13px;
+  font-weight: 800;
+  dominant-baseline: central;
+  text-anchor: middle;
 }
 
 .map-marker-eye {

@@ -12,15 +12,15 @@ const LeafletMap = lazyPart(async () => (await import("./leaflet-map")).LeafletM
  *
  * `markers` are `{ id, kind, lat, lng, heading?, label, stale?, onClick? }`, where `kind` is pickup,
  * destination, truck or proposed. The map frames them, or `centre` when there are none. Over a street map,
- * `onPlace` gets the point of a click, or of the first marker after a drag. `badge` lies over its top.
+ * `onPlace` gets the point of a click, or of the first marker after a drag.
+ * `arrange(markers, view)` may draw others in their place, such as a `group` with `members`.
  */
-export function JobMap({ label, badge, ...mapProps }) {
+export function JobMap({ label, ...mapProps }) {
   return (
     <div className="job-map" role="group" aria-label={label}>
       <Suspense fallback={<p className="job-map-waiting muted">Loading the map…</p>}>
-        <LeafletMap {...mapProps} hasBadge={Boolean(badge)} />
+        <LeafletMap {...mapProps} />
       </Suspense>
-      {badge}
     </div>
   );
 }

@@ -10,7 +10,9 @@ import { escapeHtml } from "./escape-html";
 import { lazyPart } from "./lazy-part";
 import { MapCamera } from "./map-camera";
 import { MapMarker } from "./map-marker";
+import { keepLabelsApart } from "./marker-layout";
 import { ScaleBar } from "./scale-bar";
+import { useMapView } from "./use-map-view";
 
 const DrawnBase = lazyPart(async () => (await import("./drawn-base")).DrawnBase);
 const GoogleBase = lazyPart(async () => (await import("./google-base")).GoogleBase);
@@ -23,7 +25,7 @@ const MAX_ZOOM = 19;
 const STREET_ZOOM = 16;
 const TOWN_ZOOM = 12;
 
-export function LeafletMap({ markers, centre, onPlace, hasBadge }) {
+export function LeafletMap({ markers, centre, onPlace, arrange = keepLabelsApart }) {
   const config = useClientConfig();
   const place = config.hasStreetMap && onPlace ? ({ lat, lng }) => onPlace({ lat, lng }) : undefined;
   return (
@@ -35,7 +37,7 @@ export function LeafletMap({ markers, centre, onPlace, hasBadge }) {
       attributionControl={false}
       scrollWheelZoom={Boolean(place)}
     >
-      <Suspense>{config.isLoaded && <Base config={config} markers={markers} />}</Suspense>
+      <Layers config={config} markers={markers} arrange={arrange} onDragged={place} />
       <AttributionControl prefix={false} />
       <ScaleBar />
       <MapCamera
@@ -43,14 +45,22 @@ export function LeafletMap({ markers, centre, onPlace, hasBadge }) {
         centre={centre}
         // Without streets, only the towns around a lone pin say where it is.
         closestZoom={config.hasStreetMap || markers.length > 1 ? STREET_ZOOM : TOWN_ZOOM}
-        hasBadge={hasBadge}
         isPlacing={Boolean(place)}
       />
       {place && <PlaceOnClick onPlace={place} />}
-      {markers.map((marker, index) => (
-        <MapMarker key={marker.id} marker={marker} onDragged={index === 0 ? place : undefined} />
-      ))}
     </MapContainer>
+  );
+}
+
+function Layers({ config, markers, arrange, onDragged }) {
+  const drawn = arrange(markers, useMapView());
+  return (
+    <>
+      <Suspense>{config.isLoaded && <Base config={config} markers={drawn} />}</Suspense>
+      {drawn.map((marker, index) => (
+        <MapMarker key={marker.id} marker={marker} onDragged={index === 0 ? onDragged : undefined} />
+      ))}
+    </>
   );
 }
 

@@ -6,12 +6,26 @@ import { useMap } from "react-leaflet";
 import { Button } from "@/components/ui/button";
 
 const AREA_ZOOM = 12;
-// Room for a pin above its point and a label below, clear of the zoom buttons and the scale.
-const PADDING = { top: 52, underBadge: 116, left: 96, right: 60, bottom: 60 };
-const HAND_EVENTS = ["dragstart", "dblclick", "keydown"];
+// Room for a pin and its label, clear of the zoom buttons and the scale.
+const PADDING = { top: 66, left: 96, right: 60, bottom: 60 };
+const HAND_EVENTS = ["dragstart", "dblclick", "keydown", "zoominon"];
+
+/** For a control on the map that goes away when it is pressed. */
+function keepFocusOn(map) {
+  map.getContainer().focus({ preventScroll: true });
+}
+
+/** Goes at least one level closer, so that a group which is pressed always comes apart in the end. */
+export function zoomInOn(map, points) {
+  const bounds = latLngBounds(points);
+  const fitting = map.getBoundsZoom(bounds, false, [2 * PADDING.right, 2 * PADDING.top]);
+  map.fire("zoominon");
+  keepFocusOn(map);
+  map.setView(bounds.getCenter(), Math.max(fitting, map.getZoom() + 1), { animate: false });
+}
 
 /** Keeps the points in view until someone moves the map, then offers Recentre. */
-export function MapCamera({ points, centre, closestZoom, isPlacing, hasBadge }) {
+export function MapCamera({ points, centre, closestZoom, isPlacing }) {
   const map = useMap();
   const [isFollowing, setFollowing] = useState(true);
   const pointsKey = points.map(({ lat, lng }) => `${lat},${lng}`).join(" ");
@@ -23,14 +37,14 @@ export function MapCamera({ points, centre, closestZoom, isPlacing, hasBadge }) 
     const isLost = isPlacing && !map.getBounds().contains(bounds);
     if (!isFollowing && !isLost) return;
     map.fitBounds(bounds, {
-      paddingTopLeft: [PADDING.left, hasBadge ? PADDING.underBadge : PADDING.top],
+      paddingTopLeft: [PADDING.left, PADDING.top],
       paddingBottomRight: [PADDING.right, PADDING.bottom],
       maxZoom: closestZoom,
       animate: false,
     });
   });
 
-  useEffect(() => frame(), [pointsKey, closestZoom, isFollowing, hasBadge]);
+  useEffect(() => frame(), [pointsKey, closestZoom, isFollowing]);
 
   const [centreLat, centreLng] = [centre?.lat, centre?.lng];
   useEffect(() => {
@@ -60,13 +74,18 @@ export function MapCamera({ points, centre, closestZoom, isPlacing, hasBadge }) 
     };
   }, [map, isPlacing]);
 
+  function recentre() {
+    keepFocusOn(map);
+    setFollowing(true);
+  }
+
   if (isFollowing || !points.length) return null;
   return (
     <div
       className="job-map-recentre"
       ref={(element) => void (element && DomEvent.disableClickPropagation(element))}
     >
-      <Button icon={LocateFixed} onClick={() => setFollowing(true)}>
+      <Button icon={LocateFixed} onClick={recentre}>
         Recentre
       </Button>
     </div>

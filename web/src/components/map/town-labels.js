@@ -2,18 +2,21 @@ import { describeOffset, METRES_PER_MILE, metresBetween } from "@recovery/common
 import { bounds } from "leaflet";
 import { towns } from "virtual:map-base";
 
+import { liftOf, MARKER_SIZE } from "./marker-layout";
+
 const TOWNS = towns.map(([name, lat, lng]) => ({ name, lat, lng }));
 const LABEL_ROOM = { x: 130, y: 48 };
 const NEAR_METRES = 3 * METRES_PER_MILE;
 const LETTER_WIDTH = 7.5;
+const LABEL_HEIGHT = 20;
 
 /** What a name would be hidden by, in pixels: the markers, the zoom buttons, and the scale and credit. */
 function obstacles(map, markers) {
   const size = map.getSize();
   const ofMarkers = markers.map((marker) => {
     const { x, y } = map.latLngToContainerPoint(marker);
-    const top = y - (marker.kind === "truck" ? 18 : 42);
-    return bounds([x - 42, top], [x + 42, top + 64]);
+    const top = y - liftOf(marker) - MARKER_SIZE / 2 - (marker.isLabelAbove ? LABEL_HEIGHT : 0);
+    return bounds([x - 42, top], [x + 42, top + MARKER_SIZE + LABEL_HEIGHT]);
   });
   return [bounds([0, 0], [56, 102]), bounds([0, size.y - 36], size), ...ofMarkers];
 }

@@ -26,16 +26,20 @@ export function PickupAndTruck({ token, view }) {
         : { ...view.pickup, kind: "pickup", label: "Pickup" };
   const markers = [{ id: "target", ...target }];
   if (truck) markers.push({ id: "truck", kind: "truck", label: "Truck", stale, ...truck });
-  const badge = isTrackedStatus(status) && (
-    <p className="tracking-distance" data-tone={truck && !stale ? "info" : "warning"}>
-      {truck ? <TruckDistance view={view} stale={stale} now={now} /> : "Waiting for the truck's position"}
-    </p>
-  );
 
   return (
     <div className="tracking-column tracking-place">
       <div className="tracking-map">
-        <JobMap label="Map" markers={markers} onPlace={isPlacing ? setDraft : undefined} badge={badge} />
+        {isTrackedStatus(status) && (
+          <p className="tracking-distance" data-tone={truck && !stale ? "info" : "warning"}>
+            {truck ? (
+              <TruckDistance view={view} stale={stale} now={now} />
+            ) : (
+              "Waiting for the truck's position"
+            )}
+          </p>
+        )}
+        <JobMap label="Map" markers={markers} onPlace={isPlacing ? setDraft : undefined} />
       </div>
       {canMove && (
         <PinCorrection

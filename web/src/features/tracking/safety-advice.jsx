@@ -1,19 +1,16 @@
 import { Button } from "@/components/ui/button";
-import { Notice } from "@/components/ui/notice";
 
 export function LiveLaneWarning() {
   return (
-    <Notice
-      tone="danger"
-      title="Stopped in a live lane? Call 999 now"
-      action={
-        <Button variant="danger" href="tel:999">
-          Call 999
-        </Button>
-      }
-    >
-      If you can't get out safely, keep your seat belt and hazard lights on.
-    </Notice>
+    <div className="tracking-emergency" data-tone="danger" role="alert">
+      <p>
+        <strong>Stopped in a live lane?</strong> If you can't get out safely, keep your seat belt and hazard
+        lights on.
+      </p>
+      <Button variant="danger" href="tel:999">
+        Call 999 now
+      </Button>
+    </div>
   );
 }
 

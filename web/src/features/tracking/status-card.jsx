@@ -1,14 +1,13 @@
 import { customerStatus } from "@recovery/common/rules/customer-status";
 import { JOB_STEPS } from "@recovery/common/rules/job-steps";
-import { Truck } from "lucide-react";
 
 import { NumberPlate } from "@/components/ui/number-plate";
 
 export function StatusCard({ view }) {
-  const { headline, detail } = customerStatus(view.status);
+  const { headline, detail, isOver } = customerStatus(view.status);
   const stepsDone = JOB_STEPS.indexOf(view.status) + 1;
   return (
-    <section className="panel tracking-column">
+    <section className="panel tracking-status">
       <div aria-live="polite">
         <p className="muted">
           {view.vehicle.make} {view.vehicle.model} · Reference {view.reference}
@@ -19,6 +18,7 @@ export function StatusCard({ view }) {
       {view.status !== "cancelled" && (
         <div
           className="tracking-steps"
+          data-tone={isOver ? "good" : "info"}
           role="img"
           aria-label={`${stepsDone} of ${JOB_STEPS.length} steps done`}
         >
@@ -29,9 +29,8 @@ export function StatusCard({ view }) {
       )}
       {view.operator && (
         <p className="tracking-driver">
-          <Truck size={22} aria-hidden />
           <span>
-            Your driver is <strong>{view.operator.firstName}</strong>
+            Your driver {isOver ? "was" : "is"} <strong>{view.operator.firstName}</strong>
           </span>
           <NumberPlate>{view.operator.truckPlate}</NumberPlate>
         </p>
@@ -43,11 +42,9 @@ export function StatusCard({ view }) {
 export function HandoverCode({ code }) {
   return (
     <section className="panel tracking-code" aria-labelledby="handover-code">
-      <div>
-        <h2 id="handover-code">Handover code</h2>
-        <p className="muted">Give it to the driver only when your vehicle is delivered.</p>
-      </div>
+      <h2 id="handover-code">Handover code</h2>
       <strong>{code}</strong>
+      <p className="muted">Give it only when your vehicle is delivered.</p>
     </section>
   );
 }

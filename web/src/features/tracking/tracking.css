@@ -10,7 +10,7 @@
   align-items: center;
   justify-content: space-between;
   gap: var(--space-xs);
-  padding: var(--space-sm) var(--space-xxs);
+  padding: var(--space-xs) var(--space-xxs);
 }
 
 .tracking-header strong {
@@ -26,9 +26,45 @@
   gap: var(--space-sm);
 }
 
+.tracking-status {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: var(--space-sm);
+}
+
 .tracking h1 {
-  margin-block: 2px var(--space-xxs);
-  font-size: min(var(--type-title), 7vw);
+  margin-block: 2px;
+  font-size: clamp(1.25rem, 6.6vw, var(--type-title));
+}
+
+.tracking-emergency {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: var(--space-xs);
+  padding: var(--space-xs) var(--space-xs) var(--space-xs) var(--space-sm);
+  border: 1px solid var(--tone);
+  border-radius: var(--radius-md);
+  background: var(--tone-wash);
+}
+
+.tracking-emergency p {
+  flex: 1 1 11rem;
+  font-size: var(--type-small);
+  line-height: 1.3;
+}
+
+.tracking-emergency strong {
+  display: block;
+  color: var(--tone);
+  font-size: var(--type-body);
+  font-weight: 800;
+}
+
+.tracking-emergency .press {
+  padding-inline: var(--space-xs);
+  background: var(--tone);
+  color: var(--colour-text-on-bright);
 }
 
 .tracking-steps {
@@ -44,7 +80,7 @@
 }
 
 .tracking-steps [data-done="true"] {
-  background: var(--colour-cyan);
+  background: var(--tone);
 }
 
 .tracking-driver {
@@ -54,11 +90,7 @@
   gap: var(--space-xs);
 }
 
-.tracking-driver svg {
-  color: var(--colour-cyan);
-}
-
-.tracking-driver > span:first-of-type {
+.tracking-driver > :first-child {
   flex: 1 1 6rem;
 }
 
@@ -70,42 +102,61 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: var(--space-sm);
-  padding-block: var(--space-sm);
-}
-
-.tracking-code > div {
-  flex: 1 1 9rem;
+  justify-content: space-between;
+  column-gap: var(--space-sm);
+  padding-block: var(--space-xs);
 }
 
 .tracking-code > strong {
   color: var(--colour-cyan);
-  font-size: calc(var(--type-title) * 1.3);
+  font-size: var(--type-title);
   font-variant-numeric: tabular-nums;
   font-weight: 800;
   letter-spacing: 0.12em;
+  line-height: 1.1;
 }
 
+.tracking-code > p {
+  flex-basis: 100%;
+}
+
+/* It takes what is left of the first screen, so that the truck is seen without scrolling. */
 .tracking-map {
-  height: 340px;
+  --taken: 20.5rem;
+
+  display: flex;
+  flex-direction: column;
+  min-height: clamp(14rem, 100svh - var(--taken), 27rem);
+  overflow: hidden;
+  border: 1px solid var(--colour-edge-strong);
+  border-radius: var(--radius-md);
+  background: var(--colour-card);
+}
+
+.tracking:has(.tracking-emergency) .tracking-map {
+  --taken: 26rem;
+}
+
+.tracking-map .job-map {
+  flex: 1;
+  height: auto;
+  min-height: 0;
+  border: 0;
+  border-radius: 0;
 }
 
 .tracking-distance {
-  position: absolute;
-  top: var(--space-xs);
-  right: var(--space-xs);
-  display: grid;
-  max-width: calc(100% - 76px);
-  padding: var(--space-xxs) var(--space-sm);
-  border: 1px solid var(--colour-edge-strong);
-  border-radius: var(--radius-md);
-  background: var(--colour-ground);
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  column-gap: var(--space-xs);
+  padding: 6px var(--space-sm);
+  border-bottom: 1px solid var(--colour-edge);
   color: var(--tone);
-  text-align: right;
 }
 
 .tracking-distance strong {
-  font-size: var(--type-heading);
   font-weight: 800;
 }
 
@@ -131,13 +182,37 @@
   padding-left: var(--space-lg);
 }
 
-@media (min-width: 900px) {
+@media (height < 44rem) {
+  .tracking-main,
+  .tracking-column,
+  .tracking-status {
+    gap: var(--space-xs);
+  }
+
+  .tracking-status {
+    padding-block: var(--space-xs) var(--space-sm);
+  }
+
+  .tracking-status .soft {
+    font-size: var(--type-small);
+  }
+
+  .tracking-driver .number-plate {
+    font-size: var(--type-body);
+  }
+
+  .tracking-map {
+    --taken: 18.5rem;
+  }
+}
+
+@media (width >= 56rem) {
   .tracking[data-wide="true"] {
     max-width: 1120px;
   }
 
   [data-wide="true"] .tracking-main {
-    grid-template: auto 1fr / 420px minmax(0, 1fr);
+    grid-template: auto 1fr / 26rem minmax(0, 1fr);
     align-items: start;
   }
 
@@ -146,7 +221,7 @@
   }
 
   .tracking-map {
-    height: 500px;
+    min-height: 500px;
   }
 }
 

@@ -4,7 +4,7 @@ import { formatUkDate, formatUkDateTime, formatUkTime } from "@recovery/common/r
 import { useNow } from "@/hooks/use-now";
 import { serverNow } from "@/services/http";
 
-// Each of these keeps its own clock, so that a tick redraws only its own text.
+// Each of these reads the clock itself, so that a tick redraws only its own text.
 
 export function Age({ of }) {
   return (

@@ -3,13 +3,15 @@ import { useEffect, useState } from "react";
 
 import { openLiveSocket } from "@/services/live-socket";
 
-import { moveTruck, pollJobs } from "../queries/jobs";
+import { moveTrucks, pollJobs } from "../queries/jobs";
 import { queryClient } from "../queries/query-client";
 import { showCall } from "../queries/support";
 import { useSessionStore } from "../state/session-store";
 
 // One change raises several events, which then cost one refetch between them.
 const GATHER_MILLIS = 60;
+// A large fleet sends hundreds of positions a second, which then cost one redraw between them.
+const GATHER_POSITIONS_MILLIS = 1000;
 const OUTDATED_BY = {
   [LIVE.jobChanged]: ["jobs", "attention", "reports", "quotes", "operators"],
   [LIVE.operatorChanged]: ["operators", "attention"],
@@ -28,6 +30,18 @@ function refetchOutdated() {
 function markOutdated(resources) {
   if (outdated.size === 0) setTimeout(refetchOutdated, GATHER_MILLIS);
   for (const resource of resources) outdated.add(resource);
+}
+
+const positions = new Map();
+
+function showPositions() {
+  moveTrucks(positions);
+  positions.clear();
+}
+
+function notePosition({ jobId, ...truck }) {
+  if (positions.size === 0) setTimeout(showPositions, GATHER_POSITIONS_MILLIS);
+  positions.set(jobId, truck);
 }
 
 /** Keeps every query fresh from the socket, and says whether it is up. Polling carries on behind it. */
@@ -51,7 +65,7 @@ export function useLiveUpdates() {
         ...Object.fromEntries(refetches),
         connect: catchUp(true),
         disconnect: catchUp(false),
-        [LIVE.truckMoved]: moveTruck,
+        [LIVE.truckMoved]: notePosition,
         [LIVE.supportCallChanged]: ({ call }) => {
           showCall(call);
           markOutdated(OUTDATED_BY[LIVE.supportCallChanged]);

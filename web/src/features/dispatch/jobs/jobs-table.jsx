@@ -8,7 +8,7 @@ import { jobsQuery } from "../queries/jobs";
 import { alarmToneOf, describePay } from "./job-states";
 import { JobStatus } from "./job-status";
 
-const COLUMNS = [
+export const JOB_COLUMNS = [
   {
     heading: "Job",
     cell: (job) => (
@@ -51,7 +51,7 @@ export function JobsTable({ label, filters, empty }) {
       queryFor={jobsQuery}
       filters={filters}
       rowsKey="jobs"
-      columns={COLUMNS}
+      columns={JOB_COLUMNS}
       toneOf={alarmToneOf}
       empty={empty}
     />

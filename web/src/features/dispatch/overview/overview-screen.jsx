@@ -6,12 +6,14 @@ import { JobsTable } from "../jobs/jobs-table";
 import { NewJobButton } from "../jobs/new-job-button";
 import { Screen } from "../layout/screen";
 import { AttentionPanel } from "./attention-panel";
+import { JobTally } from "./job-tally";
 import { TrucksMap } from "./trucks-map";
 import "./overview.css";
 
 export function OverviewScreen() {
   return (
     <Screen title="Overview" actions={<NewJobButton />}>
+      <JobTally />
       <div className="overview-pair">
         <AttentionPanel />
         <TrucksMap />

@@ -1,3 +1,39 @@
+.job-tally {
+  display: grid;
+  grid-template-columns: repeat(4, minmax(0, 1fr));
+  gap: var(--space-xs) var(--space-sm);
+}
+
+.job-tally > div {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  column-gap: var(--space-xs);
+  padding: var(--space-xs) var(--space-md);
+}
+
+.job-tally dd {
+  color: var(--tone);
+  font-size: var(--type-title);
+  font-variant-numeric: tabular-nums;
+  font-weight: 800;
+}
+
+@container (width < 40rem) {
+  .job-tally {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+
+  .job-tally > div {
+    padding-inline: var(--space-sm);
+  }
+
+  .job-tally dd {
+    font-size: var(--type-heading);
+  }
+}
+
 .overview-pair {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 24rem), 1fr));
@@ -16,11 +52,11 @@
 }
 
 .overview-part > .job-map {
-  height: 21rem;
+  height: min(24rem, 70dvh);
 }
 
 .attention {
-  max-height: 21rem;
+  max-height: 24rem;
   overflow-y: auto;
   border: 1px solid var(--colour-edge);
   background: var(--colour-card);

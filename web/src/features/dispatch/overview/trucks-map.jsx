@@ -1,44 +1,52 @@
-import { isActiveStatus } from "@recovery/common/rules/job-steps";
 import { POLL_MILLIS } from "@recovery/common/rules/live-events";
-import { countOf } from "@recovery/common/rules/typed-text";
-import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { useLocation } from "wouter";
 
 import { JobMap } from "@/components/map/job-map";
+import { Modal } from "@/components/ui/modal";
+import { Table } from "@/components/ui/table";
 import { useNow } from "@/hooks/use-now";
 
 import { useDrawer } from "../hooks/use-drawer";
 import { pickupMarker, truckMarker } from "../jobs/job-markers";
-import { everyLiveJobQuery, jobsQuery } from "../queries/jobs";
-
-function useLiveJobs() {
-  const newest = useQuery(jobsQuery({ view: "live" })).data;
-  const hasMore = Boolean(newest?.nextCursor);
-  const every = useQuery({ ...everyLiveJobQuery, enabled: hasMore }).data;
-  return (hasMore && every ? every : newest)?.jobs ?? [];
-}
+import { JOB_COLUMNS } from "../jobs/jobs-table";
+import { groupMarkers } from "./group-markers";
+import { useLiveJobs } from "./use-live-jobs";
 
 /** Each live job once: its truck when that is sending positions, otherwise the vehicle that is waiting. */
 export function TrucksMap() {
-  const jobs = useLiveJobs();
+  const jobs = useLiveJobs() ?? [];
   const now = useNow(POLL_MILLIS);
   const [, navigate] = useLocation();
   const { hrefOf } = useDrawer();
-  const trucks = jobs.filter((job) => isActiveStatus(job.status)).length;
+  const [listedIds, setListedIds] = useState(null);
+  const closeList = () => setListedIds(null);
+  const list = (members) => setListedIds(members.map(({ id }) => id));
   const markers = jobs.map((job) => ({
     ...(job.truck ? truckMarker(job, now) : pickupMarker(job, job.reference)),
+    id: job.id,
     onClick: () => navigate(hrefOf("job", job.id)),
   }));
 
   return (
     <section className="overview-part" aria-label="On the road">
-      <div className="cluster" data-align="apart">
-        <h2>On the road</h2>
-        <span className="muted">
-          {countOf(trucks, "truck")} working · {countOf(jobs.length - trucks, "vehicle")} waiting
-        </span>
-      </div>
-      <JobMap label="Map of trucks and waiting vehicles" markers={markers} />
+      <h2>On the road</h2>
+      <JobMap
+        label="Map of trucks and waiting vehicles"
+        markers={markers}
+        arrange={(all, view) => groupMarkers(all, view, list)}
+      />
+      {listedIds && (
+        <Modal title="Jobs at this spot" wide onClose={closeList}>
+          <div onClick={({ target }) => target.closest("a") && closeList()}>
+            <Table
+              label="Jobs"
+              columns={JOB_COLUMNS}
+              rows={jobs.filter(({ id }) => listedIds.includes(id))}
+            />
+          </div>
+        </Modal>
+      )}
     </section>
   );
 }

@@ -19,16 +19,20 @@ export function readDesk(path, filters = {}) {
   return withStaffToken((token) => request(`/dispatch${path}${search && `?${search}`}`, { token }));
 }
 
+function refreshScreen() {
+  return queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.isLeftToPolling });
+}
+
 /** Settles once the screen shows the result. A refusal refreshes too, since it means that the screen was behind. */
 export async function writeDesk(path, body = {}, { method = "POST", headers } = {}) {
   try {
     const reply = await withStaffToken((token) =>
       request(`/dispatch${path}`, { method, body, token, headers }),
     );
-    await queryClient.invalidateQueries();
+    await refreshScreen();
     return reply;
   } catch (error) {
-    queryClient.invalidateQueries();
+    refreshScreen();
     throw error;
   }
 }

@@ -1,3 +1,5 @@
+import { isActiveStatus } from "@recovery/common/rules/job-steps";
+
 import { readDesk, writeDesk } from "./desk-api";
 import { queryClient } from "./query-client";
 
@@ -20,10 +22,12 @@ export function jobsQuery(filters) {
   };
 }
 
-/** Every page of the live jobs. Live events leave it to polling, since each would start it again from the top. */
+/** Every page of the live jobs. Live events and writes leave it to polling, since each would start it again from the top. */
 export const everyLiveJobQuery = {
   ...POLLED_BY_HAND,
   queryKey: ["every-live-job"],
+  meta: { ...POLLED_BY_HAND.meta, isLeftToPolling: true },
+  structuralSharing: false,
   queryFn: async () => {
     const jobs = [];
     let before;
@@ -62,14 +66,19 @@ export function resendText(id) {
   return writeDesk(`/messages/${id}/resend`);
 }
 
-/** Positions come too often to refetch for, so each is written straight into the jobs on screen. */
-export function moveTruck({ jobId, ...truck }) {
-  const isMoved = (job) => job.id === jobId;
-  queryClient.setQueryData(jobQuery(jobId).queryKey, (job) => job && { ...job, truck });
+/** Positions come too often to refetch for, so they are written straight into the jobs on screen. */
+export function moveTrucks(trucksByJobId) {
+  const move = (job) => {
+    const truck = trucksByJobId.get(job.id);
+    // A position that has waited its turn may be for a job that has since lost its truck.
+    return truck && isActiveStatus(job.status) ? { ...job, truck } : job;
+  };
+  queryClient.setQueriesData({ queryKey: ["jobs", "detail"] }, (job) =>
+    trucksByJobId.has(job?.id) ? move(job) : undefined,
+  );
   for (const queryKey of [["jobs", "list"], everyLiveJobQuery.queryKey]) {
-    queryClient.setQueriesData({ queryKey }, (page) => {
-      if (!page?.jobs.some(isMoved)) return undefined;
-      return { ...page, jobs: page.jobs.map((job) => (isMoved(job) ? { ...job, truck } : job)) };
-    });
+    queryClient.setQueriesData({ queryKey }, (page) =>
+      page?.jobs.some(({ id }) => trucksByJobId.has(id)) ? { ...page, jobs: page.jobs.map(move) } : undefined,
+    );
   }
 }
