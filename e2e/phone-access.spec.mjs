@@ -2,74 +2,80 @@ import AxeBuilder from "@axe-core/playwright";
 
 import { SMALL_PHONE } from "./support/browser.mjs";
 import { button, expect, test } from "./support/fixtures.mjs";
-import { bodyOf, runJobTo } from "./support/service-client.mjs";
+import { openJobAt } from "./support/job-screens.mjs";
+import { PHONE_TOURS } from "./support/phone-tours.mjs";
+import { findTextFaults } from "./support/text-faults.mjs";
 
 const SMALLEST_CONTROL = 44;
+const SMALLEST_TEXT = 13;
+const LEAST_ROOM_TO_SCROLL = 160;
+// The middle one is the largest that keeps the usual layout.
+const TEXT_SCALES = [1, 1.125, 2];
 
-/** Waits for `text`, then holds the screen to axe-core, the size of a thumb and the support button. */
-async function checkScreen(page, text) {
-  await expect(page.getByText(text).first()).toBeVisible();
-  await expect(button(page, "Call support 24/7")).toBeInViewport();
+async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
-  expect(serious.map(({ id, nodes }) => `${text}: ${id} ${nodes[0].html}`)).toEqual([]);
+  return serious.map(({ id, nodes }) => `${id} ${nodes[0].html}`);
+}
 
+function findSmallControls(page) {
   const controls = page.locator("input, button, [role=switch], [role=radio], [role=tab], [role=link]");
-  const tooSmall = await controls.evaluateAll(
+  return controls.evaluateAll(
     (elements, size) =>
       elements
         .filter(({ offsetWidth, offsetHeight }) => offsetWidth && Math.min(offsetWidth, offsetHeight) < size)
-        .map((element) => element.ariaLabel ?? element.textContent),
+        .map((element) => `${element.ariaLabel ?? element.textContent} is too small to tap`),
     SMALLEST_CONTROL,
   );
-  expect(tooSmall).toEqual([]);
 }
 
-async function checkAddresses(page, server, textByAddress) {
-  for (const [address, text] of Object.entries(textByAddress)) {
-    await page.goto(`${server.url}/driver/${address}`);
-    await checkScreen(page, text);
+function findSmallText(page, textScale) {
+  return page
+    .locator("[dir=auto]:not([role=tab] *)")
+    .evaluateAll(
+      (elements, size) =>
+        elements
+          .filter((element) => parseFloat(getComputedStyle(element).fontSize) < size)
+          .map((element) => `${element.textContent} has not grown`),
+      SMALLEST_TEXT * textScale,
+    );
+}
+
+for (const textScale of TEXT_SCALES) {
+  for (const [name, tour] of Object.entries(PHONE_TOURS)) {
+    test(`with text at ${textScale * 100}%, a small phone's screens ${name} can be used by everyone`, async ({
+      service,
+      openPhone,
+    }) => {
+      const openSmallPhone = (operator) => openPhone(operator, { viewport: SMALL_PHONE, textScale });
+      await tour({ service, openPhone: openSmallPhone }, async (page, text) => {
+        await expect(page.getByText(text).first()).toBeVisible();
+        await expect(page.locator("[aria-label='Call support 24/7']")).toBeInViewport();
+        await page.evaluate(() => document.fonts.ready);
+        const faults = [
+          ...(await page.evaluate(findTextFaults, LEAST_ROOM_TO_SCROLL)),
+          ...(await findSmallText(page, textScale)),
+          ...(await findSmallControls(page)),
+          ...(await findSeriousViolations(page)),
+        ];
+        expect(faults, `On the screen that says "${text}"`).toEqual([]);
+      });
+    });
   }
 }
 
-test("the screens before approval can be used by everyone", async ({ server, service, openPhone }) => {
-  await checkAddresses(await openPhone(null, { viewport: SMALL_PHONE }), server, {
-    "": "Vehicle Recovery Driver",
-    "sign-up": "Your truck",
-    "reset-password": "Reset code",
-    privacy: "Usage data",
-    "no-such-screen": "That link leads nowhere",
-  });
-
-  const page = await openPhone(await service.addOperator({ status: "rejected" }), { viewport: SMALL_PHONE });
-  await checkScreen(page, "Licence expired");
-  await checkAddresses(page, server, { documents: "Selfie" });
-});
-
-test("the tabs and the screens behind them can be used by everyone", async ({
-  server,
+test("with text at 200%, the job's buttons and its map still need no scrolling", async ({
   service,
   openPhone,
 }) => {
-  const operator = await service.addOperator();
-  const delivered = await service.addJob();
-  await runJobTo(operator, delivered, "delivered");
-  const offer = await service.addJob({ fuelLeak: true });
-  const quoted = await service.addJob({ type: "quote" });
-  await bodyOf(operator.post(`/jobs/${quoted.id}/quotes`, { pricePence: 15000, etaMinutes: 45 }));
-  const page = await openPhone(operator, { viewport: SMALL_PHONE });
-
-  await checkScreen(page, "Fuel leak");
-  await checkAddresses(page, server, {
-    [`offer/${offer.id}`]: "The pin is approximate",
-    [`quote/${quoted.id}`]: "Minutes to the pickup",
-    quotes: "Pending",
-    jobs: "Delivered",
-    [`history/${delivered.id}`]: "Timeline",
-    earnings: "Ford Focus",
-    profile: "Your truck",
-    unsent: "Everything has been sent",
-    "delete-account": "This can't be undone",
-    account: "Edit your details",
+  const { page } = await openJobAt({ service, openPhone }, "accepted", {
+    viewport: SMALL_PHONE,
+    textScale: 2,
   });
+
+  for (const name of ["Call customer", "Text customer", "Navigate", "Call support 24/7", "On my way"]) {
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  }
+  await expect(page.getByRole("img", { name: /^Map of the exact/ })).toBeInViewport({ ratio: 0.99 });
+  await expect(button(page, "On my way").getByText("On my way")).toHaveCSS("font-size", "36px");
 });

@@ -2,7 +2,7 @@
 import { setImmediate as nextTurn, setTimeout as pause } from "node:timers/promises";
 
 import { act, cleanup } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Dimensions } from "react-native";
 
 import { buildSettings } from "@/services/build-settings";
 import { queryClient } from "@/state/query-client";
@@ -20,6 +20,12 @@ const SETTLING_TURNS = 5;
 export const PATIENCE_MILLIS = 20_000;
 
 Object.assign(buildSettings, BUILD);
+// React Native's own mock starts at 2, which would leave the usual layout untested.
+setTextScale(1);
+
+export function setTextScale(fontScale) {
+  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
+}
 
 /** Retries `check` until it stops throwing, letting React draw in between. */
 export async function eventually(check) {
@@ -73,6 +79,7 @@ export function setSignal(hasSignal) {
 export async function wipePhone() {
   await killApp();
   resetNetwork();
+  setTextScale(1);
   AppState.currentState = "active";
   Object.assign(buildSettings, BUILD);
 }

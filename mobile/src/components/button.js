@@ -2,22 +2,11 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useId } from "react";
 import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
 
-import {
-  colours,
-  gradients,
-  MAX_TEXT_SCALE,
-  pressedStyle,
-  radii,
-  space,
-  tapHeights,
-  tones,
-} from "@/design/theme";
+import { colours, gradients, pressedStyle, radii, space, tapHeights, tones } from "@/design/theme";
 
 import { Type } from "./type";
 
 const LABEL_TONES = { primary: "onBright", secondary: "plain", danger: "danger", quiet: "info" };
-// A job button starts large and is pinned over the content, where a second line would move its neighbours.
-const TEXT_SCALES = { control: MAX_TEXT_SCALE, job: 1.5 };
 
 /** A button is disabled only by giving the reason, which it shows under its label. */
 export function Button({
@@ -29,13 +18,13 @@ export function Button({
   busy = false,
   disabledReason,
   highlighted = false,
+  asMenuItem = false,
   style,
   ...pressableProps
 }) {
   const reasonId = useId();
   const tone = disabledReason ? "muted" : LABEL_TONES[variant];
   const { ink } = tones[tone];
-  const textProps = { maxFontSizeMultiplier: TEXT_SCALES[size], style: styles.text };
   return (
     <Pressable
       role="button"
@@ -48,6 +37,7 @@ export function Button({
         styles.button,
         size === "job" && styles.job,
         disabledReason ? styles.disabled : styles[variant],
+        asMenuItem && styles.menuItem,
         highlighted && styles.highlighted,
         pressed && pressedStyle,
         style,
@@ -59,13 +49,19 @@ export function Button({
       ) : null}
       <View style={styles.face}>
         {busy ? <ActivityIndicator aria-hidden color={ink} /> : null}
-        {Icon && !busy ? <Icon color={ink} size={size === "job" ? 22 : 18} strokeWidth={2.4} /> : null}
-        <Type variant={size === "job" ? "heading" : "strong"} tone={tone} {...textProps}>
+        {Icon && !busy ? (
+          <Icon color={ink} size={size === "job" ? 22 : 18} strokeWidth={2.4} style={styles.icon} />
+        ) : null}
+        <Type
+          variant={size === "job" ? "heading" : "strong"}
+          tone={tone}
+          style={[styles.text, asMenuItem && styles.menuText]}
+        >
           {label}
         </Type>
       </View>
       {disabledReason ? (
-        <Type id={reasonId} variant="small" tone="soft" {...textProps}>
+        <Type id={reasonId} variant="small" tone="soft" style={styles.text}>
           {disabledReason}
         </Type>
       ) : null}
@@ -83,6 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
   },
   job: { minHeight: tapHeights.jobAction },
+  menuItem: { alignItems: "flex-start", paddingHorizontal: space.md },
   primary: { backgroundColor: colours.blue },
   secondary: { borderWidth: 1, borderColor: colours.edgeStrong, backgroundColor: colours.wash },
   danger: { borderWidth: 1, borderColor: colours.danger, backgroundColor: colours.dangerWash },
@@ -90,5 +87,7 @@ const styles = StyleSheet.create({
   highlighted: { outlineWidth: 3, outlineStyle: "solid", outlineOffset: 2, outlineColor: colours.good },
   fill: { position: "absolute", inset: 0, borderRadius: radii.sm },
   face: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: space.xs },
+  icon: { flexShrink: 0 },
   text: { flexShrink: 1, textAlign: "center" },
+  menuText: { textAlign: "left" },
 });

@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { startingTextScale } from "@/design/text-scale";
+import { useIsTextLarge } from "@/design/large-text";
 import { colours, pressedStyle, radii, space, tapHeights } from "@/design/theme";
 
 import { FieldMessage } from "./field-message";
@@ -9,6 +9,7 @@ import { Type } from "./type";
 
 /** One choice out of `options`, which maps each value to its label. `asGrid` lines up many short ones. */
 export function ChoiceGroup({ label, options, value, onChange, error, hint, asGrid = false }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.field}>
       <Type aria-hidden variant="label" tone="soft">
@@ -25,6 +26,7 @@ export function ChoiceGroup({ label, options, value, onChange, error, hint, asGr
             style={({ pressed }) => [
               styles.choice,
               asGrid && styles.cell,
+              asGrid && isTextLarge && styles.wideCell,
               option === value && styles.chosen,
               pressed && pressedStyle,
             ]}
@@ -59,7 +61,8 @@ const styles = StyleSheet.create({
     borderColor: colours.edge,
     backgroundColor: colours.wash,
   },
-  cell: { flexGrow: 0, width: startingTextScale > 1.1 ? "48%" : "23%", paddingHorizontal: 0 },
+  cell: { flexGrow: 0, width: "23%", paddingHorizontal: 0 },
+  wideCell: { width: "48%" },
   chosen: { borderColor: colours.cyan, backgroundColor: colours.cyanWash },
   // Out of the flow, so that choosing never moves the other choices under the thumb.
   tick: { position: "absolute", top: 3, right: 5 },

@@ -1,21 +1,21 @@
 import { formatPounds } from "@recovery/common/rules/money";
 import { StyleSheet, View } from "react-native";
 
-import { MAX_TEXT_SCALE, space } from "@/design/theme";
+import { useIsTextLarge } from "@/design/large-text";
+import { space } from "@/design/theme";
 
 import { Card } from "./card";
 import { Type } from "./type";
 
-const SMALL_CARD_TEXT_SCALE = 1.3;
 const PERIODS = { todayPence: "Today", weekPence: "This week", monthPence: "This month" };
 
 /** Three cards, small unless `large`. Until `totals` are known they show a dash, never a false £0.00. */
 export function EarningsTotals({ totals, large = false }) {
-  // Small cards stand above the offers, and must not push them off the screen.
-  const textScale = large ? MAX_TEXT_SCALE : SMALL_CARD_TEXT_SCALE;
+  // Small cards stand above the offers, and three in large text would fill the screen.
+  const periods = Object.entries(PERIODS).slice(0, useIsTextLarge() && !large ? 1 : undefined);
   return (
     <View style={styles.row}>
-      {Object.entries(PERIODS).map(([field, label]) => {
+      {periods.map(([field, label]) => {
         const amount = totals ? formatPounds(totals[field]) : null;
         const isToday = field === "todayPence";
         return (
@@ -27,13 +27,13 @@ export function EarningsTotals({ totals, large = false }) {
             aria-label={`${label}: ${amount ?? "not loaded"}`}
             style={[styles.card, large && styles.large, large && isToday && styles.wide]}
           >
-            <Type variant="small" tone="muted" maxFontSizeMultiplier={textScale}>
+            <Type variant="small" tone="muted">
               {label}
             </Type>
             <Type
               variant={large ? (isToday ? "title" : "heading") : "strong"}
               tone={isToday ? "info" : "plain"}
-              maxFontSizeMultiplier={textScale}
+
               style={styles.amount}
             >
               {amount ?? "–"}

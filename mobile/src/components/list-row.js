@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
   words: { ...leadingWords, gap: 2 },
-  outcome: { alignItems: "flex-end", gap: space.xxs },
+  outcome: { marginLeft: "auto", alignItems: "flex-end", gap: space.xxs },
 });

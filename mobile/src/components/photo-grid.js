@@ -8,8 +8,6 @@ import { Image, Pressable, StyleSheet, View } from "react-native";
 import { Type } from "@/components/type";
 import { colours, pressedStyle, radii, space, tones } from "@/design/theme";
 
-// The caption lies over the photo.
-const CAPTION_SCALE = 1.5;
 const UPLOAD_STATES = {
   queued: { word: "Waiting", tone: "soft", Icon: Clock },
   uploading: { word: "Sending", tone: "info", Icon: CloudUpload },
@@ -17,7 +15,7 @@ const UPLOAD_STATES = {
   failed: { word: "Retake", tone: "danger", Icon: RotateCcw },
 };
 
-/** Lays out `PhotoTile` and `EmptyPhotoTile` children, two to a row. */
+/** Lays out the tiles below, two to a row. */
 export function PhotoGrid({ children }) {
   return <View style={styles.grid}>{children}</View>;
 }
@@ -37,12 +35,10 @@ export function PhotoTile({ source, label, uploadState, onPress }) {
         <Image aria-hidden source={source} resizeMode="cover" style={StyleSheet.absoluteFill} />
       ) : null}
       <View style={styles.caption}>
-        <Type variant="label" maxFontSizeMultiplier={CAPTION_SCALE}>
-          {label}
-        </Type>
+        <Type variant="label">{label}</Type>
         <View style={styles.state}>
           <Icon color={tones[tone].ink} size={14} strokeWidth={2.6} />
-          <Type variant="label" tone={tone} maxFontSizeMultiplier={CAPTION_SCALE}>
+          <Type variant="label" tone={tone}>
             {word}
           </Type>
         </View>
@@ -51,20 +47,34 @@ export function PhotoTile({ source, label, uploadState, onPress }) {
   );
 }
 
-/** A photo still to take. The one that `isNext` stands out. */
-export function EmptyPhotoTile({ label, isNext, onPress }) {
+/** The photo to take now. */
+export function NextPhotoTile({ label, onPress }) {
   return (
     <Pressable
       role="button"
       aria-label={`Add photo: ${label}`}
       onPress={onPress}
-      style={({ pressed }) => [styles.tile, styles.empty, isNext && styles.next, pressed && pressedStyle]}
+      style={({ pressed }) => [styles.tile, styles.empty, styles.next, pressed && pressedStyle]}
     >
-      <Camera color={isNext ? colours.cyan : colours.textMuted} size={26} />
-      <Type variant="strong" tone={isNext ? "plain" : "soft"} style={styles.prompt}>
+      <Camera color={colours.cyan} size={26} />
+      <Type variant="strong" style={styles.prompt}>
         {label}
       </Type>
     </Pressable>
+  );
+}
+
+/** Not a button: photos are named by their order, so one taken out of turn would be mislabelled. */
+export function LaterPhotoTile({ label }) {
+  return (
+    <View accessible style={[styles.tile, styles.empty, styles.later]}>
+      <Type variant="small" tone="muted">
+        Then
+      </Type>
+      <Type variant="strong" tone="soft" style={styles.prompt}>
+        {label}
+      </Type>
+    </View>
   );
 }
 
@@ -87,11 +97,13 @@ const styles = StyleSheet.create({
     gap: space.xxs,
     padding: space.xs,
     borderStyle: "dashed",
-    borderColor: colours.edgeStrong,
   },
   next: { borderColor: colours.cyan, backgroundColor: colours.cyanWash },
+  later: { backgroundColor: "transparent" },
   prompt: { textAlign: "center" },
   caption: {
+    // However tall its text, the caption leaves this much of the photo clear.
+    marginTop: 88,
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",

@@ -29,7 +29,7 @@ export function SquareButton({
     >
       <Icon color={disabledReason ? colours.textMuted : colours.cyan} size={22} strokeWidth={2.2} />
       {label ? (
-        <Type variant="label" tone={disabledReason ? "muted" : "plain"} maxFontSizeMultiplier={1.5}>
+        <Type variant="label" tone={disabledReason ? "muted" : "plain"} style={styles.label}>
           {label}
         </Type>
       ) : null}
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     borderColor: colours.edgeStrong,
     backgroundColor: colours.cardStrong,
   },
+  label: { textAlign: "center" },
   disabled: { borderColor: colours.edge, backgroundColor: colours.groundRaised },
 });

@@ -1,6 +1,7 @@
 import { useId, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { startingTextScale } from "@/design/text-scale";
 import { colours, fonts, MAX_TEXT_SCALE, radii, space, tapHeights } from "@/design/theme";
 
 import { FieldMessage } from "./field-message";
@@ -79,7 +80,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: {
-    minHeight: 2 * tapHeights.control + space.md,
+    minHeight: (2 * tapHeights.control + space.md) * Math.min(startingTextScale, MAX_TEXT_SCALE),
     paddingVertical: space.sm,
     verticalAlign: "top",
   },

@@ -27,7 +27,7 @@ export function Toggle({ label, accessibilityLabel = label, value, busy = false,
       <Type
         variant={framed ? "strong" : "label"}
         tone={framed && value ? "good" : "soft"}
-        maxFontSizeMultiplier={framed ? 1.3 : 2}
+
         style={styles.label}
       >
         {label}

@@ -1,7 +1,7 @@
 import { useTextScale } from "./text-scale";
 
-// Above this size, a row has no room for all that it usually holds.
-const LARGE_TEXT = 1.2;
+// Above this, a small phone has no room for all that is usually pinned or set side by side.
+const LARGE_TEXT = 1.15;
 
 export function useIsTextLarge() {
   return useTextScale() > LARGE_TEXT;

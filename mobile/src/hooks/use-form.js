@@ -9,6 +9,7 @@ export function useForm({ schema, initialValues, onSubmit }) {
   const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState({});
   const [failure, setFailure] = useState(null);
+  const [unfocusable, setUnfocusable] = useState(null);
   const [busy, setBusy] = useState(false);
   const inputs = useRef({});
 
@@ -17,10 +18,12 @@ export function useForm({ schema, initialValues, onSubmit }) {
     setErrors(({ [name]: mended, ...others }) => others);
   }
 
-  // Focusing scrolls the field into view, so an error is never out of sight.
+  // Focusing scrolls a field into view. A choice takes no focus, so its error is repeated as the `failure`.
   function showErrors(fields) {
     setErrors(fields);
-    inputs.current[Object.keys(values).find((name) => fields[name])]?.focus();
+    const first = Object.keys(values).find((name) => fields[name]);
+    inputs.current[first]?.focus();
+    setUnfocusable(inputs.current[first] ? null : first);
   }
 
   async function submit() {
@@ -43,7 +46,7 @@ export function useForm({ schema, initialValues, onSubmit }) {
   return {
     values,
     errors,
-    failure,
+    failure: failure ?? errors[unfocusable],
     busy,
     changed: Object.keys(values).some((name) => values[name] !== initialValues[name]),
     setValue,

@@ -4,47 +4,32 @@ import LocateOff from "lucide-react-native/icons/locate-off";
 import { StyleSheet, View } from "react-native";
 
 import { Type } from "@/components/type";
-import { colours, radii, space, tapHeights, tones } from "@/design/theme";
-
-// The badge shares a small map with the pin, so it grows less than other text.
-const TEXT_SCALE = 1.2;
+import { colours, radii, space, tones } from "@/design/theme";
 
 /** The straight-line distance and direction, with an arrow that agrees with the north-up map. */
-export function DistanceBadge({ headline, note, bearing, isDoubtful, onLayout }) {
+export function DistanceBadge({ headline, note, bearing, isDoubtful }) {
   const { ink } = tones[isDoubtful ? "warning" : "info"];
   const NoDirection = isDoubtful ? LocateOff : LocateFixed;
   return (
-    <View onLayout={onLayout} style={styles.corner}>
-      <View accessible style={styles.badge}>
-        {bearing == null ? (
-          <NoDirection color={ink} size={20} />
-        ) : (
-          <View style={{ transform: [{ rotate: `${Math.round(bearing)}deg` }] }}>
-            <ArrowUp color={ink} size={20} strokeWidth={3} />
-          </View>
-        )}
-        <View style={styles.words}>
-          <Type variant="heading" maxFontSizeMultiplier={TEXT_SCALE}>
-            {headline}
-          </Type>
-          <Type variant="small" tone={isDoubtful ? "warning" : "soft"} maxFontSizeMultiplier={TEXT_SCALE}>
-            {note}
-          </Type>
+    <View accessible style={styles.badge}>
+      {bearing == null ? (
+        <NoDirection color={ink} size={20} />
+      ) : (
+        <View style={{ transform: [{ rotate: `${Math.round(bearing)}deg` }] }}>
+          <ArrowUp color={ink} size={20} strokeWidth={3} />
         </View>
+      )}
+      <View style={styles.words}>
+        <Type variant="heading">{headline}</Type>
+        <Type variant="small" tone={isDoubtful ? "warning" : "soft"}>
+          {note}
+        </Type>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  corner: {
-    position: "absolute",
-    top: space.xs,
-    left: space.xs,
-    right: tapHeights.control + space.md,
-    alignItems: "flex-start",
-    pointerEvents: "none",
-  },
   badge: {
     maxWidth: "100%",
     flexDirection: "row",

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import Headset from "lucide-react-native/icons/headset";
 import Shield from "lucide-react-native/icons/shield";
 import Trash from "lucide-react-native/icons/trash";
 import UserPen from "lucide-react-native/icons/user-pen";
@@ -16,7 +16,7 @@ export function AccountMenu({ children }) {
   return (
     <Card style={styles.menu}>
       <LinkRow
-        icon={LifeBuoy}
+        icon={Headset}
         label="Support"
         detail="Call backs and emergencies"
         onPress={() => router.push("/support")}

@@ -66,7 +66,7 @@ function HomePostcodeField({ form }) {
         hint={
           isFetching
             ? "Looking it up…"
-            : `You'll get jobs within ${OFFER_RADIUS_MILES} miles of ${place?.town ?? "here"}.`
+            : `You'll get jobs within ${OFFER_RADIUS_MILES} miles of ${place?.town ?? "home"}.`
         }
       />
       {error && error.status !== 404 ? (

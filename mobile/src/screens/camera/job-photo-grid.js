@@ -3,7 +3,7 @@ import { Image, StyleSheet } from "react-native";
 
 import { formatUkDateTime } from "@recovery/common/rules/uk-time";
 
-import { EmptyPhotoTile, PhotoGrid, PhotoTile } from "@/components/photo-grid";
+import { LaterPhotoTile, NextPhotoTile, PhotoGrid, PhotoTile } from "@/components/photo-grid";
 import { Sheet } from "@/components/sheet";
 import { Type } from "@/components/type";
 import { colours, radii } from "@/design/theme";
@@ -17,9 +17,13 @@ export function JobPhotoGrid({ photos, toTake = [], onAdd, onRetake }) {
       {photos.map((photo) => (
         <JobPhoto key={photo.id} photo={photo} label={guideFor(photo, photos).label} onRetake={onRetake} />
       ))}
-      {toTake.map(({ label }, index) => (
-        <EmptyPhotoTile key={label} label={label} isNext={index === 0} onPress={onAdd} />
-      ))}
+      {toTake.map(({ label }, index) =>
+        index ? (
+          <LaterPhotoTile key={label} label={label} />
+        ) : (
+          <NextPhotoTile key={label} label={label} onPress={onAdd} />
+        ),
+      )}
     </PhotoGrid>
   );
 }

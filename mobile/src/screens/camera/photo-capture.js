@@ -10,10 +10,12 @@ import { CameraView } from "@/components/camera/camera-view";
 import { ShutterButton } from "@/components/camera/shutter-button";
 import { SquareButton } from "@/components/square-button";
 import { Type } from "@/components/type";
+import { useIsTextLarge } from "@/design/large-text";
 import { colours, radii, space } from "@/design/theme";
 import { useJobWrite } from "@/hooks/use-job-write";
 import { useSamplePhoto } from "@/hooks/use-sample-photo";
 import { NoCamera } from "@/screens/camera/no-camera";
+import { useUnpinnedTitle } from "@/screens/frame/frame-title";
 import { feelTap } from "@/services/haptics";
 import { flashToast } from "@/state/toast-store";
 
@@ -27,6 +29,8 @@ export function PhotoCapture({ guide, facing = "back", onPhoto, onCancel }) {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isShooting, setIsShooting] = useState(false);
   const [shot, setShot] = useState(null);
+  const title = useUnpinnedTitle();
+  const isTextLarge = useIsTextLarge();
   const makeSample = useSamplePhoto();
   const saving = useJobWrite(() =>
     flashToast("The photo could not be saved. Free some space and try again."),
@@ -66,7 +70,8 @@ export function PhotoCapture({ guide, facing = "back", onPhoto, onCancel }) {
 
   return (
     <View style={styles.capture}>
-      <Type aria-live="polite" variant="strong" maxFontSizeMultiplier={1.5} style={styles.guide}>
+      {title}
+      <Type aria-live="polite" variant="strong" style={styles.guide}>
         {shot ? "Is it sharp and bright enough?" : guide}
       </Type>
       <View style={styles.picture}>
@@ -85,7 +90,7 @@ export function PhotoCapture({ guide, facing = "back", onPhoto, onCancel }) {
         ) : null}
       </View>
       {shot ? (
-        <View style={styles.controls}>
+        <View style={isTextLarge ? styles.stacked : styles.controls}>
           <Button
             variant="secondary"
             size="job"
@@ -140,4 +145,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: space.xs,
   },
+  // The harmless one takes the shutter's place.
+  stacked: { flexDirection: "column-reverse", gap: space.xs },
 });

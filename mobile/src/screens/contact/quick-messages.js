@@ -70,14 +70,14 @@ function MessageSheet({ parties, onClose }) {
   );
 }
 
-export function QuickMessages({ parties, disabledReason }) {
+export function QuickMessages({ label = "Quick", parties, disabledReason }) {
   const [isOpen, setOpen] = useState(false);
   const close = useCallback(() => setOpen(false), []);
   return (
     <>
       <SquareButton
         icon={MessagesSquare}
-        label="Quick"
+        label={label}
         accessibilityLabel="Quick messages"
         disabledReason={disabledReason}
         onPress={() => setOpen(true)}

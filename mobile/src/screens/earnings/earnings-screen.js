@@ -2,12 +2,10 @@ import { formatPounds } from "@recovery/common/rules/money";
 import { formatUkDateTime } from "@recovery/common/rules/uk-time";
 import { router } from "expo-router";
 import Wallet from "lucide-react-native/icons/wallet";
-import { StyleSheet, View } from "react-native";
 
 import { EarningsTotals } from "@/components/earnings-totals";
 import { ListRow } from "@/components/list-row";
 import { Type } from "@/components/type";
-import { space } from "@/design/theme";
 import { useEarnings } from "@/hooks/use-earnings";
 import { PagedList } from "@/screens/frame/paged-list";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
@@ -40,19 +38,15 @@ export function EarningsScreen() {
         list={list}
         empty={EMPTY}
         renderItem={renderEntry}
-        ListHeaderComponent={
-          <View style={styles.header}>
+        header={
+          <>
             <EarningsTotals large totals={list.totals} />
             <Type variant="small" tone="muted">
               In UK time. Weeks run Monday to Sunday.
             </Type>
-          </View>
+          </>
         }
       />
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: space.xs },
-});

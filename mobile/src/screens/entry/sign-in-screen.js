@@ -36,7 +36,7 @@ export function SignInScreen() {
     <ScreenFrame>
       <View style={styles.welcome}>
         <AppBadge size={68} />
-        <Type role="heading" aria-level={1} variant="title" maxFontSizeMultiplier={1.5}>
+        <Type role="heading" aria-level={1} variant="title">
           Vehicle Recovery Driver
         </Type>
         <Type tone="soft">Paid recovery jobs near you, with the earnings shown up front.</Type>

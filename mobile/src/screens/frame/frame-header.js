@@ -2,18 +2,17 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/icon-button";
-import { Type } from "@/components/type";
+import { useIsTextLarge } from "@/design/large-text";
 import { space, tapHeights } from "@/design/theme";
 import { SupportCallButton } from "@/screens/support/support-call-button";
 
 import { goBack } from "./go-back";
 
-// The header never scrolls away, so it grows less than the content under it.
-const HEADER_TEXT_SCALE = 1.3;
-
-export function FrameHeader({ title, subtitle, headerLeft, headerRight, back, large, ownSupportButton }) {
+export function FrameHeader({ headerLeft, back, ownSupportButton, children }) {
+  const isTextLarge = useIsTextLarge();
+  if (!back && !headerLeft && !children && ownSupportButton) return null;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isTextLarge && styles.wrapping]}>
       {back ? (
         <IconButton
           icon={ChevronLeft}
@@ -22,25 +21,7 @@ export function FrameHeader({ title, subtitle, headerLeft, headerRight, back, la
         />
       ) : null}
       {headerLeft}
-      <View style={styles.words}>
-        {title ? (
-          <Type
-            role="heading"
-            aria-level={1}
-            variant={large ? "title" : "heading"}
-            numberOfLines={2}
-            maxFontSizeMultiplier={HEADER_TEXT_SCALE}
-          >
-            {title}
-          </Type>
-        ) : null}
-        {subtitle ? (
-          <Type variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
-            {subtitle}
-          </Type>
-        ) : null}
-      </View>
-      {headerRight}
+      <View style={isTextLarge ? styles.gap : styles.words}>{children}</View>
       {ownSupportButton ? null : <SupportCallButton />}
     </View>
   );
@@ -55,5 +36,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
+  wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
   words: { flex: 1 },
+  gap: { flexGrow: 1, marginLeft: -space.xs },
 });

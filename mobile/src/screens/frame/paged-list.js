@@ -1,15 +1,17 @@
 import { useState } from "react";
-import { FlatList, RefreshControl } from "react-native";
+import { FlatList, RefreshControl, StyleSheet } from "react-native";
 
 import { Button } from "@/components/button";
 import { StateView } from "@/components/state-view";
-import { colours } from "@/design/theme";
+import { colours, space } from "@/design/theme";
 
+import { useUnpinnedTitle } from "./frame-title";
 import { screenContent } from "./screen-frame";
 
 /** Draws a `usePagedList`, with its loading, failed and `empty` states. Other props go to the `FlatList`. */
-export function PagedList({ list: { query, rows }, empty, ...listProps }) {
+export function PagedList({ list: { query, rows }, header, empty, ...listProps }) {
   const [isPulled, setPulled] = useState(false);
+  const title = useUnpinnedTitle();
 
   async function loadMore() {
     const { data, isError } = await query.fetchNextPage({ cancelRefetch: false });
@@ -31,6 +33,15 @@ export function PagedList({ list: { query, rows }, empty, ...listProps }) {
       contentContainerStyle={screenContent}
       refreshControl={<RefreshControl refreshing={isPulled} onRefresh={refresh} tintColor={colours.cyan} />}
       onEndReached={() => query.hasNextPage && !query.isError && loadMore()}
+      ListHeaderComponent={
+        title || header ? (
+          <>
+            {title}
+            {header}
+          </>
+        ) : null
+      }
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
         <StateView
           loading={query.isPending}
@@ -53,3 +64,7 @@ export function PagedList({ list: { query, rows }, empty, ...listProps }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: space.xs },
+});

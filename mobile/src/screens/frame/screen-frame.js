@@ -3,27 +3,41 @@ import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "re
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Ground } from "@/components/ground";
+import { useIsTextLarge } from "@/design/large-text";
 import { colours, MAX_CONTENT_WIDTH, space } from "@/design/theme";
 import { CallOverlays } from "@/screens/contact/call-overlays";
 
 import { FrameHeader } from "./frame-header";
+import { FrameTitle, UnpinnedTitleContext } from "./frame-title";
 import { SignalStrip } from "./signal-strip";
 import { Toast } from "./toast";
 
 /**
  * What every screen stands in. `back` is true, or a function to run instead of going back.
- * With `scroll` off, the children fill the space and bring their own padding.
+ * With `scroll` off, the children fill the space and bring their own padding and `useUnpinnedTitle`.
  * `ownSupportButton` is for a screen that shows the wide support button, in place of the header's.
  */
-export function ScreenFrame({ footer, scroll = true, aboveTabs = false, children, ...header }) {
+export function ScreenFrame({
+  title,
+  subtitle,
+  footer,
+  scroll = true,
+  aboveTabs = false,
+  children,
+  ...header
+}) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isTextLarge = useIsTextLarge();
   // A browser keeps covered screens in the page, where their controls would be found twice.
   if (Platform.OS === "web" && !isFocused) return null;
+
+  const heading = title ? <FrameTitle title={title} subtitle={subtitle} large={aboveTabs} /> : null;
+  const unpinnedTitle = isTextLarge ? heading : null;
   return (
     <Ground style={{ paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }}>
       <KeyboardAvoidingView role="main" behavior="padding" style={styles.column}>
-        <FrameHeader large={aboveTabs} {...header} />
+        <FrameHeader {...header}>{isTextLarge ? null : heading}</FrameHeader>
         <SignalStrip />
         {isFocused ? <CallOverlays /> : null}
         <View style={styles.body}>
@@ -33,10 +47,11 @@ export function ScreenFrame({ footer, scroll = true, aboveTabs = false, children
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={screenContent}
             >
+              {unpinnedTitle}
               {children}
             </ScrollView>
           ) : (
-            children
+            <UnpinnedTitleContext value={unpinnedTitle}>{children}</UnpinnedTitleContext>
           )}
           {isFocused ? <Toast /> : null}
         </View>

@@ -37,7 +37,7 @@ export function SignalStrip() {
   const words = (
     <>
       <Icon color={ink} size={16} />
-      <Type aria-live="polite" variant="label" tone={tone} maxFontSizeMultiplier={1.5} style={styles.text}>
+      <Type aria-live="polite" variant="label" tone={tone} style={styles.text}>
         {text}
       </Type>
     </>

@@ -12,7 +12,7 @@ export function Toast() {
     <View style={styles.place}>
       <View role="alert" aria-live="assertive" style={styles.toast}>
         <Info color={colours.textOnBright} size={18} strokeWidth={2.4} style={styles.icon} />
-        <Type variant="strong" tone="onBright" maxFontSizeMultiplier={1.5} style={styles.text}>
+        <Type variant="strong" tone="onBright" style={styles.text}>
           {message}
         </Type>
       </View>

@@ -6,6 +6,7 @@ import { EarningsTotals } from "@/components/earnings-totals";
 import { StateView } from "@/components/state-view";
 import { Toggle } from "@/components/toggle";
 import { Type } from "@/components/type";
+import { useIsTextLarge } from "@/design/large-text";
 import { space } from "@/design/theme";
 import { useDuty } from "@/hooks/use-duty";
 import { useEarnings } from "@/hooks/use-earnings";
@@ -21,6 +22,7 @@ export function HomeScreen() {
   const push = usePushPermission();
   const [staysAwake, setStaysAwake] = useStayAwakeOption(online);
   const { totals } = useEarnings();
+  const isTextLarge = useIsTextLarge();
   const lacksAlerts = push.status === "denied" || (online && push.status === "undetermined");
 
   async function switchDuty(next) {
@@ -52,7 +54,7 @@ export function HomeScreen() {
       scroll={!online}
       headerLeft={
         <>
-          <AppBadge size={44} />
+          {isTextLarge ? null : <AppBadge size={44} />}
           <Toggle
             framed
             label={(wanted ?? online) ? "Online" : "Offline"}
@@ -73,7 +75,15 @@ export function HomeScreen() {
             tone="soft"
             icon={Moon}
             title="You're offline"
-            message="Turn on the switch at the top when you're ready for jobs and alerts."
+            message="You get no jobs or alerts until you start your shift."
+            action={{
+              label: "Go online",
+              // Named by its words alone, so that only the switch carries the label "Online".
+              accessibilityLabel: null,
+              size: "job",
+              busy: wanted !== null,
+              onPress: () => switchDuty(true),
+            }}
           />
         </>
       )}

@@ -10,11 +10,12 @@ import { Timeline } from "@/components/timeline";
 import { space } from "@/design/theme";
 import { useActiveJob } from "@/hooks/use-active-job";
 import { useKeepAwake } from "@/hooks/use-keep-awake";
+import { useUnpinnedTitle } from "@/screens/frame/frame-title";
 import { ScreenFrame, screenContent } from "@/screens/frame/screen-frame";
 import { HazardPills } from "@/screens/job/hazard-pills";
-import { JobActionBar } from "@/screens/job/job-action-bar";
+import { JobActionBar, JobActionExtras } from "@/screens/job/job-action-bar";
 import { JobEnding } from "@/screens/job/job-ending";
-import { JobMap } from "@/screens/job/job-map";
+import { JobMap, WayUnderMap } from "@/screens/job/job-map";
 import { JobMenu } from "@/screens/job/job-menu";
 import { JobNotices } from "@/screens/job/job-notices";
 import { JobStepper } from "@/screens/job/job-stepper";
@@ -49,6 +50,7 @@ export function ActiveJobScreen() {
 }
 
 function JobDetails({ job, notices }) {
+  const title = useUnpinnedTitle();
   const scroller = useRef(null);
   const [height, setHeight] = useState(0);
   const topic = `${job.status} ${notices.at(-1)?.id}`;
@@ -69,14 +71,17 @@ function JobDetails({ job, notices }) {
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       contentContainerStyle={screenContent}
     >
+      {title}
       <View style={[styles.atAGlance, { minHeight: Math.min(height - PEEK, TALLEST_GLANCE) }]}>
         <JobStepper job={job} />
         <JobNotices job={job} notices={notices} />
         <JobMap job={job} onFullScreen={() => router.navigate("/job/map")} style={styles.map} />
         <PlaceHeadline job={job} />
         <HazardPills job={job} />
+        <WayUnderMap job={job} />
         <LocationWarning job={job} />
       </View>
+      <JobActionExtras job={job} />
       {settledJob ? <JobCards job={settledJob} /> : null}
     </ScrollView>
   );

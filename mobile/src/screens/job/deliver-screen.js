@@ -19,6 +19,7 @@ import { CameraScreen } from "@/screens/camera/camera-screen";
 import { JobPhotoGrid } from "@/screens/camera/job-photo-grid";
 import { useStagePhotos } from "@/screens/camera/use-stage-photos";
 import { ContactBar } from "@/screens/contact/contact-bar";
+import { ContactExtras } from "@/screens/contact/contact-extras";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
@@ -90,7 +91,7 @@ function Deliver({ job, retroactive }) {
           inputMode="numeric"
           autoComplete="off"
           placeholder="····"
-          maxFontSizeMultiplier={1.3}
+
           onChangeText={entry.type}
           onSubmitEditing={() => entry.isComplete && entry.submit()}
           style={styles.code}
@@ -108,6 +109,7 @@ function Deliver({ job, retroactive }) {
           {form.failure ? <Banner tone="danger" message={form.failure} /> : null}
         </>
       )}
+      <ContactExtras job={job} />
     </ScreenFrame>
   );
 }

@@ -11,35 +11,49 @@ import { useIsTextLarge } from "@/design/large-text";
 import { space } from "@/design/theme";
 import { useNavigate } from "@/hooks/use-navigate";
 import { ContactBar } from "@/screens/contact/contact-bar";
+import { ContactExtras } from "@/screens/contact/contact-extras";
 import { NextStep } from "@/screens/job/next-step";
+import { StepButton } from "@/screens/job/step-button";
+
+const LOAD_PHOTOS = { label: "Load photos", onPress: () => router.navigate("/job/load-photos") };
+
+const needsPhotos = (job) => job.status === "arrived" && Boolean(whyStepRefused(job, { status: "loaded" }));
 
 /** Pinned under Active job and the full-screen map, so that each button is always in the same place. */
 export function JobActionBar({ job }) {
+  // Large text has room for one wide button, so it is the one that can be pressed.
+  const photosComeFirst = useIsTextLarge() && needsPhotos(job);
   return (
     <ContactBar job={job} lead={<LeadButtons job={job} />}>
-      <NextStep job={job} />
+      {photosComeFirst ? <StepButton {...LOAD_PHOTOS} /> : <NextStep job={job} />}
     </ContactBar>
+  );
+}
+
+/** What the bar has no room for in large text, for the screen to show in its content. */
+export function JobActionExtras({ job }) {
+  const canAddPhotos = job.status === "arrived" && !needsPhotos(job);
+  return (
+    <ContactExtras job={job}>
+      {canAddPhotos ? <Button variant="secondary" size="job" {...LOAD_PHOTOS} /> : null}
+    </ContactExtras>
   );
 }
 
 function LeadButtons({ job }) {
   const { navigate } = useNavigate(job);
-  const isTextLarge = useIsTextLarge();
-  if (job.status !== "arrived") {
-    if (isTextLarge) return <SquareButton icon={Navigation} label="Navigate" onPress={navigate} />;
-    return <Button variant="secondary" size="job" icon={Navigation} label="Navigate" onPress={navigate} />;
-  }
+  const navigation = { icon: Navigation, label: "Navigate", onPress: navigate };
+  if (useIsTextLarge()) return <SquareButton {...navigation} />;
+  if (job.status !== "arrived") return <Button variant="secondary" size="job" {...navigation} />;
   // Beside the vehicle, the photos are the thing to do.
-  const needsPhotos = Boolean(whyStepRefused(job, { status: "loaded" }));
   return (
     <View style={styles.pair}>
-      <SquareButton icon={Navigation} label="Navigate" onPress={navigate} style={styles.navigate} />
+      <SquareButton {...navigation} style={styles.navigate} />
       <Button
-        variant={needsPhotos ? "primary" : "secondary"}
+        variant={needsPhotos(job) ? "primary" : "secondary"}
         size="job"
-        icon={isTextLarge ? undefined : Camera}
-        label="Load photos"
-        onPress={() => router.navigate("/job/load-photos")}
+        icon={Camera}
+        {...LOAD_PHOTOS}
         style={styles.photos}
       />
     </View>

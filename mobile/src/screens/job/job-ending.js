@@ -10,14 +10,18 @@ import { SECOND } from "@recovery/common/rules/time-spans";
 
 import { Card } from "@/components/card";
 import { Type } from "@/components/type";
-import { colours, radii, space, tones } from "@/design/theme";
+import { colours, MAX_TEXT_SCALE, radii, space, tones, typeSizes } from "@/design/theme";
 import { useQueue } from "@/hooks/use-queue";
 import { ContactBar } from "@/screens/contact/contact-bar";
+import { ContactExtras } from "@/screens/contact/contact-extras";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { dismissEnding } from "@/state/job-actions";
 
 const SECONDS_TO_READ = 10;
+const AMOUNT_SIZE = 52;
+// It starts out huge, so it grows only as far as a title does.
+const AMOUNT_TEXT_SCALE = (typeSizes.title * MAX_TEXT_SCALE) / AMOUNT_SIZE;
 
 function describeEnding({ outcome, endedBy }) {
   if (outcome === "delivered") {
@@ -55,14 +59,11 @@ export function JobEnding({ ending }) {
             {endReason}
           </Type>
         ) : null}
-        {outcome === "handedBack" && !vehicleOnTruck ? (
-          <Type tone="soft" style={styles.centred}>
-            It will go to another driver. There is nothing more for you to do.
-          </Type>
-        ) : null}
+        {outcome === "handedBack" ? <HandBackNews {...ending} /> : null}
         {vehicleOnTruck ? <DropOff dropOff={ending.dropOff} /> : null}
       </View>
       {outcome === "cancelled" && !vehicleOnTruck ? <HomeCountdown /> : null}
+      {contactJob ? <ContactExtras job={contactJob} /> : null}
     </ScreenFrame>
   );
 }
@@ -74,7 +75,7 @@ function Earnings({ pence }) {
       <Type variant="label" tone="soft">
         You earned
       </Type>
-      <Type variant="title" tone="good" maxFontSizeMultiplier={1.2} style={styles.amount}>
+      <Type variant="title" tone="good" maxFontSizeMultiplier={AMOUNT_TEXT_SCALE} style={styles.amount}>
         {formatPounds(pence)}
       </Type>
       <Type variant="small" tone="muted" style={styles.centred}>
@@ -83,6 +84,19 @@ function Earnings({ pence }) {
           : "Added to your earnings."}
       </Type>
     </Card>
+  );
+}
+
+function HandBackNews({ endedBy, vehicleOnTruck }) {
+  const { waitingWrites } = useQueue();
+  const isUnsent = endedBy !== "dispatch" && waitingWrites > 0;
+  if (vehicleOnTruck && !isUnsent) return null;
+  return (
+    <Type tone={isUnsent ? "warning" : "soft"} style={styles.centred}>
+      {isUnsent
+        ? "Dispatch doesn't know yet. If you have no data signal, call support so that the customer isn't left waiting."
+        : "It will go to another driver. There is nothing more for you to do."}
+    </Type>
   );
 }
 
@@ -131,6 +145,6 @@ const styles = StyleSheet.create({
   halo: { padding: space.lg, borderRadius: radii.pill },
   centred: { maxWidth: "100%", textAlign: "center" },
   earnings: { alignSelf: "stretch", alignItems: "center", gap: space.xxs, marginTop: space.xs },
-  amount: { fontSize: 52, lineHeight: 60 },
+  amount: { fontSize: AMOUNT_SIZE, lineHeight: 60 },
   dropOff: { alignSelf: "stretch", gap: space.xxs, borderColor: colours.warning },
 });

@@ -4,9 +4,10 @@ import { targetOf } from "@recovery/common/rules/job-steps";
 
 import { space } from "@/design/theme";
 import { useActiveJob } from "@/hooks/use-active-job";
+import { useUnpinnedTitle } from "@/screens/frame/frame-title";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { JobActionBar } from "@/screens/job/job-action-bar";
-import { JobMap } from "@/screens/job/job-map";
+import { JobActionBar, JobActionExtras } from "@/screens/job/job-action-bar";
+import { JobMap, WayUnderMap } from "@/screens/job/job-map";
 import { JobNotices } from "@/screens/job/job-notices";
 import { PLACE_TITLES } from "@/screens/job/place-card";
 import { PlaceHeadline } from "@/screens/job/place-headline";
@@ -14,7 +15,6 @@ import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
 
 export function JobMapScreen() {
   const job = useJobInHand();
-  const { notices } = useActiveJob();
   if (!job) return null;
   return (
     <ScreenFrame
@@ -25,11 +25,22 @@ export function JobMapScreen() {
       footer={<JobActionBar job={job} />}
     >
       <JobMap job={job} style={styles.map} />
-      <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.wordsContent}>
-        <JobNotices job={job} notices={notices} />
-        <PlaceHeadline job={job} />
-      </ScrollView>
+      <WordsUnderMap job={job} />
     </ScreenFrame>
+  );
+}
+
+function WordsUnderMap({ job }) {
+  const { notices } = useActiveJob();
+  const title = useUnpinnedTitle();
+  return (
+    <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.wordsContent}>
+      {title}
+      <JobNotices job={job} notices={notices} />
+      <PlaceHeadline job={job} />
+      <WayUnderMap job={job} />
+      <JobActionExtras job={job} />
+    </ScrollView>
   );
 }
 

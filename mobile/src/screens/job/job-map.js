@@ -1,6 +1,6 @@
 import FlaskConical from "lucide-react-native/icons/flask-conical";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { targetOf } from "@recovery/common/rules/job-steps";
 import { isStale } from "@recovery/common/rules/positions";
@@ -10,7 +10,8 @@ import { describeWay } from "@recovery/common/rules/way-to-target";
 import { DistanceBadge } from "@/components/map/distance-badge";
 import { TruckMap } from "@/components/map/truck-map";
 import { Pill } from "@/components/pill";
-import { colours, space } from "@/design/theme";
+import { useIsTextLarge } from "@/design/large-text";
+import { colours, space, tapHeights } from "@/design/theme";
 import { useActiveJob } from "@/hooks/use-active-job";
 import { useLocationPermission } from "@/hooks/use-location-permission";
 import { useNow } from "@/hooks/use-now";
@@ -26,7 +27,8 @@ const LOCATION_OFF = { headline: "Location is off", note: "Navigate still works"
 /** The truck and where it is heading. With no `onFullScreen`, this is the full-screen map. */
 export function JobMap({ job, onFullScreen, style }) {
   const { fix, trail } = usePositionStore();
-  const { foreground, isSimulated } = useLocationPermission();
+  const { isSimulated } = useLocationPermission();
+  const isTextLarge = useIsTextLarge();
   const { notices } = useActiveJob();
   const now = useNow(SECOND);
   const [badgeHeight, setBadgeHeight] = useState(LIKELY_BADGE_HEIGHT);
@@ -39,13 +41,12 @@ export function JobMap({ job, onFullScreen, style }) {
     trail,
     isFixOld: Boolean(fix) && isStale(fix.at, now),
   };
-  const isLocationOff = !fix && foreground !== null && foreground !== "granted";
 
   return (
     <TruckMap
       scene={scene}
       label={`Map of the exact ${target.kind}${scene.previous ? ", the old pin" : ""} and your truck`}
-      padding={{ ...PADDING, top: badgeHeight + PADDING.belowBadge }}
+      padding={{ ...PADDING, top: (isTextLarge ? 0 : badgeHeight) + PADDING.belowBadge }}
       hasStreetMap={useHasStreetMap()}
       layers={useMapSettingsStore()}
       isFullScreen={!onFullScreen}
@@ -53,10 +54,11 @@ export function JobMap({ job, onFullScreen, style }) {
       onFullScreen={onFullScreen}
       style={style}
     >
-      <DistanceBadge
-        {...(isLocationOff ? LOCATION_OFF : describeWay(fix, target, now))}
-        onLayout={({ nativeEvent }) => setBadgeHeight(nativeEvent.layout.height)}
-      />
+      {isTextLarge ? null : (
+        <View onLayout={({ nativeEvent }) => setBadgeHeight(nativeEvent.layout.height)} style={styles.corner}>
+          <Way job={job} />
+        </View>
+      )}
       {isSimulated ? (
         <Pill tone="warning" icon={FlaskConical} label="Simulated drive" style={styles.simulated} />
       ) : null}
@@ -64,7 +66,28 @@ export function JobMap({ job, onFullScreen, style }) {
   );
 }
 
+/** Large text would hide the pin, so the distance then stands under the map instead of on it. */
+export function WayUnderMap({ job }) {
+  return useIsTextLarge() ? <Way job={job} /> : null;
+}
+
+function Way({ job }) {
+  const fix = usePositionStore((position) => position.fix);
+  const { foreground } = useLocationPermission();
+  const now = useNow(SECOND);
+  const isLocationOff = !fix && foreground !== null && foreground !== "granted";
+  return <DistanceBadge {...(isLocationOff ? LOCATION_OFF : describeWay(fix, targetOf(job), now))} />;
+}
+
 const styles = StyleSheet.create({
+  corner: {
+    position: "absolute",
+    top: space.xs,
+    left: space.xs,
+    right: tapHeights.control + space.md,
+    alignItems: "flex-start",
+    pointerEvents: "none",
+  },
   simulated: {
     position: "absolute",
     right: space.xxs,

@@ -6,12 +6,10 @@ import Menu from "lucide-react-native/icons/menu";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/button";
 import { IconButton } from "@/components/icon-button";
 import { Sheet } from "@/components/sheet";
-import { space } from "@/design/theme";
 
 export function JobMenu({ job }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -31,13 +29,13 @@ export function JobMenu({ job }) {
         {items.map(({ open, ...item }) => (
           <Button
             key={item.label}
+            asMenuItem
             variant="secondary"
             size="job"
             onPress={() => {
               setIsOpen(false);
               open();
             }}
-            style={styles.item}
             {...item}
           />
         ))}
@@ -45,7 +43,3 @@ export function JobMenu({ job }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  item: { alignItems: "flex-start", paddingHorizontal: space.md },
-});

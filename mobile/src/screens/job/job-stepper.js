@@ -4,12 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { JOB_STATUS_LABELS, JOB_STEPS } from "@recovery/common/rules/job-steps";
 
 import { Type } from "@/components/type";
+import { useIsTextLarge } from "@/design/large-text";
 import { colours, radii, space } from "@/design/theme";
 
 const STEPS = JOB_STEPS.slice(1);
 const NODE = 20;
 
 export function JobStepper({ job }) {
+  // In large text four names don't fit across, so only the next step is named.
+  const isTextLarge = useIsTextLarge();
   const done = JOB_STEPS.indexOf(job.status);
   return (
     <View
@@ -38,24 +41,29 @@ export function JobStepper({ job }) {
               ]}
             />
           </View>
-          <Type
-            variant="label"
-            tone={index < done ? "info" : index === done ? "plain" : "muted"}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.15}
-            style={styles.name}
-          >
-            {JOB_STATUS_LABELS[step]}
-          </Type>
+          {isTextLarge ? null : (
+            <Type
+              variant="label"
+              tone={index < done ? "info" : index === done ? "plain" : "muted"}
+              style={styles.name}
+            >
+              {JOB_STATUS_LABELS[step]}
+            </Type>
+          )}
         </View>
       ))}
+      {isTextLarge ? (
+        <Type variant="label" style={styles.caption}>
+          Next: {JOB_STATUS_LABELS[STEPS[done]]}
+        </Type>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: "row" },
-  step: { flex: 1, gap: space.xxs / 2 },
+  stepper: { flexDirection: "row", flexWrap: "wrap" },
+  step: { width: `${100 / STEPS.length}%`, gap: space.xxs / 2 },
   track: { flexDirection: "row", alignItems: "center" },
   line: { flex: 1, height: 2, backgroundColor: colours.edge },
   travelled: { backgroundColor: colours.cyan },
@@ -72,5 +80,6 @@ const styles = StyleSheet.create({
   next: { borderColor: colours.cyan, backgroundColor: colours.cyanWash },
   done: { borderColor: colours.cyan, backgroundColor: colours.cyan },
   dot: { width: 6, height: 6, borderRadius: radii.pill, backgroundColor: colours.cyan },
+  caption: { width: "100%", textAlign: "center" },
   name: { textAlign: "center" },
 });

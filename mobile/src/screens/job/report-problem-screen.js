@@ -12,6 +12,7 @@ import { ChoiceGroup } from "@/components/choice-group";
 import { TextField } from "@/components/text-field";
 import { radii, space, tapHeights } from "@/design/theme";
 import { useForm } from "@/hooks/use-form";
+import { useHasSignal } from "@/hooks/use-signal";
 import { CameraScreen } from "@/screens/camera/camera-screen";
 import { guideAt } from "@/screens/camera/photo-guides";
 import { DiscardGuard } from "@/screens/frame/discard-guard";
@@ -47,6 +48,7 @@ export function ReportProblemScreen() {
 function ReportProblem({ job, initialValues }) {
   const [photoUri, setPhotoUri] = useState(null);
   const [isInCamera, setIsInCamera] = useState(false);
+  const hasSignal = useHasSignal();
   // Kept, so that trying again after a failed save doesn't add the photo twice.
   const photoIds = useRef({});
 
@@ -55,7 +57,7 @@ function ReportProblem({ job, initialValues }) {
     await reportProblem({ category, text, handBack, photoId: photoIds.current[photoUri] });
     // A hand-back ends the job, and its ending takes this screen's place.
     if (handBack) return;
-    flashToast("Problem reported");
+    flashToast(hasSignal ? "Problem reported" : "Report saved. It goes when there is a signal.");
     returnToJob();
   }
 

@@ -3,17 +3,17 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/button";
 import { Type } from "@/components/type";
+import { useIsTextLarge } from "@/design/large-text";
 import { colours, pressedStyle, radii, space, tapHeights } from "@/design/theme";
 import { useSingleTap } from "@/hooks/use-single-tap";
 import { callSupport } from "@/state/support-calls";
 
 const LABEL = "Call support 24/7";
-// It shares the header with the screen's title.
-const COMPACT_TEXT_SCALE = 1.3;
 
 /** Needs no provider, store or signal to draw or to dial, so it works on the crash screen too. */
 export function SupportCallButton({ wide = false }) {
   const call = useSingleTap(() => callSupport());
+  const isTextLarge = useIsTextLarge();
   if (wide) return <Button label={LABEL} icon={Phone} size="job" onPress={call} />;
   return (
     <Pressable
@@ -21,14 +21,12 @@ export function SupportCallButton({ wide = false }) {
       aria-label={LABEL}
       hitSlop={space.xxs}
       onPress={call}
-      style={({ pressed }) => [styles.compact, pressed && pressedStyle]}
+      style={({ pressed }) => [styles.compact, isTextLarge && styles.oneLine, pressed && pressedStyle]}
     >
-      <Type variant="label" maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
-        Call support{" "}
-      </Type>
+      <Type variant="label">Call support </Type>
       <View style={styles.hours}>
         <Phone color={colours.cyan} size={13} strokeWidth={2.6} />
-        <Type variant="label" tone="info" maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
+        <Type variant="label" tone="info">
           24/7
         </Type>
       </View>
@@ -47,5 +45,6 @@ const styles = StyleSheet.create({
     borderColor: colours.edgeStrong,
     backgroundColor: colours.cyanWash,
   },
+  oneLine: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", alignContent: "center" },
   hours: { flexDirection: "row", alignItems: "center", gap: space.xxs },
 });

@@ -11,7 +11,7 @@ import { bodyOf, CARDIFF, withBackend } from "../../../../jest/backend";
 import { fillIn, findButton, tap } from "../../../../jest/controls";
 import { locationPermission, reportPosition } from "../../../../jest/fakes/expo-location";
 import { openJobAt, PICKUP, shootAndKeep, untilJobIs, untilTracking } from "../../../../jest/job-screens";
-import { eventually, setSignal } from "../../../../jest/phone";
+import { eventually, setSignal, setTextScale } from "../../../../jest/phone";
 
 const backend = withBackend();
 
@@ -30,6 +30,19 @@ describe("Active job", () => {
     for (const fact of ["Ford Focus", "AB12 CDE", "Blue", "Won't start", "Dog in the back"]) {
       expect(vehicle.getByText(fact)).toBeOnTheScreen();
     }
+  });
+
+  test("in large text every action is still there, with the photos as the one wide button", async () => {
+    setTextScale(2);
+    await openJobAt(backend, "arrived");
+
+    for (const name of ["Call customer", "Text customer", "Navigate", "Quick messages", "Call support 24/7"]) {
+      expect(await findButton(name)).toBeEnabled();
+    }
+    expect(screen.getByText("Next: Loaded")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Loaded" })).toBeNull();
+    await tap("Load photos");
+    expect(await screen.findByText("0 of 4 taken")).toBeOnTheScreen();
   });
 
   test("the next step can't be pressed as it appears, so a double tap advances one step", async () => {
@@ -124,9 +137,11 @@ describe("Report problem", () => {
     await tap("Job menu");
     await tap("Report problem");
     await tap("Send report");
-    expect(await screen.findByText("Choose what the problem is.")).toBeOnTheScreen();
+    // Under the choices, and again above the button, since the choices may have scrolled away.
+    expect(await screen.findAllByText("Choose what the problem is.")).toHaveLength(2);
 
     await tap("Vehicle differs", "radio");
+    expect(screen.queryByText("Choose what the problem is.")).toBeNull();
     await fillIn({ "Details (optional)": "It is a van" });
     await tap("Add a photo");
     await shootAndKeep();
@@ -139,6 +154,26 @@ describe("Report problem", () => {
         { category: "vehicleDiffers", handBack: false, mediaUrl: expect.stringMatching(/^\/media\//) },
       ],
     });
+  });
+
+  test("with no signal, neither a report nor a hand-back claims to have reached dispatch", async () => {
+    const { job } = await openJobAt(backend, "enRoute");
+    setSignal(false);
+    await screen.findByText("No signal");
+    for (const [item, send, said] of [
+      ["Report problem", "Send report", "Report saved. It goes when there is a signal."],
+      ["Hand back", "Hand back job", /^Dispatch doesn't know yet/],
+    ]) {
+      await tap("Job menu");
+      await tap(item);
+      await tap("Truck breakdown", "radio");
+      await tap(send);
+      expect(await screen.findByText(said)).toBeOnTheScreen();
+    }
+
+    setSignal(true);
+    expect(await screen.findByText(/^It will go to another driver/)).toBeOnTheScreen();
+    await untilJobIs(backend, job, { status: "open" });
   });
 
   test("a hand-back with the vehicle loaded needs a written report, and keeps the customer's number", async () => {

@@ -23,6 +23,8 @@ beforeEach(async () => {
 
 test("the camera guides each side in turn, and Loaded says why it waits until the fourth", async () => {
   expect(await findButton("Loaded", { disabled: true })).toHaveTextContent(/Take 4 more photos first/);
+  expect(screen.getByText("Rear")).toBeOnTheScreen();
+  expect(screen.getAllByRole("button", { name: /^Add photo/ })).toHaveLength(1);
   await tap("Add photo: Front");
   for (const side of [/^The front/, /^The rear/, /^The whole left side/]) {
     await screen.findByText(side);
