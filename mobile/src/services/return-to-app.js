@@ -2,6 +2,7 @@ import { SECOND } from "@recovery/common/rules/time-spans";
 import { AppState } from "react-native";
 
 const TIME_TO_LEAVE = 2 * SECOND;
+const waits = new Set();
 
 /**
  * Resolves once the operator is looking at the app again after a call was opened. A hands-free kit, or a
@@ -10,10 +11,14 @@ const TIME_TO_LEAVE = 2 * SECOND;
 export function returnToApp() {
   return new Promise((resolve) => {
     let appState = AppState.currentState;
-    function finishIfActive() {
-      if (appState !== "active") return;
+    function stop() {
       subscription.remove();
       clearTimeout(neverLeft);
+      waits.delete(stop);
+    }
+    function finishIfActive() {
+      if (appState !== "active") return;
+      stop();
       resolve();
     }
     const subscription = AppState.addEventListener("change", (state) => {
@@ -21,5 +26,11 @@ export function returnToApp() {
       finishIfActive();
     });
     const neverLeft = setTimeout(finishIfActive, TIME_TO_LEAVE);
+    waits.add(stop);
   });
+}
+
+/** Whatever was to follow those calls never happens. */
+export function stopAwaitingReturns() {
+  waits.forEach((stop) => stop());
 }

@@ -2,10 +2,12 @@ import { Vibration } from "react-native";
 import { create } from "zustand";
 
 import { PushChannel } from "@/services/push-channel";
+import { stopAwaitingReturns } from "@/services/return-to-app";
 
 import { keepInTouch } from "./keep-in-touch";
 import { restoreMapSettings } from "./map-settings-store";
 import { startSupport } from "./support-store";
+import { hideToast } from "./toast-store";
 import { startLocating } from "./tracking";
 
 const useRunningStore = create(() => ({ stops: null }));
@@ -24,4 +26,6 @@ export function startApp() {
 export function stopApp() {
   useRunningStore.getState().stops?.forEach((stop) => stop());
   useRunningStore.setState({ stops: null });
+  stopAwaitingReturns();
+  hideToast();
 }

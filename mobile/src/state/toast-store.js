@@ -7,9 +7,14 @@ export const useToastStore = create(() => ({ message: null }));
 
 let hideTimer;
 
+export function hideToast() {
+  clearTimeout(hideTimer);
+  useToastStore.setState({ message: null });
+}
+
 export function flashToast(message) {
   clearTimeout(hideTimer);
-  hideTimer = setTimeout(() => useToastStore.setState({ message: null }), TOAST_MILLIS);
+  hideTimer = setTimeout(hideToast, TOAST_MILLIS);
   useToastStore.setState({ message });
   // iOS has no live regions.
   if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);

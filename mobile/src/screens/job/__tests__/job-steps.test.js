@@ -36,7 +36,13 @@ describe("Active job", () => {
     setTextScale(2);
     await openJobAt(backend, "arrived");
 
-    for (const name of ["Call customer", "Text customer", "Navigate", "Quick messages", "Call support 24/7"]) {
+    for (const name of [
+      "Call customer",
+      "Text customer",
+      "Navigate",
+      "Quick messages",
+      "Call support 24/7",
+    ]) {
       expect(await findButton(name)).toBeEnabled();
     }
     expect(screen.getByText("Next: Loaded")).toBeOnTheScreen();
