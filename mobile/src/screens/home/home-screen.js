@@ -75,15 +75,7 @@ export function HomeScreen() {
             tone="soft"
             icon={Moon}
             title="You're offline"
-            message="You get no jobs or alerts until you start your shift."
-            action={{
-              label: "Go online",
-              // Named by its words alone, so that only the switch carries the label "Online".
-              accessibilityLabel: null,
-              size: "job",
-              busy: wanted !== null,
-              onPress: () => switchDuty(true),
-            }}
+            message="Turn on the switch at the top when you're ready for jobs and alerts."
           />
         </>
       )}

@@ -22,14 +22,11 @@ async function openHome(profile) {
   return operator;
 }
 
-test.each([
-  ["Online", "switch"],
-  ["Go online", "button"],
-])("the %s %s takes an operator online, from one empty state to the other", async (name, role) => {
+test("the switch takes an operator online, from one empty state to the other", async () => {
   const operator = await openHome({ online: false });
   await screen.findByText("You're offline");
 
-  await tap(name, role);
+  await tap("Online", "switch");
 
   await screen.findByText("No jobs nearby right now");
   expect((await bodyOf(operator.get("/me"))).operator.online).toBe(true);
