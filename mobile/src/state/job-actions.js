@@ -27,7 +27,7 @@ import { isClosingWrite, withEnding, withJob } from "./work-changes";
 import { getWork, getWorkOwner, noteInWork, saveWork } from "./work-store";
 
 const JOB_ENDED = { status: 409, code: "job_ended", message: "This job has ended." };
-const WRITE_REPORT = "Say what happened and where the vehicle is.";
+export const WRITE_REPORT = "Say what happened, and where the vehicle is now.";
 const REPORT_NEEDED = { status: 422, code: "invalid", message: WRITE_REPORT, fields: { text: WRITE_REPORT } };
 
 function tapPosition() {

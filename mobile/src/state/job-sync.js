@@ -7,15 +7,11 @@ import { api } from "@/services/api-client";
 import { discardPhoto } from "@/services/photo-files";
 
 import { raiseAlert } from "./alerts";
+import { endingTitle } from "./ending-titles";
 import { refreshQueriesAfterJob } from "./query-client";
 import { withEnding, withJob } from "./work-changes";
 import { getWork, noteInWork } from "./work-store";
 
-const ENDING_TITLES = {
-  cancelled: "Cancelled by dispatch",
-  handedBack: "Taken back by dispatch",
-  delivered: "Marked delivered by dispatch",
-};
 const TAKEN_BACK = { outcome: "handedBack", endedBy: "dispatch" };
 
 const useSyncStore = create(() => ({ confirmedWrites: 0, acceptingId: null }));
@@ -43,7 +39,7 @@ function alertsOfChange(before, { job, ending, notices }) {
   if (ending !== before.ending && ending?.endedBy === "dispatch") {
     const next = ending.vehicleOnTruck ? "Open Recovery Driver to see what to do with the vehicle." : "";
     alerts.push({
-      title: ENDING_TITLES[ending.outcome],
+      title: endingTitle(ending),
       body: `Job ${ending.reference} has ended. ${next}`.trim(),
     });
   }

@@ -1,10 +1,9 @@
 import { formatPounds } from "@recovery/common/rules/money";
-import { formatUkDateTime } from "@recovery/common/rules/uk-time";
 import { router } from "expo-router";
 import Wallet from "lucide-react-native/icons/wallet";
 
 import { EarningsTotals } from "@/components/earnings-totals";
-import { ListRow } from "@/components/list-row";
+import { JobRow } from "@/components/job-row";
 import { Type } from "@/components/type";
 import { useEarnings } from "@/hooks/use-earnings";
 import { PagedList } from "@/screens/frame/paged-list";
@@ -18,15 +17,11 @@ const EMPTY = {
 
 function renderEntry({ item: entry }) {
   return (
-    <ListRow
-      title={`${entry.make} ${entry.model}`}
-      lines={[`To ${entry.destTown} · ${entry.reference}`, formatUkDateTime(entry.earnedAt)]}
-      onPress={() => router.push(`/history/${entry.jobId}`)}
-    >
+    <JobRow job={entry} at={entry.earnedAt} onPress={() => router.push(`/history/${entry.jobId}`)}>
       <Type variant="heading" tone="good">
         {formatPounds(entry.amountPence)}
       </Type>
-    </ListRow>
+    </JobRow>
   );
 }
 

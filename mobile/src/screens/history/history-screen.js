@@ -1,9 +1,8 @@
 import { formatPounds } from "@recovery/common/rules/money";
-import { formatUkDateTime } from "@recovery/common/rules/uk-time";
 import { router } from "expo-router";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 
-import { ListRow } from "@/components/list-row";
+import { JobRow } from "@/components/job-row";
 import { Type } from "@/components/type";
 import { useHistory } from "@/hooks/use-history";
 import { PagedList } from "@/screens/frame/paged-list";
@@ -19,14 +18,14 @@ const EMPTY = {
 
 function renderJob({ item: job }) {
   return (
-    <ListRow
-      title={`${job.make} ${job.model}`}
-      lines={[`To ${job.destTown} · ${job.reference}`, formatUkDateTime(job.endedAt)]}
+    <JobRow
+      job={job}
+      at={job.endedAt}
       onPress={() => router.push(`/history/${job.id}?assignmentId=${job.assignmentId}`)}
     >
       {job.earningsPence == null ? null : <Type variant="heading">{formatPounds(job.earningsPence)}</Type>}
       <OutcomePill outcome={job.outcome} />
-    </ListRow>
+    </JobRow>
   );
 }
 

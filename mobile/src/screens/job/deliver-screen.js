@@ -4,6 +4,7 @@ import Lock from "lucide-react-native/icons/lock";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { HANDOVER_CODE, PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
 import { formatCountdown } from "@recovery/common/rules/time-spans";
 import { stepSchema } from "@recovery/common/schemas/operator-jobs";
 
@@ -85,7 +86,7 @@ function Deliver({ job, retroactive }) {
       {method === "code" ? (
         <TextField
           label="Handover code"
-          hint="Ask the customer for the 4 digits in their text or on their tracking page."
+          hint={`Ask the customer for the ${HANDOVER_CODE.length} digits in their text or on their tracking page.`}
           error={entry.error}
           value={entry.code}
           inputMode="numeric"
@@ -98,7 +99,10 @@ function Deliver({ job, retroactive }) {
         />
       ) : (
         <>
-          <Type tone="soft">Take 1 to 3 photos of the vehicle where you have left it.</Type>
+          <Type tone="soft">
+            Take {PHOTO_LIMITS.delivery.min} to {PHOTO_LIMITS.delivery.max} photos of the vehicle where you
+            have left it.
+          </Type>
           <JobPhotoGrid {...grid} />
           <TextField
             label="Recipient name (optional)"
@@ -124,7 +128,7 @@ function WhyNoCode({ lockedMillis }) {
         tone="danger"
         icon={Lock}
         title="Code entry is locked"
-        message="Five wrong codes were entered. Deliver with a photo instead."
+        message={`${HANDOVER_CODE.attempts} wrong codes were entered. Deliver with a photo instead.`}
       />
       <Type variant="small" tone="muted">
         The code can be tried again in {formatCountdown(lockedMillis)}.

@@ -16,6 +16,7 @@ import { ContactBar } from "@/screens/contact/contact-bar";
 import { ContactExtras } from "@/screens/contact/contact-extras";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
+import { endingTitle } from "@/state/ending-titles";
 import { dismissEnding } from "@/state/job-actions";
 
 const SECONDS_TO_READ = 10;
@@ -23,20 +24,16 @@ const AMOUNT_SIZE = 52;
 // It starts out huge, so it grows only as far as a title does.
 const AMOUNT_TEXT_SCALE = (typeSizes.title * MAX_TEXT_SCALE) / AMOUNT_SIZE;
 
-function describeEnding({ outcome, endedBy }) {
-  if (outcome === "delivered") {
-    const title = endedBy === "dispatch" ? "Marked delivered by dispatch" : "Job delivered";
-    return { title, tone: "good", Icon: CircleCheckBig };
-  }
-  if (outcome === "cancelled") return { title: "Cancelled by dispatch", tone: "danger", Icon: CircleX };
-  const title = endedBy === "dispatch" ? "Taken back by dispatch" : "Job handed back";
-  return { title, tone: "warning", Icon: Undo2 };
-}
+const OUTCOME_LOOKS = {
+  delivered: { tone: "good", Icon: CircleCheckBig },
+  cancelled: { tone: "danger", Icon: CircleX },
+  handedBack: { tone: "warning", Icon: Undo2 },
+};
 
 /** How the job ended. With the vehicle still on the truck, it stays until the operator says that it is off. */
 export function JobEnding({ ending }) {
   const { outcome, endedBy, endReason, vehicleOnTruck, contact } = ending;
-  const { title, tone, Icon } = describeEnding(ending);
+  const { tone, Icon } = OUTCOME_LOOKS[outcome];
   const leave = (
     <StepButton label={vehicleOnTruck ? "Dropped off" : "Back to Home"} onPress={dismissEnding} />
   );
@@ -51,7 +48,7 @@ export function JobEnding({ ending }) {
           <Icon color={tones[tone].ink} size={44} />
         </View>
         <Type role="heading" aria-level={2} variant="title" style={styles.centred}>
-          {title}
+          {endingTitle(ending)}
         </Type>
         {outcome === "delivered" ? <Earnings pence={ending.earningsPence} /> : null}
         {outcome !== "delivered" && endedBy === "dispatch" && endReason ? (

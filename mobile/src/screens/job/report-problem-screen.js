@@ -19,16 +19,15 @@ import { DiscardGuard } from "@/screens/frame/discard-guard";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
-import { addPhoto, reportProblem } from "@/state/job-actions";
+import { addPhoto, reportProblem, WRITE_REPORT } from "@/state/job-actions";
 import { flashToast } from "@/state/toast-store";
 
 const OUTCOMES = { keep: "Keep the job", handBack: "Hand it back" };
-const LOADED_HAND_BACK = "Say what happened, and where the vehicle is now.";
 
 const schemaFor = (job) =>
   problemSchema.refine(({ handBack, text }) => text || !(handBack && handBackNeedsReport(job.status)), {
     path: ["text"],
-    error: LOADED_HAND_BACK,
+    error: WRITE_REPORT,
   });
 
 function valuesFrom({ category, text, handBack }) {
@@ -57,7 +56,7 @@ function ReportProblem({ job, initialValues }) {
     await reportProblem({ category, text, handBack, photoId: photoIds.current[photoUri] });
     // A hand-back ends the job, and its ending takes this screen's place.
     if (handBack) return;
-    flashToast(hasSignal ? "Problem reported" : "Report saved. It goes when there is a signal.");
+    flashToast(hasSignal ? "Problem reported" : "Report saved, but not sent yet");
     returnToJob();
   }
 
@@ -103,7 +102,7 @@ function ReportProblem({ job, initialValues }) {
       />
       <TextField
         label={needsText ? "Details" : "Details (optional)"}
-        hint={needsText && !text ? LOADED_HAND_BACK : `${text.length} of ${PROBLEM_TEXT_MAX} characters`}
+        hint={needsText && !text ? WRITE_REPORT : `${text.length} of ${PROBLEM_TEXT_MAX} characters`}
         multiline
         maxLength={PROBLEM_TEXT_MAX}
         {...form.field("text")}

@@ -167,7 +167,7 @@ describe("Report problem", () => {
     setSignal(false);
     await screen.findByText("No signal");
     for (const [item, send, said] of [
-      ["Report problem", "Send report", "Report saved. It goes when there is a signal."],
+      ["Report problem", "Send report", "Report saved, but not sent yet"],
       ["Hand back", "Hand back job", /^Dispatch doesn't know yet/],
     ]) {
       await tap("Job menu");

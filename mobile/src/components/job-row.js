@@ -1,3 +1,4 @@
+import { formatUkDateTime } from "@recovery/common/rules/uk-time";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Pressable, StyleSheet, View } from "react-native";
 
@@ -7,18 +8,21 @@ import { Card } from "./card";
 import { Type } from "./type";
 
 /** A job in a list that is only read: what it was, when, and what came of it in `children`. */
-export function ListRow({ title, lines, onPress, children }) {
+export function JobRow({ job, at, onPress, children }) {
   return (
     <Pressable role="button" onPress={onPress} style={({ pressed }) => pressed && pressedStyle}>
       <Card style={styles.card}>
         <View style={styles.content}>
           <View style={styles.words}>
-            <Type variant="strong">{title}</Type>
-            {lines.map((line) => (
-              <Type key={line} variant="small" tone="muted">
-                {line}
-              </Type>
-            ))}
+            <Type variant="strong">
+              {job.make} {job.model}
+            </Type>
+            <Type variant="small" tone="muted">
+              To {job.destTown} · {job.reference}
+            </Type>
+            <Type variant="small" tone="muted">
+              {formatUkDateTime(at)}
+            </Type>
           </View>
           <View style={styles.outcome}>{children}</View>
         </View>
