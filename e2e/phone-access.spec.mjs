@@ -9,7 +9,7 @@ import { findTextFaults } from "./support/text-faults.mjs";
 const SMALLEST_CONTROL = 44;
 const SMALLEST_TEXT = 13;
 const LEAST_ROOM_TO_SCROLL = 160;
-// The middle one is the largest that keeps the usual layout.
+// The middle one is the largest browser font size that keeps the usual layout.
 const TEXT_SCALES = [1, 1.125, 2];
 
 async function findSeriousViolations(page) {

@@ -1,5 +1,5 @@
-// Between them, these reach every screen and sheet of the phone app. Each calls `look(page, text)` at each
-// stop, with some text that shows once the screen is ready.
+// Between them, these reach every route of the phone app and its common sheets. Each calls
+// `look(page, text)` at each stop, with some text that shows once the screen is ready.
 import { button, expect } from "./fixtures.mjs";
 import { chooseFromJobMenu, openJobAt, takePhotos } from "./job-screens.mjs";
 import { catchPhoneLinks } from "./phone-links.mjs";

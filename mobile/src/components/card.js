@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     borderColor: colours.edgeStrong,
     backgroundColor: colours.cardStrong,
-    boxShadow: elevation.card,
+    // The inset one lights the card from above.
+    boxShadow: `${elevation.card}, inset 0 36px 48px -36px ${colours.edge}`,
   },
 });

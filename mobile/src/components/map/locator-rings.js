@@ -10,6 +10,8 @@ const RING_METRES = [
   ...[0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500].map((miles) => miles * METRES_PER_MILE),
 ];
 const SMALLEST_RADIUS = 34;
+// The label of a smaller ring would touch the pin.
+const SMALLEST_LABELLED_RADIUS = 56;
 const LABEL_SIZE = 11;
 // Labels keep this far from the truck, from each other and from the map's edge.
 const LABEL_ROOM = 34;
@@ -36,16 +38,18 @@ function placeLabels(rings, { pin, truck, size, padding }) {
     distanceToWay(spot, pin, truck ?? pin) > LABEL_ROOM &&
     apart(spot, { x: pin.x, y: pin.y - PIN_BOX.height / 2 }) > LABEL_ROOM &&
     taken.every((other) => apart(spot, other) > LABEL_ROOM * 1.5);
-  return rings.map((ring) => {
-    const spot = LABEL_BEARINGS.map((degrees) => (degrees * Math.PI) / 180)
-      .map((angle) => ({
-        x: pin.x + ring.radius * Math.sin(angle),
-        y: pin.y - ring.radius * Math.cos(angle),
-      }))
-      .find(isClear);
-    if (spot) taken.push(spot);
-    return { ...ring, spot };
-  });
+  return rings
+    .filter(({ radius }) => radius >= SMALLEST_LABELLED_RADIUS)
+    .map((ring) => {
+      const spot = LABEL_BEARINGS.map((degrees) => (degrees * Math.PI) / 180)
+        .map((angle) => ({
+          x: pin.x + ring.radius * Math.sin(angle),
+          y: pin.y - ring.radius * Math.cos(angle),
+        }))
+        .find(isClear);
+      if (spot) taken.push(spot);
+      return { ...ring, spot };
+    });
 }
 
 /** Range rings and compass lines about the pin, which give the locator its scale. */

@@ -2,15 +2,15 @@ import { signInSchema } from "@recovery/common/schemas/accounts";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
-import { Banner } from "@/components/banner";
 import { AppBadge } from "@/components/app-badge";
+import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { EmailField } from "@/components/email-field";
 import { PasswordField } from "@/components/password-field";
 import { PasswordForm } from "@/components/password-form";
 import { Type } from "@/components/type";
-import { space } from "@/design/theme";
+import { colours, radii, space } from "@/design/theme";
 import { useForm } from "@/hooks/use-form";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SubmitButton } from "@/screens/frame/submit-button";
@@ -35,11 +35,15 @@ export function SignInScreen() {
   return (
     <ScreenFrame>
       <View style={styles.welcome}>
-        <AppBadge size={68} />
-        <Type role="heading" aria-level={1} variant="title">
+        <View style={styles.halo}>
+          <AppBadge size={60} />
+        </View>
+        <Type role="heading" aria-level={1} variant="title" style={styles.centred}>
           Vehicle Recovery Driver
         </Type>
-        <Type tone="soft">Paid recovery jobs near you, with the earnings shown up front.</Type>
+        <Type tone="soft" style={styles.centred}>
+          Paid recovery jobs near you, with the earnings shown up front.
+        </Type>
       </View>
       {wasExpired ? (
         <Banner
@@ -70,6 +74,14 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  welcome: { flexGrow: 1, justifyContent: "center", gap: space.xs, paddingBottom: space.xs },
+  welcome: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.xs },
+  halo: {
+    marginTop: space.sm,
+    padding: space.xxs + 2,
+    borderRadius: radii.lg,
+    backgroundColor: colours.cyanWash,
+    boxShadow: `0 0 18px ${colours.edgeStrong}`,
+  },
+  centred: { maxWidth: "100%", textAlign: "center" },
   forgotten: { marginVertical: -space.xs },
 });

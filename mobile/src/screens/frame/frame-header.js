@@ -8,9 +8,10 @@ import { SupportCallButton } from "@/screens/support/support-call-button";
 
 import { goBack } from "./go-back";
 
+/** `children` is the title, which has no room here in large text. */
 export function FrameHeader({ headerLeft, back, ownSupportButton, children }) {
   const isTextLarge = useIsTextLarge();
-  if (!back && !headerLeft && !children && ownSupportButton) return null;
+  if (!back && !headerLeft && isTextLarge && ownSupportButton) return null;
   return (
     <View style={[styles.header, isTextLarge && styles.wrapping]}>
       {back ? (
@@ -21,7 +22,7 @@ export function FrameHeader({ headerLeft, back, ownSupportButton, children }) {
         />
       ) : null}
       {headerLeft}
-      <View style={isTextLarge ? styles.gap : styles.words}>{children}</View>
+      {isTextLarge ? null : <View style={styles.words}>{children}</View>}
       {ownSupportButton ? null : <SupportCallButton />}
     </View>
   );
@@ -36,7 +37,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
-  wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
+  wrapping: { flexWrap: "wrap" },
   words: { flex: 1 },
-  gap: { flexGrow: 1, marginLeft: -space.xs },
 });

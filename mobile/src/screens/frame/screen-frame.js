@@ -37,7 +37,7 @@ export function ScreenFrame({
   return (
     <Ground style={{ paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }}>
       <KeyboardAvoidingView role="main" behavior="padding" style={styles.column}>
-        <FrameHeader {...header}>{isTextLarge ? null : heading}</FrameHeader>
+        <FrameHeader {...header}>{heading}</FrameHeader>
         <SignalStrip />
         {isFocused ? <CallOverlays /> : null}
         <View style={styles.body}>

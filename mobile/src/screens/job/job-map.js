@@ -27,7 +27,6 @@ const LOCATION_OFF = { headline: "Location is off", note: "Navigate still works"
 /** The truck and where it is heading. With no `onFullScreen`, this is the full-screen map. */
 export function JobMap({ job, onFullScreen, style }) {
   const { fix, trail } = usePositionStore();
-  const { isSimulated } = useLocationPermission();
   const isTextLarge = useIsTextLarge();
   const { notices } = useActiveJob();
   const now = useNow(SECOND);
@@ -59,16 +58,27 @@ export function JobMap({ job, onFullScreen, style }) {
           <Way job={job} />
         </View>
       )}
-      {isSimulated ? (
-        <Pill tone="warning" icon={FlaskConical} label="Simulated drive" style={styles.simulated} />
-      ) : null}
+      {isTextLarge ? null : <SimulatedPill style={styles.simulated} />}
     </TruckMap>
   );
 }
 
 /** Large text would hide the pin, so the distance then stands under the map instead of on it. */
 export function WayUnderMap({ job }) {
-  return useIsTextLarge() ? <Way job={job} /> : null;
+  if (!useIsTextLarge()) return null;
+  return (
+    <>
+      <Way job={job} />
+      <SimulatedPill />
+    </>
+  );
+}
+
+function SimulatedPill({ style }) {
+  const { isSimulated } = useLocationPermission();
+  return isSimulated ? (
+    <Pill tone="warning" icon={FlaskConical} label="Simulated drive" style={style} />
+  ) : null;
 }
 
 function Way({ job }) {

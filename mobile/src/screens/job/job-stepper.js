@@ -23,37 +23,38 @@ export function JobStepper({ job }) {
       aria-valuemax={STEPS.length}
       aria-valuenow={done}
       aria-valuetext={JOB_STATUS_LABELS[job.status]}
-      style={styles.stepper}
     >
-      {STEPS.map((step, index) => (
-        <View key={step} style={styles.step}>
-          <View style={styles.track}>
-            <View style={[styles.line, index < done && styles.travelled, index === 0 && styles.unseen]} />
-            <View style={[styles.node, index === done && styles.next, index < done && styles.done]}>
-              {index < done ? <Check color={colours.textOnBright} size={13} strokeWidth={3.5} /> : null}
-              {index === done ? <View style={styles.dot} /> : null}
+      <View style={styles.steps}>
+        {STEPS.map((step, index) => (
+          <View key={step} style={styles.step}>
+            <View style={styles.track}>
+              <View style={[styles.line, index < done && styles.travelled, index === 0 && styles.unseen]} />
+              <View style={[styles.node, index === done && styles.next, index < done && styles.done]}>
+                {index < done ? <Check color={colours.textOnBright} size={13} strokeWidth={3.5} /> : null}
+                {index === done ? <View style={styles.dot} /> : null}
+              </View>
+              <View
+                style={[
+                  styles.line,
+                  index < done - 1 && styles.travelled,
+                  index === STEPS.length - 1 && styles.unseen,
+                ]}
+              />
             </View>
-            <View
-              style={[
-                styles.line,
-                index < done - 1 && styles.travelled,
-                index === STEPS.length - 1 && styles.unseen,
-              ]}
-            />
+            {isTextLarge ? null : (
+              <Type
+                variant="label"
+                tone={index < done ? "info" : index === done ? "plain" : "muted"}
+                style={styles.name}
+              >
+                {JOB_STATUS_LABELS[step]}
+              </Type>
+            )}
           </View>
-          {isTextLarge ? null : (
-            <Type
-              variant="label"
-              tone={index < done ? "info" : index === done ? "plain" : "muted"}
-              style={styles.name}
-            >
-              {JOB_STATUS_LABELS[step]}
-            </Type>
-          )}
-        </View>
-      ))}
+        ))}
+      </View>
       {isTextLarge ? (
-        <Type variant="label" style={styles.caption}>
+        <Type variant="label" style={styles.name}>
           Next: {JOB_STATUS_LABELS[STEPS[done]]}
         </Type>
       ) : null}
@@ -62,8 +63,8 @@ export function JobStepper({ job }) {
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: "row", flexWrap: "wrap" },
-  step: { width: `${100 / STEPS.length}%`, gap: space.xxs / 2 },
+  steps: { flexDirection: "row" },
+  step: { flex: 1, gap: space.xxs / 2 },
   track: { flexDirection: "row", alignItems: "center" },
   line: { flex: 1, height: 2, backgroundColor: colours.edge },
   travelled: { backgroundColor: colours.cyan },
@@ -80,6 +81,5 @@ const styles = StyleSheet.create({
   next: { borderColor: colours.cyan, backgroundColor: colours.cyanWash },
   done: { borderColor: colours.cyan, backgroundColor: colours.cyan },
   dot: { width: 6, height: 6, borderRadius: radii.pill, backgroundColor: colours.cyan },
-  caption: { width: "100%", textAlign: "center" },
   name: { textAlign: "center" },
 });

@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     borderColor: colours.edgeStrong,
     backgroundColor: colours.cyanWash,
   },
-  oneLine: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", alignContent: "center" },
+  oneLine: { flexGrow: 1, flexShrink: 1, flexDirection: "row", flexWrap: "wrap", alignContent: "center" },
   hours: { flexDirection: "row", alignItems: "center", gap: space.xxs },
 });
