@@ -1,20 +1,12 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
-
 import { Server } from "socket.io";
 
+import { customerRoom, liveChannels, operatorRoom, sessionRoom, STAFF_ROOM } from "./live-channels.mjs";
 import { identify } from "./services/sessions.mjs";
 import { findTrackedJobId } from "./services/tracking.mjs";
 
 // Clients send nothing but their token.
 const MAX_MESSAGE_BYTES = 4096;
 const JOIN_TIMEOUT_MILLIS = 10000;
-
-const ROOMS_PER_TURN = 500;
-
-const STAFF_ROOM = "staff";
-const operatorRoom = (id) => `operator:${id}`;
-const customerRoom = (jobId) => `customer:${jobId}`;
-const sessionRoom = (tokenHash) => `session:${tokenHash}`;
 
 /** Who a socket belongs to and the rooms that it hears, or null. A client never chooses its rooms. */
 async function admit(context, { token, trackingToken }) {
@@ -43,31 +35,6 @@ function guardSockets(io, context) {
   io.on("connection", (socket) => socket.join(socket.data.rooms));
 }
 
-function liveChannels(io) {
-  // Writing to thousands of sockets at once would hold up every request, so a crowd is told in parts.
-  async function emit(rooms, event, payload) {
-    for (let from = 0; from < rooms.length; from += ROOMS_PER_TURN) {
-      if (from > 0) await nextTurn();
-      io.to(rooms.slice(from, from + ROOMS_PER_TURN)).emit(event, payload);
-    }
-  }
-  // Socket.IO takes an empty list of rooms to mean everyone.
-  const close = (rooms) => void (rooms.length && io.in(rooms).disconnectSockets(true));
-  return {
-    toOperators: (ids, event, payload) => emit(ids.map(operatorRoom), event, payload),
-    toStaff: (event, payload) => emit([STAFF_ROOM], event, payload),
-    toCustomer: (jobId, event, payload) => emit([customerRoom(jobId)], event, payload),
-    toEveryone: (event, payload) => void io.emit(event, payload),
-    closeCustomer: (jobId) => close([customerRoom(jobId)]),
-    closeSessions: (tokenHashes) => close(tokenHashes.map(sessionRoom)),
-    /** The sessions of one role's sockets on this process. */
-    connectedSessions: (role) =>
-      [...io.sockets.sockets.values()]
-        .filter(({ data }) => data.role === role)
-        .map(({ data }) => data.tokenHash),
-  };
-}
-
 async function openRelay({ config, log }) {
   if (!config.databaseUrl) return null;
   return (await import("./adapters/socket-relay.mjs")).openSocketRelay(config.databaseUrl, log);
@@ -91,5 +58,5 @@ export async function attachRealtime(app) {
     await io.sockets.adapter.close();
     await relay?.close();
   });
-  return liveChannels(io);
+  return liveChannels(io, relay);
 }

@@ -1,6 +1,10 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+
 import { createAdapter } from "@socket.io/postgres-adapter";
 
 import { openPool } from "../db/postgres.mjs";
+
+const RELAYED = "relayed";
 
 /** Carries live events between processes over PostgreSQL's LISTEN and NOTIFY. */
 export function openSocketRelay(databaseUrl, log) {
@@ -31,11 +35,37 @@ export function openSocketRelay(databaseUrl, log) {
     return sent;
   }
 
+  async function allSent() {
+    while (unsent.size) await Promise.allSettled(unsent).then(() => nextTurn());
+  }
+
+  // Each message is a commit of its own, so those that arise while one is on its way go as the next.
+  let waiting = [];
+  let passingOn = null;
+  async function passOnWaiting(io) {
+    await nextTurn();
+    while (waiting.length > 0) {
+      io.serverSideEmit(RELAYED, waiting);
+      waiting = [];
+      await allSent();
+    }
+    passingOn = null;
+  }
+
   const errorHandler = (err) => log.warn({ err }, "Couldn't pass a live event between processes");
   return {
     adapter: createAdapter({ connect, query }, { errorHandler }),
+    /** Gives `receive` what other processes pass on, and answers the function that passes something on. */
+    join(io, receive) {
+      io.on(RELAYED, (items) => items.forEach(receive));
+      return (item) => {
+        waiting.push(item);
+        passingOn ??= passOnWaiting(io);
+      };
+    },
     async close() {
-      while (unsent.size) await Promise.allSettled(unsent);
+      await passingOn;
+      await allSent();
       releaseListener();
       await Promise.all([sending.end(), listening.end()]);
     },

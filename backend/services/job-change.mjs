@@ -87,7 +87,7 @@ export class JobChange {
     const { id, version } = this.job;
     const working = [this.#before, this.job].filter((job) => job?.assignmentId);
     const operatorIds = [...new Set(working.map((job) => job.assignedOperatorId))];
-    if (operatorIds.length > 0) live.toOperators(operatorIds, LIVE.jobChanged, { id, version });
+    live.toOperators(operatorIds, LIVE.jobChanged, { id, version });
     live.toStaff(LIVE.jobChanged, { id, version });
     if (this.#rowChanged) live.toCustomer(id, LIVE.jobChanged, {});
   }

@@ -2,11 +2,13 @@ import { isDeepStrictEqual } from "node:util";
 
 import { pickupOf } from "@recovery/common/rules/job-steps";
 import { LIVE } from "@recovery/common/rules/live-events";
-import { isWithinOfferRadius, OFFER_RADIUS_MILES } from "@recovery/common/rules/offers";
+import { OFFER_RADIUS_MILES } from "@recovery/common/rules/offers";
 
 import { operatorsOnDutyWithin } from "../db/offers.mjs";
 import { offerView } from "../views/offer.mjs";
+import { inSpace, isInRange } from "./nearest-offers.mjs";
 import { homeOf } from "./offer-rules.mjs";
+import { isSamePlace } from "./pickups.mjs";
 import { textQuietOperators } from "./quiet-operators.mjs";
 
 // A degree of latitude is a little over 69 miles, so the box errs on the large side.
@@ -19,27 +21,30 @@ function boxAround({ lat, lng }) {
 }
 
 async function operatorsOffered(db, job) {
-  const pickup = pickupOf(job);
+  const pickup = inSpace(pickupOf(job));
   const nearby = await operatorsOnDutyWithin(db, boxAround(pickup), job.id);
-  return nearby.filter((operator) => isWithinOfferRadius(homeOf(operator), pickup));
+  return nearby.filter((operator) => isInRange(inSpace(homeOf(operator)), pickup));
 }
 
-async function tellOperators(context, job, event, payload) {
-  const operators = await operatorsOffered(context.db, job);
-  const ids = operators.map(({ id }) => id);
-  if (ids.length > 0) context.live.toOperators(ids, event, payload);
-  return operators;
+const idsOf = (operators) => operators.map(({ id }) => id);
+
+/** Closes the offer as it was for everyone who had it, apart from those who still do. */
+async function withdrawOffer({ db, live }, before, stillOffered = []) {
+  const keeping = new Set(idsOf(stillOffered));
+  const losing = idsOf(await operatorsOffered(db, before)).filter((id) => !keeping.has(id));
+  live.toOperators(losing, LIVE.offerClosed, { id: before.id });
 }
 
 /** Tells the operators in range that a job's offer has opened, changed or closed. */
 export async function announceOffer(context, before, job) {
-  if (job.status !== "open") {
-    await tellOperators(context, before, LIVE.offerClosed, { id: job.id });
-    return;
-  }
+  if (job.status !== "open") return withdrawOffer(context, before);
   const offer = offerView(job);
   const earlier = before?.status === "open" ? offerView(before) : null;
-  if (isDeepStrictEqual(earlier, offer)) return;
-  const operators = await tellOperators(context, job, LIVE.offerOpened, { offer });
+  const hasMoved = earlier && !isSamePlace(pickupOf(before), pickupOf(job));
+  if (!hasMoved && isDeepStrictEqual(earlier, offer)) return;
+
+  const operators = await operatorsOffered(context.db, job);
+  context.live.toOperators(idsOf(operators), LIVE.offerOpened, { offer });
+  if (hasMoved) await withdrawOffer(context, before, operators);
   if (earlier?.offerExpiresAt !== offer.offerExpiresAt) await textQuietOperators(context, { job, operators });
 }

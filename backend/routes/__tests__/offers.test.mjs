@@ -113,6 +113,27 @@ describeOnEachDatabase("Offers", (start) => {
     }
   });
 
+  it("moves an offer from the operators round its old pickup to those round its new one", async () => {
+    const service = await start();
+    const [cardiff, birmingham, leeds] = await Promise.all(
+      ["CF10 1EP", "B1 1AA", "LS1 4AP"].map((homePostcode) => service.addOperator({ homePostcode })),
+    );
+    const sockets = await Promise.all(
+      [cardiff, birmingham, leeds].map(({ token }) => service.openSocket({ token })),
+    );
+    const job = await service.addJob();
+    await bodyOf(service.staff.patch(`/dispatch/jobs/${job.id}`, pickupAt(homeOf(leeds))));
+
+    service.context.live.toEveryone(LIVE.supportChanged, {});
+    await Promise.all(sockets.map((socket) => socket.waitFor(LIVE.supportChanged)));
+    assert.deepEqual(
+      sockets.map(({ heard }) =>
+        heard.map(({ event }) => event).filter((event) => event.startsWith("offer.")),
+      ),
+      [[LIVE.offerOpened, LIVE.offerClosed], [LIVE.offerOpened, LIVE.offerOpened], [LIVE.offerOpened]],
+    );
+  });
+
   it("answers 304 until the operator's own list changes", async () => {
     const service = await start();
     const operator = await service.addOperator();
