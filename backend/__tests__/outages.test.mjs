@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { rm, writeFile } from "node:fs/promises";
 import { request } from "node:http";
 import { describe, it } from "node:test";
+import { setImmediate } from "node:timers/promises";
 
 import { LIVE } from "@recovery/common/rules/live-events";
 import { sql } from "kysely";
@@ -10,6 +11,8 @@ import { sql } from "kysely";
 import { bodyOf, caller, connectToService, jobBody, STAFF } from "../../e2e/support/service-client.mjs";
 import { startServiceProcess } from "../../e2e/support/service-process.mjs";
 import { photoFolder } from "../adapters/disk-store.mjs";
+import { lockJob } from "../db/jobs.mjs";
+import { inTransaction } from "../db/transaction.mjs";
 import {
   createPostgresDatabase,
   runOnPostgres,
@@ -112,6 +115,45 @@ describe("Outages", () => {
 
       await bodyOf(operator.post("/auth/logout"));
       await waitUntil(() => socket.disconnected);
+    },
+  );
+
+  it("carries a burst of events to another process, each once", { skip: withoutPostgres }, async (test) => {
+    const { first, second } = await startTwoOnPostgres(test);
+    const sockets = await Promise.all(
+      [first, second].map((service) => service.openSocket({ token: first.staff.token })),
+    );
+
+    const versions = Array.from({ length: 600 }, (unused, index) => index);
+    for (const version of versions) {
+      first.context.live.toStaff(LIVE.jobChanged, { version });
+      if (version % 50 === 0) await setImmediate();
+    }
+    for (const { heard } of sockets) {
+      await waitUntil(() => heard.length >= versions.length);
+      assert.deepEqual(
+        heard.map(({ payload }) => payload.version).sort((a, b) => a - b),
+        versions,
+      );
+    }
+  });
+
+  it(
+    "still lists offers while many writes wait for one locked row",
+    { skip: withoutPostgres },
+    async (test) => {
+      const { first, second } = await startTwoOnPostgres(test);
+      const [operator, job] = await Promise.all([first.addOperator(), first.addJob()]);
+
+      let waiting;
+      await inTransaction(second.context, async (trx) => {
+        await lockJob(trx, job.id);
+        waiting = Array.from({ length: 30 }, () =>
+          inTransaction(first.context, (own) => lockJob(own, job.id)),
+        );
+        assert.equal((await bodyOf(operator.get("/jobs/open"))).total, 1);
+      });
+      assert.equal((await Promise.all(waiting)).length, 30);
     },
   );
 

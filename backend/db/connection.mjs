@@ -2,8 +2,11 @@ import { CamelCasePlugin, Kysely, Migrator, PostgresAdapter } from "kysely";
 
 import { loadFolder } from "../load-folder.mjs";
 
+export const POSTGRES_CONNECTIONS = 12;
+
 async function dialectFor({ databaseUrl, dataDir }, log) {
-  if (databaseUrl) return (await import("./postgres.mjs")).postgresDialect(databaseUrl, log);
+  if (databaseUrl)
+    return (await import("./postgres.mjs")).postgresDialect(databaseUrl, { log, max: POSTGRES_CONNECTIONS });
   return (await import("./sqlite.mjs")).sqliteDialect(dataDir);
 }
 

@@ -1,3 +1,5 @@
+import { readTogether } from "./read-together.mjs";
+
 /** The caller holds the job's lock, which keeps the numbering free of races. */
 export async function appendEvents(trx, jobId, events) {
   if (events.length === 0) return;
@@ -15,15 +17,13 @@ export async function appendEvents(trx, jobId, events) {
   await trx.insertInto("jobEvents").values(rows).execute();
 }
 
+const eventsOfJob = readTogether("jobId", (db) =>
+  db.selectFrom("jobEvents").selectAll().orderBy("at").orderBy("id"),
+);
+
 /** A job's events, oldest first; with `assignmentId`, only those of that assignment. */
 export async function eventsOf(db, { jobId, assignmentId }) {
-  const rows = await db
-    .selectFrom("jobEvents")
-    .selectAll()
-    .where("jobId", "=", jobId)
-    .$if(Boolean(assignmentId), (query) => query.where("assignmentId", "=", assignmentId))
-    .orderBy("at")
-    .orderBy("id")
-    .execute();
-  return rows.map((row) => ({ ...row, detail: JSON.parse(row.detail) }));
+  return (await eventsOfJob(db, jobId))
+    .filter((event) => !assignmentId || event.assignmentId === assignmentId)
+    .map((event) => ({ ...event, detail: JSON.parse(event.detail) }));
 }

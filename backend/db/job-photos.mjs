@@ -1,3 +1,5 @@
+import { readTogether } from "./read-together.mjs";
+
 export function findPhoto(db, id) {
   return db.selectFrom("jobPhotos").selectAll().where("id", "=", id).executeTakeFirst();
 }
@@ -16,16 +18,19 @@ export function setPhotoMedia(trx, id, mediaUrl) {
   return trx.updateTable("jobPhotos").set({ mediaUrl }).where("id", "=", id).execute();
 }
 
-/** A job's photos, oldest first; with `assignmentId`, only those of that assignment. */
-export function photosOf(db, { jobId, assignmentId }) {
-  return db
+const photosOfJob = readTogether("jobId", (db) =>
+  db
     .selectFrom("jobPhotos")
     .innerJoin("operators", "operators.id", "jobPhotos.operatorId")
     .selectAll("jobPhotos")
     .select("operators.name as operatorName")
-    .where("jobId", "=", jobId)
-    .$if(Boolean(assignmentId), (query) => query.where("assignmentId", "=", assignmentId))
     .orderBy("takenAt")
-    .orderBy("jobPhotos.id")
-    .execute();
+    .orderBy("jobPhotos.id"),
+);
+
+/** A job's photos, oldest first; with `assignmentId`, only those of that assignment. */
+export async function photosOf(db, { jobId, assignmentId }) {
+  return (await photosOfJob(db, jobId)).filter(
+    (photo) => !assignmentId || photo.assignmentId === assignmentId,
+  );
 }

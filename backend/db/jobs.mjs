@@ -1,4 +1,5 @@
 // Locks are always taken in one order: the operator, then the job, then the offer counter.
+import { readTogether } from "./read-together.mjs";
 
 export function findJob(db, id) {
   return db.selectFrom("jobs").selectAll().where("id", "=", id).executeTakeFirst();
@@ -12,8 +13,10 @@ export function activeJobs(db) {
   return db.selectFrom("jobs").where("jobs.assignmentId", "is not", null);
 }
 
-export function findActiveJob(db, operatorId) {
-  return activeJobs(db).selectAll().where("assignedOperatorId", "=", operatorId).executeTakeFirst();
+const activeJobsOf = readTogether("assignedOperatorId", (db) => activeJobs(db).selectAll());
+
+export async function findActiveJob(db, operatorId) {
+  return (await activeJobsOf(db, operatorId))[0];
 }
 
 /** Answers nothing when the reference is already taken. */

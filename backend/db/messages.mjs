@@ -1,3 +1,5 @@
+import { readTogether } from "./read-together.mjs";
+
 const ATTEMPTS_BEFORE_ATTENTION = 6;
 
 const waitingIn = (query, lane) => query.where("lane", "=", lane).where("status", "=", "waiting");
@@ -21,10 +23,8 @@ export function findMessage(db, id) {
   return db.selectFrom("messages").selectAll().where("id", "=", id).executeTakeFirst();
 }
 
-/** The customer's texts, oldest first. */
-export function messagesOfJob(db, jobId) {
-  return inOrder(db.selectFrom("messages").selectAll().where("lane", "=", jobId)).execute();
-}
+/** `(db, jobId)`: the customer's texts, oldest first. */
+export const messagesOfJob = readTogether("lane", (db) => inOrder(db.selectFrom("messages").selectAll()));
 
 /** Lanes whose first waiting text may be tried now, longest due first. */
 export async function dueLanes(db, { now, limit }) {

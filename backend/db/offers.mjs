@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 import { precompiled } from "./precompiled.mjs";
 
 const OFFER_COLUMNS = [
@@ -22,12 +24,6 @@ const OFFER_COLUMNS = [
   "earningsPence",
   "offerExpiresAt",
 ].map((column) => `jobs.${column}`);
-
-const offerCounter = precompiled((db) => db.selectFrom("offerCounter").select("revision"));
-
-export async function readOfferRevision(db) {
-  return (await offerCounter(db))[0].revision;
-}
 
 /** The counter stays locked until the commit, so revisions become visible in order. */
 export async function raiseOfferRevision(trx) {
@@ -69,22 +65,25 @@ export function lapsedOffers(db, { now, limit }) {
     .execute();
 }
 
-/** Online, approved operators whose home lies in a box, and who have not had the job before. */
-export function operatorsOnDutyWithin(db, { south, north, west, east }, jobId) {
-  return db
+const onDutyInBox = precompiled((db) =>
+  db
     .selectFrom("operators")
     .select(["id", "homeLat", "homeLng"])
-    .where("online", "=", 1)
-    .where("status", "=", "approved")
-    .where((eb) => eb.between("homeLat", south, north).and(eb.between("homeLng", west, east)))
+    .where("online", "=", sql.lit(1))
+    .where("status", "=", sql.lit("approved"))
+    .where((eb) => eb.between("homeLat", 0, 0).and(eb.between("homeLng", 0, 0)))
     .where(
       "id",
       "not in",
       db
         .selectFrom("assignments")
         .select("operatorId")
-        .where("jobId", "=", jobId)
+        .where("jobId", "=", "")
         .where("endedAt", "is not", null),
-    )
-    .execute();
+    ),
+);
+
+/** Online, approved operators whose home lies in a box, and who have not had the job before. */
+export function operatorsOnDutyWithin(db, { south, north, west, east }, jobId) {
+  return onDutyInBox(db, south, north, west, east, jobId);
 }

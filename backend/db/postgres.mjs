@@ -28,6 +28,6 @@ export function openPool(databaseUrl, { log, max }) {
   return pool;
 }
 
-export function postgresDialect(databaseUrl, log) {
-  return new PostgresDialect({ pool: openPool(databaseUrl, { log, max: 10 }) });
+export function postgresDialect(databaseUrl, poolOptions) {
+  return new PostgresDialect({ pool: openPool(databaseUrl, poolOptions) });
 }

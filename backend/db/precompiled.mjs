@@ -5,7 +5,9 @@
 export function precompiled(build) {
   const compiledFor = new WeakMap();
   return async (db, ...parameters) => {
-    if (!compiledFor.has(db)) compiledFor.set(db, build(db).compile());
-    return (await db.executeQuery({ ...compiledFor.get(db), parameters })).rows;
+    // A database's transactions share its adapter.
+    const { adapter } = db.getExecutor();
+    if (!compiledFor.has(adapter)) compiledFor.set(adapter, build(db).compile());
+    return (await db.executeQuery({ ...compiledFor.get(adapter), parameters })).rows;
   };
 }

@@ -1,14 +1,15 @@
-import { precompiled } from "./precompiled.mjs";
+import { readTogether } from "./read-together.mjs";
 
-// The guard runs this on every request.
-const operatorsWithSession = precompiled((db) =>
+// The guard runs this on every request. Most are polls for offers, so the offer counter comes along.
+const operatorsWithSession = readTogether("tokenHash", (db) =>
   db
     .selectFrom("sessions")
     .innerJoin("operators", "operators.id", "sessions.operatorId")
     .selectAll("operators")
-    .where("tokenHash", "=", ""),
+    .select(["tokenHash", db.selectFrom("offerCounter").select("revision").as("offerRevision")]),
 );
 
+/** The operator's row, with `offerRevision`. */
 export async function findSessionOperator(db, tokenHash) {
   return (await operatorsWithSession(db, tokenHash))[0];
 }

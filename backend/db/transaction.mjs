@@ -1,4 +1,3 @@
-import { isPostgres } from "./connection.mjs";
 import { isDeadlock } from "./failures.mjs";
 import { inWriteTurn } from "./write-turns.mjs";
 
@@ -23,9 +22,7 @@ async function commit(db, work) {
  */
 export async function inTransaction(context, work) {
   const { db } = context;
-  const { result, effects } = await (isPostgres(db)
-    ? commit(db, work)
-    : inWriteTurn(db, () => commit(db, work)));
+  const { result, effects } = await inWriteTurn(db, () => commit(db, work));
   for (const effect of effects) {
     try {
       await effect();

@@ -1,22 +1,31 @@
+// Transactions wait their turn here, so that a burst of them never holds up the reads.
 import { setImmediate as nextTurn } from "node:timers/promises";
 
-import { inTurn } from "../in-turn.mjs";
+import fastq from "fastq";
 
+import { isPostgres, POSTGRES_CONNECTIONS } from "./connection.mjs";
+
+const CONNECTIONS_KEPT_FOR_READS = 4;
 const WRITING_PER_TURN_MILLIS = 4;
 
-const loopTurns = new WeakMap();
+const lines = new WeakMap();
 
-/**
- * SQLite commits on the main thread, so a burst of writes run back to back would hold up every read.
- * Writes wait in line instead, and let the event loop turn once they have had it for a few milliseconds.
- */
-export function inWriteTurn(db, write) {
-  return inTurn(db, async () => {
-    const current = loopTurns.get(db);
-    if (current && performance.now() - current.startedAt > WRITING_PER_TURN_MILLIS) await current.over;
-    if (!loopTurns.has(db)) {
-      loopTurns.set(db, { startedAt: performance.now(), over: nextTurn().then(() => loopTurns.delete(db)) });
-    }
+/** A transaction that waits for a locked row keeps its connection, so a burst could take them all. */
+function postgresLine() {
+  return fastq.promise((write) => write(), POSTGRES_CONNECTIONS - CONNECTIONS_KEPT_FOR_READS);
+}
+
+/** SQLite commits on the main thread, so writes let the event loop turn once they have had it for a while. */
+function sqliteLine() {
+  let turn = null;
+  return fastq.promise(async (write) => {
+    if (turn && performance.now() - turn.startedAt > WRITING_PER_TURN_MILLIS) await turn.over;
+    turn ??= { startedAt: performance.now(), over: nextTurn().then(() => (turn = null)) };
     return write();
-  });
+  }, 1);
+}
+
+export function inWriteTurn(db, write) {
+  if (!lines.has(db)) lines.set(db, isPostgres(db) ? postgresLine() : sqliteLine());
+  return lines.get(db).push(write);
 }

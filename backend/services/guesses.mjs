@@ -1,7 +1,17 @@
 import { inTransaction } from "../db/transaction.mjs";
-import { inTurn } from "../in-turn.mjs";
 import { guessLimits } from "./account-limits.mjs";
 import { countAttempts, refundAttempts } from "./rate-limits.mjs";
+
+const lastInLine = new Map();
+
+/** Runs `work` once all earlier work under the same key has settled. */
+function inTurn(key, work) {
+  const turn = (lastInLine.get(key) ?? Promise.resolve()).then(work, work);
+  const leave = () => lastInLine.get(key) === turn && lastInLine.delete(key);
+  lastInLine.set(key, turn);
+  turn.then(leave, leave);
+  return turn;
+}
 
 /**
  * Tries a password or a code. `check()` throws for a wrong one; what it answers goes to

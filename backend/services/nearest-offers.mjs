@@ -9,6 +9,10 @@ const DOUBTFUL_MILES = 0.1;
 const SORT_STEPS_PER_MILE = 1000;
 const FURTHEST_BAND = 255;
 
+// Reused by every poll, since making a typed array costs more than filling it.
+const counts = new Uint32Array(FURTHEST_BAND + 1);
+let keys = new Float64Array();
+
 export function inSpace({ lat, lng }) {
   const [north, east] = [(lat * Math.PI) / 180, (lng * Math.PI) / 180];
   const fromAxis = EARTH_RADIUS_MILES * Math.cos(north);
@@ -33,7 +37,7 @@ export function isInRange(home, pickup) {
 
 /** A distance within which enough offers lie to fill the list, found by counting them in one-mile bands. */
 function reachOfList(chords) {
-  const counts = new Uint32Array(FURTHEST_BAND + 1);
+  counts.fill(0);
   for (const miles of chords) counts[Math.min(FURTHEST_BAND, Math.floor(miles))] += 1;
   for (let band = 0, found = 0; band < FURTHEST_BAND; band += 1) {
     found += counts[band];
@@ -48,12 +52,13 @@ export function nearestOffers(offers, position) {
   const chords = offers.map((offer) => chordMiles(from, offer.approximatePickup));
   const reach = reachOfList(chords);
   // Each key packs a distance above an index, since a typed array sorts far faster than objects.
-  const keys = [];
+  if (keys.length < offers.length) keys = new Float64Array(2 * offers.length);
+  let found = 0;
   chords.forEach((miles, index) => {
-    if (miles < reach) keys.push(Math.floor(miles * SORT_STEPS_PER_MILE) * offers.length + index);
+    if (miles < reach) keys[found++] = Math.floor(miles * SORT_STEPS_PER_MILE) * offers.length + index;
   });
   const nearest = [];
-  for (const key of new Float64Array(keys).sort().subarray(0, OFFERS_LISTED)) {
+  for (const key of keys.subarray(0, found).sort().subarray(0, OFFERS_LISTED)) {
     const index = key % offers.length;
     nearest.push({ offer: offers[index], miles: roundMiles(arcMiles(chords[index])) });
   }

@@ -4,7 +4,7 @@ import { hash } from "node:crypto";
 
 import { pickupOf } from "@recovery/common/rules/job-steps";
 
-import { offersSince, readOfferRevision } from "../db/offers.mjs";
+import { offersSince } from "../db/offers.mjs";
 import { approximatePickupOf, offerJsonStart } from "../views/offer.mjs";
 import { inSpace } from "./nearest-offers.mjs";
 
@@ -33,11 +33,10 @@ async function catchUp(db, board, revision) {
   board.revision = revision;
 }
 
-/** Every job whose status is open, as of this call. */
-export async function currentOffers({ db }) {
+/** Every job whose status is open, as of a revision of the offer counter or later. */
+export async function offersAsOf({ db }, revision) {
   if (!boards.has(db)) boards.set(db, { revision: null, offers: [], loading: null });
   const board = boards.get(db);
-  const revision = await readOfferRevision(db);
   while (board.revision === null || board.revision < revision) {
     board.loading ??= catchUp(db, board, revision).finally(() => (board.loading = null));
     await board.loading;

@@ -1,22 +1,29 @@
 import { hash } from "node:crypto";
 
+import { OFFERS_LISTED } from "@recovery/common/rules/offers";
+
 import { offerListJson } from "../views/offer.mjs";
 import { inSpace, isInRange, nearestOffers } from "./nearest-offers.mjs";
-import { currentOffers } from "./offer-board.mjs";
+import { offersAsOf } from "./offer-board.mjs";
 import { homeOf, whereaboutsOf } from "./offer-rules.mjs";
 
+// Reused by every poll.
+const summary = new Float64Array(2 * OFFERS_LISTED);
+
 function etagOf({ nearest, total }) {
-  const summary = new Float64Array(2 * nearest.length);
   nearest.forEach(({ offer, miles }, index) => {
     summary[2 * index] = offer.fingerprint;
     summary[2 * index + 1] = miles;
   });
-  return `"${total}-${hash("sha1", summary, "base64url")}"`;
+  return `"${total}-${hash("sha1", summary.subarray(0, 2 * nearest.length), "base64url")}"`;
 }
 
-/** The operator's offers as `{ etag, json() }`, so that an unchanged list is never put together. */
+/**
+ * The operator's offers as `{ etag, json() }`, so that an unchanged list is never put together.
+ * `operator` is as their session gave it, with `offerRevision`.
+ */
 export async function listOffers(context, { operator, position }) {
-  const open = operator.online ? await currentOffers(context) : [];
+  const open = operator.online ? await offersAsOf(context, operator.offerRevision) : [];
   const home = inSpace(homeOf(operator));
   const now = context.now();
   const offered = open.filter(

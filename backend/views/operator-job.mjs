@@ -8,19 +8,21 @@ import { pick, pickFlags } from "./pick.mjs";
 
 const STEP_TIMES = Object.values(STEP_TIME_FIELDS);
 const VEHICLE = ["make", "model", "registration", "colour", "condition"];
+const FACTS = [
+  ...["id", "reference", "type", "status", "version", ...VEHICLE, "passengers", "notes"],
+  ...["pickupLat", "pickupLng", "pickupAddress", "pickupDetail"],
+  ...["destLat", "destLng", "destAddress", "destTown", "destPhone", "tripMiles"],
+  ...["earningsPence", "customerName", "customerPhone", ...STEP_TIMES],
+];
+const FLAGS = ["keysPresent", "fuelLeak", "pickupDetailStale", "liveLane", "tripStraightLine"];
 
-/** What the assigned operator and dispatch both see. */
+/** What the assigned operator and dispatch both see. Every truck polls it, and spreading this many is slow. */
 export function jobFacts(job, now) {
-  return {
-    ...pick(job, ["id", "reference", "type", "status", "version", ...VEHICLE, "passengers", "notes"]),
-    ...pick(job, ["pickupLat", "pickupLng", "pickupAddress", "pickupDetail"]),
-    ...pick(job, ["destLat", "destLng", "destAddress", "destTown", "destPhone", "tripMiles"]),
-    ...pick(job, ["earningsPence", "customerName", "customerPhone", ...STEP_TIMES]),
-    ...pickFlags(job, ["keysPresent", "fuelLeak", "pickupDetailStale", "liveLane", "tripStraightLine"]),
+  return Object.assign(pick(job, FACTS), pickFlags(job, FLAGS), {
     previousPickup: JSON.parse(job.previousPickup),
     customerPhoneTextable: describePhoneNumber(job.customerPhone).textable,
     codeLockedUntil: job.codeLockedUntil > now ? job.codeLockedUntil : null,
-  };
+  });
 }
 
 export function wholeJobView(job, { photos, events, messages, now }) {
@@ -28,12 +30,11 @@ export function wholeJobView(job, { photos, events, messages, now }) {
   const ownMessages = messages.filter(
     ({ kind, createdAt }) => kind === "booking" || createdAt >= job.acceptedAt,
   );
-  return {
-    ...jobFacts(job, now),
+  return Object.assign(jobFacts(job, now), {
     photos: photos.map((photo) => photoView(photo, { withPlace: true })),
     timeline: operatorTimelineView(events, { active: true }),
     messages: ownMessages.map(operatorMessageView),
-  };
+  });
 }
 
 /** An ended assignment, with nothing that names or places the customer. */
