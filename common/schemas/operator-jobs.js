@@ -30,7 +30,7 @@ export const tapTime = { at: optional(instant) };
 // A stray fix must never cost the operator the photo or report that it came with, so any place passes.
 export const tapPosition = { lat: optional(latitude), lng: optional(longitude) };
 
-export const handoverCode = typedField((typed) => {
+const handoverCode = typedField((typed) => {
   const value = tidyTyped(typed).replace(/[ -]/g, "");
   const isCode = /^\d+$/.test(value) && value.length === HANDOVER_CODE.length;
   return isCode ? { value } : { error: `The handover code has ${HANDOVER_CODE.length} digits.` };

@@ -5,7 +5,7 @@ export function holds(...arbitrariesAndCheck) {
   fc.assert(fc.property(...arbitrariesAndCheck), { seed: 2027, numRuns: 300 });
 }
 
-export function between(min, max) {
+function between(min, max) {
   return fc.integer({ min: min * 1e6, max: max * 1e6 }).map((millionths) => millionths / 1e6);
 }
 
