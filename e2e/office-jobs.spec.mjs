@@ -67,8 +67,8 @@ test("an expired job stands out, and is offered again at higher pay", async ({
     .getByRole("link", { name: /Expired offer/ })
     .click();
   await button(page, "Offer again").click();
-  await answerDialog(page, { "Operator's pay": "95", "Expires in": "20" }, "Offer it");
-  await expect(tableRow(page, job.reference)).toContainText(/Expires in (19|20):.*£95.00/);
+  await answerDialog(page, { "Operator's pay": "95", "Expires in": "2 hours" }, "Offer it");
+  await expect(tableRow(page, job.reference)).toContainText(/Expires in (1:5\d|2:00):.*£95.00/);
   await expect(region(page, "Needs attention")).toContainText("All clear");
 
   await button(page, "Raise the pay").click();

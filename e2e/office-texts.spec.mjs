@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from "@recovery/common/rules/time-spans";
 
 import { startTestGateway } from "../backend/__tests__/support/test-gateway.mjs";
-import { button, expect, region, test } from "./support/office.mjs";
+import { button, expect, modal, region, test } from "./support/office.mjs";
 
 test("with no gateway, texts show as not sent and the tracking link can be copied", async ({
   openDesk,
@@ -14,6 +14,9 @@ test("with no gateway, texts show as not sent and the tracking link can be copie
 
   await button(page, "Copy tracking link").click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(job.trackingUrl);
+
+  await button(page, "Cancel job").click();
+  await expect(modal(page)).toContainText("The customer gets no text, so ring them.");
 });
 
 test("for a landline, dispatch is told to read out the code", async ({ openDesk, service }) => {
@@ -24,6 +27,9 @@ test("for a landline, dispatch is told to read out the code", async ({ openDesk,
   );
   await page.getByText('Automatic text "Booking"').click();
   await expect(button(page, "Send again")).toHaveCount(0);
+
+  await button(page, "Cancel job").click();
+  await expect(modal(page)).toContainText("The customer gets no text, so ring them.");
 });
 
 const withGateway = test.extend({
@@ -50,6 +56,9 @@ withGateway(
     server.advanceClock(MINUTE);
     await expect(region(page, "Timeline")).toContainText('"Booking" sent');
     await expect(region(page, "Customer")).not.toContainText("has not been texted");
+
+    await button(page, "Cancel job").click();
+    await expect(modal(page)).toContainText("The customer will be told.");
   },
 );
 

@@ -4,6 +4,7 @@ import { tidyTyped } from "@recovery/common/rules/typed-text";
 import { checkForm } from "@recovery/common/schemas/fields";
 
 const MAX_EXPIRY_MINUTES = 7 * 24 * 60;
+const EXPIRY = /^(\d+) ?(?:(h|hrs?|hours?)|m|mins?|minutes?)?$/i;
 
 /** Runs `readers` over what was typed, then the schema that the server uses. A reader's error wins. */
 export function checkTyped(schema, values, readers) {
@@ -29,12 +30,13 @@ export const readMiles = unlessEmpty((typed) => {
   return figure ? { value: Number(figure) } : { error: "Enter the miles in figures, such as 12.5." };
 });
 
-/** Minutes from now, into the instant at which the offer expires. */
+/** Minutes from now, or hours if it says so, into the instant at which the offer expires. */
 export function expiryReader(now) {
   return unlessEmpty((typed) => {
-    const minutes = Number(/^(\d+) ?(m|mins?|minutes?)?$/i.exec(tidyTyped(typed))?.[1]);
+    const [, figure, inHours] = EXPIRY.exec(tidyTyped(typed)) ?? [];
+    const minutes = Number(figure) * (inHours ? 60 : 1);
     return minutes >= 1 && minutes <= MAX_EXPIRY_MINUTES
       ? { value: new Date(now + minutes * MINUTE).toISOString() }
-      : { error: "Enter whole minutes, from 1 up to a week's worth." };
+      : { error: "Enter whole minutes or hours, such as 45 or 2 hours, up to a week." };
   });
 }

@@ -22,12 +22,20 @@ const loadedCancellationSchema = cancellationSchema.extend({
   dropOff: line(200, "Say where the operator should leave the vehicle."),
 });
 
+function whoIsTold({ customerPhoneTextable, messages, operator }) {
+  const hasNoGateway = messages.at(-1)?.reason === "noGateway";
+  if (customerPhoneTextable && !hasNoGateway) {
+    return `The customer${operator ? ` and ${operator.name}` : ""} will be told.`;
+  }
+  return `${operator ? `${operator.name} will be told. ` : ""}The customer gets no text, so ring them.`;
+}
+
 export function CancelDialog({ job, onClose }) {
   const isLoaded = job.status === "loaded";
   return (
     <FormDialog
       title={`Cancel job ${job.reference}`}
-      lead={`The customer${job.operator ? ` and ${job.operator.name}` : ""} will be told. This can't be undone.`}
+      lead={`${whoIsTold(job)} This can't be undone.`}
       submitLabel="Cancel the job"
       variant="danger"
       done={`Job ${job.reference} cancelled`}
