@@ -1,8 +1,7 @@
-import AxeBuilder from "@axe-core/playwright";
 import { pickupOf } from "@recovery/common/rules/job-steps";
 
-import { DESKTOP, SMALL_PHONE } from "./support/browser.mjs";
 import { box, button, expect, jobDrawer, modal, test, trackingPath } from "./support/office.mjs";
+import { checkPage, SCREENS } from "./support/page-checks.mjs";
 import { SAMPLE_SUPPORT } from "./support/sample-rota.mjs";
 import { bodyOf, CARDIFF, milesNorthOf, runJobTo } from "./support/service-client.mjs";
 
@@ -30,6 +29,7 @@ async function fillTheDesk(service) {
     [`/jobs?job=${quoteJob.id}`]: "Keep the pickup",
     [`/jobs/${job.id}/edit`]: "Save changes",
     [`/jobs/${job.id}/record`]: "Taken by",
+    [`/operators?operator=${operator.id}`]: "Open their job",
     "/quotes": "£150.00",
     "/reports": "Low bridge",
     "/operators": "Documents to check",
@@ -40,69 +40,64 @@ async function fillTheDesk(service) {
   };
 }
 
-/** The panes that scroll sideways, which none should. */
-function overflowingPanes(page) {
-  return page
-    .locator("html, main, main > *, #screen, [role=dialog], dialog, .table-frame")
-    .evaluateAll((panes) =>
-      panes.filter((pane) => pane.scrollWidth > pane.clientWidth + 1).map((pane) => pane.className),
-    );
-}
-
-async function checkPage(page, where) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
-  expect
-    .soft(
-      serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-      where,
-    )
-    .toEqual([]);
-  expect.soft(await overflowingPanes(page), where).toEqual([]);
-}
-
 async function visit(page, address, text) {
   await page.goto(new URL(`/office${address}`, page.url()).href);
   await expect(page.getByText(text).first()).toBeVisible();
 }
 
-for (const [size, viewport] of Object.entries({ desktop: DESKTOP, phone: SMALL_PHONE })) {
-  test(`every screen fits a ${size}, and axe-core finds nothing serious`, async ({ openDesk, service }) => {
+/** Opens each dialog that the screen offers, once to a name. */
+async function checkDialogs(page, seen) {
+  const openers = page.locator("[aria-haspopup=dialog]:visible");
+  for (const name of await openers.allTextContents()) {
+    if (seen.has(name)) continue;
+    seen.add(name);
+    await openers.filter({ hasText: name }).first().click();
+    await expect(modal(page).getByRole("status", { name: "Loading" })).toHaveCount(0);
+    await checkPage(page, `the dialog for ${name}`);
+    await button(page, "Go back").click();
+  }
+}
+
+for (const [screen, options] of Object.entries(SCREENS)) {
+  test(`every screen, drawer and dialog works on ${screen}, and passes axe-core`, async ({
+    openDesk,
+    service,
+  }) => {
     test.slow();
     const addresses = await fillTheDesk(service);
-    const page = await openDesk("/", { viewport });
+    const page = await openDesk("/", options);
+    await expect(page.locator("body")).toHaveCSS("font-size", `${15 * (options.textScale ?? 1)}px`);
+    const dialogs = new Set();
     for (const [address, text] of Object.entries(addresses)) {
       await visit(page, address, text);
       await checkPage(page, address);
+      await checkDialogs(page, dialogs);
     }
+    expect([...dialogs]).toEqual(
+      expect.arrayContaining(["Close", "Reassign", "Cancel job", "Reject", "Resolve"]),
+    );
 
     await visit(page, "/jobs/new", "Create job");
     await button(page, "Create job").click();
     await checkPage(page, "a new job with errors");
 
-    await visit(page, "/jobs", "Expires in");
-    await page.getByRole("table").getByRole("link").first().click();
-    await button(page, "Assign").click();
-    await expect(modal(page).getByRole("radio")).toBeVisible();
-    await checkPage(page, "a dialog");
-
-    await button(page, "Go back").click();
     await button(page, "Sign out").click();
     await expect(box(page, "Email")).toBeVisible();
     await checkPage(page, "sign-in");
   });
 }
 
-test("every screen fits with text at 200%", async ({ openDesk, service }) => {
-  const addresses = await fillTheDesk(service);
-  const page = await openDesk();
-  const browser = await page.context().newCDPSession(page);
-  await browser.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
-  for (const [address, text] of Object.entries(addresses)) {
-    await visit(page, address, text);
-    await expect(page.locator("body")).toHaveCSS("font-size", "30px");
-    expect.soft(await overflowingPanes(page), address).toEqual([]);
-  }
+test("zoomed in, the whole page scrolls, and somebody on the line stays in sight", async ({
+  openDesk,
+  service,
+}) => {
+  const operator = await service.addOperator();
+  const page = await openDesk("/jobs/new", SCREENS["a desktop zoomed to 200%"]);
+  await box(page, "Operator's pay").click();
+  await expect(page.getByRole("banner")).not.toBeInViewport();
+
+  await bodyOf(operator.post("/support/calls", { kind: "call" }));
+  await expect(button(page, "Claim")).toBeInViewport();
 });
 
 test("the keyboard opens and closes a drawer and a dialog, and gets its place back", async ({

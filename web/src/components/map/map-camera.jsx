@@ -36,9 +36,11 @@ export function MapCamera({ points, centre, closestZoom, isPlacing }) {
     // A pin set by hand is already in view; one that was pasted may not be.
     const isLost = isPlacing && !map.getBounds().contains(bounds);
     if (!isFollowing && !isLost) return;
+    // A low map keeps half its height for the points, or they would run together.
+    const most = map.getSize().y / 4;
     map.fitBounds(bounds, {
-      paddingTopLeft: [PADDING.left, PADDING.top],
-      paddingBottomRight: [PADDING.right, PADDING.bottom],
+      paddingTopLeft: [PADDING.left, Math.min(PADDING.top, most)],
+      paddingBottomRight: [PADDING.right, Math.min(PADDING.bottom, most)],
       maxZoom: closestZoom,
       animate: false,
     });

@@ -20,6 +20,8 @@
 
 .press svg {
   flex: none;
+  width: 1.125rem;
+  height: 1.125rem;
 }
 
 .press:hover {

@@ -6,7 +6,7 @@ export function Button({ variant = "secondary", icon: Icon, busy = false, disabl
   const buttonProps = rest.href ? {} : { type: "button", disabled: disabled || busy, "aria-busy": busy };
   return (
     <Element className="press" data-variant={variant} {...buttonProps} {...rest}>
-      {busy ? <span className="press-spinner" /> : Icon && <Icon size={18} aria-hidden />}
+      {busy ? <span className="press-spinner" /> : Icon && <Icon aria-hidden />}
       {children}
     </Element>
   );

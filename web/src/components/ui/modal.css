@@ -17,6 +17,14 @@
   background: var(--colour-scrim);
 }
 
+.modal-head h2 {
+  min-width: 0;
+}
+
+.modal-head > .press {
+  flex: none;
+}
+
 .modal-head {
   display: flex;
   align-items: center;

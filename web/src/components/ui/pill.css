@@ -11,3 +11,10 @@
   font-weight: 700;
   white-space: nowrap;
 }
+
+@media (width < 20rem) {
+  .pill {
+    border-radius: var(--radius-md);
+    white-space: normal;
+  }
+}

@@ -63,6 +63,7 @@
 
 .two-lines {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 2px;
   max-width: 26rem;
 }
@@ -108,11 +109,28 @@
     padding: 0;
   }
 
+  .table-frame td:last-child:nth-child(odd of :not([data-minor])) {
+    grid-column: 1 / -1;
+  }
+
+  .table-frame td[data-end] {
+    text-align: left;
+  }
+}
+
+@container (16rem <= width < 30rem) {
   .table-frame td:nth-child(even of :not([data-minor])) {
     text-align: right;
   }
 
   .table-frame td:nth-child(even of :not([data-minor])) .two-lines {
     justify-items: end;
+  }
+}
+
+/* A phone with large text has room for one column. */
+@container (width < 16rem) {
+  .table-frame tbody tr {
+    grid-template-columns: minmax(0, 1fr);
   }
 }

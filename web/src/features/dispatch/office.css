@@ -82,4 +82,10 @@
   .filters .choices label {
     padding-inline: var(--space-xs);
   }
+
+  /* Too many for one row make two even ones. */
+  .filters .choices:has(> :nth-child(5)) label {
+    flex-basis: 30%;
+    min-width: fit-content;
+  }
 }

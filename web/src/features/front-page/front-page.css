@@ -1,5 +1,6 @@
 .front {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: var(--space-lg);
   max-width: 1000px;
   margin-inline: auto;
@@ -15,7 +16,7 @@
 .front-views,
 .front-sign-ins dl {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 260px), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 16rem), 1fr));
   gap: var(--space-sm);
 }
 

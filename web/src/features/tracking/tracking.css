@@ -122,11 +122,12 @@
 
 /* It takes what is left of the first screen, so that the truck is seen without scrolling. */
 .tracking-map {
-  --taken: 20.5rem;
+  --cards: 22rem;
+  --warning: 0rem;
 
   display: flex;
   flex-direction: column;
-  min-height: clamp(14rem, 100svh - var(--taken), 27rem);
+  min-height: clamp(14rem, 100svh - var(--cards) - var(--warning), 27rem);
   overflow: hidden;
   border: 1px solid var(--colour-edge-strong);
   border-radius: var(--radius-md);
@@ -134,7 +135,7 @@
 }
 
 .tracking:has(.tracking-emergency) .tracking-map {
-  --taken: 26rem;
+  --warning: 6rem;
 }
 
 .tracking-map .job-map {
@@ -202,7 +203,7 @@
   }
 
   .tracking-map {
-    --taken: 18.5rem;
+    --cards: 18.5rem;
   }
 }
 

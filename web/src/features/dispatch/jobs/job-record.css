@@ -15,6 +15,7 @@
   background: Canvas;
   color: CanvasText;
   color-scheme: light;
+  overflow-wrap: anywhere;
 }
 
 .job-record .facts {
@@ -45,7 +46,7 @@
 }
 
 .job-record-timeline time {
-  flex: 0 0 12rem;
+  flex: 0 1 12rem;
   color: var(--colour-text-muted);
   font-variant-numeric: tabular-nums;
 }

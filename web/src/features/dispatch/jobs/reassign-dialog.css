@@ -36,3 +36,14 @@
   margin: 0;
   accent-color: var(--colour-cyan);
 }
+
+@media (width < 20rem) {
+  .operator-picker label {
+    grid-template-columns: auto minmax(0, 1fr);
+  }
+
+  .operator-picker .pill {
+    grid-column: 2;
+    justify-self: start;
+  }
+}

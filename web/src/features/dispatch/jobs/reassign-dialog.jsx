@@ -75,7 +75,13 @@ function OperatorPicker({ job, name, value, error, onChange }) {
       <SearchBox label="Find an operator" placeholder="Name, plate or mobile" value={q} onSearch={search} />
       <Loaded query={query}>
         {({ nextCursor }) => (
-          <div className="operator-picker" role="radiogroup" aria-label="Operator">
+          <div
+            className="operator-picker"
+            role="radiogroup"
+            aria-label="Operator"
+            // With nobody free, it holds nothing that the keyboard could scroll it by.
+            tabIndex={operators.every(({ activeJobId }) => activeJobId) ? 0 : undefined}
+          >
             {operators.map((operator) => (
               <label key={operator.id}>
                 <input

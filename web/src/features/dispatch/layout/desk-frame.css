@@ -81,6 +81,7 @@
 }
 
 .toaster .notice {
+  flex-wrap: nowrap;
   padding-block: var(--space-xxs);
 }
 
@@ -101,5 +102,24 @@
 
   .desk-screen {
     --gutter: var(--space-md);
+  }
+}
+
+/* Zoomed in, or with large text, a fixed frame would leave no room to work in, so the whole page scrolls. */
+@media screen and (width < 50rem) and (height < 36rem) {
+  .desk {
+    height: auto;
+    min-height: 100dvh;
+  }
+
+  /* Somebody on the line stays in sight, and what takes the focus keeps clear of their card. */
+  .desk .calls-strip:has([data-live="true"]) {
+    position: sticky;
+    top: 0;
+    z-index: 3;
+  }
+
+  html:has(.call-card[data-live="true"]) {
+    scroll-padding-top: 50dvh;
   }
 }

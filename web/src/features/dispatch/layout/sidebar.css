@@ -1,6 +1,7 @@
 .desk-nav {
+  position: relative;
   display: grid;
-  grid-template: auto 1fr auto / minmax(0, 1fr);
+  grid-template: auto auto 1fr auto / minmax(0, 1fr);
   gap: var(--space-lg);
   padding: var(--space-lg) var(--space-sm) var(--space-sm);
   overflow-y: auto;
@@ -33,6 +34,12 @@
   white-space: nowrap;
 }
 
+.desk-nav nav svg {
+  flex: none;
+  width: 1.125rem;
+  height: 1.125rem;
+}
+
 .desk-nav nav a:hover {
   background: var(--colour-wash);
 }
@@ -54,8 +61,28 @@
   text-align: center;
 }
 
+/* It has a place of its own, so that the first click, which removes it, moves nothing under the pointer. */
+.desk-nav-silent {
+  display: flex;
+  align-items: center;
+  align-self: end;
+  gap: var(--space-xs);
+  padding: var(--space-xxs) var(--space-sm);
+  border: 1px solid var(--colour-warning);
+  border-radius: var(--radius-sm);
+  background: var(--colour-panel);
+  color: var(--colour-warning);
+  font-size: var(--type-small);
+  line-height: 1.25;
+}
+
+.desk-nav-silent svg {
+  flex: none;
+}
+
 .desk-nav-foot {
   display: grid;
+  grid-row: 4;
   grid-template-columns: minmax(0, 1fr) auto;
   align-items: center;
   gap: var(--space-xxs);
@@ -89,20 +116,28 @@
   }
 
   .desk-nav nav a {
-    flex: 1 0 var(--tap-control);
+    flex: 1 0 max(var(--tap-control), 2.5rem);
+    flex-direction: column;
     justify-content: center;
     gap: 0;
+    min-height: 2.75rem;
     padding: 0;
+    font-size: var(--type-small);
   }
 
-  .desk-nav-label {
-    font-size: 0;
+  /* Over the brand, which is all that can be spared. */
+  .desk-nav-silent {
+    position: absolute;
+    grid-area: 1 / 1 / 2 / 2;
+    inset: 0;
+    align-self: stretch;
+    padding: 0 var(--space-xs);
   }
 
   .desk-nav-count {
     position: absolute;
     top: 0;
-    left: 56%;
+    left: calc(50% + 0.25rem);
     min-width: 1.125rem;
     padding: 0 var(--space-xxs);
     line-height: 1.125rem;
@@ -110,11 +145,31 @@
 
   .desk-nav-foot {
     display: flex;
+    grid-row: 1;
+    grid-column: 2;
     padding: 0;
     border: 0;
   }
 
   .desk-nav-email {
     display: none;
+  }
+}
+
+@media (width < 40rem) {
+  .desk-nav-label {
+    font-size: 0;
+  }
+}
+
+/* A phone with large text. */
+@media (width < 20rem) {
+  .desk-nav {
+    grid-template: auto auto auto / minmax(0, 1fr);
+  }
+
+  .desk-nav-foot {
+    grid-area: 3 / 1;
+    justify-content: space-between;
   }
 }

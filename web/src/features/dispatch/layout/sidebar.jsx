@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { LogOut, Radio, RefreshCw, WifiOff } from "lucide-react";
+import { LogOut, Radio, RefreshCw, VolumeX, WifiOff } from "lucide-react";
 import { Link, useLocation } from "wouter";
 
 import { Button } from "@/components/ui/button";
@@ -10,6 +10,7 @@ import { ATTENTION_KINDS } from "../overview/attention-kinds";
 import { attentionQuery } from "../queries/attention";
 import { signOut } from "../queries/staff";
 import { useSessionStore } from "../state/session-store";
+import { useRingerStore } from "../support/ringer";
 import { useWaitingCalls } from "../support/use-waiting-calls";
 import { Brand } from "./brand";
 import { SECTIONS } from "./sections";
@@ -20,6 +21,7 @@ export function Sidebar() {
   const email = useSessionStore((session) => session.staff?.email);
   const attention = useQuery(attentionQuery);
   const counts = { ...countBySection(attention.data?.counts), "/support": useWaitingCalls().length };
+  const canSound = useRingerStore((ringer) => ringer.canSound);
   const currentPath = `/${path.split("/")[1]}`;
 
   return (
@@ -28,7 +30,7 @@ export function Sidebar() {
       <nav aria-label="Sections">
         {SECTIONS.map(({ path: href, label, icon: Icon }) => (
           <Link key={href} href={href} title={label} aria-current={href === currentPath ? "page" : undefined}>
-            <Icon size={18} aria-hidden />
+            <Icon aria-hidden />
             <span className="desk-nav-label">{label}</span>
             {counts[href] > 0 && (
               <span className="desk-nav-count" data-tone={href === "/support" ? "danger" : "warning"}>
@@ -39,6 +41,12 @@ export function Sidebar() {
           </Link>
         ))}
       </nav>
+      {!canSound && (
+        <p className="desk-nav-silent">
+          <VolumeX size={16} aria-hidden />
+          Click anywhere, so that calls can ring
+        </p>
+      )}
       <div className="desk-nav-foot">
         <Connection isReachable={!attention.isError} />
         <span className="desk-nav-email muted">{email}</span>

@@ -1,4 +1,5 @@
 import { isActiveStatus } from "@recovery/common/rules/job-steps";
+import { groupThousands } from "@recovery/common/rules/money";
 
 import { useLiveJobs } from "./use-live-jobs";
 
@@ -18,7 +19,7 @@ export function JobTally() {
         {STAGES.map(({ label, tone, holds }) => (
           <div key={label} className="panel" data-tone={tone}>
             <dt className="muted">{label}</dt>
-            <dd>{jobs ? jobs.filter(({ status }) => holds(status)).length.toLocaleString("en-GB") : "…"}</dd>
+            <dd>{jobs ? groupThousands(jobs.filter(({ status }) => holds(status)).length) : "…"}</dd>
           </div>
         ))}
       </dl>

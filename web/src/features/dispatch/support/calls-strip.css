@@ -15,25 +15,6 @@
   background: var(--colour-ground);
 }
 
-/* It floats, so that the first click, which removes it, moves nothing under the pointer. */
-.calls-muted {
-  position: fixed;
-  right: var(--space-sm);
-  bottom: var(--space-sm);
-  z-index: 5;
-  display: flex;
-  align-items: center;
-  gap: var(--space-xs);
-  margin-left: var(--space-sm);
-  padding: var(--space-xs) var(--space-sm);
-  border: 1px solid var(--colour-warning);
-  border-radius: var(--radius-pill);
-  background: var(--colour-panel);
-  color: var(--colour-warning);
-  font-size: var(--type-small);
-  pointer-events: none;
-}
-
 .call-card {
   display: flex;
   align-items: center;
@@ -85,6 +66,11 @@
 
 .call-card-caller {
   font-weight: 700;
+}
+
+.call-card-text > *,
+.call-card-caller > * {
+  min-width: 0;
 }
 
 .call-card-caller > :first-child {

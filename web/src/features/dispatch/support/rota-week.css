@@ -90,3 +90,9 @@
 .rota-scale span:last-child {
   justify-content: flex-end;
 }
+
+@container (width < 30rem) {
+  .rota-scale span:nth-child(even) {
+    display: none;
+  }
+}

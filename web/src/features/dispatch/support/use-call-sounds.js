@@ -5,7 +5,7 @@ import { allowSound, chime, ring, useRingerStore } from "./ringer";
 
 const RING_EVERY_MILLIS = 3000;
 
-/** Rings until a live call is claimed, and chimes once for each call back. Answers whether it can be heard. */
+/** Rings until a live call is claimed, and chimes once for each call back. */
 export function useCallSounds(calls, now) {
   const canSound = useRingerStore((ringer) => ringer.canSound);
   const shouldRing = calls.some((call) => isRinging(call, now));
@@ -33,6 +33,4 @@ export function useCallSounds(calls, now) {
     for (const { id } of unheard) chimedIds.current.add(id);
     if (unheard.length > 0) chime();
   }, [calls]);
-
-  return canSound;
 }
