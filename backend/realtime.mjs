@@ -58,5 +58,5 @@ export async function attachRealtime(app) {
     await io.sockets.adapter.close();
     await relay?.close();
   });
-  return liveChannels(io, relay);
+  return liveChannels(io, { relay, log: app.log });
 }

@@ -8,7 +8,7 @@ const RELAYED = "relayed";
 
 /** Carries live events between processes over PostgreSQL's LISTEN and NOTIFY. */
 export function openSocketRelay(databaseUrl, log) {
-  // One connection sends everything, so events keep their order.
+  // One connection sends everything in order, though a small message may pass a large one on arrival.
   const sending = openPool(databaseUrl, { log, max: 1 });
   const listening = openPool(databaseUrl, { log, max: 1 });
   let releaseListener = () => {};
@@ -32,6 +32,8 @@ export function openSocketRelay(databaseUrl, log) {
   function query(text, values) {
     const sent = sending.query(text, values).finally(() => unsent.delete(sent));
     unsent.add(sent);
+    // Here, because the adapter tells its `errorHandler` nothing when a large message fails.
+    sent.catch((err) => log.warn({ err }, "Couldn't pass a live event between processes"));
     return sent;
   }
 
@@ -52,9 +54,8 @@ export function openSocketRelay(databaseUrl, log) {
     passingOn = null;
   }
 
-  const errorHandler = (err) => log.warn({ err }, "Couldn't pass a live event between processes");
   return {
-    adapter: createAdapter({ connect, query }, { errorHandler }),
+    adapter: createAdapter({ connect, query }),
     /** Gives `receive` what other processes pass on, and answers the function that passes something on. */
     join(io, receive) {
       io.on(RELAYED, (items) => items.forEach(receive));

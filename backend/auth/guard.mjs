@@ -18,6 +18,7 @@ export function installGuard(app) {
   app.decorateRequest("operator", null);
   app.decorateRequest("staff", null);
   app.decorateRequest("tokenHash", null);
+  app.decorateRequest("offerRevision", null);
 
   app.addHook("onRequest", async (request) => {
     const { access } = request.routeOptions.config;

@@ -13,10 +13,10 @@ export function activeJobs(db) {
   return db.selectFrom("jobs").where("jobs.assignmentId", "is not", null);
 }
 
-const activeJobsOf = readTogether("assignedOperatorId", (db) => activeJobs(db).selectAll());
+const activeJobRows = readTogether("assignedOperatorId", (db) => activeJobs(db).selectAll());
 
 export async function findActiveJob(db, operatorId) {
-  return (await activeJobsOf(db, operatorId))[0];
+  return (await activeJobRows(db, operatorId))[0];
 }
 
 /** Answers nothing when the reference is already taken. */

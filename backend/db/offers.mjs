@@ -65,6 +65,7 @@ export function lapsedOffers(db, { now, limit }) {
     .execute();
 }
 
+// The zeros and the empty id only hold places for the values given below.
 const onDutyInBox = precompiled((db) =>
   db
     .selectFrom("operators")

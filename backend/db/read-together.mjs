@@ -17,7 +17,7 @@ function isAmongKeys(db, column) {
  * For what the whole fleet reads every few seconds. Answers `(db, key) => rows`: those of `build(db)` whose
  * `column` is `key`. Callers in one turn of the event loop share a query, so the busier the process, the
  * less each costs. Nothing is kept, and the query starts after every one of them asked.
- * `build` must select `column`, and bind no values.
+ * `build` must select `column`, and bind no values. Callers may be given the same rows, so none changes them.
  */
 export function readTogether(column, build) {
   const query = precompiled((db) => build(db).where(isAmongKeys(db, column)));

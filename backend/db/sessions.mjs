@@ -9,9 +9,12 @@ const operatorsWithSession = readTogether("tokenHash", (db) =>
     .select(["tokenHash", db.selectFrom("offerCounter").select("revision").as("offerRevision")]),
 );
 
-/** The operator's row, with `offerRevision`. */
-export async function findSessionOperator(db, tokenHash) {
-  return (await operatorsWithSession(db, tokenHash))[0];
+/** `{tokenHash, operator, offerRevision}`, or nothing. */
+export async function findOperatorSession(db, hash) {
+  const [row] = await operatorsWithSession(db, hash);
+  if (!row) return undefined;
+  const { tokenHash, offerRevision, ...operator } = row;
+  return { tokenHash, operator, offerRevision };
 }
 
 function unexpired(now) {

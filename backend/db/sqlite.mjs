@@ -26,8 +26,10 @@ function openFile(file) {
 function prepare(database, sql) {
   const statement = database.prepare(sql);
   if (!statement.reader) return statement;
-  const names = statement.columns().map(({ name }) => name);
+  let names = [];
   function toRow(values) {
+    // At first, and after another process has added a column.
+    if (values.length !== names.length) names = statement.columns().map(({ name }) => name);
     const row = {};
     for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
     return row;

@@ -19,6 +19,7 @@ export default function offerRoutes(app) {
   app.get("/jobs/open", forApproved({ querystring: positionQuery }), async (request, reply) => {
     const offers = await listOffers(context, {
       operator: request.operator,
+      offerRevision: request.offerRevision,
       position: positionIn(request.query),
     });
     reply.header("etag", offers.etag);

@@ -28,23 +28,25 @@ async function operatorsOffered(db, job) {
 
 const idsOf = (operators) => operators.map(({ id }) => id);
 
-/** Closes the offer as it was for everyone who had it, apart from those who still do. */
-async function withdrawOffer({ db, live }, before, stillOffered = []) {
-  const keeping = new Set(idsOf(stillOffered));
-  const losing = idsOf(await operatorsOffered(db, before)).filter((id) => !keeping.has(id));
-  live.toOperators(losing, LIVE.offerClosed, { id: before.id });
+function apartFrom(operators, others) {
+  const otherIds = new Set(idsOf(others));
+  return operators.filter(({ id }) => !otherIds.has(id));
 }
 
 /** Tells the operators in range that a job's offer has opened, changed or closed. */
 export async function announceOffer(context, before, job) {
-  if (job.status !== "open") return withdrawOffer(context, before);
-  const offer = offerView(job);
-  const earlier = before?.status === "open" ? offerView(before) : null;
-  const hasMoved = earlier && !isSamePlace(pickupOf(before), pickupOf(job));
-  if (!hasMoved && isDeepStrictEqual(earlier, offer)) return;
+  const [earlier, offer] = [before, job].map((state) => (state?.status === "open" ? offerView(state) : null));
+  const looksTheSame = isDeepStrictEqual(earlier, offer);
+  // Even a move too small to show in the offer can cross the edge of an operator's range.
+  if (looksTheSame && isSamePlace(pickupOf(before), pickupOf(job))) return;
 
-  const operators = await operatorsOffered(context.db, job);
-  context.live.toOperators(idsOf(operators), LIVE.offerOpened, { offer });
-  if (hasMoved) await withdrawOffer(context, before, operators);
-  if (earlier?.offerExpiresAt !== offer.offerExpiresAt) await textQuietOperators(context, { job, operators });
+  const [had, have] = await Promise.all([
+    earlier ? operatorsOffered(context.db, before) : [],
+    offer ? operatorsOffered(context.db, job) : [],
+  ]);
+  const { live } = context;
+  live.toManyOperators(idsOf(looksTheSame ? apartFrom(have, had) : have), LIVE.offerOpened, { offer });
+  live.toManyOperators(idsOf(apartFrom(had, have)), LIVE.offerClosed, { id: job.id });
+  if (earlier?.offerExpiresAt !== offer?.offerExpiresAt)
+    await textQuietOperators(context, { job, operators: have });
 }

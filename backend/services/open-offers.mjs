@@ -18,12 +18,9 @@ function etagOf({ nearest, total }) {
   return `"${total}-${hash("sha1", summary.subarray(0, 2 * nearest.length), "base64url")}"`;
 }
 
-/**
- * The operator's offers as `{ etag, json() }`, so that an unchanged list is never put together.
- * `operator` is as their session gave it, with `offerRevision`.
- */
-export async function listOffers(context, { operator, position }) {
-  const open = operator.online ? await offersAsOf(context, operator.offerRevision) : [];
+/** The operator's offers as `{ etag, json() }`, so that an unchanged list is never put together. */
+export async function listOffers(context, { operator, offerRevision, position }) {
+  const open = operator.online ? await offersAsOf(context, offerRevision) : [];
   const home = inSpace(homeOf(operator));
   const now = context.now();
   const offered = open.filter(

@@ -3,7 +3,7 @@ import { HOUR } from "@recovery/common/rules/time-spans";
 import { digest, newToken } from "../auth/secrets.mjs";
 import {
   deleteSessions,
-  findSessionOperator,
+  findOperatorSession,
   findSessionStaff,
   insertSession,
   standingSessions,
@@ -22,12 +22,15 @@ export async function startSession(context, trx, owner) {
   return token;
 }
 
-/** `{tokenHash, operator}`, `{tokenHash, staff}` or null. Never cached, so an ended session ends at once. */
+/**
+ * `{tokenHash, operator, offerRevision}`, `{tokenHash, staff}` or null.
+ * Never cached, so an ended session ends at once.
+ */
 export async function identify(context, token) {
   if (typeof token !== "string") return null;
   const tokenHash = digest(token);
-  const operator = await findSessionOperator(context.db, tokenHash);
-  if (operator) return { tokenHash, operator };
+  const session = await findOperatorSession(context.db, tokenHash);
+  if (session) return session;
   const staff = await findSessionStaff(context.db, tokenHash, isoNow(context));
   return staff ? { tokenHash, staff } : null;
 }

@@ -76,6 +76,16 @@ async function startOnPostgres({ settings, ...options } = {}) {
   return { ...service, stop: () => service.stop().then(database.drop) };
 }
 
+/** Two quiet services on one new database, stopped when `test` ends. */
+export async function startTwoOnPostgres(test) {
+  const database = await createPostgresDatabase();
+  const settings = { LOG_LEVEL: "silent", DATABASE_URL: database.url };
+  // Together, so that they race to migrate and to create the first staff account.
+  const [first, second] = await Promise.all([startTestService({ settings }), startTestService({ settings })]);
+  test.after(() => Promise.all([first.stop(), second.stop()]).then(database.drop));
+  return { database, first, second };
+}
+
 function describeWith(title, options, startService, block) {
   describe(title, options, () => {
     const running = new Set();

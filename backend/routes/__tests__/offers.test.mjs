@@ -122,7 +122,10 @@ describeOnEachDatabase("Offers", (start) => {
       [cardiff, birmingham, leeds].map(({ token }) => service.openSocket({ token })),
     );
     const job = await service.addJob();
-    await bodyOf(service.staff.patch(`/dispatch/jobs/${job.id}`, pickupAt(homeOf(leeds))));
+    const moveTo = (place) => bodyOf(service.staff.patch(`/dispatch/jobs/${job.id}`, pickupAt(place)));
+    await moveTo(homeOf(leeds));
+    // Too small to show in the offer, so nobody hears of it.
+    await moveTo(milesNorthOf(homeOf(leeds), 0.001));
 
     service.context.live.toEveryone(LIVE.supportChanged, {});
     await Promise.all(sockets.map((socket) => socket.waitFor(LIVE.supportChanged)));

@@ -1,0 +1,22 @@
+import assert from "node:assert/strict";
+import { it } from "node:test";
+
+import Database from "better-sqlite3";
+
+import { startTestService } from "../../__tests__/support/test-service.mjs";
+import { identify } from "../../services/sessions.mjs";
+import { sqliteFile } from "../sqlite.mjs";
+
+it("keeps each value under its own name when a newer release's command adds a column", async (test) => {
+  const { context, addOperator, stop } = await startTestService();
+  test.after(stop);
+  const { token } = await addOperator();
+  const before = await identify(context, token);
+
+  const other = new Database(sqliteFile(context.config.dataDir));
+  other.exec("alter table operators add column added text default 'New'").close();
+  assert.deepEqual(await identify(context, token), {
+    ...before,
+    operator: { ...before.operator, added: "New" },
+  });
+});
