@@ -115,12 +115,13 @@ function laterUpdates(eb) {
 }
 
 /** Texts that failed, or keep failing, while the customer still needs them. */
-export function failedTexts(db) {
+export function failedTexts(db, lastTriedAfter) {
   return db
     .selectFrom("messages")
     .innerJoin("jobs", "jobs.id", "messages.jobId")
     .select(["messages.id", "messages.jobId", "messages.kind", "messages.createdAt", "jobs.reference"])
     .where("messages.status", "in", ["failed", "waiting"])
+    .where("dueAt", ">", lastTriedAfter)
     .where((eb) => eb("messages.status", "=", "failed").or("attempts", ">=", ATTEMPTS_BEFORE_ATTENTION))
     .where("resentAt", "is", null)
     .where((eb) => eb.or([eb("overtakable", "=", 0), eb.not(eb.exists(laterUpdates(eb)))]))

@@ -1,4 +1,5 @@
 import { whyStalled } from "@recovery/common/rules/job-steps";
+import { DAY } from "@recovery/common/rules/time-spans";
 
 import {
   activeJobsWithLastPosition,
@@ -14,6 +15,10 @@ import { failedTexts } from "../db/messages.mjs";
 import { pendingOperators } from "../db/operators.mjs";
 import { uncheckedProfileChanges } from "../db/profile-changes.mjs";
 import { attentionView } from "../views/attention.mjs";
+import { isoNow } from "./clock.mjs";
+
+// Otherwise a dead number would stand for ever, and each look would read every text that has ever failed.
+const FAILED_TEXT_STANDS_FOR = 7 * DAY;
 
 function group(rows) {
   const oldestFirst = rows.toSorted((a, b) => Date.parse(a.since) - Date.parse(b.since));
@@ -52,7 +57,7 @@ export async function readAttention(context) {
     handedBack: await handedBackJobs(db),
     report: await openReports(db),
     pinMove: group((await jobsWithPendingPickup(db)).map(pinMove)),
-    failedText: group((await failedTexts(db)).map(failedText)),
+    failedText: group((await failedTexts(db, isoNow(context, -FAILED_TEXT_STANDS_FOR))).map(failedText)),
     retroactive: await assignmentsToReview(db, "retroactive"),
     deliveryRefused: await assignmentsToReview(db, "deliveryRefused"),
   });

@@ -229,4 +229,14 @@ describeOnEachDatabase("the customer's texts", (start) => {
     assert.deepEqual(await outcomes(job), ["booking sent", "accepted gaveUp", "enRoute sent"]);
     assert.deepEqual(await failedTextItems(), []);
   });
+
+  it("leave dispatch's attention a week after their last try", async () => {
+    gateway.answer = () => 500;
+    await service.addJob();
+    await sendAfter(DAY);
+    await sendAfter(5 * DAY);
+    assert.equal((await failedTextItems()).length, 1);
+    await sendAfter(2 * DAY);
+    assert.deepEqual(await failedTextItems(), []);
+  });
 });
