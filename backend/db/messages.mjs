@@ -1,3 +1,5 @@
+import { FINISHED_STATUSES } from "@recovery/common/rules/job-steps";
+
 import { readTogether } from "./read-together.mjs";
 
 const ATTEMPTS_BEFORE_ATTENTION = 6;
@@ -125,9 +127,7 @@ export function failedTexts(db, lastTriedAfter) {
     .where((eb) => eb("messages.status", "=", "failed").or("attempts", ">=", ATTEMPTS_BEFORE_ATTENTION))
     .where("resentAt", "is", null)
     .where((eb) => eb.or([eb("overtakable", "=", 0), eb.not(eb.exists(laterUpdates(eb)))]))
-    .where((eb) =>
-      eb("jobs.status", "not in", ["delivered", "cancelled"]).or("messages.kind", "=", "cancelled"),
-    )
+    .where((eb) => eb("jobs.status", "not in", FINISHED_STATUSES).or("messages.kind", "=", "cancelled"))
     .orderBy("messages.createdAt")
     .execute();
 }

@@ -1,3 +1,5 @@
+import { isFinished } from "./job-steps.js";
+
 const FINDING = {
   headline: "Finding you a truck",
   detail: "We are offering your job to recovery drivers nearby.",
@@ -24,5 +26,5 @@ const WORDING = {
 
 /** What the tracking page says of a job's status, and whether the handover code is still of use. */
 export function customerStatus(status) {
-  return { ...WORDING[status], isOver: status === "delivered" || status === "cancelled" };
+  return { ...WORDING[status], isOver: isFinished({ status }) };
 }

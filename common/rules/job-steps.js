@@ -4,6 +4,7 @@ import { countOf } from "./typed-text.js";
 export const JOB_TYPES = ["fixed", "quote"];
 export const JOB_STEPS = ["accepted", "enRoute", "arrived", "loaded", "delivered"];
 export const ACTIVE_STATUSES = ["accepted", "enRoute", "arrived", "loaded"];
+export const FINISHED_STATUSES = ["delivered", "cancelled"];
 const TRACKED_STATUSES = ["enRoute", "arrived", "loaded"];
 export const JOB_STATUS_LABELS = {
   open: "Open",
@@ -38,6 +39,10 @@ const STALL_WITHOUT_POSITION = 3 * MINUTE;
 
 export function isActiveStatus(status) {
   return ACTIVE_STATUSES.includes(status);
+}
+
+export function isFinished({ status }) {
+  return FINISHED_STATUSES.includes(status);
 }
 
 export function isTrackedStatus(status) {

@@ -1,3 +1,4 @@
+import { isFinished } from "@recovery/common/rules/job-steps";
 import { POLL_MILLIS } from "@recovery/common/rules/live-events";
 import { SECOND, toMillis } from "@recovery/common/rules/time-spans";
 import { TEXT_REASON_LABELS } from "@recovery/common/rules/timeline";
@@ -11,7 +12,6 @@ import { useNow } from "@/hooks/use-now";
 
 import { CopyButton } from "../components/copy-button";
 import { PhoneLink } from "../components/phone-link";
-import { isFinished } from "./job-states";
 
 const OVERDUE_MILLIS = 30 * SECOND;
 

@@ -1,4 +1,4 @@
-import { isActiveStatus } from "@recovery/common/rules/job-steps";
+import { isActiveStatus, isFinished } from "@recovery/common/rules/job-steps";
 import {
   BadgePoundSterling,
   Check,
@@ -19,7 +19,7 @@ import {
   RaisePayDialog,
   TakeBackDialog,
 } from "./job-dialogs";
-import { canChangePay, isFinished, isStranded } from "./job-states";
+import { canChangePay, isStranded } from "./job-states";
 import { ReassignDialog } from "./reassign-dialog";
 
 const hasTruck = (job) => isActiveStatus(job.status);

@@ -1,5 +1,5 @@
 import { describeOffset, formatDistance } from "@recovery/common/rules/distance";
-import { pickupOf } from "@recovery/common/rules/job-steps";
+import { isFinished, pickupOf } from "@recovery/common/rules/job-steps";
 import { formatUkTime } from "@recovery/common/rules/uk-time";
 
 import { JobMap } from "@/components/map/job-map";
@@ -10,7 +10,6 @@ import { describePoint } from "../components/describe-point";
 import { PhoneLink } from "../components/phone-link";
 import { actOnJob } from "../queries/jobs";
 import { pickupMarker } from "./job-markers";
-import { isFinished } from "./job-states";
 
 const STALLS = {
   noStep: "The operator accepted but hasn't set off. Ring them, or take the job back.",

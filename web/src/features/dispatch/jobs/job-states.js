@@ -1,4 +1,4 @@
-import { isActiveStatus } from "@recovery/common/rules/job-steps";
+import { isActiveStatus, isFinished } from "@recovery/common/rules/job-steps";
 import { formatPounds } from "@recovery/common/rules/money";
 
 export const STATUS_TONES = {
@@ -12,10 +12,6 @@ export const STATUS_TONES = {
   cancelled: "neutral",
   expired: "warning",
 };
-
-export function isFinished({ status }) {
-  return status === "delivered" || status === "cancelled";
-}
 
 /** Nobody has it, and nobody is being offered it. */
 export function isStranded({ status }) {
