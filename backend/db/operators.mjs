@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 
 import { isPostgres } from "./connection.mjs";
+import { activeJobs } from "./jobs.mjs";
 import { readPage } from "./paging.mjs";
 
 function undeleted(db) {
@@ -61,6 +62,21 @@ export function operatorsPage(db, { status, online, search, before }) {
     .$if(online != null, (found) => found.where("online", "=", Number(online)))
     .$if(Boolean(search), (found) => found.where(matching(search)));
   return readPage(query, { time: "createdAt", id: "id", before });
+}
+
+/** Every approved operator's home and whether they are online, with `activeJobId` if they have a job. */
+export function approvedOperators(db, search) {
+  const activeJob = activeJobs(db).select("jobs.id").whereRef("assignedOperatorId", "=", "operators.id");
+  return undeleted(db)
+    .select(["id", "homeLat", "homeLng", "online", activeJob.as("activeJobId")])
+    .where("status", "=", "approved")
+    .$if(Boolean(search), (found) => found.where(matching(search)))
+    .orderBy("id")
+    .execute();
+}
+
+export function findOperators(db, ids) {
+  return undeleted(db).selectAll().where("id", "in", ids).execute();
 }
 
 /** Those who have sent their documents and wait for a decision, longest first. */

@@ -6,6 +6,7 @@ import * as z from "zod";
 import { forStaff } from "../http/route-access.mjs";
 import { idParams, pageQuery } from "../http/route-schemas.mjs";
 import {
+  listCandidates,
   listOperators,
   markProfileChecked,
   readOperator,
@@ -26,6 +27,11 @@ export default function (app) {
 
   app.get("/dispatch/operators", forStaff({ querystring: listQuery }), ({ query }) =>
     listOperators(context, query),
+  );
+  app.get(
+    "/dispatch/jobs/:id/operators",
+    forStaff({ params: idParams, querystring: listQuery.pick({ q: true }) }),
+    ({ params, query }) => listCandidates(context, { jobId: params.id, q: query.q }),
   );
   app.get("/dispatch/operators/:id", onOperator(), ({ params }) =>
     readOperator(context, { operatorId: params.id }),

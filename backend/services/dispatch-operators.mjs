@@ -1,16 +1,28 @@
 import { DOCUMENT_LABELS } from "@recovery/common/rules/accounts";
+import { milesBetween } from "@recovery/common/rules/distance";
+import { pickupOf } from "@recovery/common/rules/job-steps";
 import { compactPlate } from "@recovery/common/rules/plates";
 import { toMillis } from "@recovery/common/rules/time-spans";
 
 import { documentsOf } from "../db/documents.mjs";
+import { findJob } from "../db/jobs.mjs";
 import { activeJobsOf } from "../db/live-locations.mjs";
-import { findOperator, lockOperator, operatorsPage, updateOperator } from "../db/operators.mjs";
+import {
+  approvedOperators,
+  findOperator,
+  findOperators,
+  lockOperator,
+  operatorsPage,
+  updateOperator,
+} from "../db/operators.mjs";
+import { PAGE_SIZE } from "../db/paging.mjs";
 import { clearProfileChanges, profileChangesOf } from "../db/profile-changes.mjs";
 import { inTransaction } from "../db/transaction.mjs";
 import { conflict, notFound } from "../errors.mjs";
 import { dispatchOperatorView } from "../views/operator.mjs";
 import { isoNow } from "./clock.mjs";
 import { takeBackActiveJob } from "./hand-back.mjs";
+import { homeOf } from "./offer-rules.mjs";
 import { announceOperator } from "./operator-news.mjs";
 import { QUIET_AFTER } from "./presence.mjs";
 
@@ -42,6 +54,25 @@ function searchTerms(text) {
 export async function listOperators(context, { q, ...filters }) {
   const { rows, nextCursor } = await operatorsPage(context.db, { ...filters, search: q && searchTerms(q) });
   return { operators: await describeOperators(context, rows), nextCursor };
+}
+
+/** Who could be given a job: free operators first, those online before the rest, then by how near their home is. */
+export async function listCandidates(context, { jobId, q }) {
+  const job = await findJob(context.db, jobId);
+  if (!job) throw notFound();
+  const ranked = (await approvedOperators(context.db, q && searchTerms(q)))
+    .filter(({ activeJobId }) => activeJobId !== jobId)
+    .map((operator) => ({
+      id: operator.id,
+      busy: Boolean(operator.activeJobId),
+      online: operator.online,
+      miles: milesBetween(homeOf(operator), pickupOf(job)),
+    }))
+    .sort((a, b) => a.busy - b.busy || b.online - a.online || a.miles - b.miles);
+  const ids = ranked.slice(0, PAGE_SIZE).map(({ id }) => id);
+  const rows = ids.length > 0 ? await findOperators(context.db, ids) : [];
+  rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return { operators: await describeOperators(context, rows), total: ranked.length };
 }
 
 export async function readOperator(context, { operatorId }) {

@@ -5,6 +5,7 @@ import { LIVE } from "@recovery/common/rules/live-events";
 import { HOUR } from "@recovery/common/rules/time-spans";
 
 import { bodyOf, caller, runJobTo, STAFF } from "../../../e2e/support/service-client.mjs";
+import { idsOf } from "../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../__tests__/support/test-service.mjs";
 import { waitUntil } from "../../__tests__/support/test-socket.mjs";
 import staffSockets from "../../workers/check-staff-sockets.mjs";
@@ -16,6 +17,34 @@ describeOnEachDatabase("Dispatch and its operators", (start) => {
   const setStatus = ({ id }, body) => service.staff.post(`/dispatch/operators/${id}/status`, body);
   const findIds = async (query) =>
     (await bodyOf(service.staff.get(`/dispatch/operators?${query}`))).operators.map(({ id }) => id);
+
+  it("offers a job's free, online and nearest operators first, however large the fleet", async () => {
+    const own = await start();
+    const [holder, busy, offline, newport, bristol] = await Promise.all([
+      own.addOperator(),
+      own.addOperator({ name: "Busy Sample" }),
+      own.addOperator({ online: false }),
+      own.addOperator({ homePostcode: "NP20 1AA" }),
+      own.addOperator({ homePostcode: "BS1 1AA" }),
+      own.addOperator({ status: "pending" }),
+    ]);
+    const job = await runJobTo(holder, await own.addJob(), "accepted");
+    await runJobTo(busy, await own.addJob(), "accepted");
+    // More than a page of newer accounts, all far away.
+    await Promise.all(
+      Array.from({ length: 50 }, () => own.addOperator({ homePostcode: "LS1 4AP", online: false })),
+    );
+
+    const candidates = (query = "") => bodyOf(own.staff.get(`/dispatch/jobs/${job.id}/operators${query}`));
+    const { operators, total } = await candidates();
+    assert.deepEqual(
+      [idsOf(operators.slice(0, 3)), operators.length, total],
+      [idsOf([newport, bristol, offline]), 50, 54],
+    );
+    assert.ok(!idsOf(operators).includes(busy.id));
+    assert.deepEqual(idsOf((await candidates("?q=busy")).operators), [busy.id]);
+    assert.deepEqual(await candidates("?q=nobody"), { operators: [], total: 0 });
+  });
 
   it("approves only with documents, rejects only with a reason, and tells the phone", async () => {
     const bare = await service.addOperator({ status: "pending", documents: false });

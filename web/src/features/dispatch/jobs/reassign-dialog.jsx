@@ -16,7 +16,7 @@ import { PayField } from "../forms/offer-fields";
 import { checkTyped, poundsAsTyped } from "../forms/typed-values";
 import { Presence } from "../operators/operator-status";
 import { actOnJob } from "../queries/jobs";
-import { operatorsQuery } from "../queries/operators";
+import { candidatesQuery } from "../queries/operators";
 import "./reassign-dialog.css";
 
 const READERS = {
@@ -46,23 +46,11 @@ export function ReassignDialog({ job, onClose }) {
   );
 }
 
-/** Free operators first, those online before the rest, then by how near their home is. */
-function rankFor(job, operators) {
-  return operators
-    .filter(({ id }) => id !== job.operator?.id)
-    .map((operator) => ({
-      ...operator,
-      miles: milesBetween({ lat: operator.homeLat, lng: operator.homeLng }, pickupOf(job)),
-    }))
-    .sort(
-      (a, b) => Boolean(a.activeJobId) - Boolean(b.activeJobId) || b.online - a.online || a.miles - b.miles,
-    );
-}
-
 function OperatorPicker({ job, name, value, error, onChange }) {
   const [q, setQ] = useState("");
-  const query = useQuery(operatorsQuery({ status: "approved", q }));
-  const operators = rankFor(job, query.data?.operators ?? []);
+  const query = useQuery(candidatesQuery(job.id, q));
+  const milesTo = ({ homeLat, homeLng }) =>
+    formatMiles(milesBetween({ lat: homeLat, lng: homeLng }, pickupOf(job)));
 
   function search(typed) {
     // The chosen operator may not be among the results, and nobody should get a job unseen.
@@ -74,7 +62,7 @@ function OperatorPicker({ job, name, value, error, onChange }) {
     <>
       <SearchBox label="Find an operator" placeholder="Name, plate or mobile" value={q} onSearch={search} />
       <Loaded query={query}>
-        {({ nextCursor }) => (
+        {({ operators, total }) => (
           <div
             className="operator-picker"
             role="radiogroup"
@@ -93,7 +81,7 @@ function OperatorPicker({ job, name, value, error, onChange }) {
                   onChange={() => onChange(operator.id)}
                 />
                 <TwoLines
-                  detail={`${TRUCK_TYPE_LABELS[operator.truckType]} · home ${formatMiles(operator.miles)} away`}
+                  detail={`${TRUCK_TYPE_LABELS[operator.truckType]} · home ${milesTo(operator)} away`}
                 >
                   <strong>{operator.name}</strong>
                 </TwoLines>
@@ -101,7 +89,7 @@ function OperatorPicker({ job, name, value, error, onChange }) {
               </label>
             ))}
             {operators.length === 0 && <p className="muted">No other approved operator matches.</p>}
-            {nextCursor && <p className="muted">There are more. Search to find them.</p>}
+            {total > operators.length && <p className="muted">There are more. Search to find them.</p>}
           </div>
         )}
       </Loaded>

@@ -4,6 +4,14 @@ export function operatorsQuery(filters) {
   return { queryKey: ["operators", "list", filters], queryFn: () => readDesk("/operators", filters) };
 }
 
+/** Who could be given a job, best first. */
+export function candidatesQuery(jobId, q) {
+  return {
+    queryKey: ["operators", "candidates", jobId, q],
+    queryFn: () => readDesk(`/jobs/${jobId}/operators`, { q }),
+  };
+}
+
 export function operatorQuery(id) {
   return {
     queryKey: ["operators", "detail", id],
