@@ -37,7 +37,8 @@ function unusedMedia(db) {
     .selectFrom("media")
     .select("url")
     .where("evidence", "=", 0)
-    .where((eb) => eb.not(eb.or([usedBy("jobPhotos")(eb), usedBy("verificationDocs")(eb)])));
+    .where((eb) => eb.not(usedBy("jobPhotos")(eb)))
+    .where((eb) => eb.not(usedBy("verificationDocs")(eb)));
 }
 
 /** Photos that are neither on a job nor a current document. */
