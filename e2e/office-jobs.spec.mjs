@@ -119,6 +119,12 @@ test("a job is reassigned to a free operator, never a busy one", async ({ openDe
 
   await button(page, "Reassign").click();
   await expect(page.getByRole("radio", { name: busy.name })).toBeDisabled();
+  await page.getByRole("radio", { name: free.name }).check();
+  await modal(page).getByRole("searchbox").fill("busy");
+  await expect(modal(page).getByRole("radio")).toHaveCount(1);
+  await button(page, "Give them the job").click();
+  await expect(modal(page).getByText("Choose an operator.")).toBeVisible();
+
   await modal(page).getByRole("searchbox").fill("free");
   await expect(modal(page).getByRole("radio")).toHaveCount(1);
   await page.getByRole("radio", { name: free.name }).check();

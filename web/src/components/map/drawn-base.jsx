@@ -5,6 +5,7 @@ import { coast } from "virtual:map-base";
 
 import { escapeHtml } from "./escape-html";
 import { townLabels } from "./town-labels";
+import { useMapView } from "./use-map-view";
 
 const CREDIT = "Natural Earth, GeoNames (CC BY 4.0)";
 
@@ -34,9 +35,14 @@ export function DrawnBase({ markers }) {
     return () => void base.remove();
   }, [map]);
 
+  // A page may redraw every second, so the names are written again only when one of these changes.
+  const view = useMapView();
+  const places = JSON.stringify(
+    markers.map(({ kind, lat, lng, isLabelAbove }) => ({ kind, lat, lng, isLabelAbove })),
+  );
   useEffect(() => {
-    const names = layerGroup(townLabels(map, markers).map(nameMarker)).addTo(map);
+    const names = layerGroup(townLabels(map, JSON.parse(places)).map(nameMarker)).addTo(map);
     return () => void names.remove();
-  }, [map, markers]);
+  }, [map, view, places]);
   return null;
 }

@@ -66,6 +66,11 @@ export function useLiveUpdates() {
         connect: catchUp(true),
         disconnect: catchUp(false),
         [LIVE.truckMoved]: notePosition,
+        [LIVE.jobChanged]: ({ id }) => {
+          // The job may have gone to another truck, and its refetch brings the position anyway.
+          positions.delete(id);
+          markOutdated(OUTDATED_BY[LIVE.jobChanged]);
+        },
         [LIVE.supportCallChanged]: ({ call }) => {
           showCall(call);
           markOutdated(OUTDATED_BY[LIVE.supportCallChanged]);

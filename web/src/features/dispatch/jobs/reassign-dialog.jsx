@@ -4,7 +4,7 @@ import { pickupOf } from "@recovery/common/rules/job-steps";
 import { readPounds } from "@recovery/common/rules/money";
 import { reassignmentSchema } from "@recovery/common/schemas/dispatch-jobs";
 import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { FieldNote } from "@/components/ui/field";
 import { TwoLines } from "@/components/ui/table";
@@ -52,15 +52,15 @@ function OperatorPicker({ job, name, value, error, onChange }) {
   const milesTo = ({ homeLat, homeLng }) =>
     formatMiles(milesBetween({ lat: homeLat, lng: homeLng }, pickupOf(job)));
 
-  function search(typed) {
-    // The chosen operator may not be among the results, and nobody should get a job unseen.
-    onChange("");
-    setQ(typed);
-  }
+  // A search, or a change in the ranking, can take the chosen operator off the list. Nobody gets a job unseen.
+  const isChoiceGone = Boolean(value) && !query.data?.operators.some(({ id }) => id === value);
+  useEffect(() => {
+    if (isChoiceGone) onChange("");
+  }, [isChoiceGone, onChange]);
 
   return (
     <>
-      <SearchBox label="Find an operator" placeholder="Name, plate or mobile" value={q} onSearch={search} />
+      <SearchBox label="Find an operator" placeholder="Name, plate or mobile" value={q} onSearch={setQ} />
       <Loaded query={query}>
         {({ operators, total }) => (
           <div
