@@ -79,3 +79,12 @@ test("with text at 200%, the job's buttons and its map still need no scrolling",
   await expect(page.getByRole("img", { name: /^Map of the exact/ })).toBeInViewport({ ratio: 0.99 });
   await expect(button(page, "On my way").getByText("On my way")).toHaveCSS("font-size", "36px");
 });
+
+test("with text at 200%, a live-lane warning needs no scrolling", async ({ service, openPhone }) => {
+  const options = { viewport: SMALL_PHONE, textScale: 2, job: { liveLane: true } };
+  const { page } = await openJobAt({ service, openPhone }, "enRoute", options);
+  const warning = page.getByText("Live lane: vehicle is in traffic");
+  await expect(warning).toBeInViewport({ ratio: 1 });
+  await page.goto(new URL("/driver/job/map", page.url()).href);
+  await expect(warning).toBeInViewport({ ratio: 1 });
+});

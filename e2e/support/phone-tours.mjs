@@ -110,7 +110,9 @@ async function whenThingsGoWrong(fixtures, look) {
   await button(page, "Open job").click();
 
   await page.context().setOffline(true);
-  await tap(["Call customer", "Call again"], "Report customer absent");
+  await button(page, "Call customer").click();
+  await expect(page.getByText("No answer?")).toBeInViewport();
+  await tap(["Call again"], "Report customer absent");
   await tap(["Report customer absent"], "What is the problem?");
   await tap(["Send report"], "Report saved");
   await page.getByRole("link", { name: /^No signal/ }).click();

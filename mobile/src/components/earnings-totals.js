@@ -33,7 +33,6 @@ export function EarningsTotals({ totals, large = false }) {
             <Type
               variant={large ? (isToday ? "title" : "heading") : "strong"}
               tone={isToday ? "info" : "plain"}
-
               style={styles.amount}
             >
               {amount ?? "–"}

@@ -27,7 +27,6 @@ export function Toggle({ label, accessibilityLabel = label, value, busy = false,
       <Type
         variant={framed ? "strong" : "label"}
         tone={framed && value ? "good" : "soft"}
-
         style={styles.label}
       >
         {label}

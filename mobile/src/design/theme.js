@@ -34,5 +34,10 @@ export const pressedStyle = { opacity: 0.76, transform: [{ scale: 0.985 }] };
 export const leadingWords = { flexGrow: 1, flexShrink: 1, flexBasis: 150 * startingTextScale };
 
 export const MAX_TEXT_SCALE = 2;
+
+/** Text that starts out bigger than a title grows only as far as a title does. */
+export function textScaleFor(fontSize) {
+  return (typeSizes.title * MAX_TEXT_SCALE) / fontSize;
+}
 /** Keeps lines readable on a tablet or in a desktop browser. */
 export const MAX_CONTENT_WIDTH = 560;

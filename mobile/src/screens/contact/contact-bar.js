@@ -6,7 +6,8 @@ import { SquareButton } from "@/components/square-button";
 import { useIsTextLarge } from "@/design/large-text";
 import { space } from "@/design/theme";
 
-import { ContactNotes, GarageButton } from "./contact-extras";
+import { GarageButton, LineNote } from "./contact-extras";
+import { NoAnswerStrip } from "./no-answer-strip";
 import { QuickMessages } from "./quick-messages";
 import { useContacts } from "./use-contacts";
 
@@ -35,7 +36,8 @@ export function ContactBar({ job, lead, children }) {
   const quickMessages = <QuickMessages parties={parties} disabledReason={whyNoText} />;
   return (
     <View style={styles.bar}>
-      <ContactNotes {...contacts} />
+      <NoAnswerStrip parties={parties} />
+      <LineNote {...contacts} />
       {hasUpperRow ? (
         <View style={styles.row}>
           {lead ? <View style={styles.wide}>{lead}</View> : null}

@@ -14,7 +14,7 @@ export function ContactExtras({ job, children }) {
   if (!useIsTextLarge()) return null;
   return (
     <>
-      <ContactNotes {...contacts} />
+      <LineNote {...contacts} />
       {children}
       {contacts.callGarage ? <GarageButton onPress={contacts.callGarage} /> : null}
       <QuickMessages label="Quick messages" parties={contacts.parties} disabledReason={contacts.whyNoText} />
@@ -22,16 +22,18 @@ export function ContactExtras({ job, children }) {
   );
 }
 
-export function ContactNotes({ parties, lineNote }) {
+/** In large text "No answer?" leaves the bar too, for the top of the content, where it will be seen. */
+export function UnpinnedNoAnswer({ job }) {
+  const { parties } = useContacts(job);
+  return useIsTextLarge() ? <NoAnswerStrip parties={parties} /> : null;
+}
+
+export function LineNote({ lineNote }) {
+  if (!lineNote) return null;
   return (
-    <>
-      <NoAnswerStrip parties={parties} />
-      {lineNote ? (
-        <Type variant="label" tone="warning">
-          {lineNote}
-        </Type>
-      ) : null}
-    </>
+    <Type variant="label" tone="warning">
+      {lineNote}
+    </Type>
   );
 }
 

@@ -7,9 +7,11 @@ import { timelineRows } from "@recovery/common/rules/timeline";
 
 import { Card } from "@/components/card";
 import { Timeline } from "@/components/timeline";
+import { useIsTextLarge } from "@/design/large-text";
 import { space } from "@/design/theme";
 import { useActiveJob } from "@/hooks/use-active-job";
 import { useKeepAwake } from "@/hooks/use-keep-awake";
+import { UnpinnedNoAnswer } from "@/screens/contact/contact-extras";
 import { useUnpinnedTitle } from "@/screens/frame/frame-title";
 import { ScreenFrame, screenContent } from "@/screens/frame/screen-frame";
 import { HazardPills } from "@/screens/job/hazard-pills";
@@ -21,9 +23,10 @@ import { JobNotices } from "@/screens/job/job-notices";
 import { JobStepper } from "@/screens/job/job-stepper";
 import { LocationWarning } from "@/screens/job/location-warning";
 import { PlaceCard } from "@/screens/job/place-card";
-import { PlaceHeadline } from "@/screens/job/place-headline";
+import { PlaceHeadline, RaisedLiveLaneWarning } from "@/screens/job/place-headline";
 import { TripCard } from "@/screens/job/trip-card";
 import { VehicleCard } from "@/screens/job/vehicle-card";
+import { useCallStore } from "@/state/call-store";
 
 // Enough of the next card shows to say that there is more below.
 const PEEK = 56;
@@ -53,12 +56,14 @@ function JobDetails({ job, notices }) {
   const title = useUnpinnedTitle();
   const scroller = useRef(null);
   const [height, setHeight] = useState(0);
-  const topic = `${job.status} ${notices.at(-1)?.id}`;
+  const isBackFromCall = useCallStore((state) => Boolean(state.backFromCustomer));
+  const asksNoAnswer = useIsTextLarge() && isBackFromCall;
+  const topic = `${job.status} ${notices.at(-1)?.id} ${asksNoAnswer}`;
   const shownTopic = useRef(topic);
   // The cards are below the fold, so the pin and the next step are drawn first and never wait for them.
   const settledJob = useDeferredValue(job, null);
 
-  // A new step or notice changes what stands at the top.
+  // A new step, notice or question changes what stands at the top.
   useEffect(() => {
     if (shownTopic.current !== topic) scroller.current.scrollTo({ y: 0 });
     shownTopic.current = topic;
@@ -71,6 +76,8 @@ function JobDetails({ job, notices }) {
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       contentContainerStyle={screenContent}
     >
+      <RaisedLiveLaneWarning job={job} />
+      <UnpinnedNoAnswer job={job} />
       {title}
       <View style={[styles.atAGlance, { minHeight: Math.min(height - PEEK, TALLEST_GLANCE) }]}>
         <JobStepper job={job} />

@@ -12,7 +12,7 @@ import { Banner } from "@/components/banner";
 import { ChoiceGroup } from "@/components/choice-group";
 import { TextField } from "@/components/text-field";
 import { Type } from "@/components/type";
-import { fonts, space, typeSizes } from "@/design/theme";
+import { fonts, space, textScaleFor, typeSizes } from "@/design/theme";
 import { useForm } from "@/hooks/use-form";
 import { useHandoverCode } from "@/hooks/use-handover-code";
 import { useHasSignal } from "@/hooks/use-signal";
@@ -20,7 +20,7 @@ import { CameraScreen } from "@/screens/camera/camera-screen";
 import { JobPhotoGrid } from "@/screens/camera/job-photo-grid";
 import { useStagePhotos } from "@/screens/camera/use-stage-photos";
 import { ContactBar } from "@/screens/contact/contact-bar";
-import { ContactExtras } from "@/screens/contact/contact-extras";
+import { ContactExtras, UnpinnedNoAnswer } from "@/screens/contact/contact-extras";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
@@ -28,6 +28,7 @@ import { feelSuccess } from "@/services/haptics";
 import { deliverWithPhotos } from "@/state/job-actions";
 
 const METHODS = { code: "Code", photo: "Photo" };
+const CODE_SIZE = typeSizes.title * 1.5;
 const recipientSchema = stepSchema.pick({ recipientName: true });
 
 export function DeliverScreen() {
@@ -73,6 +74,7 @@ function Deliver({ job, retroactive }) {
         </ContactBar>
       }
     >
+      <UnpinnedNoAnswer job={job} />
       {retroactive ? (
         <Type tone="soft">
           This finishes the job without its other steps. You are paid as usual, and dispatch will check it.
@@ -92,7 +94,7 @@ function Deliver({ job, retroactive }) {
           inputMode="numeric"
           autoComplete="off"
           placeholder="····"
-
+          maxFontSizeMultiplier={textScaleFor(CODE_SIZE)}
           onChangeText={entry.type}
           onSubmitEditing={() => entry.isComplete && entry.submit()}
           style={styles.code}
@@ -141,7 +143,7 @@ const styles = StyleSheet.create({
   code: {
     minHeight: 76,
     fontFamily: fonts.heavy,
-    fontSize: typeSizes.title * 1.5,
+    fontSize: CODE_SIZE,
     letterSpacing: space.md,
     textAlign: "center",
   },

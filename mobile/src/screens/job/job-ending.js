@@ -10,10 +10,10 @@ import { SECOND } from "@recovery/common/rules/time-spans";
 
 import { Card } from "@/components/card";
 import { Type } from "@/components/type";
-import { colours, MAX_TEXT_SCALE, radii, space, tones, typeSizes } from "@/design/theme";
+import { colours, radii, space, textScaleFor, tones } from "@/design/theme";
 import { useQueue } from "@/hooks/use-queue";
 import { ContactBar } from "@/screens/contact/contact-bar";
-import { ContactExtras } from "@/screens/contact/contact-extras";
+import { ContactExtras, UnpinnedNoAnswer } from "@/screens/contact/contact-extras";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { endingTitle } from "@/state/ending-titles";
@@ -21,8 +21,6 @@ import { dismissEnding } from "@/state/job-actions";
 
 const SECONDS_TO_READ = 10;
 const AMOUNT_SIZE = 52;
-// It starts out huge, so it grows only as far as a title does.
-const AMOUNT_TEXT_SCALE = (typeSizes.title * MAX_TEXT_SCALE) / AMOUNT_SIZE;
 
 const OUTCOME_LOOKS = {
   delivered: { tone: "good", Icon: CircleCheckBig },
@@ -60,6 +58,7 @@ export function JobEnding({ ending }) {
         {vehicleOnTruck ? <DropOff dropOff={ending.dropOff} /> : null}
       </View>
       {outcome === "cancelled" && !vehicleOnTruck ? <HomeCountdown /> : null}
+      {contactJob ? <UnpinnedNoAnswer job={contactJob} /> : null}
       {contactJob ? <ContactExtras job={contactJob} /> : null}
     </ScreenFrame>
   );
@@ -72,7 +71,12 @@ function Earnings({ pence }) {
       <Type variant="label" tone="soft">
         You earned
       </Type>
-      <Type variant="title" tone="good" maxFontSizeMultiplier={AMOUNT_TEXT_SCALE} style={styles.amount}>
+      <Type
+        variant="title"
+        tone="good"
+        maxFontSizeMultiplier={textScaleFor(AMOUNT_SIZE)}
+        style={styles.amount}
+      >
         {formatPounds(pence)}
       </Type>
       <Type variant="small" tone="muted" style={styles.centred}>

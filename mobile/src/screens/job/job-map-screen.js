@@ -4,13 +4,14 @@ import { targetOf } from "@recovery/common/rules/job-steps";
 
 import { space } from "@/design/theme";
 import { useActiveJob } from "@/hooks/use-active-job";
+import { UnpinnedNoAnswer } from "@/screens/contact/contact-extras";
 import { useUnpinnedTitle } from "@/screens/frame/frame-title";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { JobActionBar, JobActionExtras } from "@/screens/job/job-action-bar";
 import { JobMap, WayUnderMap } from "@/screens/job/job-map";
 import { JobNotices } from "@/screens/job/job-notices";
 import { PLACE_TITLES } from "@/screens/job/place-card";
-import { PlaceHeadline } from "@/screens/job/place-headline";
+import { PlaceHeadline, RaisedLiveLaneWarning } from "@/screens/job/place-headline";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
 
 export function JobMapScreen() {
@@ -35,10 +36,12 @@ function WordsUnderMap({ job }) {
   const title = useUnpinnedTitle();
   return (
     <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.wordsContent}>
-      {title}
+      <RaisedLiveLaneWarning job={job} />
+      <UnpinnedNoAnswer job={job} />
       <JobNotices job={job} notices={notices} />
       <PlaceHeadline job={job} />
       <WayUnderMap job={job} />
+      {title}
       <JobActionExtras job={job} />
     </ScrollView>
   );
