@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 
 import fastq from "fastq";
 
+const ROOMS_TOLD_AT_ONCE = 500;
 const ROOMS_PER_TURN = 100;
 
 export const STAFF_ROOM = "staff";
@@ -11,11 +12,12 @@ export const sessionRoom = (tokenHash) => `session:${tokenHash}`;
 
 /** What can be done to this process's sockets. */
 function localActions(io, log) {
-  // Writing to thousands of sockets at once would hold up every request, so a crowd is told in parts.
+  // Writing to thousands of sockets at once would hold up every request, so a large crowd is told in parts.
   async function tellInParts({ rooms, event, payload }) {
-    for (let from = 0; from < rooms.length; from += ROOMS_PER_TURN) {
+    const size = rooms.length <= ROOMS_TOLD_AT_ONCE ? ROOMS_TOLD_AT_ONCE : ROOMS_PER_TURN;
+    for (let from = 0; from < rooms.length; from += size) {
       if (from > 0) await nextTurn();
-      io.local.to(rooms.slice(from, from + ROOMS_PER_TURN)).emit(event, payload);
+      io.local.to(rooms.slice(from, from + size)).emit(event, payload);
     }
   }
   // One crowd at a time, so that an offer's closing can't overtake its opening.

@@ -4,6 +4,15 @@ import { loadFolder } from "../load-folder.mjs";
 
 export const POSTGRES_CONNECTIONS = 12;
 
+/** No value is nested, and the plugin's own search for nested ones is most of what it costs. */
+class FlatCamelCasePlugin extends CamelCasePlugin {
+  mapRow(row) {
+    const renamed = {};
+    for (const name in row) renamed[this.camelCase(name)] = row[name];
+    return renamed;
+  }
+}
+
 async function dialectFor({ databaseUrl, dataDir }, log) {
   if (databaseUrl)
     return (await import("./postgres.mjs")).postgresDialect(databaseUrl, { log, max: POSTGRES_CONNECTIONS });
@@ -20,7 +29,7 @@ async function migrate(db) {
 
 /** Connects, and brings the schema up to date. */
 export async function openDatabase(config, log) {
-  const db = new Kysely({ dialect: await dialectFor(config, log), plugins: [new CamelCasePlugin()] });
+  const db = new Kysely({ dialect: await dialectFor(config, log), plugins: [new FlatCamelCasePlugin()] });
   try {
     await migrate(db);
   } catch (error) {

@@ -10,11 +10,9 @@ const operatorsWithSession = readTogether("tokenHash", (db) =>
 );
 
 /** `{tokenHash, operator, offerRevision}`, or nothing. */
-export async function findOperatorSession(db, hash) {
-  const [row] = await operatorsWithSession(db, hash);
-  if (!row) return undefined;
-  const { tokenHash, offerRevision, ...operator } = row;
-  return { tokenHash, operator, offerRevision };
+export async function findOperatorSession(db, tokenHash) {
+  const [operator] = await operatorsWithSession(db, tokenHash);
+  return operator && { tokenHash, operator, offerRevision: operator.offerRevision };
 }
 
 function unexpired(now) {

@@ -44,11 +44,14 @@ function openBatch(context) {
   const last = latestBatches.get(context);
   if (last?.isOpen) return last;
   const batch = { isOpen: true, fixes: new Map() };
-  batch.saved = Promise.all([last?.rested, nextTurn()]).then(() => {
+  const due = Promise.all([last?.rested, nextTurn()]);
+  batch.saved = due.then(() => {
     batch.isOpen = false;
     return saveBatch(context, batch.fixes);
   });
-  batch.rested = batch.saved.catch(() => {}).then(() => sleep(BETWEEN_BATCHES_MILLIS));
+  // SQLite has committed by the next turn and rests after that. PostgreSQL's round trips count as the rest.
+  const rest = due.then(() => nextTurn()).then(() => sleep(BETWEEN_BATCHES_MILLIS));
+  batch.rested = Promise.allSettled([batch.saved, rest]);
   latestBatches.set(context, batch);
   return batch;
 }
