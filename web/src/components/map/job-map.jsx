@@ -1,4 +1,4 @@
-import { Suspense, useDeferredValue } from "react";
+import { Suspense } from "react";
 
 import { Button } from "@/components/ui/button";
 
@@ -16,12 +16,11 @@ const LeafletMap = lazyPart(async () => (await import("./leaflet-map")).LeafletM
  * `arrange(markers, view)` may draw others in their place, such as a `group` with `members`.
  */
 export function JobMap({ label, ...mapProps }) {
-  // Building a map takes longer than the rest of its page, so the click is answered first.
-  const isPageDrawn = useDeferredValue(true, false);
-  const waiting = <p className="job-map-waiting muted">Loading the map…</p>;
   return (
     <div className="job-map" role="group" aria-label={label}>
-      <Suspense fallback={waiting}>{isPageDrawn ? <LeafletMap {...mapProps} /> : waiting}</Suspense>
+      <Suspense fallback={<p className="job-map-waiting muted">Loading the map…</p>}>
+        <LeafletMap {...mapProps} />
+      </Suspense>
     </div>
   );
 }
