@@ -10,15 +10,26 @@ const NEAR_METRES = 3 * METRES_PER_MILE;
 const LETTER_WIDTH = 7.5;
 const LABEL_HEIGHT = 20;
 
-/** What a name would be hidden by, in pixels: the markers, the zoom buttons, and the scale and credit. */
-function obstacles(map, markers) {
-  const size = map.getSize();
-  const ofMarkers = markers.map((marker) => {
+/** The room that markers and their labels take, in pixels. */
+function markerBoxes(map, markers) {
+  return markers.map((marker) => {
     const { x, y } = map.latLngToContainerPoint(marker);
     const top = y - liftOf(marker) - MARKER_SIZE / 2 - (marker.isLabelAbove ? LABEL_HEIGHT : 0);
     return bounds([x - 42, top], [x + 42, top + MARKER_SIZE + LABEL_HEIGHT]);
   });
-  return [bounds([0, 0], [56, 102]), bounds([0, size.y - 36], size), ...ofMarkers];
+}
+
+/** What a name would be hidden by: the zoom buttons, the scale and credit, and the markers. */
+function obstacles(map, markers) {
+  const size = map.getSize();
+  return [bounds([0, 0], [56, 102]), bounds([0, size.y - 36], size), ...markerBoxes(map, markers)];
+}
+
+/** Above the scale or, if a marker is there, beside the zoom buttons. The words stand above and right of it. */
+function signpostFoot(map, markers) {
+  const { y } = map.getSize();
+  const isCovered = markerBoxes(map, markers).some((box) => box.overlaps(bounds([12, y - 94], [96, y - 44])));
+  return map.containerPointToLatLng(isCovered ? [52, 104] : [0, y]);
 }
 
 /** The biggest towns whose names can be read whole, and don't crowd each other. */
@@ -40,8 +51,8 @@ function townsInView(map, markers) {
   return named;
 }
 
-/** "Near Radyr" or "8 miles north of Brecon", in the bottom left corner. */
-function signpost(map) {
+/** "Near Radyr" or "8 miles north of Brecon". */
+function signpost(map, markers) {
   const middle = map.getCenter();
   const nearest = TOWNS.reduce((best, town) =>
     metresBetween(middle, town) < metresBetween(middle, best) ? town : best,
@@ -50,7 +61,7 @@ function signpost(map) {
     metresBetween(middle, nearest) < NEAR_METRES ? "Near" : `${describeOffset(nearest, middle)} of`;
   return {
     text: `${lead} ${nearest.name}`,
-    point: map.containerPointToLatLng([0, map.getSize().y]),
+    point: signpostFoot(map, markers),
     isSignpost: true,
   };
 }
@@ -58,5 +69,5 @@ function signpost(map) {
 /** What to write on the drawn base, as `{ text, point, isSignpost? }`. A view with no town names the nearest. */
 export function townLabels(map, markers) {
   const named = townsInView(map, markers);
-  return named.length > 0 ? named : [signpost(map)];
+  return named.length > 0 ? named : [signpost(map, markers)];
 }
