@@ -27,4 +27,9 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(projectFor), testTimeout: 60_000 };
+module.exports = {
+  projects: ["ios", "android"].map(projectFor),
+  testTimeout: 60_000,
+  // A worker otherwise nears 2 GB, and takes so long to exit that jest reports a leak.
+  workerIdleMemoryLimit: "600MB",
+};
