@@ -3,15 +3,19 @@ import Warehouse from "lucide-react-native/icons/warehouse";
 import { SquareButton } from "@/components/square-button";
 import { Type } from "@/components/type";
 import { useIsTextLarge } from "@/design/large-text";
+import { useSessionStore } from "@/state/session-store";
 
 import { NoAnswerStrip } from "./no-answer-strip";
 import { QuickMessages } from "./quick-messages";
 import { useContacts } from "./use-contacts";
 
 /** What the contact bar has no room for in large text, for the screen to show in its content. */
-export function ContactExtras({ job, children }) {
+export function ContactExtras(props) {
+  return useIsTextLarge() ? <Extras {...props} /> : null;
+}
+
+function Extras({ job, children }) {
   const contacts = useContacts(job);
-  if (!useIsTextLarge()) return null;
   return (
     <>
       <LineNote {...contacts} />
@@ -24,8 +28,8 @@ export function ContactExtras({ job, children }) {
 
 /** In large text "No answer?" leaves the bar too, for the top of the content, where it will be seen. */
 export function UnpinnedNoAnswer({ job }) {
-  const { parties } = useContacts(job);
-  return useIsTextLarge() ? <NoAnswerStrip parties={parties} /> : null;
+  const operator = useSessionStore((state) => state.operator);
+  return useIsTextLarge() ? <NoAnswerStrip parties={{ job, operator }} /> : null;
 }
 
 export function LineNote({ lineNote }) {
