@@ -1,4 +1,4 @@
-import { PassThrough, Writable } from "node:stream";
+import { PassThrough, pipeline as joinStreams, Writable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { createGunzip } from "node:zlib";
 
@@ -54,10 +54,11 @@ async function decodedStreams(file) {
 }
 
 async function readOpening(file) {
-  const [source, decoded] = await decodedStreams(file);
+  // Errors arrive through the loop. Node 20's `compose` can let a gzip error escape and end the process.
+  const decoded = joinStreams(await decodedStreams(file), () => {});
   const chunks = [];
   let length = 0;
-  for await (const chunk of source.compose(decoded)) {
+  for await (const chunk of decoded) {
     chunks.push(chunk);
     length += chunk.length;
     if (length >= OPENING_BYTES) break;

@@ -127,6 +127,19 @@ describe("importing postcodes", () => {
     });
   }
 
+  it("names a gzip file as cut short, wherever its download stopped", async () => {
+    const rows = Array.from({ length: 3000 }, (_, index) => `CF10 9ZZ,51.48,-3.18,${index}\n`);
+    const whole = gzipSync(`postcode,lat,lng,id\n${rows.join("")}`);
+    const file = path.join(folder, "cut.csv.gz");
+    for (let length = 20; length < whole.length; length += 40) {
+      await writeFile(file, whole.subarray(0, length));
+      await assert.rejects(
+        readPostcodePlaces(file, { onPlace() {} }),
+        /cut\.csv\.gz: unexpected end of file/,
+      );
+    }
+  });
+
   it("lands the Code-Point Open sample within 10 m of the survey's own", needsOutsideData, async () => {
     const sample = outsideDataPath("code-point-open-sample");
     const { imported } = await importPostcodeFile(dataDir(), sample);
