@@ -1,4 +1,4 @@
-import { button, expect, jobDrawer, modal, region, test } from "./support/office.mjs";
+import { button, expect, jobDrawer, modal, region, tableRow, test } from "./support/office.mjs";
 import { checkPage, overlappingMarkers } from "./support/page-checks.mjs";
 import { bodyOf, CARDIFF, milesNorthOf, pickupAt, runJobTo } from "./support/service-client.mjs";
 
@@ -66,4 +66,41 @@ test("more jobs than a page are all counted, none hides another, and a truck lea
   await bodyOf(operator.post("/location", milesNorthOf(CARDIFF, 120)));
   await expect(button(road, operator.truckPlate)).toBeVisible();
   await expect(button(road, "60 vehicles")).toBeVisible();
+});
+
+test("a position that waits to be drawn is dropped once its job goes to another truck", async ({
+  openDesk,
+  service,
+}) => {
+  const [leaving, taking, bystander] = await Promise.all(
+    ["CV21 OLD", "CV21 NEW", "CV21 FAR"].map((truckPlate) => service.addOperator({ truckPlate })),
+  );
+  const [job, farJob] = await Promise.all([0, 120].map((miles) => addJobAt(service, miles)));
+  await runJobTo(leaving, job, "enRoute");
+  await runJobTo(bystander, farJob, "enRoute");
+  const page = await openDesk();
+  const road = region(page, "On the road");
+
+  // The page's clock moves only by hand, so positions wait for as long as the test needs.
+  await page.clock.install({ time: 0 });
+  await page.clock.pauseAt(Date.now());
+  await page.reload();
+  const tickUntilShown = (locator, millis) =>
+    expect
+      .poll(() => page.clock.runFor(millis).then(() => locator.isVisible()), { intervals: [100] })
+      .toBe(true);
+  await tickUntilShown(page.getByRole("banner").getByText("Live", { exact: true }), 100);
+  await tickUntilShown(button(road, job.reference), 100);
+
+  await bodyOf(leaving.post("/location", CARDIFF));
+  const reassignment = { operatorId: taking.id, earningsPence: 9900 };
+  await bodyOf(service.staff.post(`/dispatch/jobs/${job.id}/reassign`, reassignment));
+  await tickUntilShown(tableRow(page, "£99.00"), 20);
+
+  // With polling cut, the far truck shows only when the waiting positions are drawn.
+  await page.route("**/dispatch/jobs?*", (route) => route.abort());
+  await bodyOf(bystander.post("/location", milesNorthOf(CARDIFF, 120)));
+  await tickUntilShown(button(road, bystander.truckPlate), 200);
+  await expect(road.locator(".map-marker-truck")).toHaveText([bystander.truckPlate]);
+  await expect(button(road, job.reference)).toBeVisible();
 });
