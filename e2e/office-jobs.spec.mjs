@@ -119,6 +119,7 @@ test("a job is reassigned to a free operator, never a busy one", async ({ openDe
 
   await button(page, "Reassign").click();
   await expect(page.getByRole("radio", { name: busy.name })).toBeDisabled();
+  await expect(page.getByRole("radio", { name: free.name })).toHaveAccessibleName(/home 4\.3 miles away/);
   await page.getByRole("radio", { name: free.name }).check();
   await modal(page).getByRole("searchbox").fill("busy");
   await expect(modal(page).getByRole("radio")).toHaveCount(1);

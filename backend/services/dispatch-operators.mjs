@@ -19,7 +19,7 @@ import { PAGE_SIZE } from "../db/paging.mjs";
 import { clearProfileChanges, profileChangesOf } from "../db/profile-changes.mjs";
 import { inTransaction } from "../db/transaction.mjs";
 import { conflict, notFound } from "../errors.mjs";
-import { dispatchOperatorView } from "../views/operator.mjs";
+import { candidateView, dispatchOperatorView } from "../views/operator.mjs";
 import { isoNow } from "./clock.mjs";
 import { takeBackActiveJob } from "./hand-back.mjs";
 import { homeOf } from "./offer-rules.mjs";
@@ -69,10 +69,15 @@ export async function listCandidates(context, { jobId, q }) {
       miles: milesBetween(homeOf(operator), pickupOf(job)),
     }))
     .sort((a, b) => a.busy - b.busy || b.online - a.online || a.miles - b.miles);
-  const ids = ranked.slice(0, PAGE_SIZE).map(({ id }) => id);
+  const milesById = new Map(ranked.slice(0, PAGE_SIZE).map(({ id, miles }) => [id, miles]));
+  const ids = [...milesById.keys()];
   const rows = ids.length > 0 ? await findOperators(context.db, ids) : [];
   rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-  return { operators: await describeOperators(context, rows), total: ranked.length };
+  const operators = await describeOperators(context, rows);
+  return {
+    operators: operators.map((operator) => candidateView(operator, milesById.get(operator.id))),
+    total: ranked.length,
+  };
 }
 
 export async function readOperator(context, { operatorId }) {

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { before, it } from "node:test";
 
+import { milesBetween, roundMiles } from "@recovery/common/rules/distance";
+import { pickupOf } from "@recovery/common/rules/job-steps";
 import { LIVE } from "@recovery/common/rules/live-events";
 import { HOUR } from "@recovery/common/rules/time-spans";
 
@@ -41,6 +43,9 @@ describeOnEachDatabase("Dispatch and its operators", (start) => {
       [idsOf(operators.slice(0, 3)), operators.length, total],
       [idsOf([newport, bristol, offline]), 50, 54],
     );
+    for (const { homeLat, homeLng, homeMiles } of operators) {
+      assert.equal(homeMiles, roundMiles(milesBetween({ lat: homeLat, lng: homeLng }, pickupOf(job))));
+    }
     assert.ok(!idsOf(operators).includes(busy.id));
     assert.deepEqual(idsOf((await candidates("?q=busy")).operators), [busy.id]);
     assert.deepEqual(await candidates("?q=nobody"), { operators: [], total: 0 });

@@ -1,5 +1,5 @@
 .operator-picker {
-  max-height: 16rem;
+  max-height: clamp(10rem, 36dvh, 18rem);
   overflow-y: auto;
   border: 1px solid var(--colour-edge);
   border-radius: var(--radius-sm);
@@ -15,10 +15,18 @@
 
 .operator-picker label {
   display: grid;
-  grid-template-columns: auto minmax(0, 1fr) auto;
+  grid-template-columns: auto minmax(0, 1fr);
   align-items: center;
   gap: var(--space-sm);
   cursor: pointer;
+}
+
+.operator-picker .cluster {
+  row-gap: 2px;
+}
+
+.operator-picker strong {
+  min-width: 0;
 }
 
 .operator-picker label:has(:checked) {
@@ -35,15 +43,4 @@
   height: 18px;
   margin: 0;
   accent-color: var(--colour-cyan);
-}
-
-@media (width < 20rem) {
-  .operator-picker label {
-    grid-template-columns: auto minmax(0, 1fr);
-  }
-
-  .operator-picker .pill {
-    grid-column: 2;
-    justify-self: start;
-  }
 }

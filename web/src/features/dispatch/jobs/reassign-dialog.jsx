@@ -1,6 +1,5 @@
 import { TRUCK_TYPE_LABELS } from "@recovery/common/rules/accounts";
-import { formatMiles, milesBetween } from "@recovery/common/rules/distance";
-import { pickupOf } from "@recovery/common/rules/job-steps";
+import { formatMiles } from "@recovery/common/rules/distance";
 import { readPounds } from "@recovery/common/rules/money";
 import { reassignmentSchema } from "@recovery/common/schemas/dispatch-jobs";
 import { useQuery } from "@tanstack/react-query";
@@ -49,8 +48,6 @@ export function ReassignDialog({ job, onClose }) {
 function OperatorPicker({ job, name, value, error, onChange }) {
   const [q, setQ] = useState("");
   const query = useQuery(candidatesQuery(job.id, q));
-  const milesTo = ({ homeLat, homeLng }) =>
-    formatMiles(milesBetween({ lat: homeLat, lng: homeLng }, pickupOf(job)));
 
   // A search, or a change in the ranking, can take the chosen operator off the list. Nobody gets a job unseen.
   const isChoiceGone = Boolean(value) && !query.data?.operators.some(({ id }) => id === value);
@@ -81,11 +78,13 @@ function OperatorPicker({ job, name, value, error, onChange }) {
                   onChange={() => onChange(operator.id)}
                 />
                 <TwoLines
-                  detail={`${TRUCK_TYPE_LABELS[operator.truckType]} · home ${milesTo(operator)} away`}
+                  detail={`${TRUCK_TYPE_LABELS[operator.truckType]} · home ${formatMiles(operator.homeMiles)} away`}
                 >
-                  <strong>{operator.name}</strong>
+                  <span className="cluster" data-align="apart">
+                    <strong>{operator.name}</strong>
+                    <Presence operator={operator} />
+                  </span>
                 </TwoLines>
-                <Presence operator={operator} />
               </label>
             ))}
             {operators.length === 0 && <p className="muted">No other approved operator matches.</p>}
