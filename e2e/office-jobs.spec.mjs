@@ -229,3 +229,14 @@ test("the printed record is light, has each photo's time and place, and holds no
     Math.floor(y + height),
   );
 });
+
+test("jobs that are already held open as a whole list", async ({ openDesk, service }) => {
+  const jobs = await Promise.all(Array.from({ length: 30 }, () => service.addJob()));
+  const page = await openDesk();
+  const linksIn = (name) => page.getByRole("table", { name, exact: true }).getByRole("link");
+  await expect(linksIn("Live jobs")).toHaveCount(jobs.length);
+
+  await page.route("**/dispatch/jobs?*", (route) => route.abort());
+  await sectionLink(page, "Jobs").click();
+  await expect(linksIn("Jobs")).toHaveCount(jobs.length);
+});

@@ -4,7 +4,8 @@ import { Button } from "./button";
 import "./table.css";
 
 /**
- * A column is `{ heading, cell(row), minor?, end? }`. Minor columns give way when the table is narrow.
+ * A column is `{ heading, cell(row), minor?, end?, width? }`. Minor columns give way when the table is narrow.
+ * A `width` in per cent keeps a column still as rows come and go.
  * `toneOf(row)` makes a row stand out, and the row with `selectedId` is marked as the open one.
  */
 export function Table({ label, columns, rows, toneOf, selectedId }) {
@@ -15,7 +16,7 @@ export function Table({ label, columns, rows, toneOf, selectedId }) {
         <thead>
           <tr>
             {columns.map((column) => (
-              <th key={column.heading} scope="col" {...placing(column)}>
+              <th key={column.heading} scope="col" style={{ width: column.width }} {...placing(column)}>
                 {column.heading}
               </th>
             ))}

@@ -8,9 +8,13 @@ import { jobsQuery } from "../queries/jobs";
 import { alarmToneOf, describePay } from "./job-states";
 import { JobStatus } from "./job-status";
 
+// Laying out rows is most of the time that a section takes to open, and these fill a tall window.
+const ROWS_IN_SIGHT = 16;
+
 export const JOB_COLUMNS = [
   {
     heading: "Job",
+    width: "13%",
     cell: (job) => (
       <TwoLines detail={<Age of={job.createdAt} />}>
         <DrawerLink kind="job" id={job.id} fillsRow>
@@ -21,6 +25,7 @@ export const JOB_COLUMNS = [
   },
   {
     heading: "Status",
+    width: "17%",
     cell: (job) => (
       <TwoLines detail={job.status === "open" ? <TimeLeft job={job} /> : job.operator?.name}>
         <JobStatus job={job} />
@@ -29,6 +34,7 @@ export const JOB_COLUMNS = [
   },
   {
     heading: "Vehicle",
+    width: "16%",
     cell: (job) => (
       <TwoLines detail={<NumberPlate>{job.registration}</NumberPlate>}>
         {job.make} {job.model}
@@ -37,11 +43,17 @@ export const JOB_COLUMNS = [
   },
   {
     heading: "Journey",
+    width: "30%",
     minor: true,
     cell: (job) => <TwoLines detail={`to ${job.destTown}`}>{job.pickupAddress}</TwoLines>,
   },
-  { heading: "Customer", minor: true, cell: (job) => job.customerName },
-  { heading: "Pay", end: true, cell: (job) => <strong className="unbroken">{describePay(job)}</strong> },
+  { heading: "Customer", width: "15%", minor: true, cell: (job) => job.customerName },
+  {
+    heading: "Pay",
+    width: "9%",
+    end: true,
+    cell: (job) => <strong className="unbroken">{describePay(job)}</strong>,
+  },
 ];
 
 export function JobsTable({ label, filters, empty }) {
@@ -52,6 +64,7 @@ export function JobsTable({ label, filters, empty }) {
       filters={filters}
       rowsKey="jobs"
       columns={JOB_COLUMNS}
+      firstRows={ROWS_IN_SIGHT}
       toneOf={alarmToneOf}
       empty={empty}
     />
