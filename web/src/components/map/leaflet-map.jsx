@@ -8,7 +8,7 @@ import { useClientConfig } from "@/hooks/use-client-config";
 
 import { escapeHtml } from "./escape-html";
 import { lazyPart } from "./lazy-part";
-import { MapCamera } from "./map-camera";
+import { framePoints, MapCamera } from "./map-camera";
 import { MapMarker } from "./map-marker";
 import { keepLabelsApart } from "./marker-layout";
 import { ScaleBar } from "./scale-bar";
@@ -28,9 +28,13 @@ const TOWN_ZOOM = 12;
 export function LeafletMap({ markers, centre, onPlace, arrange = keepLabelsApart }) {
   const config = useClientConfig();
   const place = config.hasStreetMap && onPlace ? ({ lat, lng }) => onPlace({ lat, lng }) : undefined;
+  // Without streets, only the towns around a lone pin say where it is.
+  const closestZoom = config.hasStreetMap || markers.length > 1 ? STREET_ZOOM : TOWN_ZOOM;
   return (
     <MapContainer
       bounds={WHOLE_UK}
+      // Framed before any layer is added, so that none is first worked out for the whole UK.
+      whenReady={({ target }) => markers.length > 0 && framePoints(target, markers, closestZoom)}
       minZoom={4}
       zoomSnap={0.5}
       maxZoom={MAX_ZOOM}
@@ -40,13 +44,7 @@ export function LeafletMap({ markers, centre, onPlace, arrange = keepLabelsApart
       <Layers config={config} markers={markers} arrange={arrange} onDragged={place} />
       <AttributionControl prefix={false} />
       <ScaleBar />
-      <MapCamera
-        points={markers}
-        centre={centre}
-        // Without streets, only the towns around a lone pin say where it is.
-        closestZoom={config.hasStreetMap || markers.length > 1 ? STREET_ZOOM : TOWN_ZOOM}
-        isPlacing={Boolean(place)}
-      />
+      <MapCamera points={markers} centre={centre} closestZoom={closestZoom} isPlacing={Boolean(place)} />
       {place && <PlaceOnClick onPlace={place} />}
     </MapContainer>
   );

@@ -24,6 +24,17 @@ export function zoomInOn(map, points) {
   map.setView(bounds.getCenter(), Math.max(fitting, map.getZoom() + 1), { animate: false });
 }
 
+export function framePoints(map, points, closestZoom) {
+  // A low map keeps half its height for the points, or they would run together.
+  const most = map.getSize().y / 4;
+  map.fitBounds(latLngBounds(points), {
+    paddingTopLeft: [PADDING.left, Math.min(PADDING.top, most)],
+    paddingBottomRight: [PADDING.right, Math.min(PADDING.bottom, most)],
+    maxZoom: closestZoom,
+    animate: false,
+  });
+}
+
 /** Keeps the points in view until someone moves the map, then offers Recentre. */
 export function MapCamera({ points, centre, closestZoom, isPlacing }) {
   const map = useMap();
@@ -32,18 +43,9 @@ export function MapCamera({ points, centre, closestZoom, isPlacing }) {
 
   const frame = useEffectEvent(() => {
     if (!points.length) return;
-    const bounds = latLngBounds(points);
     // A pin set by hand is already in view; one that was pasted may not be.
-    const isLost = isPlacing && !map.getBounds().contains(bounds);
-    if (!isFollowing && !isLost) return;
-    // A low map keeps half its height for the points, or they would run together.
-    const most = map.getSize().y / 4;
-    map.fitBounds(bounds, {
-      paddingTopLeft: [PADDING.left, Math.min(PADDING.top, most)],
-      paddingBottomRight: [PADDING.right, Math.min(PADDING.bottom, most)],
-      maxZoom: closestZoom,
-      animate: false,
-    });
+    const isLost = isPlacing && !map.getBounds().contains(latLngBounds(points));
+    if (isFollowing || isLost) framePoints(map, points, closestZoom);
   });
 
   useEffect(() => frame(), [pointsKey, closestZoom, isFollowing]);

@@ -11,10 +11,14 @@ function viewOf(map) {
   };
 }
 
-/** What the map shows, renewed each time that it comes to rest. */
+function renewed(view, next) {
+  return next.zoom === view.zoom && next.bounds.equals(view.bounds) ? view : next;
+}
+
+/** What the map shows, renewed when it comes to rest somewhere new. Leaflet also ends moves that went nowhere. */
 export function useMapView() {
   const map = useMap();
   const [view, setView] = useState(() => viewOf(map));
-  useMapEvents(useMemo(() => ({ moveend: () => setView(viewOf(map)) }), [map]));
+  useMapEvents(useMemo(() => ({ moveend: () => setView((last) => renewed(last, viewOf(map))) }), [map]));
   return view;
 }
