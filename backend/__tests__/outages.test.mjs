@@ -7,11 +7,19 @@ import { describe, it } from "node:test";
 import { LIVE } from "@recovery/common/rules/live-events";
 import { sql } from "kysely";
 
-import { bodyOf, caller, connectToService, jobBody, STAFF } from "../../e2e/support/service-client.mjs";
+import {
+  bodyOf,
+  caller,
+  CARDIFF,
+  connectToService,
+  jobBody,
+  STAFF,
+} from "../../e2e/support/service-client.mjs";
 import { startServiceProcess } from "../../e2e/support/service-process.mjs";
 import { photoFolder } from "../adapters/disk-store.mjs";
 import { lockJob } from "../db/jobs.mjs";
 import { inTransaction } from "../db/transaction.mjs";
+import { jobAt, trackingPathOf } from "./support/job-checks.mjs";
 import {
   runOnPostgres,
   startTestService,
@@ -109,6 +117,31 @@ describe("Outages", () => {
       await waiting;
       await first.addJob();
       assert.equal((await bodyOf(operator.get("/jobs/open"))).total, 2);
+    },
+  );
+
+  it(
+    "refuses a position that PostgreSQL stored only in part, and takes the same one afterwards",
+    { skip: withoutPostgres },
+    async (test) => {
+      const { database, first, second } = await startTwoOnPostgres(test);
+      const { operator, job } = await jobAt(first, "enRoute");
+      const fix = { ...CARDIFF, at: new Date().toISOString() };
+      const truck = async () => (await bodyOf(first.anyone.get(trackingPathOf(job)))).truck;
+      const cancelWaitingWrite = sql`
+        select pg_cancel_backend(pid) from pg_stat_activity
+        where datname = ${database.name} and wait_event_type = 'Lock' and query like 'insert into "live_locations"%'`;
+
+      await inTransaction(second.context, async (trx) => {
+        await sql`lock table live_locations in share mode`.execute(trx);
+        const sending = operator.post("/location", fix);
+        await waitUntil(async () => (await cancelWaitingWrite.execute(second.context.db)).rows.length > 0);
+        assertUnavailable(await sending);
+      });
+      assert.equal(await truck(), null);
+
+      await bodyOf(operator.post("/location", fix));
+      assert.equal((await truck()).lat, CARDIFF.lat);
     },
   );
 

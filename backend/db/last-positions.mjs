@@ -7,7 +7,7 @@ export const NO_LAST_POSITION = { lastLat: null, lastLng: null, lastPositionAt: 
 const asReal = (number) => sql`cast(${number} as double precision)`;
 
 /** One statement for the whole batch. An older fix never replaces a newer one. */
-export function saveLastPositions(trx, fixes) {
+export function saveLastPositions(db, fixes) {
   const rows = fixes.map(
     ({ operatorId, lat, lng, updatedAt }) =>
       sql`(${operatorId}, ${asReal(lat)}, ${asReal(lng)}, ${updatedAt})`,
@@ -17,7 +17,7 @@ export function saveLastPositions(trx, fixes) {
     update operators set last_lat = lat, last_lng = lng, last_position_at = fixed_at
     from fixes
     where id = operator_id and deleted_at is null and coalesce(last_position_at, fixed_at) <= fixed_at
-  `.execute(trx);
+  `.execute(db);
 }
 
 export function eraseLastPositionsBefore(db, instant) {

@@ -1,18 +1,25 @@
+import { isPostgres } from "./connection.mjs";
 import { isDeadlock } from "./failures.mjs";
 import { inWriteTurn } from "./write-turns.mjs";
 
 const MAX_TRIES = 3;
 
-async function commit(db, work) {
+async function againAfterDeadlock(write) {
   for (let tries = 1; ; tries += 1) {
-    const effects = [];
     try {
-      const result = await db.transaction().execute((trx) => work(trx, (effect) => effects.push(effect)));
-      return { result, effects };
+      return await write();
     } catch (error) {
       if (!isDeadlock(error) || tries === MAX_TRIES) throw error;
     }
   }
+}
+
+const takeTurnToWrite = (db, write) => inWriteTurn(db, () => againAfterDeadlock(write));
+
+async function commit(db, work) {
+  const effects = [];
+  const result = await db.transaction().execute((trx) => work(trx, (effect) => effects.push(effect)));
+  return { result, effects };
 }
 
 /**
@@ -22,7 +29,7 @@ async function commit(db, work) {
  */
 export async function inTransaction(context, work) {
   const { db } = context;
-  const { result, effects } = await inWriteTurn(db, () => commit(db, work));
+  const { result, effects } = await takeTurnToWrite(db, () => commit(db, work));
   for (const effect of effects) {
     try {
       await effect();
@@ -31,4 +38,12 @@ export async function inTransaction(context, work) {
     }
   }
   return result;
+}
+
+/**
+ * Runs `work(db)`, whose statements are each safe to repeat and need not stand or fall together.
+ * SQLite still shares one commit, which is its main cost. PostgreSQL saves a transaction's round trips.
+ */
+export function asSeparateWrites({ db }, work) {
+  return takeTurnToWrite(db, () => (isPostgres(db) ? work(db) : db.transaction().execute(work)));
 }

@@ -5,7 +5,7 @@ import { LIVE } from "@recovery/common/rules/live-events";
 
 import { saveLastPositions } from "../db/last-positions.mjs";
 import { activeJobsOf, saveLocations } from "../db/live-locations.mjs";
-import { inTransaction } from "../db/transaction.mjs";
+import { asSeparateWrites } from "../db/transaction.mjs";
 import { truckView } from "../views/job-records.mjs";
 import { isoNow } from "./clock.mjs";
 import { runOnce } from "./idempotency.mjs";
@@ -20,21 +20,24 @@ function announceLocation({ live }, job, location) {
   live.toStaff(LIVE.truckMoved, { ...truck, jobId: job.id });
 }
 
-/** Stores every fix as its operator's last position, and on a job as the truck's. Answers jobs by operator. */
-async function saveBatch(context, fixesByOperator) {
-  // In order of operator, so that two batches lock their rows in the same order.
-  const operatorIds = [...fixesByOperator.keys()].sort();
-  const fixes = operatorIds.map((operatorId) => ({ ...fixesByOperator.get(operatorId), operatorId }));
-  const active = await activeJobsOf(context.db, operatorIds);
+/** Stores every fix as its operator's last position, and on a job as the truck's. */
+async function storeFixes(db, fixes) {
+  const operatorIds = fixes.map(({ operatorId }) => operatorId);
+  const [active] = await Promise.all([activeJobsOf(db, operatorIds), saveLastPositions(db, fixes)]);
   const jobs = new Map(active.map((job) => [job.assignedOperatorId, job]));
   const locations = fixes.flatMap((fix) => {
     const job = jobs.get(fix.operatorId);
     return job ? [{ ...fix, jobId: job.id, assignmentId: job.assignmentId }] : [];
   });
-  const saved = await inTransaction(context, async (trx) => {
-    await saveLastPositions(trx, fixes);
-    return locations.length > 0 ? saveLocations(trx, locations) : [];
-  });
+  return { jobs, saved: locations.length > 0 ? await saveLocations(db, locations) : [] };
+}
+
+/** Stores and announces the fixes. Answers jobs by operator. */
+async function saveBatch(context, fixesByOperator) {
+  // In order of operator, so that two batches lock their rows in the same order.
+  const operatorIds = [...fixesByOperator.keys()].sort();
+  const fixes = operatorIds.map((operatorId) => ({ ...fixesByOperator.get(operatorId), operatorId }));
+  const { jobs, saved } = await asSeparateWrites(context, (db) => storeFixes(db, fixes));
   for (const location of saved) announceLocation(context, jobs.get(location.operatorId), location);
   return jobs;
 }
