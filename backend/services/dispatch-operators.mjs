@@ -1,6 +1,5 @@
 import { DOCUMENT_LABELS } from "@recovery/common/rules/accounts";
 import { milesBetween } from "@recovery/common/rules/distance";
-import { pickupOf } from "@recovery/common/rules/job-steps";
 import { compactPlate } from "@recovery/common/rules/plates";
 import { toMillis } from "@recovery/common/rules/time-spans";
 
@@ -21,7 +20,7 @@ import { inTransaction } from "../db/transaction.mjs";
 import { conflict, notFound } from "../errors.mjs";
 import { candidateView, dispatchOperatorView } from "../views/operator.mjs";
 import { isoNow } from "./clock.mjs";
-import { takeBackActiveJob } from "./hand-back.mjs";
+import { takeBackActiveJob, whereNextTruckGoes } from "./hand-back.mjs";
 import { homeOf } from "./offer-rules.mjs";
 import { announceOperator } from "./operator-news.mjs";
 import { QUIET_AFTER } from "./presence.mjs";
@@ -60,13 +59,14 @@ export async function listOperators(context, { q, ...filters }) {
 export async function listCandidates(context, { jobId, q }) {
   const job = await findJob(context.db, jobId);
   if (!job) throw notFound();
+  const vehicle = await whereNextTruckGoes(context.db, job);
   const ranked = (await approvedOperators(context.db, q && searchTerms(q)))
     .filter(({ activeJobId }) => activeJobId !== jobId)
     .map((operator) => ({
       id: operator.id,
       busy: Boolean(operator.activeJobId),
       online: operator.online,
-      miles: milesBetween(homeOf(operator), pickupOf(job)),
+      miles: milesBetween(homeOf(operator), vehicle),
     }))
     .sort((a, b) => a.busy - b.busy || b.online - a.online || a.miles - b.miles);
   const milesById = new Map(ranked.slice(0, PAGE_SIZE).map(({ id, miles }) => [id, miles]));

@@ -1,4 +1,5 @@
 import { isInUk } from "@recovery/common/rules/distance";
+import { pickupOf } from "@recovery/common/rules/job-steps";
 
 import { findActiveJob } from "../db/jobs.mjs";
 import { findTruckOf } from "../db/live-locations.mjs";
@@ -11,6 +12,12 @@ import { settleQuotes } from "./quote-settlement.mjs";
 async function whereVehicleIs(change, { position, at }) {
   if (position && isInUk(position)) return { ...position, heading: null, updatedAt: at };
   return truckView(await findTruckOf(change.trx, change.job));
+}
+
+/** Where another truck would be sent: the pickup, unless the vehicle is known to have left it on a truck. */
+export async function whereNextTruckGoes(db, job) {
+  const truck = job.status === "loaded" ? await findTruckOf(db, job) : JSON.parse(job.strandedTruck);
+  return truck ?? pickupOf(job);
 }
 
 /**

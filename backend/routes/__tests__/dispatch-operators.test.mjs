@@ -51,6 +51,30 @@ describeOnEachDatabase("Dispatch and its operators", (start) => {
     assert.deepEqual(await candidates("?q=nobody"), { operators: [], total: 0 });
   });
 
+  it("ranks operators from the truck once the vehicle is loaded, which is where they would be sent", async () => {
+    const own = await start();
+    const [holder, cardiff, reading] = await Promise.all([
+      own.addOperator(),
+      own.addOperator(),
+      own.addOperator({ homePostcode: "RG1 1AA" }),
+    ]);
+    const job = await runJobTo(holder, await own.addJob(), "loaded");
+    const act = (action, body) => bodyOf(own.staff.post(`/dispatch/jobs/${job.id}/${action}`, body));
+    const first = async () =>
+      (await bodyOf(own.staff.get(`/dispatch/jobs/${job.id}/operators`))).operators[0];
+    assert.equal((await first()).id, cardiff.id, "with no position, the pickup is all that is known");
+
+    await bodyOf(holder.post("/location", { lat: 51.42, lng: -0.98 }));
+    const whileLoaded = await first();
+    await act("release", { reason: "The truck has broken down" });
+    const onceTakenBack = await first();
+    const { job: given } = await act("reassign", { operatorId: reading.id });
+    for (const { id, homeLat, homeLng, homeMiles } of [whileLoaded, onceTakenBack]) {
+      const miles = roundMiles(milesBetween({ lat: homeLat, lng: homeLng }, pickupOf(given)));
+      assert.deepEqual([id, homeMiles], [reading.id, miles]);
+    }
+  });
+
   it("approves only with documents, rejects only with a reason, and tells the phone", async () => {
     const bare = await service.addOperator({ status: "pending", documents: false });
     assert.equal((await setStatus(bare, { status: "approved" })).status, 409);
