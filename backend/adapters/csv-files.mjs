@@ -21,13 +21,17 @@ async function filesInZip(zip) {
     files.push({
       name: entry.fileName,
       size: entry.uncompressedSize,
+      checksum: entry.crc32,
       open: () => zip.openReadStreamPromise(entry),
     });
   }
   return files;
 }
 
-/** Hands `read` the CSV files in a zip or folder, or the one file given, each `{ name, size, open() }`. */
+/**
+ * Hands `read` the CSV files in a zip or folder, or the one file given, each `{ name, size, open() }`.
+ * One from a zip also has the CRC-32 `checksum` of its bytes, which yauzl leaves to the reader to check.
+ */
 export async function withCsvFiles(source, read) {
   if ((await stat(source)).isDirectory()) {
     const names = (await readdir(source, { recursive: true })).filter(holdsData).sort();

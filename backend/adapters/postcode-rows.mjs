@@ -1,6 +1,6 @@
 import { PassThrough, pipeline as joinStreams, Writable } from "node:stream";
 import { pipeline } from "node:stream/promises";
-import { createGunzip } from "node:zlib";
+import { crc32, createGunzip } from "node:zlib";
 
 import { parse } from "csv-parse";
 import { parse as parseAtOnce } from "csv-parse/sync";
@@ -21,6 +21,7 @@ const CSV_OPTIONS = {
 };
 const NO_COLUMNS =
   "no postcode, lat and lng columns were found. Give a CSV with that header, or the Code-Point Open download";
+const DAMAGED_ZIP = "the zip is damaged. Download it again";
 
 const linesSpanned = (cells) =>
   cells.reduce((lines, cell) => (cell.includes("\n") ? lines + cell.split("\n").length - 1 : lines), 1);
@@ -89,8 +90,13 @@ async function readFile(file, { onPlace, onUnplaced, onBytes, signal }) {
   const [source, decoded] = await decodedStreams(file);
   const rows = new Writable({ objectMode: true, write: readRow });
   const reading = pipeline(source, decoded, parse({ ...CSV_OPTIONS, delimiter }), rows, { signal });
-  source.on("data", (chunk) => onBytes(chunk.length));
+  let checksum = 0;
+  source.on("data", (chunk) => {
+    checksum = crc32(chunk, checksum);
+    onBytes(chunk.length);
+  });
   await reading;
+  if ("checksum" in file && file.checksum !== checksum) throw new Error(DAMAGED_ZIP);
 }
 
 /**

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
+import { mkdtemp, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterEach, beforeEach, describe, it } from "node:test";
@@ -14,6 +14,7 @@ import { importPostcodeFile } from "../postcode-import.mjs";
 import { lookUpPostcode } from "../postcodes.mjs";
 
 const PLAIN = "postcode,lat,lng\nCF10 9ZZ,51.48,-3.18\nCF10 9ZY,51.5,-3.2\nCF10 8ZZ,51.46,-3.16\n";
+const CODE_POINT_ZIP = path.join(import.meta.dirname, "fixtures/code-point-layout.zip");
 
 let folder;
 const dataDir = () => path.join(folder, "data");
@@ -75,8 +76,7 @@ describe("importing postcodes", () => {
   });
 
   it("reads a zip in Code-Point Open's layout, and leaves out postcodes with no position", async () => {
-    const zip = path.join(import.meta.dirname, "fixtures/code-point-layout.zip");
-    assert.deepEqual(await importPostcodeFile(dataDir(), zip), { imported: 2, unplaced: 1 });
+    assert.deepEqual(await importPostcodeFile(dataDir(), CODE_POINT_ZIP), { imported: 2, unplaced: 1 });
     assert.ok(metresBetween(lookUp("NR30 9ZZ"), { lat: 52.65798, lng: 1.71605 }) < 5);
     assert.equal(lookUp("NR30 9ZY").precision, "sector");
   });
@@ -126,6 +126,26 @@ describe("importing postcodes", () => {
       assert.deepEqual(await readdir(dataDir()), ["postcodes.sqlite"]);
     });
   }
+
+  it("never reads other places from a zip with a damaged byte", async () => {
+    const whole = await readFile(CODE_POINT_ZIP);
+    const file = path.join(folder, "damaged.zip");
+    const placesIn = async (source) => {
+      const places = [];
+      await readPostcodePlaces(source, { onPlace: (place) => places.push(place) });
+      return places;
+    };
+    const expected = await placesIn(CODE_POINT_ZIP);
+    const refusals = [];
+    for (let at = whole.indexOf("nr.csv"); at < whole.indexOf("cf.csv"); at += 1) {
+      await writeFile(file, whole.with(at, whole[at] ^ (1 << (at % 8))));
+      await placesIn(file).then(
+        (places) => assert.deepEqual(places, expected),
+        (error) => refusals.push(error.message),
+      );
+    }
+    assert.ok(refusals.includes("Data/CSV/nr.csv: the zip is damaged. Download it again"));
+  });
 
   it("names a gzip file as cut short, wherever its download stopped", async () => {
     const rows = Array.from({ length: 3000 }, (_, index) => `CF10 9ZZ,51.48,-3.18,${index}\n`);
