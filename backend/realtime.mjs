@@ -1,4 +1,5 @@
 import { Server } from "socket.io";
+import { WebSocketServer } from "ws";
 
 import { customerRoom, liveChannels, operatorRoom, sessionRoom, STAFF_ROOM } from "./live-channels.mjs";
 import { identify } from "./services/sessions.mjs";
@@ -7,6 +8,14 @@ import { findTrackedJobId } from "./services/tracking.mjs";
 // Clients send nothing but their token.
 const MAX_MESSAGE_BYTES = 4096;
 const JOIN_TIMEOUT_MILLIS = 10000;
+const GOODBYE_TIMEOUT_MILLIS = 2000;
+
+/** A phone with no signal never answers a close, and by default would hold up a restart for 30 seconds. */
+class PromptlyClosingServer extends WebSocketServer {
+  constructor(options) {
+    super({ ...options, closeTimeout: GOODBYE_TIMEOUT_MILLIS });
+  }
+}
 
 /** Who a socket belongs to and the rooms that it hears, or null. A client never chooses its rooms. */
 async function admit(context, { token, trackingToken }) {
@@ -46,6 +55,7 @@ export async function attachRealtime(app) {
   const io = new Server(app.server, {
     adapter: relay?.adapter,
     transports: ["websocket"],
+    wsEngine: PromptlyClosingServer,
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     connectTimeout: JOIN_TIMEOUT_MILLIS,

@@ -177,4 +177,18 @@ describe("Outages", () => {
     assert.deepEqual([reply.statusCode, await exited], [200, 0]);
     assert.deepEqual(server.output, [`Listening on ${server.url}`]);
   });
+
+  it("stops at SIGTERM without waiting on a phone that has lost its signal", async (test) => {
+    const server = await startServiceProcess();
+    test.after(server.stop);
+    const { staff } = await connectToService(server.url);
+    const { ws } = (await openSocket(server.url, { token: staff.token })).io.engine.transport;
+    test.after(() => ws.terminate());
+    ws.pause();
+
+    let exitCode;
+    server.kill("SIGTERM").then((code) => (exitCode = code));
+    await waitUntil(() => exitCode !== undefined);
+    assert.equal(exitCode, 0);
+  });
 });
