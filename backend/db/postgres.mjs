@@ -3,6 +3,7 @@ import pg from "pg";
 
 const CONNECT_TIMEOUT_MILLIS = 5000;
 const QUERY_TIMEOUT_MILLIS = 30000;
+const PROBE_AFTER_IDLE_MILLIS = 10000;
 
 // Counts and sums come back as text unless told otherwise; SQLite gives numbers.
 const types = new pg.TypeOverrides();
@@ -15,6 +16,8 @@ export function openPool(databaseUrl, { log, max }) {
     max,
     types,
     keepAlive: true,
+    // A listening connection sends nothing, so only these probes show that a failover has cut it off.
+    keepAliveInitialDelayMillis: PROBE_AFTER_IDLE_MILLIS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MILLIS,
     query_timeout: QUERY_TIMEOUT_MILLIS,
     // A process that freezes mid-transaction must not hold the others' rows for ever.
