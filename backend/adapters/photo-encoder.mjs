@@ -1,6 +1,7 @@
 import fastq from "fastq";
 
 import { ApiError, tooLarge } from "../errors.mjs";
+import { loadOnUse } from "../load-on-use.mjs";
 
 const MAX_PHOTO_MEGAPIXELS = 50;
 const STORED_EDGE_PIXELS = 2560;
@@ -11,10 +12,11 @@ const ENCODED_AT_ONCE = 2;
 // eslint-disable-next-line no-control-regex
 const JPEG_PNG_OR_WEBP = /^(\xFF\xD8\xFF|\x89PNG\r\n\x1A\n|RIFF.{4}WEBP)/s;
 
-let loading;
+const loadSharp = loadOnUse("sharp");
+let ready;
 
-async function loadSharp() {
-  const { default: sharp } = await import("sharp");
+function setUpSharp() {
+  const sharp = loadSharp();
   sharp.cache(false);
   sharp.concurrency(1);
   return sharp;
@@ -43,7 +45,7 @@ const encoder = fastq.promise(
 export async function reencodePhoto(bytes) {
   // Checked first, so that sharp's other decoders (SVG, TIFF, HEIF) never see an upload.
   if (!JPEG_PNG_OR_WEBP.test(bytes.toString("latin1", 0, 12))) throw notAnImage();
-  const sharp = await (loading ??= loadSharp());
+  const sharp = (ready ??= setUpSharp());
   const image = sharp(bytes, { limitInputPixels: false, failOn: "error" });
   const { width, height } = await image.metadata().catch(refuseUnreadable);
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {

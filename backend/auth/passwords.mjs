@@ -1,12 +1,15 @@
 import { availableParallelism } from "node:os";
 
 import { unavailable } from "../errors.mjs";
+import { loadOnUse } from "../load-on-use.mjs";
 
 const BCRYPT_COST = 10;
 const MAX_WAITING = 1000;
 
-async function startPool() {
-  const { Piscina } = await import("piscina");
+const loadPiscina = loadOnUse("piscina");
+
+function startPool() {
+  const { Piscina } = loadPiscina();
   return new Piscina({
     filename: new URL("password-worker.mjs", import.meta.url).href,
     minThreads: 0,
@@ -18,18 +21,26 @@ async function startPool() {
 
 /** Hashes in worker threads, started at first use: on the main thread bcrypt stalls every other request. */
 export function createPasswordHasher(cost = BCRYPT_COST) {
-  let starting;
+  let pool = null;
+
+  /** When a worker can't start, its pool leaves callers waiting. This refuses them, and the next gets a new pool. */
+  function discard() {
+    if (pool === this) pool = null;
+    this.destroy();
+  }
 
   async function run(name, task) {
-    const pool = await (starting ??= startPool());
+    pool ??= startPool().on("error", discard);
     if (pool.queueSize >= MAX_WAITING) throw unavailable();
-    return pool.run({ ...task, cost }, { name });
+    return pool.run({ ...task, cost }, { name }).catch((error) => {
+      throw unavailable(error);
+    });
   }
 
   return {
     hash: (password) => run("hash", { password }),
     /** `passwordHash` may be missing, for an account that doesn't exist. */
     matches: (password, passwordHash) => run("matches", { password, passwordHash }),
-    close: async () => (await starting)?.destroy(),
+    close: async () => pool?.destroy(),
   };
 }
