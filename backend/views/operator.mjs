@@ -28,7 +28,7 @@ export function dispatchOperatorView(operator, { quiet, activeJobId, profileChan
   };
 }
 
-/** A `dispatchOperatorView` of someone who could be given a job, with how far their home is from its pickup. */
+/** A `dispatchOperatorView` of someone who could be given a job, with how far their home is from the vehicle. */
 export function candidateView(described, homeMiles) {
   return { ...described, homeMiles: roundMiles(homeMiles) };
 }
