@@ -7,6 +7,7 @@ import yauzl from "yauzl";
 const CSV_NAME = /\.csv(\.gz)?$/i;
 // Code-Point Open keeps its column list in Doc/; macOS and Excel leave hidden twins of files.
 const NOT_DATA = /(^|[\\/])(Doc[\\/]|__MACOSX[\\/]|\.|~\$)/i;
+export const DAMAGED_ZIP = "the zip is damaged. Download it again";
 
 const holdsData = (name) => CSV_NAME.test(name) && !NOT_DATA.test(name);
 
@@ -17,6 +18,9 @@ async function fileOnDisk(filePath, name) {
 async function filesInZip(zip) {
   const files = [];
   for await (const entry of zip.eachEntry()) {
+    // No checksum covers a name, and a damaged one would leave its file out unnoticed. A zip holds each twice.
+    const { fileName } = await zip.readLocalFileHeaderPromise(entry);
+    if (!fileName.equals(entry.fileNameRaw)) throw new Error(`${entry.fileName}: ${DAMAGED_ZIP}`);
     if (!holdsData(entry.fileName)) continue;
     files.push({
       name: entry.fileName,

@@ -5,7 +5,7 @@ import { crc32, createGunzip } from "node:zlib";
 import { parse } from "csv-parse";
 import { parse as parseAtOnce } from "csv-parse/sync";
 
-import { withCsvFiles } from "./csv-files.mjs";
+import { DAMAGED_ZIP, withCsvFiles } from "./csv-files.mjs";
 import { columnsOfData, columnsOfHeader, placeOfRow } from "./postcode-columns.mjs";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -21,7 +21,6 @@ const CSV_OPTIONS = {
 };
 const NO_COLUMNS =
   "no postcode, lat and lng columns were found. Give a CSV with that header, or the Code-Point Open download";
-const DAMAGED_ZIP = "the zip is damaged. Download it again";
 
 const linesSpanned = (cells) =>
   cells.reduce((lines, cell) => (cell.includes("\n") ? lines + cell.split("\n").length - 1 : lines), 1);

@@ -137,7 +137,7 @@ describe("importing postcodes", () => {
     };
     const expected = await placesIn(CODE_POINT_ZIP);
     const refusals = [];
-    for (let at = whole.indexOf("nr.csv"); at < whole.indexOf("cf.csv"); at += 1) {
+    for (let at = 0; at < whole.length; at += 1) {
       await writeFile(file, whole.with(at, whole[at] ^ (1 << (at % 8))));
       await placesIn(file).then(
         (places) => assert.deepEqual(places, expected),
