@@ -21,19 +21,24 @@ function startPool() {
 
 /** Hashes in worker threads, started at first use: on the main thread bcrypt stalls every other request. */
 export function createPasswordHasher(cost = BCRYPT_COST) {
-  let pool = null;
+  let current = null;
 
   /** When a worker can't start, its pool leaves callers waiting. This refuses them, and the next gets a new pool. */
-  function discard() {
-    if (pool === this) pool = null;
-    this.destroy();
+  function start() {
+    const started = { pool: startPool(), failure: null };
+    started.pool.on("error", (error) => {
+      started.failure = error;
+      if (current === started) current = null;
+      started.pool.destroy();
+    });
+    return started;
   }
 
   async function run(name, task) {
-    pool ??= startPool().on("error", discard);
-    if (pool.queueSize >= MAX_WAITING) throw unavailable();
-    return pool.run({ ...task, cost }, { name }).catch((error) => {
-      throw unavailable(error);
+    const used = (current ??= start());
+    if (used.pool.queueSize >= MAX_WAITING) throw unavailable();
+    return used.pool.run({ ...task, cost }, { name }).catch((error) => {
+      throw unavailable(used.failure ?? error);
     });
   }
 
@@ -41,6 +46,6 @@ export function createPasswordHasher(cost = BCRYPT_COST) {
     hash: (password) => run("hash", { password }),
     /** `passwordHash` may be missing, for an account that doesn't exist. */
     matches: (password, passwordHash) => run("matches", { password, passwordHash }),
-    close: async () => pool?.destroy(),
+    close: async () => current?.pool.destroy(),
   };
 }

@@ -1,4 +1,4 @@
-// A child process that does the work its parent names, and answers "done" or the error's code.
+// A child process that does the work its parent names, and answers "done" or why it failed.
 // Loaded in advance, so that what fails for a password is the starting of its worker.
 import "piscina";
 
@@ -18,6 +18,6 @@ const WORK = {
 process.on("message", (name) =>
   WORK[name]().then(
     () => process.send("done"),
-    (error) => process.send(error.code),
+    (error) => process.send((error.cause ?? error).message),
   ),
 );
