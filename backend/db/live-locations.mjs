@@ -48,3 +48,9 @@ export function deleteLocationsBefore(db, instant) {
 export function deleteLocationOf(db, operatorId) {
   return db.deleteFrom("liveLocations").where("operatorId", "=", operatorId).execute();
 }
+
+/** A position whose write was held up can land after its account was deleted. */
+export function deleteLocationsOfDeletedOperators(db) {
+  const deleted = db.selectFrom("operators").select("id").where("deletedAt", "is not", null);
+  return db.deleteFrom("liveLocations").where("operatorId", "in", deleted).execute();
+}

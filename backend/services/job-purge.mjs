@@ -2,7 +2,7 @@ import { DAY } from "@recovery/common/rules/time-spans";
 
 import { deleteKeysBefore } from "../db/idempotency-keys.mjs";
 import { eraseLastPositionsBefore } from "../db/last-positions.mjs";
-import { deleteLocationsBefore } from "../db/live-locations.mjs";
+import { deleteLocationsBefore, deleteLocationsOfDeletedOperators } from "../db/live-locations.mjs";
 import { isoNow } from "./clock.mjs";
 
 const POSITIONS_KEPT = DAY;
@@ -11,6 +11,7 @@ const KEYS_KEPT = 30 * DAY;
 
 export async function purgeJobLeftovers(context) {
   await deleteLocationsBefore(context.db, isoNow(context, -POSITIONS_KEPT));
+  await deleteLocationsOfDeletedOperators(context.db);
   await eraseLastPositionsBefore(context.db, isoNow(context, -POSITIONS_KEPT));
   await deleteKeysBefore(context.db, isoNow(context, -KEYS_KEPT));
 }

@@ -4,9 +4,11 @@ import { before, it } from "node:test";
 import { DAY, MINUTE, SECOND } from "@recovery/common/rules/time-spans";
 
 import { bodyOf, CARDIFF, runJobTo } from "../../../e2e/support/service-client.mjs";
+import { jobAt } from "../../__tests__/support/job-checks.mjs";
 import { startTestGateway } from "../../__tests__/support/test-gateway.mjs";
 import { describeOnEachDatabase } from "../../__tests__/support/test-service.mjs";
 import { waitUntil } from "../../__tests__/support/test-socket.mjs";
+import purgeLeftovers from "../../workers/purge-job-leftovers.mjs";
 import supportCalls from "../../workers/watch-support-calls.mjs";
 
 const documentsOf = (url) => ({ licenceFront: url, licenceBack: url, id: url, selfie: url });
@@ -186,6 +188,25 @@ describeOnEachDatabase("An operator's own account", (start) => {
     assert.deepEqual([call.lat, call.status], [null, "closed"]);
     assert.deepEqual(await db.selectFrom("liveLocations").selectAll().execute(), []);
     assert.deepEqual(await db.selectFrom("operators").select("lastLat").execute(), [{ lastLat: null }]);
+  });
+
+  it("purges a position that lands after its account was deleted, and no other", async () => {
+    const own = await start();
+    const { db } = own.context;
+    const [leaving, staying] = await Promise.all([jobAt(own, "enRoute"), jobAt(own, "enRoute")]);
+    const stored = () => db.selectFrom("liveLocations").selectAll().execute();
+    await bodyOf(leaving.operator.post("/location", CARDIFF));
+    const heldUp = await stored();
+    await bodyOf(staying.operator.post("/location", CARDIFF));
+    await bodyOf(leaving.dispatch("release", { reason: "Leaving the firm" }));
+    await bodyOf(leaving.operator.post("/me/delete", { password: leaving.operator.password }));
+    await db.insertInto("liveLocations").values(heldUp).execute();
+
+    await purgeLeftovers.run(own.context);
+    assert.deepEqual(
+      (await stored()).map(({ operatorId }) => operatorId),
+      [staying.operator.id],
+    );
   });
 
   it("is either deleted or given the job when both are asked at once, never both", async () => {
