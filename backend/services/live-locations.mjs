@@ -21,8 +21,10 @@ function announceLocation({ live }, job, location) {
 }
 
 /** Stores every fix as its operator's last position, and on a job as the truck's. */
-async function storeFixes(db, fixes) {
-  const operatorIds = fixes.map(({ operatorId }) => operatorId);
+async function storeFixes(db, fixesByOperator) {
+  // In order of operator, so that two batches lock their rows in the same order.
+  const operatorIds = [...fixesByOperator.keys()].sort();
+  const fixes = operatorIds.map((operatorId) => ({ ...fixesByOperator.get(operatorId), operatorId }));
   const [active] = await Promise.all([activeJobsOf(db, operatorIds), saveLastPositions(db, fixes)]);
   const jobs = new Map(active.map((job) => [job.assignedOperatorId, job]));
   const locations = fixes.flatMap((fix) => {
@@ -34,10 +36,7 @@ async function storeFixes(db, fixes) {
 
 /** Stores and announces the fixes. Answers jobs by operator. */
 async function saveBatch(context, fixesByOperator) {
-  // In order of operator, so that two batches lock their rows in the same order.
-  const operatorIds = [...fixesByOperator.keys()].sort();
-  const fixes = operatorIds.map((operatorId) => ({ ...fixesByOperator.get(operatorId), operatorId }));
-  const { jobs, saved } = await asSeparateWrites(context, (db) => storeFixes(db, fixes));
+  const { jobs, saved } = await asSeparateWrites(context, (db) => storeFixes(db, fixesByOperator));
   for (const location of saved) announceLocation(context, jobs.get(location.operatorId), location);
   return jobs;
 }
