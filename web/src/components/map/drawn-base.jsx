@@ -5,7 +5,6 @@ import { coast } from "virtual:map-base";
 
 import { escapeHtml } from "./escape-html";
 import { townLabels } from "./town-labels";
-import { useMapView } from "./use-map-view";
 
 const CREDIT = "Natural Earth, GeoNames (CC BY 4.0)";
 
@@ -20,9 +19,9 @@ function nameMarker({ text, point, isSignpost }) {
 
 /**
  * A coast, a grid and town names, for a service with no street map. It needs no other host.
- * `markers` are those drawn in the present view, which the names keep clear of.
+ * `markers` are those drawn in the present `view`, which the names keep clear of.
  */
-export function DrawnBase({ markers }) {
+export function DrawnBase({ markers, view }) {
   const map = useMap();
 
   useEffect(() => {
@@ -36,7 +35,6 @@ export function DrawnBase({ markers }) {
   }, [map]);
 
   // A page may redraw every second, so the names are written again only when one of these changes.
-  const view = useMapView();
   const places = JSON.stringify(
     markers.map(({ kind, lat, lng, isLabelAbove }) => ({ kind, lat, lng, isLabelAbove })),
   );

@@ -51,10 +51,11 @@ export function LeafletMap({ markers, centre, onPlace, arrange = keepLabelsApart
 }
 
 function Layers({ config, markers, arrange, onDragged }) {
-  const drawn = arrange(markers, useMapView());
+  const view = useMapView();
+  const drawn = arrange(markers, view);
   return (
     <>
-      <Suspense>{config.isLoaded && <Base config={config} markers={drawn} />}</Suspense>
+      <Suspense>{config.isLoaded && <Base config={config} markers={drawn} view={view} />}</Suspense>
       {drawn.map((marker, index) => (
         <MapMarker key={marker.id} marker={marker} onDragged={index === 0 ? onDragged : undefined} />
       ))}
@@ -62,9 +63,9 @@ function Layers({ config, markers, arrange, onDragged }) {
   );
 }
 
-function Base({ config, markers }) {
+function Base({ config, markers, view }) {
   if (config.googleMapsBrowserKey) return <GoogleBase apiKey={config.googleMapsBrowserKey} />;
-  if (!config.mapTileUrl) return <DrawnBase markers={markers} />;
+  if (!config.mapTileUrl) return <DrawnBase markers={markers} view={view} />;
   return (
     <TileLayer
       url={config.mapTileUrl}
