@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { describeEnding } from "@recovery/common/rules/job-statuses";
 import { STEP_TIME_FIELDS } from "@recovery/common/rules/job-steps";
 
 import { assignmentsOn, insertAssignment, updateAssignment } from "../db/assignments.mjs";
@@ -20,14 +21,8 @@ export const NOBODY_ASSIGNED = {
   ...Object.fromEntries(STEP_TIMES.map((field) => [field, null])),
 };
 
-const ENDINGS = {
-  delivered: "This job has already been delivered.",
-  handedBack: "This job is no longer yours.",
-  cancelled: "Dispatch has cancelled this job.",
-};
-
-export function assignmentEnded({ outcome }) {
-  return conflict("job_ended", ENDINGS[outcome]);
+export function assignmentEnded(assignment) {
+  return conflict("job_ended", describeEnding(assignment).refusal);
 }
 
 export function isWorkingOn(operator, job) {

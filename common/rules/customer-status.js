@@ -5,6 +5,8 @@ const FINDING = {
   detail: "We are offering your job to recovery drivers nearby.",
 };
 
+const UNKNOWN = { headline: "Your recovery has an update", detail: "Reload this page, or call us." };
+
 const WORDING = {
   open: FINDING,
   // To the customer, an offer that ran out is still being worked on.
@@ -26,5 +28,5 @@ const WORDING = {
 
 /** What the tracking page says of a job's status, and whether the handover code is still of use. */
 export function customerStatus(status) {
-  return { ...WORDING[status], isOver: isFinished({ status }) };
+  return { ...(WORDING[status] ?? UNKNOWN), isOver: isFinished({ status }) };
 }

@@ -1,3 +1,4 @@
+import { statusLabel } from "./job-statuses.js";
 import { MINUTE, toMillis } from "./time-spans.js";
 import { countOf } from "./typed-text.js";
 
@@ -6,17 +7,6 @@ export const JOB_STEPS = ["accepted", "enRoute", "arrived", "loaded", "delivered
 export const ACTIVE_STATUSES = ["accepted", "enRoute", "arrived", "loaded"];
 export const FINISHED_STATUSES = ["delivered", "cancelled"];
 const TRACKED_STATUSES = ["enRoute", "arrived", "loaded"];
-export const JOB_STATUS_LABELS = {
-  open: "Open",
-  accepted: "Accepted",
-  enRoute: "On my way",
-  arrived: "Arrived",
-  loaded: "Loaded",
-  delivered: "Delivered",
-  handedBack: "Handed back",
-  cancelled: "Cancelled",
-  expired: "Expired",
-};
 export const STEP_TIME_FIELDS = Object.fromEntries(JOB_STEPS.map((step) => [step, `${step}At`]));
 
 export const PHOTO_LIMITS = {
@@ -64,7 +54,7 @@ export function countPhotos(photos, stage) {
 export function whyStepRefused(job, { status, retroactive = false, code }) {
   const skipsToDelivered = retroactive && status === "delivered" && isActiveStatus(job.status);
   if (!skipsToDelivered && status !== nextStep(job.status)) {
-    const message = `The job is at "${JOB_STATUS_LABELS[job.status]}", so that step isn't next.`;
+    const message = `The job is at "${statusLabel(job.status)}", so that step isn't next.`;
     return { code: "out_of_order", message };
   }
   const stage = status === "loaded" ? "load" : status === "delivered" && !code ? "delivery" : null;

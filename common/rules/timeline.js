@@ -1,7 +1,9 @@
 import { describeOffset } from "./distance.js";
-import { JOB_STATUS_LABELS, PROBLEM_LABELS } from "./job-steps.js";
+import { statusLabel } from "./job-statuses.js";
+import { PROBLEM_LABELS } from "./job-steps.js";
 import { formatPounds } from "./money.js";
 import { toMillis } from "./time-spans.js";
+import { labelOf } from "./typed-text.js";
 
 const TEXT_STATUS_LABELS = { sent: "Sent", waiting: "Waiting", failed: "Failed", notSent: "Not sent" };
 export const TEXT_KIND_LABELS = {
@@ -38,10 +40,11 @@ const SENTENCES = {
   payChanged: ({ earningsPence }) => `Pay set to ${formatPounds(earningsPence)}`,
   assigned: ({ operatorName }) => `Given to ${operatorName} by dispatch`,
   step: ({ status, deliveryMethod, note }) =>
-    withReason([JOB_STATUS_LABELS[status], DELIVERY_METHODS[deliveryMethod]].filter(Boolean).join(" "), note),
+    withReason([statusLabel(status), DELIVERY_METHODS[deliveryMethod]].filter(Boolean).join(" "), note),
   deliveryRefused: () => "Delivered was tapped but refused, so this may be unpaid work",
   codeLocked: () => "Code entry locked after five wrong codes",
-  problem: ({ category, text }) => withReason(`Problem reported (${PROBLEM_LABELS[category]})`, text),
+  problem: ({ category, text }) =>
+    withReason(`Problem reported (${labelOf(PROBLEM_LABELS, category)})`, text),
   handedBack: () => "Handed back",
   released: ({ reason }) => withReason("Taken back by dispatch", reason),
   cancelled: ({ reason }) => withReason("Cancelled by dispatch", reason),
@@ -50,7 +53,7 @@ const SENTENCES = {
     `Opened a ${kind} to the ${to === "destination" ? "garage or yard" : "customer"}`,
   phoneChanged: () => "Customer's number corrected",
   detailsChanged: () => "Job details changed by dispatch",
-  pinMoved: (detail, actor) => `${MOVERS[actor]} moved the pickup${byOffset(detail)}`,
+  pinMoved: (detail, actor) => `${labelOf(MOVERS, actor)} moved the pickup${byOffset(detail)}`,
   pinMoveRequested: (detail) => `The customer asked to move the pickup${byOffset(detail)}`,
   pinMoveDeclined: () => "Dispatch kept the pickup where it was",
 };
@@ -60,8 +63,11 @@ function describeEvent({ kind, detail, actor }) {
 }
 
 function describeText({ kind, status, reason }) {
-  const outcome = TEXT_STATUS_LABELS[status].toLowerCase();
-  return withReason(`Automatic text "${TEXT_KIND_LABELS[kind]}" ${outcome}`, TEXT_REASON_LABELS[reason]);
+  const outcome = labelOf(TEXT_STATUS_LABELS, status).toLowerCase();
+  return withReason(
+    `Automatic text "${labelOf(TEXT_KIND_LABELS, kind)}" ${outcome}`,
+    TEXT_REASON_LABELS[reason],
+  );
 }
 
 /** A job's events and automatic texts as one list, oldest first: `{ id, at, sentence, event?, message? }`. */

@@ -17,3 +17,10 @@ export function firstName(fullName) {
 export function countOf(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** A value's label, or the value spelt out ("onHold" → "On hold") when a newer server sent it. */
+export function labelOf(labels, value) {
+  if (Object.hasOwn(labels, value)) return labels[value];
+  const words = String(value ?? "unknown").replace(/_|(?<=[a-z])(?=[A-Z])/g, " ");
+  return words.charAt(0).toUpperCase() + words.slice(1).toLowerCase();
+}

@@ -3,7 +3,8 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { JOB_STATUS_LABELS, JOB_STEPS, whyStalled, whyStepRefused } from "../job-steps.js";
+import { JOB_STATUSES } from "../job-statuses.js";
+import { JOB_STEPS, whyStalled, whyStepRefused } from "../job-steps.js";
 import { arrivalSlots, minutesUntil } from "../quotes.js";
 import { formatCountdown, formatSpan, MINUTE } from "../time-spans.js";
 import { holds } from "./properties.js";
@@ -14,7 +15,7 @@ const ENOUGH = [...photos("load", 4), ...photos("delivery", 1)];
 test("only the next step is allowed, unless an active job is marked as already done", () => {
   const inOrder = ["accepted>enRoute", "enRoute>arrived", "arrived>loaded", "loaded>delivered"];
   const afterTheFact = ["accepted>delivered", "enRoute>delivered", "arrived>delivered"];
-  const statuses = fc.constantFrom(...Object.keys(JOB_STATUS_LABELS));
+  const statuses = fc.constantFrom(...Object.keys(JOB_STATUSES));
   holds(statuses, fc.constantFrom(...JOB_STEPS), fc.boolean(), (from, status, retroactive) => {
     const allowed = [...inOrder, ...(retroactive ? afterTheFact : [])].includes(`${from}>${status}`);
     const refusal = whyStepRefused({ status: from, photos: ENOUGH }, { status, retroactive });

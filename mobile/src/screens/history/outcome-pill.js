@@ -1,4 +1,4 @@
-import { JOB_STATUS_LABELS } from "@recovery/common/rules/job-steps";
+import { statusLabel } from "@recovery/common/rules/job-statuses";
 import { StyleSheet } from "react-native";
 
 import { Pill } from "@/components/pill";
@@ -6,7 +6,7 @@ import { Pill } from "@/components/pill";
 const TONES = { delivered: "good", handedBack: "warning", cancelled: "danger" };
 
 export function OutcomePill({ outcome }) {
-  return <Pill tone={TONES[outcome]} label={JOB_STATUS_LABELS[outcome]} style={styles.pill} />;
+  return <Pill tone={TONES[outcome]} label={statusLabel(outcome)} style={styles.pill} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { JOB_STATUS_LABELS } from "@recovery/common/rules/job-steps";
+import { statusLabel } from "@recovery/common/rules/job-statuses";
 import { router } from "expo-router";
 import BellOff from "lucide-react-native/icons/bell-off";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
@@ -16,7 +16,7 @@ export function CurrentJobBanner() {
     <Banner
       icon={Truck}
       title={job ? `${job.make} ${job.model}` : `Job ${ending.reference}`}
-      message={job ? `Your job: ${JOB_STATUS_LABELS[job.status]}` : "See how it ended"}
+      message={job ? `Your job: ${statusLabel(job.status)}` : "See how it ended"}
       action={{ label: "Open job", variant: "primary", onPress: () => router.push("/job") }}
     />
   );

@@ -1,7 +1,8 @@
 import Check from "lucide-react-native/icons/check";
 import { StyleSheet, View } from "react-native";
 
-import { JOB_STATUS_LABELS, JOB_STEPS } from "@recovery/common/rules/job-steps";
+import { statusLabel } from "@recovery/common/rules/job-statuses";
+import { JOB_STEPS } from "@recovery/common/rules/job-steps";
 
 import { Type } from "@/components/type";
 import { useIsTextLarge } from "@/design/large-text";
@@ -22,7 +23,7 @@ export function JobStepper({ job }) {
       aria-valuemin={0}
       aria-valuemax={STEPS.length}
       aria-valuenow={done}
-      aria-valuetext={JOB_STATUS_LABELS[job.status]}
+      aria-valuetext={statusLabel(job.status)}
     >
       <View style={styles.steps}>
         {STEPS.map((step, index) => (
@@ -47,7 +48,7 @@ export function JobStepper({ job }) {
                 tone={index < done ? "info" : index === done ? "plain" : "muted"}
                 style={styles.name}
               >
-                {JOB_STATUS_LABELS[step]}
+                {statusLabel(step)}
               </Type>
             )}
           </View>
@@ -55,7 +56,7 @@ export function JobStepper({ job }) {
       </View>
       {isTextLarge ? (
         <Type variant="label" style={styles.name}>
-          Next: {JOB_STATUS_LABELS[STEPS[done]]}
+          Next: {statusLabel(STEPS[done])}
         </Type>
       ) : null}
     </View>

@@ -3,7 +3,8 @@ import MapPinCheck from "lucide-react-native/icons/map-pin-check";
 import { useState } from "react";
 
 import { formatDistance, metresBetween } from "@recovery/common/rules/distance";
-import { JOB_STATUS_LABELS, targetOf } from "@recovery/common/rules/job-steps";
+import { statusLabel } from "@recovery/common/rules/job-statuses";
+import { targetOf } from "@recovery/common/rules/job-steps";
 import { proximity } from "@recovery/common/rules/positions";
 import { SECOND } from "@recovery/common/rules/time-spans";
 
@@ -35,12 +36,12 @@ export function NextStep({ job }) {
   return (
     <>
       {job.status === "accepted" ? (
-        <StepButton label={JOB_STATUS_LABELS.enRoute} busy={busy} onPress={setOff} />
+        <StepButton label={statusLabel("enRoute")} busy={busy} onPress={setOff} />
       ) : null}
       {job.status === "enRoute" ? <ArrivedButton job={job} /> : null}
       {job.status === "arrived" ? <LoadedButton job={job} /> : null}
       {job.status === "loaded" ? (
-        <StepButton label={JOB_STATUS_LABELS.delivered} onPress={() => router.navigate("/job/deliver")} />
+        <StepButton label={statusLabel("delivered")} onPress={() => router.navigate("/job/deliver")} />
       ) : null}
       {isAskingToShare && permission.background === "undetermined" ? (
         <BackgroundLocationSheet
@@ -66,7 +67,7 @@ function ArrivedButton({ job }) {
   return (
     <>
       <StepButton
-        label={JOB_STATUS_LABELS.arrived}
+        label={statusLabel("arrived")}
         accessibilityLabel={closeness === "near" ? "Arrived, you are at the pickup" : undefined}
         icon={closeness === "near" ? MapPinCheck : undefined}
         highlighted={closeness === "near"}

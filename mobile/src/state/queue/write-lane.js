@@ -1,5 +1,6 @@
 // Steps, photo records, reports and contact records, in the order that they were tapped.
-import { isActiveStatus, JOB_STATUS_LABELS } from "@recovery/common/rules/job-steps";
+import { statusLabel } from "@recovery/common/rules/job-statuses";
+import { isActiveStatus } from "@recovery/common/rules/job-steps";
 
 import { api } from "@/services/api-client";
 
@@ -12,7 +13,7 @@ import { photoLane, withPhotoRecord } from "./photo-lane";
 
 const ROUTES = { step: "status", photo: "photos", problem: "problems", contact: "contacts" };
 const LABELS = {
-  step: ({ status }) => JOB_STATUS_LABELS[status],
+  step: ({ status }) => statusLabel(status),
   photo: () => "Photo",
   problem: ({ handBack }) => (handBack ? "Hand back" : "Problem report"),
   contact: ({ kind }) => `Record of a ${kind}`,

@@ -1,4 +1,4 @@
-import { JOB_STATUS_LABELS } from "@recovery/common/rules/job-steps";
+import { statusLabel } from "@recovery/common/rules/job-statuses";
 import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
 import { timelineRows } from "@recovery/common/rules/timeline";
 import { countOf } from "@recovery/common/rules/typed-text";
@@ -53,7 +53,7 @@ function JobRecord({ job }) {
           {job.make} {job.model}
         </Fact>
         <Fact label="Registration">{job.registration}</Fact>
-        <Fact label="Status">{JOB_STATUS_LABELS[job.status]}</Fact>
+        <Fact label="Status">{statusLabel(job.status)}</Fact>
         <Fact label="Booked">{formatUkDateTime(job.createdAt)}</Fact>
         <Fact label="Customer">{`${job.customerName}\n${formatPhoneNumber(job.customerPhone)}`}</Fact>
         <Fact label="Operator">{job.operator && `${job.operator.name}\n${job.operator.truckPlate}`}</Fact>

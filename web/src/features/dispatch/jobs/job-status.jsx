@@ -1,4 +1,4 @@
-import { JOB_STATUS_LABELS } from "@recovery/common/rules/job-steps";
+import { statusLabel } from "@recovery/common/rules/job-statuses";
 import { TriangleAlert } from "lucide-react";
 
 import { Pill } from "@/components/ui/pill";
@@ -8,7 +8,7 @@ import { STATUS_TONES } from "./job-states";
 export function JobStatus({ job }) {
   return (
     <span className="cluster">
-      <Pill tone={STATUS_TONES[job.status]}>{JOB_STATUS_LABELS[job.status]}</Pill>
+      <Pill tone={STATUS_TONES[job.status]}>{statusLabel(job.status)}</Pill>
       {job.stalled && (
         <Pill tone="danger" icon={TriangleAlert}>
           Stalled

@@ -1,6 +1,7 @@
 import { OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
 import { describeOffset } from "@recovery/common/rules/distance";
-import { JOB_STATUS_LABELS, pickupOf } from "@recovery/common/rules/job-steps";
+import { statusLabel } from "@recovery/common/rules/job-statuses";
+import { pickupOf } from "@recovery/common/rules/job-steps";
 
 import { JobMap } from "@/components/map/job-map";
 import { Pill } from "@/components/ui/pill";
@@ -24,7 +25,7 @@ export function CallJob({ call: { job, jobId, step } }) {
       <DrawerLink kind="job" id={jobId}>
         Job {job.reference}
       </DrawerLink>{" "}
-      · {job.make} {job.model} · {JOB_STATUS_LABELS[step ?? job.status]}
+      · {job.make} {job.model} · {statusLabel(step ?? job.status)}
     </>
   );
 }
