@@ -16,8 +16,11 @@ async function connect(config, log) {
   }
 }
 
-/** What every service is given. `demo()` answers the demo's sign-ins; `passwordCost` and `now` are for tests. */
-export async function openContext(config, { now = Date.now, log = console, passwordCost, demo = null } = {}) {
+/** What every service is given. `demo()` answers the demo's sign-ins; `passwords` and `now` are for tests. */
+export async function openContext(
+  config,
+  { now = Date.now, log = console, passwords = createPasswordHasher(), demo = null } = {},
+) {
   const context = {
     config,
     now,
@@ -26,7 +29,7 @@ export async function openContext(config, { now = Date.now, log = console, passw
     live: NO_SOCKETS,
     photos: await openPhotoStore(config),
     db: await connect(config, log),
-    passwords: createPasswordHasher(passwordCost),
+    passwords,
     async close() {
       await context.presence.close();
       await Promise.all([context.passwords.close(), context.db.destroy()]);

@@ -2,30 +2,36 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import { loadFolder } from "./load-folder.mjs";
 
-async function logFailure(context, worker, work) {
+/** Every periodic task, by name. */
+export async function loadTasks() {
+  const files = await loadFolder(new URL("workers/", import.meta.url));
+  return Object.fromEntries(files.map(([name, module]) => [name, module.default]));
+}
+
+async function logFailure(context, task, work) {
   try {
     await work();
   } catch (err) {
-    context.log.error({ err, worker }, "Periodic work failed");
+    context.log.error({ err, task }, "Periodic work failed");
   }
 }
 
-async function repeat(context, { name, worker, signal }) {
+async function repeat(context, { name, task, signal }) {
   while (!signal.aborted) {
-    await logFailure(context, name, () => worker.run(context));
-    await sleep(worker.everyMillis, null, { signal }).catch(() => {});
+    await logFailure(context, name, () => task.run(context));
+    await sleep(task.everyMillis, null, { signal }).catch(() => {});
   }
-  await logFailure(context, name, () => worker.stop?.(context));
+  await logFailure(context, name, () => task.stop?.(context));
 }
 
 /**
  * Runs each `{everyMillis, run, stop?}` in workers/, now and then at its interval, never overlapping itself.
  * Answers a function that stops them and waits for the runs under way.
  */
-export async function startWorkers(context) {
-  const running = (await loadFolder(new URL("workers/", import.meta.url))).map(([name, module]) => {
+export async function startScheduler(context) {
+  const running = Object.entries(await loadTasks()).map(([name, task]) => {
     const stopper = new AbortController();
-    return { stopper, done: repeat(context, { name, worker: module.default, signal: stopper.signal }) };
+    return { stopper, done: repeat(context, { name, task, signal: stopper.signal }) };
   });
   return async () => {
     for (const { stopper } of running) stopper.abort();

@@ -2,7 +2,7 @@ import { setFlagsFromString } from "node:v8";
 
 import { buildApp, listeningUrl } from "./app.mjs";
 import { UsageError } from "./errors.mjs";
-import { startWorkers } from "./scheduler.mjs";
+import { startScheduler } from "./scheduler.mjs";
 
 const DRAIN_MILLIS = 10000;
 // After a restart the whole fleet reconnects at once.
@@ -28,14 +28,14 @@ async function drain(app) {
   clearTimeout(deadline);
 }
 
-/** `options` are those of `buildApp`, and `workers: false` to leave the periodic work off. */
-export async function startServer(config, { workers = true, ...options } = {}) {
+/** `options` are those of `buildApp`, and `scheduler: false` to leave the periodic work off. */
+export async function startServer(config, { scheduler = true, ...options } = {}) {
   const app = await buildApp(config, options);
   await listen(app, config);
-  const stopWorkers = workers ? await startWorkers(app.context) : null;
+  const stopScheduler = scheduler ? await startScheduler(app.context) : null;
 
   async function stop() {
-    await stopWorkers?.();
+    await stopScheduler?.();
     await drain(app);
   }
 

@@ -119,7 +119,10 @@ export async function connectToService(url) {
   const anyone = caller(url);
   const staff = caller(url, (await bodyOf(anyone.post("/dispatch/login", STAFF))).token);
 
-  /** A caller that also holds the operator's fields. Approved and online unless told otherwise. */
+  /**
+   * A caller that also holds the operator's fields. Approved and online unless told otherwise.
+   * One photo stands for all four documents, unless `documents` is "separate".
+   */
   async function addOperator({
     status = "approved",
     online = status === "approved",
@@ -140,8 +143,10 @@ export async function connectToService(url) {
     const self = caller(url, token);
     if (documents) {
       const mediaUrls = {};
+      let mediaUrl;
       for (const kind of ["licenceFront", "licenceBack", "id", "selfie"]) {
-        mediaUrls[kind] = (await bodyOf(self.upload())).mediaUrl;
+        if (!mediaUrl || documents === "separate") ({ mediaUrl } = await bodyOf(self.upload()));
+        mediaUrls[kind] = mediaUrl;
       }
       await bodyOf(self.post("/me/documents", mediaUrls));
     }

@@ -1,15 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { after, describe } from "node:test";
 
-import { toMillis } from "@recovery/common/rules/time-spans";
 import pg from "pg";
 
-import { connectToService, TEST_SETTINGS } from "../../../e2e/support/service-client.mjs";
-import { readConfig } from "../../config.mjs";
-import { startServer } from "../../server.mjs";
+import { connectToService } from "../../../e2e/support/service-client.mjs";
+import { startServiceInProcess } from "../../../e2e/support/service-in-process.mjs";
 import { openSocket } from "./test-socket.mjs";
 
 const CHEAPEST_BCRYPT_COST = 4;
@@ -32,37 +27,25 @@ export async function createPostgresDatabase() {
   return { name, url, drop: () => runOnPostgres(`drop database if exists ${name} with (force)`) };
 }
 
-/**
- * The real service in this process, on a free port, with a clock that runs but can be moved.
- * Periodic work is off unless `workers` is true; a test calls a worker's `run(context)` itself.
- */
-export async function startTestService({ settings = {}, workers = false, ...options } = {}) {
-  const scratch = await mkdtemp(path.join(tmpdir(), "recovery-"));
-  let clockOffset = 0;
-  const { app, context, url, close } = await startServer(
-    readConfig({ ...TEST_SETTINGS, DATA_DIR: scratch, ...settings }),
-    { now: () => Date.now() + clockOffset, passwordCost: CHEAPEST_BCRYPT_COST, workers, ...options },
-  );
-  const client = await connectToService(url);
+/** The service in this process with its callers. Periodic work is off unless `scheduler` is true. */
+export async function startTestService(options) {
+  const server = await startServiceInProcess({ scheduler: false, ...options });
+  const client = await connectToService(server.url);
   // The built-in staff caller stays signed in however far a test moves the clock.
-  await context.db.updateTable("sessions").set({ expiresAt: null }).execute();
+  await server.context.db.updateTable("sessions").set({ expiresAt: null }).execute();
   const sockets = [];
 
   return {
+    ...server,
     ...client,
-    app,
-    context,
-    advanceClock: (millis) => void (clockOffset += millis),
-    setClock: (instant) => void (clockOffset = toMillis(instant) - Date.now()),
     async openSocket(auth) {
-      const socket = await openSocket(url, auth);
+      const socket = await openSocket(server.url, auth);
       sockets.push(socket);
       return socket;
     },
     async stop() {
       for (const socket of sockets) socket.close();
-      await close();
-      await rm(scratch, { recursive: true, force: true });
+      await server.stop();
     },
   };
 }
