@@ -2,8 +2,8 @@
 // SIMULATION_JOBS sets the size and SIMULATION_SEED the dice. Races between requests are left to real time.
 import { MINUTE } from "@recovery/common/rules/time-spans";
 
-import { refreshAccount } from "@/state/session-store";
-import { getWork } from "@/state/work-store";
+import { refreshAccount } from "@/state/session/session-store";
+import { getWork } from "@/state/work/work-store";
 
 import { bodyOf, caller, withBackend } from "../jest/backend";
 import { files, purgeCache } from "../jest/fakes/expo-file-system";

@@ -5,9 +5,9 @@ import { act, cleanup } from "@testing-library/react-native";
 import { AppState, Dimensions } from "react-native";
 
 import { buildSettings } from "@/services/build-settings";
+import { startApp, stopApp } from "@/state/app/start-app";
 import { queryClient } from "@/state/query-client";
-import { refreshAccount, restoreSession, startSession } from "@/state/session-store";
-import { startApp, stopApp } from "@/state/start-app";
+import { refreshAccount, restoreSession, startSession } from "@/state/session/session-store";
 
 import { bodyOf, SUPPORT_PHONE } from "../../e2e/support/service-client.mjs";
 import { reportConnection } from "./fakes/@react-native-community__netinfo";

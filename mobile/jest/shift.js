@@ -1,9 +1,9 @@
 // An operator's work, done through the app's own actions with no screens.
-import { acceptOffer, addPhoto, takeStep } from "@/state/job-actions";
-import { photoLane } from "@/state/queue/photo-lane";
-import { supportLane } from "@/state/queue/support-lane";
-import { writeLane } from "@/state/queue/write-lane";
-import { takeReading } from "@/state/tracking";
+import { acceptOffer, addPhoto, takeStep } from "@/state/job/job-actions";
+import { takeReading } from "@/state/location/tracking";
+import { photoLane } from "@/state/queue/photo-queue";
+import { supportLane } from "@/state/queue/support-queue";
+import { writeLane } from "@/state/queue/write-queue";
 
 import { stored } from "./fakes/@react-native-async-storage__async-storage";
 import { shownNotifications } from "./fakes/expo-notifications";

@@ -4,19 +4,10 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { countPhotos, nextStep, PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
 
-import { getActiveJob } from "@/state/active-job-store";
-import {
-  acceptOffer,
-  addPhoto,
-  deliverWithCode,
-  deliverWithPhotos,
-  dismissEnding,
-  recordContact,
-  reportProblem,
-  takeStep,
-} from "@/state/job-actions";
-import { refreshAccount } from "@/state/session-store";
-import { getWork } from "@/state/work-store";
+import { acceptOffer, addPhoto, deliverWithCode, deliverWithPhotos, dismissEnding, recordContact, reportProblem, takeStep } from "@/state/job/job-actions";
+import { refreshAccount } from "@/state/session/session-store";
+import { getActiveJob } from "@/state/work/active-job";
+import { getWork } from "@/state/work/work-store";
 
 import { setSignal } from "../phone";
 import { power } from "../power";

@@ -1,7 +1,7 @@
 // Everything that goes wrong during a simulated shift.
 import { api } from "@/services/api-client";
 import { readToken } from "@/services/session-token";
-import { setOperator, startSession, useSessionStore } from "@/state/session-store";
+import { setOperator, startSession, useSessionStore } from "@/state/session/session-store";
 
 import { bodyOf, caller } from "../backend";
 import { answerWith, dropRequest, intercept, loseReply, network } from "../network";

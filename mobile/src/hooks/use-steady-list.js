@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { useStore } from "zustand";
 
-import { createSteadyList } from "@/state/steady-list";
+import { createSteadyList } from "./steady-list";
 
 /** `touchProps` go on a view around the list, and `scrollProps` on the list. */
 export function useSteadyList(latestItems) {

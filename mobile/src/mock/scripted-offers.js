@@ -1,7 +1,7 @@
 import { OFFER_LIFETIMES } from "@recovery/common/rules/offers";
 
 import { serverNow } from "@/services/server-clock";
-import { addOffer } from "@/state/offers";
+import { addOffer } from "@/state/offers/offers";
 
 const SAMPLE = {
   condition: "Sample job: won't start",

@@ -1,7 +1,7 @@
 import { MINUTE } from "@recovery/common/rules/time-spans";
 
 import { api } from "./api-client";
-import { formPartOf } from "./photo-shelf";
+import { formPartOf } from "./photo-storage";
 
 /** Resolves to the `mediaUrl`. `onProgress` gets a fraction from 0 to 1. */
 export async function uploadImage(uri, { onProgress, idempotencyKey } = {}) {

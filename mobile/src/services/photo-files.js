@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
 import { newId } from "./ids";
-import { listShelvedNames, nameOfPhoto, removeShelvedPhoto, shelvePhoto, sizeOfPhoto } from "./photo-shelf";
+import { listShelvedNames, nameOfPhoto, removeShelvedPhoto, shelvePhoto, sizeOfPhoto } from "./photo-storage";
 
 // Enough to show a scratch, and small enough to leave a lay-by on one bar of signal.
 const LONGEST_SIDE = 1600;

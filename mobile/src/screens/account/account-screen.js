@@ -8,11 +8,11 @@ import { Card } from "@/components/card";
 import { DetailRow } from "@/components/detail-row";
 import { LinkRow } from "@/components/link-row";
 import { NumberPlate } from "@/components/number-plate";
-import { useOperator } from "@/hooks/use-operator";
-import { usePushPermission } from "@/hooks/use-push";
-import { useUnsentWork } from "@/hooks/use-unsent-work";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SupportCallButton } from "@/screens/support/support-call-button";
+import { useUnsentWork } from "@/state/queue/use-unsent-work";
+import { useOperator } from "@/state/session/use-operator";
+import { usePushPermission } from "@/state/session/use-push";
 import { flashToast } from "@/state/toast-store";
 
 import { AccountMenu } from "./account-menu";

@@ -5,14 +5,14 @@ import { Card } from "@/components/card";
 import { PasswordField } from "@/components/password-field";
 import { PasswordForm } from "@/components/password-form";
 import { Type } from "@/components/type";
-import { useActiveJob } from "@/hooks/use-active-job";
 import { useForm } from "@/hooks/use-form";
-import { useOperator } from "@/hooks/use-operator";
-import { useUnsentWork } from "@/hooks/use-unsent-work";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SubmitButton } from "@/screens/frame/submit-button";
-import { deleteAccount } from "@/state/account-actions";
+import { useUnsentWork } from "@/state/queue/use-unsent-work";
+import { deleteAccount } from "@/state/session/account-actions";
+import { useOperator } from "@/state/session/use-operator";
 import { flashToast } from "@/state/toast-store";
+import { useActiveJob } from "@/state/work/use-active-job";
 
 export function DeleteAccountScreen() {
   const { email } = useOperator();

@@ -5,7 +5,7 @@ import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { ChoiceGroup } from "@/components/choice-group";
 import { TextField } from "@/components/text-field";
-import { usePostcodeLookup } from "@/hooks/use-postcode-lookup";
+import { usePostcodeLookup } from "@/state/queries/postcodes";
 
 /** What sign-up and the profile both ask for. */
 export function ProfileFields({ form }) {

@@ -4,12 +4,12 @@ import { profileChangeSchema } from "@recovery/common/schemas/accounts";
 
 import { Type } from "@/components/type";
 import { useForm } from "@/hooks/use-form";
-import { useOperator } from "@/hooks/use-operator";
 import { DiscardGuard } from "@/screens/frame/discard-guard";
 import { goBack } from "@/screens/frame/go-back";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SubmitButton } from "@/screens/frame/submit-button";
-import { changeAccount } from "@/state/account-actions";
+import { changeAccount } from "@/state/session/account-actions";
+import { useOperator } from "@/state/session/use-operator";
 import { flashToast } from "@/state/toast-store";
 
 import { ProfileFields } from "./profile-fields";

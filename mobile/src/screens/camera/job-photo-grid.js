@@ -1,14 +1,13 @@
+import { formatUkDateTime } from "@recovery/common/rules/uk-time";
 import { useState } from "react";
 import { Image, StyleSheet } from "react-native";
-
-import { formatUkDateTime } from "@recovery/common/rules/uk-time";
 
 import { LaterPhotoTile, NextPhotoTile, PhotoGrid, PhotoTile } from "@/components/photo-grid";
 import { Sheet } from "@/components/sheet";
 import { Type } from "@/components/type";
 import { colours, radii } from "@/design/theme";
-import { useMediaSource } from "@/hooks/use-media-source";
 import { guideFor } from "@/screens/camera/photo-guides";
+import { useMediaSource } from "@/state/queries/media";
 
 /** `toTake` lists the guides of photos still to come. A refused photo calls `onRetake(photo)`. */
 export function JobPhotoGrid({ photos, toTake = [], onAdd, onRetake }) {

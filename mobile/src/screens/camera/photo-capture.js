@@ -12,11 +12,11 @@ import { SquareButton } from "@/components/square-button";
 import { Type } from "@/components/type";
 import { useIsTextLarge } from "@/design/large-text";
 import { colours, radii, space } from "@/design/theme";
-import { useJobWrite } from "@/hooks/use-job-write";
-import { useSamplePhoto } from "@/hooks/use-sample-photo";
 import { NoCamera } from "@/screens/camera/no-camera";
+import { useSamplePhoto } from "@/screens/camera/use-sample-photo";
 import { useUnpinnedTitle } from "@/screens/frame/frame-title";
 import { feelTap } from "@/services/haptics";
+import { useJobWrite } from "@/state/job/use-job-write";
 import { flashToast } from "@/state/toast-store";
 
 const STARTING = { status: "starting" };

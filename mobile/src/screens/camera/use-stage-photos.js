@@ -1,9 +1,8 @@
+import { PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
 import { useState } from "react";
 
-import { PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
-
 import { guideAt, guideFor, guidesToTake } from "@/screens/camera/photo-guides";
-import { addPhoto, retakePhoto } from "@/state/job-actions";
+import { addPhoto, retakePhoto } from "@/state/job/job-actions";
 
 /**
  * One stage's photos: `grid` is the props of a `JobPhotoGrid`, and `camera` those of a `CameraScreen` while

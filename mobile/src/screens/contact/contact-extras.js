@@ -3,7 +3,7 @@ import Warehouse from "lucide-react-native/icons/warehouse";
 import { SquareButton } from "@/components/square-button";
 import { Type } from "@/components/type";
 import { useIsTextLarge } from "@/design/large-text";
-import { useSessionStore } from "@/state/session-store";
+import { useSessionStore } from "@/state/session/session-store";
 
 import { NoAnswerStrip } from "./no-answer-strip";
 import { QuickMessages } from "./quick-messages";

@@ -4,8 +4,8 @@ import { router } from "expo-router";
 
 import { Button } from "@/components/button";
 import { useSingleTap } from "@/hooks/use-single-tap";
-import { dismissNoAnswer, useCallStore } from "@/state/call-store";
-import { callCustomer, textCustomer } from "@/state/job-contacts";
+import { callCustomer, textCustomer } from "@/state/job/job-contacts";
+import { dismissNoAnswer, useCallStore } from "@/state/support/call-store";
 
 import { FollowUpStrip } from "./follow-up-strip";
 

@@ -1,9 +1,4 @@
-import {
-  LATE_BY_MINUTES,
-  QUICK_MESSAGES,
-  quickText,
-  runningLateText,
-} from "@recovery/common/rules/operator-texts";
+import { LATE_BY_MINUTES, QUICK_MESSAGES, quickText, runningLateText } from "@recovery/common/rules/operator-texts";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -14,8 +9,8 @@ import { SquareButton } from "@/components/square-button";
 import { Type } from "@/components/type";
 import { space, tapHeights } from "@/design/theme";
 import { DOUBLE_TAP_MILLIS, useSingleTap } from "@/hooks/use-single-tap";
-import { useCallStore } from "@/state/call-store";
-import { textCustomer } from "@/state/job-contacts";
+import { textCustomer } from "@/state/job/job-contacts";
+import { useCallStore } from "@/state/support/call-store";
 
 function MessageSheet({ parties, onClose }) {
   const [isChosen, setChosen] = useState(false);

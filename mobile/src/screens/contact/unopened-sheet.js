@@ -9,7 +9,7 @@ import { Sheet } from "@/components/sheet";
 import { Type } from "@/components/type";
 import { colours, radii, space } from "@/design/theme";
 import { copyText } from "@/services/clipboard";
-import { dismissUnopened, useCallStore } from "@/state/call-store";
+import { dismissUnopened, useCallStore } from "@/state/support/call-store";
 
 function CopyButton({ noun, text, lastCopy, onCopy }) {
   const copied = lastCopy?.noun === noun ? lastCopy.copied : null;

@@ -2,8 +2,8 @@ import { stepText } from "@recovery/common/rules/operator-texts";
 import { describePhoneNumber } from "@recovery/common/rules/phone-numbers";
 
 import { useSingleTap } from "@/hooks/use-single-tap";
-import { callCustomer, callDestination, textCustomer } from "@/state/job-contacts";
-import { useSessionStore } from "@/state/session-store";
+import { callCustomer, callDestination, textCustomer } from "@/state/job/job-contacts";
+import { useSessionStore } from "@/state/session/session-store";
 
 function describeLine({ customerPhone, customerPhoneTextable }) {
   const { display, international } = describePhoneNumber(customerPhone);

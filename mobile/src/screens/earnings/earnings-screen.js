@@ -5,9 +5,9 @@ import Wallet from "lucide-react-native/icons/wallet";
 import { EarningsTotals } from "@/components/earnings-totals";
 import { JobRow } from "@/components/job-row";
 import { Type } from "@/components/type";
-import { useEarnings } from "@/hooks/use-earnings";
 import { PagedList } from "@/screens/frame/paged-list";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { useEarnings } from "@/state/queries/earnings";
 
 const EMPTY = {
   icon: Wallet,

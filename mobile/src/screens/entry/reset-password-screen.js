@@ -10,7 +10,7 @@ import { Type } from "@/components/type";
 import { useForm } from "@/hooks/use-form";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SubmitButton } from "@/screens/frame/submit-button";
-import { resetPassword } from "@/state/account-actions";
+import { resetPassword } from "@/state/session/account-actions";
 
 export function ResetPasswordScreen() {
   const form = useForm({

@@ -5,7 +5,7 @@ import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { Type } from "@/components/type";
 import { space } from "@/design/theme";
-import { useClientConfig } from "@/hooks/use-client-config";
+import { useClientConfig } from "@/state/queries/client-config";
 
 /** Only in the demo. */
 export function SampleSignIns({ onChoose }) {

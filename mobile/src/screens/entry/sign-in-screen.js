@@ -14,8 +14,8 @@ import { colours, radii, space } from "@/design/theme";
 import { useForm } from "@/hooks/use-form";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SubmitButton } from "@/screens/frame/submit-button";
-import { signIn } from "@/state/account-actions";
-import { useSessionStore } from "@/state/session-store";
+import { signIn } from "@/state/session/account-actions";
+import { useSessionStore } from "@/state/session/session-store";
 
 import { SampleSignIns } from "./sample-sign-ins";
 

@@ -13,7 +13,7 @@ import { ProfileFields } from "@/screens/account/profile-fields";
 import { DiscardGuard } from "@/screens/frame/discard-guard";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SubmitButton } from "@/screens/frame/submit-button";
-import { signUp } from "@/state/account-actions";
+import { signUp } from "@/state/session/account-actions";
 
 const BLANK = {
   name: "",

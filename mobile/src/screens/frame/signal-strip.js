@@ -8,8 +8,8 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { Type } from "@/components/type";
 import { pressedStyle, radii, space, tapHeights, tones } from "@/design/theme";
-import { useUnsentWork } from "@/hooks/use-unsent-work";
 import { useHasSignal } from "@/hooks/use-signal";
+import { useUnsentWork } from "@/state/queue/use-unsent-work";
 
 function describeStrip({ hasSignal, waiting, isSlow, setAsideCount }) {
   if (!hasSignal) {

@@ -4,9 +4,9 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list";
 
 import { JobRow } from "@/components/job-row";
 import { Type } from "@/components/type";
-import { useHistory } from "@/hooks/use-history";
 import { PagedList } from "@/screens/frame/paged-list";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { useHistory } from "@/state/queries/history";
 
 import { OutcomePill } from "./outcome-pill";
 

@@ -8,10 +8,10 @@ import { DetailRow } from "@/components/detail-row";
 import { NumberPlate } from "@/components/number-plate";
 import { StateView } from "@/components/state-view";
 import { Timeline } from "@/components/timeline";
-import { usePastJob } from "@/hooks/use-history";
 import { JobPhotoGrid } from "@/screens/camera/job-photo-grid";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { describeTrip } from "@/screens/offer/offer-facts";
+import { usePastJob } from "@/state/queries/history";
 
 import { OutcomePill } from "./outcome-pill";
 

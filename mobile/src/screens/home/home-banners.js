@@ -5,9 +5,9 @@ import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import Truck from "lucide-react-native/icons/truck";
 
 import { Banner } from "@/components/banner";
-import { useActiveJob } from "@/hooks/use-active-job";
-import { useLocationPermission } from "@/hooks/use-location-permission";
 import { LocationSwitchBanner } from "@/screens/frame/location-switch-banner";
+import { useLocationPermission } from "@/state/location/use-location-permission";
+import { useActiveJob } from "@/state/work/use-active-job";
 
 export function CurrentJobBanner() {
   const { job, ending } = useActiveJob();

@@ -8,11 +8,11 @@ import { Toggle } from "@/components/toggle";
 import { Type } from "@/components/type";
 import { useIsTextLarge } from "@/design/large-text";
 import { space } from "@/design/theme";
-import { useDuty } from "@/hooks/use-duty";
-import { useEarnings } from "@/hooks/use-earnings";
-import { usePushPermission } from "@/hooks/use-push";
-import { useStayAwakeOption } from "@/hooks/use-stay-awake-option";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { useDuty } from "@/state/location/use-duty";
+import { useStayAwakeOption } from "@/state/offers/use-stay-awake-option";
+import { useEarnings } from "@/state/queries/earnings";
+import { usePushPermission } from "@/state/session/use-push";
 
 import { AlertsBanner, CurrentJobBanner, LocationBanner } from "./home-banners";
 import { OfferList } from "./offer-list";

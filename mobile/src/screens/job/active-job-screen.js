@@ -1,19 +1,17 @@
+import { formatPounds } from "@recovery/common/rules/money";
+import { timelineRows } from "@recovery/common/rules/timeline";
 import { router } from "expo-router";
 import { memo, useDeferredValue, useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-
-import { formatPounds } from "@recovery/common/rules/money";
-import { timelineRows } from "@recovery/common/rules/timeline";
 
 import { Card } from "@/components/card";
 import { Timeline } from "@/components/timeline";
 import { useIsTextLarge } from "@/design/large-text";
 import { space } from "@/design/theme";
-import { useActiveJob } from "@/hooks/use-active-job";
 import { useKeepAwake } from "@/hooks/use-keep-awake";
 import { UnpinnedNoAnswer } from "@/screens/contact/contact-extras";
 import { useUnpinnedTitle } from "@/screens/frame/frame-title";
-import { ScreenFrame, screenContent } from "@/screens/frame/screen-frame";
+import { screenContent, ScreenFrame } from "@/screens/frame/screen-frame";
 import { HazardPills } from "@/screens/job/hazard-pills";
 import { JobActionBar, JobActionExtras } from "@/screens/job/job-action-bar";
 import { JobEnding } from "@/screens/job/job-ending";
@@ -26,7 +24,8 @@ import { PlaceCard } from "@/screens/job/place-card";
 import { PlaceHeadline, RaisedLiveLaneWarning } from "@/screens/job/place-headline";
 import { TripCard } from "@/screens/job/trip-card";
 import { VehicleCard } from "@/screens/job/vehicle-card";
-import { useCallStore } from "@/state/call-store";
+import { useCallStore } from "@/state/support/call-store";
+import { useActiveJob } from "@/state/work/use-active-job";
 
 // Enough of the next card shows to say that there is more below.
 const PEEK = 56;

@@ -1,12 +1,11 @@
+import { HANDOVER_CODE, PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
+import { formatCountdown } from "@recovery/common/rules/time-spans";
+import { stepSchema } from "@recovery/common/schemas/operator-jobs";
 import { useLocalSearchParams } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Lock from "lucide-react-native/icons/lock";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-
-import { HANDOVER_CODE, PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
-import { formatCountdown } from "@recovery/common/rules/time-spans";
-import { stepSchema } from "@recovery/common/schemas/operator-jobs";
 
 import { Banner } from "@/components/banner";
 import { ChoiceGroup } from "@/components/choice-group";
@@ -14,7 +13,6 @@ import { TextField } from "@/components/text-field";
 import { Type } from "@/components/type";
 import { fonts, space, textScaleFor, typeSizes } from "@/design/theme";
 import { useForm } from "@/hooks/use-form";
-import { useHandoverCode } from "@/hooks/use-handover-code";
 import { useHasSignal } from "@/hooks/use-signal";
 import { CameraScreen } from "@/screens/camera/camera-screen";
 import { JobPhotoGrid } from "@/screens/camera/job-photo-grid";
@@ -25,7 +23,8 @@ import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
 import { feelSuccess } from "@/services/haptics";
-import { deliverWithPhotos } from "@/state/job-actions";
+import { deliverWithPhotos } from "@/state/job/job-actions";
+import { useHandoverCode } from "@/state/job/use-handover-code";
 
 const METHODS = { code: "Code", photo: "Photo" };
 const CODE_SIZE = typeSizes.title * 1.5;

@@ -1,19 +1,18 @@
+import { whyStepRefused } from "@recovery/common/rules/job-steps";
 import { router } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import Navigation from "lucide-react-native/icons/navigation";
 import { StyleSheet, View } from "react-native";
 
-import { whyStepRefused } from "@recovery/common/rules/job-steps";
-
 import { Button } from "@/components/button";
 import { SquareButton } from "@/components/square-button";
 import { useIsTextLarge } from "@/design/large-text";
 import { space } from "@/design/theme";
-import { useNavigate } from "@/hooks/use-navigate";
 import { ContactBar } from "@/screens/contact/contact-bar";
 import { ContactExtras } from "@/screens/contact/contact-extras";
 import { NextStep } from "@/screens/job/next-step";
 import { StepButton } from "@/screens/job/step-button";
+import { useNavigate } from "@/state/job/use-navigate";
 
 const LOAD_PHOTOS = { label: "Load photos", onPress: () => router.navigate("/job/load-photos") };
 

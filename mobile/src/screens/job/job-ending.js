@@ -1,3 +1,5 @@
+import { formatPounds } from "@recovery/common/rules/money";
+import { SECOND } from "@recovery/common/rules/time-spans";
 import { useIsFocused } from "expo-router";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import CircleX from "lucide-react-native/icons/circle-x";
@@ -5,19 +7,16 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import { useEffect, useState } from "react";
 import { AppState, StyleSheet, View } from "react-native";
 
-import { formatPounds } from "@recovery/common/rules/money";
-import { SECOND } from "@recovery/common/rules/time-spans";
-
 import { Card } from "@/components/card";
 import { Type } from "@/components/type";
 import { colours, radii, space, textScaleFor, tones } from "@/design/theme";
-import { useQueue } from "@/hooks/use-queue";
 import { ContactBar } from "@/screens/contact/contact-bar";
 import { ContactExtras, UnpinnedNoAnswer } from "@/screens/contact/contact-extras";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
-import { endingTitle } from "@/state/ending-titles";
-import { dismissEnding } from "@/state/job-actions";
+import { dismissEnding } from "@/state/job/job-actions";
+import { useQueue } from "@/state/queue/use-queue";
+import { endingTitle } from "@/state/work/ending-titles";
 
 const SECONDS_TO_READ = 10;
 const AMOUNT_SIZE = 52;

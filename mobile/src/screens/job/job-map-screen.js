@@ -1,9 +1,7 @@
+import { targetOf } from "@recovery/common/rules/job-steps";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { targetOf } from "@recovery/common/rules/job-steps";
-
 import { space } from "@/design/theme";
-import { useActiveJob } from "@/hooks/use-active-job";
 import { UnpinnedNoAnswer } from "@/screens/contact/contact-extras";
 import { useUnpinnedTitle } from "@/screens/frame/frame-title";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
@@ -13,6 +11,7 @@ import { JobNotices } from "@/screens/job/job-notices";
 import { PLACE_TITLES } from "@/screens/job/place-card";
 import { PlaceHeadline, RaisedLiveLaneWarning } from "@/screens/job/place-headline";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
+import { useActiveJob } from "@/state/work/use-active-job";
 
 export function JobMapScreen() {
   const job = useJobInHand();

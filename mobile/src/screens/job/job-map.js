@@ -1,23 +1,22 @@
-import FlaskConical from "lucide-react-native/icons/flask-conical";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-
 import { targetOf } from "@recovery/common/rules/job-steps";
 import { isStale } from "@recovery/common/rules/positions";
 import { SECOND } from "@recovery/common/rules/time-spans";
 import { describeWay } from "@recovery/common/rules/way-to-target";
+import FlaskConical from "lucide-react-native/icons/flask-conical";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { DistanceBadge } from "@/components/map/distance-badge";
 import { TruckMap } from "@/components/map/truck-map";
 import { Pill } from "@/components/pill";
 import { useIsTextLarge } from "@/design/large-text";
 import { colours, space, tapHeights } from "@/design/theme";
-import { useActiveJob } from "@/hooks/use-active-job";
-import { useLocationPermission } from "@/hooks/use-location-permission";
 import { useNow } from "@/hooks/use-now";
 import { useHasStreetMap } from "@/hooks/use-street-map";
-import { changeMapSettings, useMapSettingsStore } from "@/state/map-settings-store";
-import { usePositionStore } from "@/state/position-store";
+import { usePositionStore } from "@/services/position-store";
+import { changeMapSettings, useMapSettingsStore } from "@/state/job/map-settings-store";
+import { useLocationPermission } from "@/state/location/use-location-permission";
+import { useActiveJob } from "@/state/work/use-active-job";
 
 // Keeps the pin's head clear of the badge, and both markers clear of the controls.
 const PADDING = { belowBadge: 50, right: 72, bottom: 26, left: 52 };

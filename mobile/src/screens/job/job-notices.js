@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 
 import { Banner } from "@/components/banner";
-import { moveNoticeKind, useNavigate } from "@/hooks/use-navigate";
-import { dismissNotice } from "@/state/job-actions";
+import { dismissNotice } from "@/state/job/job-actions";
+import { moveNoticeKind, useNavigate } from "@/state/job/use-navigate";
 
 const RETAKE_SCREENS = { load: "/job/load-photos", delivery: "/job/deliver" };
 const GRAVE_KINDS = ["stepRefused", "fuelLeak"];

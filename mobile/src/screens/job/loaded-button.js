@@ -1,9 +1,9 @@
 import { countPhotos, PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
 import { countOf } from "@recovery/common/rules/typed-text";
 
-import { useJobWrite } from "@/hooks/use-job-write";
 import { StepButton } from "@/screens/job/step-button";
-import { takeStep } from "@/state/job-actions";
+import { takeStep } from "@/state/job/job-actions";
+import { useJobWrite } from "@/state/job/use-job-write";
 
 export function LoadedButton({ job, onLoaded }) {
   const { busy, run } = useJobWrite();

@@ -1,10 +1,9 @@
+import { isTrackedStatus } from "@recovery/common/rules/job-steps";
 import LocateOff from "lucide-react-native/icons/locate-off";
 
-import { isTrackedStatus } from "@recovery/common/rules/job-steps";
-
 import { Banner } from "@/components/banner";
-import { useLocationPermission } from "@/hooks/use-location-permission";
 import { LocationSwitchBanner } from "@/screens/frame/location-switch-banner";
+import { useLocationPermission } from "@/state/location/use-location-permission";
 
 const WARNINGS = {
   foreground: {

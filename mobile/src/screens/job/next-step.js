@@ -1,23 +1,22 @@
-import { router } from "expo-router";
-import MapPinCheck from "lucide-react-native/icons/map-pin-check";
-import { useState } from "react";
-
 import { formatDistance, metresBetween } from "@recovery/common/rules/distance";
 import { statusLabel } from "@recovery/common/rules/job-statuses";
 import { targetOf } from "@recovery/common/rules/job-steps";
 import { proximity } from "@recovery/common/rules/positions";
 import { SECOND } from "@recovery/common/rules/time-spans";
+import { router } from "expo-router";
+import MapPinCheck from "lucide-react-native/icons/map-pin-check";
+import { useState } from "react";
 
 import { ConfirmSheet } from "@/components/confirm-sheet";
-import { useJobWrite } from "@/hooks/use-job-write";
-import { useLocationPermission } from "@/hooks/use-location-permission";
 import { useNow } from "@/hooks/use-now";
 import { useSettled } from "@/hooks/use-settled";
 import { LoadedButton } from "@/screens/job/loaded-button";
 import { StepButton } from "@/screens/job/step-button";
-import { takeStep } from "@/state/job-actions";
-import { usePositionStore } from "@/state/position-store";
-import { syncTracking } from "@/state/tracking";
+import { usePositionStore } from "@/services/position-store";
+import { takeStep } from "@/state/job/job-actions";
+import { useJobWrite } from "@/state/job/use-job-write";
+import { syncTracking } from "@/state/location/tracking";
+import { useLocationPermission } from "@/state/location/use-location-permission";
 
 /** The one wide button. Nothing advances by itself: being near only highlights it. */
 export function NextStep({ job }) {

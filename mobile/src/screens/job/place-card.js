@@ -1,16 +1,15 @@
+import { formatCoordinates } from "@recovery/common/rules/distance";
+import { gridReferenceOf } from "@recovery/common/rules/grid-reference";
+import { targetOf } from "@recovery/common/rules/job-steps";
 import Copy from "lucide-react-native/icons/copy";
 import Repeat from "lucide-react-native/icons/repeat";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { formatCoordinates } from "@recovery/common/rules/distance";
-import { gridReferenceOf } from "@recovery/common/rules/grid-reference";
-import { targetOf } from "@recovery/common/rules/job-steps";
-
 import { Card } from "@/components/card";
 import { Type } from "@/components/type";
 import { colours, pressedStyle, space, tapHeights } from "@/design/theme";
-import { useNavigate } from "@/hooks/use-navigate";
 import { copyText } from "@/services/clipboard";
+import { useNavigate } from "@/state/job/use-navigate";
 import { flashToast } from "@/state/toast-store";
 
 export const PLACE_TITLES = { pickup: "Pickup", destination: "Destination" };

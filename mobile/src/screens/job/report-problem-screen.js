@@ -1,10 +1,9 @@
+import { handBackNeedsReport, PROBLEM_LABELS, PROBLEM_TEXT_MAX } from "@recovery/common/rules/job-steps";
+import { problemSchema } from "@recovery/common/schemas/operator-jobs";
 import { useLocalSearchParams } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import { useRef, useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
-
-import { handBackNeedsReport, PROBLEM_LABELS, PROBLEM_TEXT_MAX } from "@recovery/common/rules/job-steps";
-import { problemSchema } from "@recovery/common/schemas/operator-jobs";
 
 import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
@@ -19,7 +18,7 @@ import { DiscardGuard } from "@/screens/frame/discard-guard";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
-import { addPhoto, reportProblem, WRITE_REPORT } from "@/state/job-actions";
+import { addPhoto, reportProblem, WRITE_REPORT } from "@/state/job/job-actions";
 import { flashToast } from "@/state/toast-store";
 
 const OUTCOMES = { keep: "Keep the job", handBack: "Hand it back" };

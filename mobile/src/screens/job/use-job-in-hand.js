@@ -1,8 +1,8 @@
 import { router, useIsFocused, useRouter } from "expo-router";
 import { useEffect } from "react";
 
-import { useActiveJob } from "@/hooks/use-active-job";
 import { useKeepAwake } from "@/hooks/use-keep-awake";
+import { useActiveJob } from "@/state/work/use-active-job";
 
 export function returnToJob() {
   router.dismissTo("/job");

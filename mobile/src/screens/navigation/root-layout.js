@@ -9,9 +9,9 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ChooserProvider } from "@/components/chooser";
 import { fontFiles } from "@/design/font-files";
 import { colours } from "@/design/theme";
+import { startApp } from "@/state/app/start-app";
 import { queryClient } from "@/state/query-client";
-import { useSessionStore } from "@/state/session-store";
-import { startApp } from "@/state/start-app";
+import { useSessionStore } from "@/state/session/session-store";
 
 import { RootStack } from "./root-stack";
 

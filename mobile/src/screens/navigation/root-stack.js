@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 
-import { useJobFact } from "@/hooks/use-active-job";
-import { useSessionStore } from "@/state/session-store";
+import { useSessionStore } from "@/state/session/session-store";
+import { useJobFact } from "@/state/work/use-active-job";
 
 import { useFollowJob } from "./use-follow-job";
 import { useReturnToStart } from "./use-return-to-start";

@@ -6,8 +6,8 @@ import Tag from "lucide-react-native/icons/tag";
 import { memo } from "react";
 
 import { Button } from "@/components/button";
-import { useAccept } from "@/hooks/use-accept";
-import { usePendingQuote } from "@/hooks/use-quotes";
+import { useAccept } from "@/state/job/use-accept";
+import { usePendingQuote } from "@/state/queries/quotes";
 
 /** Accept, or Send quote for a job with no price. */
 export function OfferAction({ offer }) {

@@ -4,10 +4,10 @@ import { StyleSheet } from "react-native";
 import { Card } from "@/components/card";
 import { AreaMap } from "@/components/map/area-map";
 import { Type } from "@/components/type";
-import { useOffer } from "@/hooks/use-offer";
 import { useHasStreetMap } from "@/hooks/use-street-map";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { usePositionStore } from "@/state/position-store";
+import { usePositionStore } from "@/services/position-store";
+import { useOffer } from "@/state/offers/use-offer";
 
 import { ClosedOffer } from "./closed-offer";
 import { OfferAction } from "./offer-action";

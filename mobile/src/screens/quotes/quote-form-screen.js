@@ -10,14 +10,14 @@ import { ChoiceGroup } from "@/components/choice-group";
 import { TextField } from "@/components/text-field";
 import { useForm } from "@/hooks/use-form";
 import { useNow } from "@/hooks/use-now";
-import { useOffer } from "@/hooks/use-offer";
-import { sendQuote } from "@/hooks/use-quotes";
 import { useHasSignal } from "@/hooks/use-signal";
 import { DiscardGuard } from "@/screens/frame/discard-guard";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SubmitButton } from "@/screens/frame/submit-button";
 import { ClosedOffer } from "@/screens/offer/closed-offer";
 import { OfferFacts } from "@/screens/offer/offer-facts";
+import { useOffer } from "@/state/offers/use-offer";
+import { sendQuote } from "@/state/queries/quotes";
 import { flashToast } from "@/state/toast-store";
 
 import { QUOTE_FORM_SCHEMAS } from "./quote-form-schema";

@@ -13,9 +13,9 @@ import { DetailRow } from "@/components/detail-row";
 import { Pill } from "@/components/pill";
 import { Type } from "@/components/type";
 import { leadingWords, space } from "@/design/theme";
-import { useQuotes, useWithdrawQuote } from "@/hooks/use-quotes";
 import { PagedList } from "@/screens/frame/paged-list";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { useQuotes, useWithdrawQuote } from "@/state/queries/quotes";
 import { flashToast } from "@/state/toast-store";
 
 const STATUS_TONES = { pending: "warning", accepted: "good", declined: "danger", withdrawn: "soft" };

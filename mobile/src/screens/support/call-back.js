@@ -5,7 +5,7 @@ import PhoneIncoming from "lucide-react-native/icons/phone-incoming";
 
 import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
-import { useCallBack } from "@/hooks/use-call-back";
+import { useCallBack } from "@/state/support/use-call-back";
 
 const NO_BREAK_SPACE = "\u00A0";
 

@@ -7,8 +7,8 @@ import { Sheet } from "@/components/sheet";
 import { Type } from "@/components/type";
 import { colours, radii, space } from "@/design/theme";
 import { useSingleTap } from "@/hooks/use-single-tap";
-import { useCallStore } from "@/state/call-store";
-import { callEmergency } from "@/state/support-calls";
+import { useCallStore } from "@/state/support/call-store";
+import { callEmergency } from "@/state/support/support-calls";
 
 import { PositionReadOut } from "./position-read-out";
 

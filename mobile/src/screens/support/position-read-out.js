@@ -8,8 +8,8 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
 import { Type } from "@/components/type";
 import { space } from "@/design/theme";
-import { useLocationPermission } from "@/hooks/use-location-permission";
 import { useNow } from "@/hooks/use-now";
+import { useLocationPermission } from "@/state/location/use-location-permission";
 
 function NoPosition() {
   const { foreground, requestForeground, openSettings } = useLocationPermission();

@@ -6,7 +6,7 @@ import { Type } from "@/components/type";
 import { useIsTextLarge } from "@/design/large-text";
 import { colours, pressedStyle, radii, space, tapHeights } from "@/design/theme";
 import { useSingleTap } from "@/hooks/use-single-tap";
-import { callSupport } from "@/state/support-calls";
+import { callSupport } from "@/state/support/support-calls";
 
 const LABEL = "Call support 24/7";
 

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/button";
 import { space } from "@/design/theme";
 import { FollowUpStrip } from "@/screens/contact/follow-up-strip";
-import { dismissSupportOffer, useCallStore } from "@/state/call-store";
+import { dismissSupportOffer, useCallStore } from "@/state/support/call-store";
 
 /** Offers the Support screen to an operator who is back from calling the desk. */
 export function SupportOffer() {

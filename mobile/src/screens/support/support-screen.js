@@ -6,13 +6,13 @@ import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { Type } from "@/components/type";
 import { space } from "@/design/theme";
-import { useActiveJob } from "@/hooks/use-active-job";
-import { useLiveFix } from "@/hooks/use-live-fix";
 import { useSingleTap } from "@/hooks/use-single-tap";
-import { useSupportNumbers } from "@/hooks/use-support-numbers";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { useSessionStore } from "@/state/session-store";
-import { callSupport } from "@/state/support-calls";
+import { useLiveFix } from "@/state/location/use-live-fix";
+import { useSessionStore } from "@/state/session/session-store";
+import { callSupport } from "@/state/support/support-calls";
+import { useSupportNumbers } from "@/state/support/use-support-numbers";
+import { useActiveJob } from "@/state/work/use-active-job";
 
 import { CallBack } from "./call-back";
 import { EmergencyCall } from "./emergency-call";

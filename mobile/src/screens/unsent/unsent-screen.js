@@ -9,10 +9,10 @@ import { DetailRow } from "@/components/detail-row";
 import { ProgressBar } from "@/components/progress-bar";
 import { StateView } from "@/components/state-view";
 import { Type } from "@/components/type";
-import { useQueue } from "@/hooks/use-queue";
 import { useHasSignal } from "@/hooks/use-signal";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { dismissSetAside, giveUpStalled, retryStalled } from "@/state/queue";
+import { useQueue } from "@/state/queue/use-queue";
 
 const SUPPORT_LABELS = { call: "Note of your support call", callback: "Call-back request" };
 

@@ -11,7 +11,7 @@ import { FieldMessage } from "@/components/field-message";
 import { ProgressBar } from "@/components/progress-bar";
 import { Type } from "@/components/type";
 import { colours, radii, space } from "@/design/theme";
-import { useMediaSource } from "@/hooks/use-media-source";
+import { useMediaSource } from "@/state/queries/media";
 
 export function DocumentCard({ label, hint, isSelfie, upload, onCamera, onLibrary, onRetry }) {
   const Placeholder = isSelfie ? ScanFace : IdCard;

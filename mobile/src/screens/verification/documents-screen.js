@@ -5,12 +5,12 @@ import { useState } from "react";
 import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { Type } from "@/components/type";
-import { useDocumentUploads } from "@/hooks/use-document-uploads";
-import { useOperator } from "@/hooks/use-operator";
 import { AccountMenu } from "@/screens/account/account-menu";
 import { CameraScreen } from "@/screens/camera/camera-screen";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { pickPhoto } from "@/services/photo-library";
+import { useDocumentUploads } from "@/state/session/use-document-uploads";
+import { useOperator } from "@/state/session/use-operator";
 import { flashToast } from "@/state/toast-store";
 
 import { DocumentCard } from "./document-card";

@@ -1,7 +1,7 @@
 import { OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
 import { router } from "expo-router";
-import Ban from "lucide-react-native/icons/ban";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
+import Ban from "lucide-react-native/icons/ban";
 import FileX from "lucide-react-native/icons/file-x";
 import Hourglass from "lucide-react-native/icons/hourglass";
 
@@ -9,9 +9,9 @@ import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { StateView } from "@/components/state-view";
-import { useOperator } from "@/hooks/use-operator";
 import { AccountMenu } from "@/screens/account/account-menu";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { useOperator } from "@/state/session/use-operator";
 
 const STATES = {
   pending: {

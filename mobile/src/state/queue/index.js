@@ -1,12 +1,12 @@
 import { newId } from "@/services/ids";
 import { serverInstant } from "@/services/server-clock";
+import { tidyPhotos } from "@/state/work/job-sync";
+import { getWorkOwner, noteInWork } from "@/state/work/work-store";
 
-import { tidyPhotos } from "../job-sync";
-import { getWorkOwner, noteInWork } from "../work-store";
-import { photoLane } from "./photo-lane";
+import { photoLane } from "./photo-queue";
 import { endRest } from "./stalls";
-import { supportLane } from "./support-lane";
-import { writeLane } from "./write-lane";
+import { supportLane } from "./support-queue";
+import { writeLane } from "./write-queue";
 
 const LANES = [supportLane, writeLane, photoLane];
 const STALLED = "Dispatch's system keeps failing on this. It is kept, and tried again every five minutes.";

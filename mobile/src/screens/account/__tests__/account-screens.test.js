@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { reportProblem, takeStep } from "@/state/job-actions";
+import { reportProblem, takeStep } from "@/state/job/job-actions";
 
 import { runJobTo, withBackend } from "../../../../jest/backend";
 import { fillIn, findButton, tap } from "../../../../jest/controls";

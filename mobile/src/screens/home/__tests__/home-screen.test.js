@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 import { openSettings } from "expo-linking";
 
-import { pollOffers } from "@/state/offers";
+import { pollOffers } from "@/state/offers/offers";
 
 import { bodyOf, CARDIFF, milesNorthOf, pickupAt, runJobTo, withBackend } from "../../../../jest/backend";
 import { findButton, tap } from "../../../../jest/controls";

@@ -1,13 +1,12 @@
+import { pointAtOffset } from "@recovery/common/rules/flat-map";
+import { MINUTE } from "@recovery/common/rules/time-spans";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { openURL } from "expo-linking";
 
-import { pointAtOffset } from "@recovery/common/rules/flat-map";
-import { MINUTE } from "@recovery/common/rules/time-spans";
-
 import { buildSettings } from "@/services/build-settings";
-import { changeMapSettings } from "@/state/map-settings-store";
-import "@/state/tracking-task";
+import { changeMapSettings } from "@/state/job/map-settings-store";
+import "@/state/location/tracking-task";
 
 import { bodyOf, CARDIFF, pickupAt, withBackend } from "../../../../jest/backend";
 import { findButton, tap } from "../../../../jest/controls";

@@ -1,11 +1,10 @@
+import { pointAtOffset } from "@recovery/common/rules/flat-map";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { requestBackgroundPermissionsAsync } from "expo-location";
 
-import { pointAtOffset } from "@recovery/common/rules/flat-map";
-
-import { getActiveJob } from "@/state/active-job-store";
-import "@/state/tracking-task";
+import "@/state/location/tracking-task";
+import { getActiveJob } from "@/state/work/active-job";
 
 import { bodyOf, CARDIFF, withBackend } from "../../../../jest/backend";
 import { fillIn, findButton, tap } from "../../../../jest/controls";

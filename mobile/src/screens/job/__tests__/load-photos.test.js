@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { launchCameraAsync } from "expo-image-picker";
 
-import { getActiveJob } from "@/state/active-job-store";
+import { getActiveJob } from "@/state/work/active-job";
 
 import { setAppState } from "../../../../jest/app-state";
 import { withBackend } from "../../../../jest/backend";

@@ -4,7 +4,7 @@ import { startLocationUpdatesAsync } from "expo-location";
 import { ActionSheetIOS, Platform } from "react-native";
 
 import { openNavigation } from "@/services/navigation-apps";
-import { changeMapSettings, useMapSettingsStore } from "@/state/map-settings-store";
+import { changeMapSettings, useMapSettingsStore } from "@/state/job/map-settings-store";
 
 import { withBackend } from "../../../../jest/backend";
 import { findButton, tap } from "../../../../jest/controls";

@@ -1,11 +1,10 @@
 import { readFileSync } from "node:fs";
 
-import { screen } from "@testing-library/react-native";
-
 import { metresBetween } from "@recovery/common/rules/distance";
 import { MINUTE, SECOND } from "@recovery/common/rules/time-spans";
+import { screen } from "@testing-library/react-native";
 
-import "@/state/tracking-task";
+import "@/state/location/tracking-task";
 
 import { needsOutsideData, outsideDataPath } from "../../../../../e2e/support/outside-data.mjs";
 import { withBackend } from "../../../../jest/backend";

@@ -6,8 +6,8 @@ import { openURL } from "expo-linking";
 import { getRouteInfoFromState } from "expo-router/build/global-state/getRouteInfoFromState";
 import { navigationRef } from "expo-router/build/global-state/navigationRef";
 
-import { refreshAccount, useSessionStore } from "@/state/session-store";
-import { currentSupportPhone } from "@/state/support-store";
+import { refreshAccount, useSessionStore } from "@/state/session/session-store";
+import { currentSupportPhone } from "@/state/support/support-store";
 
 import { NIGHT_LINE } from "../../../../../e2e/support/sample-rota.mjs";
 import { bodyOf, runJobTo, SUPPORT_PHONE, withBackend } from "../../../../jest/backend";

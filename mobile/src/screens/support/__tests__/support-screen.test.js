@@ -1,19 +1,12 @@
 import { act, render, screen, userEvent, within } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 
+import { usePositionStore } from "@/services/position-store";
 import { serverInstant } from "@/services/server-clock";
-import { addPhoto, takeStep } from "@/state/job-actions";
-import { usePositionStore } from "@/state/position-store";
+import { addPhoto, takeStep } from "@/state/job/job-actions";
 
 import { setAppState } from "../../../../jest/app-state";
-import {
-  bodyOf,
-  CARDIFF,
-  runJobTo,
-  SUPPORT_BACKUP_PHONE,
-  SUPPORT_PHONE,
-  withBackend,
-} from "../../../../jest/backend";
+import { bodyOf, CARDIFF, runJobTo, SUPPORT_BACKUP_PHONE, SUPPORT_PHONE, withBackend } from "../../../../jest/backend";
 import { holdReply, requestsTo } from "../../../../jest/network";
 import { eventually, killApp, setSignal, signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";

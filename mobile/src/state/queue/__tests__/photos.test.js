@@ -1,24 +1,15 @@
 import { HOUR, MINUTE } from "@recovery/common/rules/time-spans";
 
-import { getActiveJob } from "@/state/active-job-store";
-import { addPhoto, deliverWithPhotos, reportProblem, retakePhoto, takeStep } from "@/state/job-actions";
-import { getWork } from "@/state/work-store";
+import { addPhoto, deliverWithPhotos, reportProblem, retakePhoto, takeStep } from "@/state/job/job-actions";
+import { getActiveJob } from "@/state/work/active-job";
+import { getWork } from "@/state/work/work-store";
 
 import { bodyOf, CARDIFF, milesNorthOf, withBackend } from "../../../../jest/backend";
 import { files, Paths, purgeCache } from "../../../../jest/fakes/expo-file-system";
 import { savedImages } from "../../../../jest/fakes/expo-image-manipulator";
 import { answerWith, dropRequest, holdReply, intercept, network, requestsTo } from "../../../../jest/network";
 import { coldStart, eventually, killApp, launchApp, setSignal } from "../../../../jest/phone";
-import {
-  acceptNewJob,
-  CAMERA_URI,
-  everythingOnDisk,
-  flushQueue,
-  loadVehicle,
-  startShift,
-  takePhotos,
-  wakeWithFix,
-} from "../../../../jest/shift";
+import { acceptNewJob, CAMERA_URI, everythingOnDisk, flushQueue, loadVehicle, startShift, takePhotos, wakeWithFix } from "../../../../jest/shift";
 
 const backend = withBackend();
 const UPLOAD = /POST \/media/;

@@ -1,11 +1,10 @@
+import { MINUTE } from "@recovery/common/rules/time-spans";
 import { screen } from "@testing-library/react-native";
 
-import { MINUTE } from "@recovery/common/rules/time-spans";
-
-import { recordContact, reportProblem, takeStep } from "@/state/job-actions";
+import { recordContact, reportProblem, takeStep } from "@/state/job/job-actions";
 import { giveUpStalled, setAsideOf } from "@/state/queue";
 import { useStallStore } from "@/state/queue/stalls";
-import { getWork } from "@/state/work-store";
+import { getWork } from "@/state/work/work-store";
 
 import { withBackend } from "../../../../jest/backend";
 import { tap } from "../../../../jest/controls";

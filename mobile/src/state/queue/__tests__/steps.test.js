@@ -1,30 +1,17 @@
 import { renderHook } from "@testing-library/react-native";
 
-import { useQueue } from "@/hooks/use-queue";
-import { getActiveJob } from "@/state/active-job-store";
-import {
-  deliverWithCode,
-  deliverWithPhotos,
-  recordContact,
-  reportProblem,
-  takeStep,
-} from "@/state/job-actions";
+import { deliverWithCode, deliverWithPhotos, recordContact, reportProblem, takeStep } from "@/state/job/job-actions";
 import { dismissSetAside, queueSupportCall, runQueue } from "@/state/queue";
-import { refreshAccount } from "@/state/session-store";
-import { getWork } from "@/state/work-store";
+import { useQueue } from "@/state/queue/use-queue";
+import { refreshAccount } from "@/state/session/session-store";
+import { getActiveJob } from "@/state/work/active-job";
+import { getWork } from "@/state/work/work-store";
 
 import { bodyOf, withBackend } from "../../../../jest/backend";
 import { disk } from "../../../../jest/fakes/@react-native-async-storage__async-storage";
 import { answerWith, holdReply, intercept, requestsTo } from "../../../../jest/network";
 import { coldStart, eventually, setSignal } from "../../../../jest/phone";
-import {
-  acceptNewJob,
-  flushQueue,
-  loadVehicle,
-  startShift,
-  stepsOf,
-  takePhotos,
-} from "../../../../jest/shift";
+import { acceptNewJob, flushQueue, loadVehicle, startShift, stepsOf, takePhotos } from "../../../../jest/shift";
 
 const backend = withBackend();
 const STEP = /POST .*\/status/;

@@ -1,9 +1,9 @@
 // stored-format-1.json is a phone's storage as the first release wrote it, mid-job with no signal.
 // Never regenerate it: every later release has to open it.
 import { vaultFor } from "@/services/token-vault";
-import { getActiveJob } from "@/state/active-job-store";
-import { useSessionStore } from "@/state/session-store";
-import { getWork } from "@/state/work-store";
+import { useSessionStore } from "@/state/session/session-store";
+import { getActiveJob } from "@/state/work/active-job";
+import { getWork } from "@/state/work/work-store";
 
 import { bodyOf, withBackend } from "../../../../jest/backend";
 import { stored } from "../../../../jest/fakes/@react-native-async-storage__async-storage";

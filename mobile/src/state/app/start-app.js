@@ -1,0 +1,31 @@
+import { Vibration } from "react-native";
+import { create } from "zustand";
+
+import { PushChannel } from "@/services/push-channel";
+import { stopAwaitingReturns } from "@/services/return-to-app";
+import { restoreMapSettings } from "@/state/job/map-settings-store";
+import { startLocating } from "@/state/location/tracking";
+import { startSupport } from "@/state/support/support-store";
+import { hideToast } from "@/state/toast-store";
+
+import { keepInTouch } from "./sync";
+
+const useRunningStore = create(() => ({ stops: null }));
+
+/** Starts everything that runs above the screens, once. Returns `stopApp`. */
+export function startApp() {
+  if (!useRunningStore.getState().stops) {
+    restoreMapSettings();
+    // With notifications refused, an open app can still be felt.
+    const stopBuzzing = PushChannel.onMessage(({ shown }) => shown || Vibration.vibrate());
+    useRunningStore.setState({ stops: [keepInTouch(), startLocating(), startSupport(), stopBuzzing] });
+  }
+  return stopApp;
+}
+
+export function stopApp() {
+  useRunningStore.getState().stops?.forEach((stop) => stop());
+  useRunningStore.setState({ stops: null });
+  stopAwaitingReturns();
+  hideToast();
+}

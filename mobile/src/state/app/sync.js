@@ -1,0 +1,98 @@
+// Keeps the phone and the server in step: live events for speed, and a poll for whatever they miss.
+import { LIVE, POLL_MILLIS } from "@recovery/common/rules/live-events";
+import { focusManager } from "@tanstack/react-query";
+import { AppState } from "react-native";
+
+import { api } from "@/services/api-client";
+import { isLive, keepLiveSocket, LIVE_CONNECTED, LIVE_LOST, onLive } from "@/services/live-socket";
+import { onNetworkHint } from "@/services/network-hints";
+import { useTokenStore } from "@/services/session-token";
+import { useSignalStore } from "@/services/signal";
+import { addOffer, clearOffers, pollOffers, receivesOffers, removeOffer } from "@/state/offers/offers";
+import { queryClient } from "@/state/query-client";
+import { runQueue } from "@/state/queue";
+import { readPushPermission } from "@/state/session/push-permission";
+import { refreshAccount, restoreSession, useSessionStore } from "@/state/session/session-store";
+import { sendOwedSignOuts } from "@/state/session/sign-outs";
+import { getWork } from "@/state/work/work-store";
+
+const POLLS_PER_IDLE_ACCOUNT_CHECK = 6;
+
+const isSignedIn = () => useSessionStore.getState().phase === "signedIn";
+
+function followToken() {
+  keepLiveSocket((isSignedIn() && useTokenStore.getState().token) || null);
+}
+
+/** Between jobs the socket brings any change to the account, and the offers poll shows that there is signal. */
+function isIdleAndLive() {
+  const { job, unsettled } = getWork();
+  return !job && !unsettled && isLive() && receivesOffers(useSessionStore.getState());
+}
+
+function poll({ withAccount = true } = {}) {
+  followToken();
+  sendOwedSignOuts();
+  if (isSignedIn()) {
+    runQueue();
+    if (withAccount) refreshAccount();
+    pollOffers();
+  } else if (useSessionStore.getState().phase === "loading") {
+    restoreSession();
+  } else if (!useSignalStore.getState().hasSignal) {
+    api.get("/health").catch(() => {});
+  }
+}
+
+function catchUp() {
+  queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  poll();
+}
+
+function onSessionChange(session, before) {
+  if (!receivesOffers(session) && receivesOffers(before)) clearOffers();
+  if (session.phase !== before.phase || session.operator?.id !== before.operator?.id) poll();
+  else if (receivesOffers(session) && session.operator !== before.operator) pollOffers(0);
+}
+
+function onJobChanged({ id, version }) {
+  const { job } = getWork();
+  if (job?.id !== id || job.version < version) refreshAccount();
+}
+
+function onAppState(state) {
+  focusManager.setFocused(state === "active");
+  if (state !== "active") return;
+  readPushPermission();
+  poll();
+}
+
+/** Returns the function that stops. */
+export function keepInTouch() {
+  let polls = 0;
+  const timer = setInterval(() => {
+    polls += 1;
+    poll({ withAccount: !isIdleAndLive() || polls % POLLS_PER_IDLE_ACCOUNT_CHECK === 0 });
+  }, POLL_MILLIS);
+  const appState = AppState.addEventListener("change", onAppState);
+  const stops = [
+    () => clearInterval(timer),
+    () => appState.remove(),
+    () => keepLiveSocket(null),
+    useSessionStore.subscribe(onSessionChange),
+    useTokenStore.subscribe(followToken),
+    useSignalStore.subscribe(({ hasSignal }, before) => hasSignal && !before.hasSignal && catchUp()),
+    onNetworkHint(poll),
+    onLive(LIVE_CONNECTED, catchUp),
+    // The reply, or its absence, tells a lost signal from an ended session.
+    onLive(LIVE_LOST, refreshAccount),
+    onLive(LIVE.operatorChanged, refreshAccount),
+    onLive(LIVE.quoteChanged, refreshAccount),
+    onLive(LIVE.jobChanged, onJobChanged),
+    onLive(LIVE.offerOpened, ({ offer }) => addOffer(offer)),
+    onLive(LIVE.offerClosed, ({ id }) => removeOffer(id)),
+  ];
+  readPushPermission();
+  poll();
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,62 @@
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+
+import { uploadImage } from "@/services/media-upload";
+import { discardPhoto, keepPhoto } from "@/services/photo-files";
+
+import { sendDocuments } from "./account-actions";
+import { forgetDocumentDrafts, keepDocumentDrafts, readDocumentDrafts } from "./document-drafts";
+
+async function resizeAndUpload(uri, onProgress) {
+  const resized = await keepPhoto(uri);
+  // A copy of a licence must not stay on the phone.
+  return uploadImage(resized, { onProgress }).finally(() => discardPhoto(resized));
+}
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+const mediaUrlsOf = (uploads) => mapValues(uploads, ({ mediaUrl }) => mediaUrl);
+
+/**
+ * Uploads each document as soon as it is chosen. `uploads[kind]` is `{ uri, progress }`, and gains a
+ * `mediaUrl` when it is done or an `error` when it has failed. One from before a restart has no `uri`.
+ */
+export function useDocumentUploads(operatorId) {
+  const [uploads, setUploads] = useState({});
+
+  useEffect(() => {
+    readDocumentDrafts(operatorId).then((drafts) =>
+      setUploads((all) => ({ ...mapValues(drafts, (mediaUrl) => ({ mediaUrl })), ...all })),
+    );
+  }, [operatorId]);
+
+  // As text, so that an upload's progress writes nothing.
+  const drafts = Object.keys(uploads).length ? JSON.stringify(mediaUrlsOf(uploads)) : null;
+  useEffect(() => {
+    if (drafts) keepDocumentDrafts(operatorId, JSON.parse(drafts));
+  }, [operatorId, drafts]);
+
+  function upload(kind, uri) {
+    const attempt = Symbol(kind);
+    setUploads((all) => ({ ...all, [kind]: { attempt, uri, progress: 0 } }));
+    // A slow upload must not overwrite the photo that replaced it.
+    const report = (news) =>
+      setUploads((all) =>
+        all[kind].attempt === attempt ? { ...all, [kind]: { ...all[kind], ...news } } : all,
+      );
+
+    resizeAndUpload(uri, (progress) => report({ progress })).then(
+      (mediaUrl) => report({ mediaUrl }),
+      (error) => report({ error: error.noSignal ? "Not sent: no signal." : error.message }),
+    );
+  }
+
+  const submission = useMutation({
+    mutationFn: () => sendDocuments(mediaUrlsOf(uploads)).then(forgetDocumentDrafts),
+    // The server drops an upload that is left unsubmitted for weeks.
+    onError: ({ fields }) =>
+      setUploads((all) => ({ ...all, ...mapValues(fields ?? {}, (error) => ({ error })) })),
+  });
+
+  return { uploads, upload, submission };
+}

@@ -1,5 +1,0 @@
-// Imported by the entry file before the router, since the system may start the app for this task alone.
-import { onLocation } from "@/services/location";
-import { takeReading } from "@/state/tracking";
-
-onLocation(takeReading);
