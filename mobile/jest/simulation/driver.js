@@ -4,7 +4,16 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { countPhotos, nextStep, PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
 
-import { acceptOffer, addPhoto, deliverWithCode, deliverWithPhotos, dismissEnding, recordContact, reportProblem, takeStep } from "@/state/job/job-actions";
+import {
+  acceptOffer,
+  addPhoto,
+  deliverWithCode,
+  deliverWithPhotos,
+  dismissEnding,
+  recordContact,
+  reportProblem,
+  takeStep,
+} from "@/state/job/job-actions";
 import { refreshAccount } from "@/state/session/session-store";
 import { getActiveJob } from "@/state/work/active-job";
 import { getWork } from "@/state/work/work-store";

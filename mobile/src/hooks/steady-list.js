@@ -1,4 +1,6 @@
-import { createStore } from "zustand";
+import { useEffect, useState } from "react";
+import { Platform } from "react-native";
+import { createStore, useStore } from "zustand";
 
 /** How long a card that has just moved ignores taps. */
 export const SETTLE_MILLIS = 600;
@@ -85,4 +87,23 @@ export function createSteadyList(initialItems) {
   }
 
   return { store, update, hold, release, stop };
+}
+
+/** `touchProps` go on a view around the list, and `scrollProps` on the list. */
+export function useSteadyList(latestItems) {
+  const [{ store, update, hold, release, stop }] = useState(() => createSteadyList(latestItems));
+  useEffect(() => update(latestItems), [update, latestItems]);
+  useEffect(() => stop, [stop]);
+
+  // A browser sends the click after the pointer is up, so the list must stand still until then.
+  const releaseAfterClick = () => setTimeout(release);
+  return {
+    ...useStore(store),
+    touchProps:
+      Platform.OS === "web"
+        ? { onPointerDown: hold, onPointerUp: releaseAfterClick, onPointerLeave: releaseAfterClick }
+        : { onTouchStart: hold, onTouchEnd: release, onTouchCancel: release },
+    // Android cancels the touch once it becomes a scroll.
+    scrollProps: { onScrollBeginDrag: hold, onScrollEndDrag: release },
+  };
 }

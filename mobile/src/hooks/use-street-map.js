@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 
-import { useHasSignal } from "@/hooks/use-signal";
 import { buildSettings } from "@/services/build-settings";
+import { useHasSignal } from "@/services/signal";
 
 /** Google's map crashes Android without a key and is blank without a signal. The drawn locator needs neither. */
 export function useHasStreetMap() {

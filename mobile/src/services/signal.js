@@ -14,3 +14,8 @@ export function watchForSilence() {
     if (useSignalStore.getState().answers === answers) useSignalStore.setState({ hasSignal: false });
   };
 }
+
+/** Whether the server answered the latest request. */
+export function useHasSignal() {
+  return useSignalStore((state) => state.hasSignal);
+}

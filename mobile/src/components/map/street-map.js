@@ -1,7 +1,5 @@
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import MapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
-import Svg, { G } from "react-native-svg";
 
 import { regionOf } from "@/components/map/map-frame";
 import {
@@ -12,8 +10,23 @@ import {
   TRUCK_BOX,
   TruckSymbol,
 } from "@/components/map/map-symbols";
-import { NIGHT_STYLE } from "@/components/map/night-style";
 import { colours } from "@/design/theme";
+
+const paint = (featureType, elementType, color) => ({ featureType, elementType, stylers: [{ color }] });
+
+/** Google's map in the app's own colours, with roads and their names left strong. */
+const NIGHT_STYLE = [
+  paint("all", "geometry", colours.mapLand),
+  paint("all", "labels.text.fill", colours.textSoft),
+  paint("all", "labels.text.stroke", colours.ground),
+  paint("poi", "labels.text.fill", colours.textMuted),
+  paint("road", "geometry.fill", colours.mapRoad),
+  paint("road.highway", "geometry.fill", colours.mapMainRoad),
+  paint("water", "geometry", colours.mapSea),
+];
+
+import MapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
+import Svg, { G } from "react-native-svg";
 
 const GLIDE_MILLIS = 600;
 const SYMBOL_PAINT_MILLIS = 1000;

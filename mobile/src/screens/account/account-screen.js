@@ -10,9 +10,9 @@ import { LinkRow } from "@/components/link-row";
 import { NumberPlate } from "@/components/number-plate";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SupportCallButton } from "@/screens/support/support-call-button";
-import { useUnsentWork } from "@/state/queue/use-unsent-work";
-import { useOperator } from "@/state/session/use-operator";
-import { usePushPermission } from "@/state/session/use-push";
+import { useUnsentWork } from "@/state/queue/use-queue";
+import { usePushPermission } from "@/state/session/push-permission";
+import { useOperator } from "@/state/session/session-store";
 import { flashToast } from "@/state/toast-store";
 
 import { AccountMenu } from "./account-menu";

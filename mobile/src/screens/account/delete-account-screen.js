@@ -8,11 +8,11 @@ import { Type } from "@/components/type";
 import { useForm } from "@/hooks/use-form";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SubmitButton } from "@/screens/frame/submit-button";
-import { useUnsentWork } from "@/state/queue/use-unsent-work";
+import { useUnsentWork } from "@/state/queue/use-queue";
 import { deleteAccount } from "@/state/session/account-actions";
-import { useOperator } from "@/state/session/use-operator";
+import { useOperator } from "@/state/session/session-store";
 import { flashToast } from "@/state/toast-store";
-import { useActiveJob } from "@/state/work/use-active-job";
+import { useActiveJob } from "@/state/work/active-job";
 
 export function DeleteAccountScreen() {
   const { email } = useOperator();

@@ -9,7 +9,7 @@ import { goBack } from "@/screens/frame/go-back";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { SubmitButton } from "@/screens/frame/submit-button";
 import { changeAccount } from "@/state/session/account-actions";
-import { useOperator } from "@/state/session/use-operator";
+import { useOperator } from "@/state/session/session-store";
 import { flashToast } from "@/state/toast-store";
 
 import { ProfileFields } from "./profile-fields";

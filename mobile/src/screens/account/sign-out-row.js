@@ -4,9 +4,9 @@ import { useState } from "react";
 import { Banner } from "@/components/banner";
 import { ConfirmSheet } from "@/components/confirm-sheet";
 import { LinkRow } from "@/components/link-row";
-import { useUnsentWork } from "@/state/queue/use-unsent-work";
+import { useUnsentWork } from "@/state/queue/use-queue";
 import { signOut } from "@/state/session/session-store";
-import { useActiveJob } from "@/state/work/use-active-job";
+import { useActiveJob } from "@/state/work/active-job";
 
 export function SignOutRow() {
   const { waiting } = useUnsentWork();

@@ -4,7 +4,7 @@ import { Platform, ScrollView, StyleSheet } from "react-native";
 import { Button } from "@/components/button";
 import { StateView } from "@/components/state-view";
 import { colours, space } from "@/design/theme";
-import { shootWithCameraApp } from "@/services/camera-app";
+import { shootWithCameraApp } from "@/services/photo-picker";
 import { openSystemSettings } from "@/services/system-settings";
 import { flashToast } from "@/state/toast-store";
 

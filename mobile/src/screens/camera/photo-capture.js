@@ -12,8 +12,8 @@ import { SquareButton } from "@/components/square-button";
 import { Type } from "@/components/type";
 import { useIsTextLarge } from "@/design/large-text";
 import { colours, radii, space } from "@/design/theme";
+import { findSamplePhotoMaker } from "@/mock/sample-photo";
 import { NoCamera } from "@/screens/camera/no-camera";
-import { useSamplePhoto } from "@/screens/camera/use-sample-photo";
 import { useUnpinnedTitle } from "@/screens/frame/frame-title";
 import { feelTap } from "@/services/haptics";
 import { useJobWrite } from "@/state/job/use-job-write";
@@ -122,6 +122,15 @@ export function PhotoCapture({ guide, facing = "back", onPhoto, onCancel }) {
       )}
     </View>
   );
+}
+
+/** In the browser demo, a function that makes a labelled sample photo. Null everywhere else. */
+function useSamplePhoto() {
+  const [makePhoto, setMakePhoto] = useState(null);
+  useEffect(() => {
+    findSamplePhotoMaker().then((maker) => maker && setMakePhoto(() => maker));
+  }, []);
+  return makePhoto;
 }
 
 const styles = StyleSheet.create({

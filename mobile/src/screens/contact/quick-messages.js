@@ -1,4 +1,9 @@
-import { LATE_BY_MINUTES, QUICK_MESSAGES, quickText, runningLateText } from "@recovery/common/rules/operator-texts";
+import {
+  LATE_BY_MINUTES,
+  QUICK_MESSAGES,
+  quickText,
+  runningLateText,
+} from "@recovery/common/rules/operator-texts";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";

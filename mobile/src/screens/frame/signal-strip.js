@@ -8,8 +8,8 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { Type } from "@/components/type";
 import { pressedStyle, radii, space, tapHeights, tones } from "@/design/theme";
-import { useHasSignal } from "@/hooks/use-signal";
-import { useUnsentWork } from "@/state/queue/use-unsent-work";
+import { useHasSignal } from "@/services/signal";
+import { useUnsentWork } from "@/state/queue/use-queue";
 
 function describeStrip({ hasSignal, waiting, isSlow, setAsideCount }) {
   if (!hasSignal) {

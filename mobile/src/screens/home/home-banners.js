@@ -6,8 +6,8 @@ import Truck from "lucide-react-native/icons/truck";
 
 import { Banner } from "@/components/banner";
 import { LocationSwitchBanner } from "@/screens/frame/location-switch-banner";
-import { useLocationPermission } from "@/state/location/use-location-permission";
-import { useActiveJob } from "@/state/work/use-active-job";
+import { useLocationPermission } from "@/state/location/location-permission-store";
+import { useActiveJob } from "@/state/work/active-job";
 
 export function CurrentJobBanner() {
   const { job, ending } = useActiveJob();

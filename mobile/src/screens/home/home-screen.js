@@ -12,7 +12,7 @@ import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { useDuty } from "@/state/location/use-duty";
 import { useStayAwakeOption } from "@/state/offers/use-stay-awake-option";
 import { useEarnings } from "@/state/queries/earnings";
-import { usePushPermission } from "@/state/session/use-push";
+import { usePushPermission } from "@/state/session/push-permission";
 
 import { AlertsBanner, CurrentJobBanner, LocationBanner } from "./home-banners";
 import { OfferList } from "./offer-list";

@@ -4,10 +4,10 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { StateView } from "@/components/state-view";
 import { Type } from "@/components/type";
-import { useSteadyList } from "@/hooks/use-steady-list";
+import { useSteadyList } from "@/hooks/steady-list";
 import { screenContent } from "@/screens/frame/screen-frame";
-import { useOffers } from "@/state/offers/use-offers";
-import { useOperator } from "@/state/session/use-operator";
+import { useOffers } from "@/state/offers/offers";
+import { useOperator } from "@/state/session/session-store";
 
 import { OfferCard } from "./offer-card";
 

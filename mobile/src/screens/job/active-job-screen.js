@@ -8,7 +8,6 @@ import { Card } from "@/components/card";
 import { Timeline } from "@/components/timeline";
 import { useIsTextLarge } from "@/design/large-text";
 import { space } from "@/design/theme";
-import { useKeepAwake } from "@/hooks/use-keep-awake";
 import { UnpinnedNoAnswer } from "@/screens/contact/contact-extras";
 import { useUnpinnedTitle } from "@/screens/frame/frame-title";
 import { screenContent, ScreenFrame } from "@/screens/frame/screen-frame";
@@ -24,8 +23,9 @@ import { PlaceCard } from "@/screens/job/place-card";
 import { PlaceHeadline, RaisedLiveLaneWarning } from "@/screens/job/place-headline";
 import { TripCard } from "@/screens/job/trip-card";
 import { VehicleCard } from "@/screens/job/vehicle-card";
+import { useKeepAwake } from "@/services/keep-awake";
 import { useCallStore } from "@/state/support/call-store";
-import { useActiveJob } from "@/state/work/use-active-job";
+import { useActiveJob } from "@/state/work/active-job";
 
 // Enough of the next card shows to say that there is more below.
 const PEEK = 56;

@@ -13,7 +13,6 @@ import { TextField } from "@/components/text-field";
 import { Type } from "@/components/type";
 import { fonts, space, textScaleFor, typeSizes } from "@/design/theme";
 import { useForm } from "@/hooks/use-form";
-import { useHasSignal } from "@/hooks/use-signal";
 import { CameraScreen } from "@/screens/camera/camera-screen";
 import { JobPhotoGrid } from "@/screens/camera/job-photo-grid";
 import { useStagePhotos } from "@/screens/camera/use-stage-photos";
@@ -23,6 +22,7 @@ import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
 import { feelSuccess } from "@/services/haptics";
+import { useHasSignal } from "@/services/signal";
 import { deliverWithPhotos } from "@/state/job/job-actions";
 import { useHandoverCode } from "@/state/job/use-handover-code";
 

@@ -11,7 +11,7 @@ import { JobNotices } from "@/screens/job/job-notices";
 import { PLACE_TITLES } from "@/screens/job/place-card";
 import { PlaceHeadline, RaisedLiveLaneWarning } from "@/screens/job/place-headline";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
-import { useActiveJob } from "@/state/work/use-active-job";
+import { useActiveJob } from "@/state/work/active-job";
 
 export function JobMapScreen() {
   const job = useJobInHand();

@@ -15,8 +15,8 @@ import { useNow } from "@/hooks/use-now";
 import { useHasStreetMap } from "@/hooks/use-street-map";
 import { usePositionStore } from "@/services/position-store";
 import { changeMapSettings, useMapSettingsStore } from "@/state/job/map-settings-store";
-import { useLocationPermission } from "@/state/location/use-location-permission";
-import { useActiveJob } from "@/state/work/use-active-job";
+import { useLocationPermission } from "@/state/location/location-permission-store";
+import { useActiveJob } from "@/state/work/active-job";
 
 // Keeps the pin's head clear of the badge, and both markers clear of the controls.
 const PADDING = { belowBadge: 50, right: 72, bottom: 26, left: 52 };

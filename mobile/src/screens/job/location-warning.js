@@ -3,7 +3,7 @@ import LocateOff from "lucide-react-native/icons/locate-off";
 
 import { Banner } from "@/components/banner";
 import { LocationSwitchBanner } from "@/screens/frame/location-switch-banner";
-import { useLocationPermission } from "@/state/location/use-location-permission";
+import { useLocationPermission } from "@/state/location/location-permission-store";
 
 const WARNINGS = {
   foreground: {

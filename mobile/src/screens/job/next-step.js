@@ -15,8 +15,8 @@ import { StepButton } from "@/screens/job/step-button";
 import { usePositionStore } from "@/services/position-store";
 import { takeStep } from "@/state/job/job-actions";
 import { useJobWrite } from "@/state/job/use-job-write";
+import { useLocationPermission } from "@/state/location/location-permission-store";
 import { syncTracking } from "@/state/location/tracking";
-import { useLocationPermission } from "@/state/location/use-location-permission";
 
 /** The one wide button. Nothing advances by itself: being near only highlights it. */
 export function NextStep({ job }) {

@@ -11,13 +11,13 @@ import { ChoiceGroup } from "@/components/choice-group";
 import { TextField } from "@/components/text-field";
 import { radii, space, tapHeights } from "@/design/theme";
 import { useForm } from "@/hooks/use-form";
-import { useHasSignal } from "@/hooks/use-signal";
 import { CameraScreen } from "@/screens/camera/camera-screen";
 import { guideAt } from "@/screens/camera/photo-guides";
 import { DiscardGuard } from "@/screens/frame/discard-guard";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
+import { useHasSignal } from "@/services/signal";
 import { addPhoto, reportProblem, WRITE_REPORT } from "@/state/job/job-actions";
 import { flashToast } from "@/state/toast-store";
 

@@ -1,8 +1,8 @@
 import { router, useIsFocused, useRouter } from "expo-router";
 import { useEffect } from "react";
 
-import { useKeepAwake } from "@/hooks/use-keep-awake";
-import { useActiveJob } from "@/state/work/use-active-job";
+import { useKeepAwake } from "@/services/keep-awake";
+import { useActiveJob } from "@/state/work/active-job";
 
 export function returnToJob() {
   router.dismissTo("/job");

@@ -1,10 +1,8 @@
-import { Stack } from "expo-router";
+import { Stack, usePathname, useRouter } from "expo-router";
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from "react";
 
 import { useSessionStore } from "@/state/session/session-store";
-import { useJobFact } from "@/state/work/use-active-job";
-
-import { useFollowJob } from "./use-follow-job";
-import { useReturnToStart } from "./use-return-to-start";
+import { useJobFact } from "@/state/work/active-job";
 
 /** Where each state of an account starts. */
 function startOf({ phase, operator }) {
@@ -57,4 +55,39 @@ export function RootStack() {
       </Stack.Protected>
     </Stack>
   );
+}
+
+const JOB_PATH = /^\/job(\/|$)/;
+const OFFER_PATH = /^\/offer\//;
+// Signing in is about to replace these, and would take a screen opened over them with it.
+const ENTRY_PATH = /^\/(sign-in|sign-up|reset-password)$/;
+
+/** Opens Active job once for each new `subject`: a job, however it was won, or its ending. */
+function useFollowJob(subject) {
+  // The imported `router` throws during the first render, which is when a cold start needs it.
+  const router = useRouter();
+  const path = usePathname();
+  const followed = useRef(null);
+  useEffect(() => {
+    if (followed.current === subject || (subject && ENTRY_PATH.test(path))) return;
+    followed.current = subject;
+    if (!subject || JOB_PATH.test(path)) return;
+    if (OFFER_PATH.test(path)) router.replace("/job");
+    else router.push("/job");
+  }, [router, subject, path]);
+}
+
+/**
+ * Goes back down the stack to `start` when `isOpen` turns false. Left to itself, a guard puts a new start
+ * screen in the place of the closed one, and each finished job would leave one more Home running underneath.
+ */
+function useReturnToStart(isOpen, start) {
+  const router = useRouter();
+  const wasOpen = useRef(isOpen);
+  const goToStart = useEffectEvent(() => router.dismissTo(start));
+  // A layout effect, so that it comes before the guard's own redirect.
+  useLayoutEffect(() => {
+    if (wasOpen.current && !isOpen) goToStart();
+    wasOpen.current = isOpen;
+  }, [isOpen]);
 }

@@ -9,7 +9,7 @@ import { Button } from "@/components/button";
 import { Type } from "@/components/type";
 import { space } from "@/design/theme";
 import { useNow } from "@/hooks/use-now";
-import { useLocationPermission } from "@/state/location/use-location-permission";
+import { useLocationPermission } from "@/state/location/location-permission-store";
 
 function NoPosition() {
   const { foreground, requestForeground, openSettings } = useLocationPermission();

@@ -8,11 +8,11 @@ import { Type } from "@/components/type";
 import { space } from "@/design/theme";
 import { useSingleTap } from "@/hooks/use-single-tap";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { useLiveFix } from "@/state/location/use-live-fix";
+import { useLiveFix } from "@/state/location/tracking";
 import { useSessionStore } from "@/state/session/session-store";
 import { callSupport } from "@/state/support/support-calls";
-import { useSupportNumbers } from "@/state/support/use-support-numbers";
-import { useActiveJob } from "@/state/work/use-active-job";
+import { useSupportNumbers } from "@/state/support/support-store";
+import { useActiveJob } from "@/state/work/active-job";
 
 import { CallBack } from "./call-back";
 import { EmergencyCall } from "./emergency-call";

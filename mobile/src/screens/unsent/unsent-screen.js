@@ -9,8 +9,8 @@ import { DetailRow } from "@/components/detail-row";
 import { ProgressBar } from "@/components/progress-bar";
 import { StateView } from "@/components/state-view";
 import { Type } from "@/components/type";
-import { useHasSignal } from "@/hooks/use-signal";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { useHasSignal } from "@/services/signal";
 import { dismissSetAside, giveUpStalled, retryStalled } from "@/state/queue";
 import { useQueue } from "@/state/queue/use-queue";
 

@@ -8,9 +8,9 @@ import { Type } from "@/components/type";
 import { AccountMenu } from "@/screens/account/account-menu";
 import { CameraScreen } from "@/screens/camera/camera-screen";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { pickPhoto } from "@/services/photo-library";
-import { useDocumentUploads } from "@/state/session/use-document-uploads";
-import { useOperator } from "@/state/session/use-operator";
+import { pickPhoto } from "@/services/photo-picker";
+import { useDocumentUploads } from "@/state/session/document-uploads";
+import { useOperator } from "@/state/session/session-store";
 import { flashToast } from "@/state/toast-store";
 
 import { DocumentCard } from "./document-card";

@@ -11,7 +11,7 @@ import { Card } from "@/components/card";
 import { StateView } from "@/components/state-view";
 import { AccountMenu } from "@/screens/account/account-menu";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { useOperator } from "@/state/session/use-operator";
+import { useOperator } from "@/state/session/session-store";
 
 const STATES = {
   pending: {

@@ -1,5 +1,11 @@
 // What the operator does to a job. Apart from Accept and the handover code, nothing here needs signal.
-import { countPhotos, handBackNeedsReport, isActiveStatus, PHOTO_LIMITS, whyStepRefused } from "@recovery/common/rules/job-steps";
+import {
+  countPhotos,
+  handBackNeedsReport,
+  isActiveStatus,
+  PHOTO_LIMITS,
+  whyStepRefused,
+} from "@recovery/common/rules/job-steps";
 import { isStale } from "@recovery/common/rules/positions";
 import { checkForm } from "@recovery/common/schemas/fields";
 import { problemSchema, stepSchema } from "@recovery/common/schemas/operator-jobs";

@@ -1,10 +1,10 @@
 import { useDeferredValue } from "react";
 import { create } from "zustand";
 
-import { useHasSignal } from "@/hooks/use-signal";
 import { feelRefusal, feelSuccess, feelTap } from "@/services/haptics";
+import { useHasSignal } from "@/services/signal";
 import { flashToast } from "@/state/toast-store";
-import { useJobFact } from "@/state/work/use-active-job";
+import { useJobFact } from "@/state/work/active-job";
 
 import { acceptOffer } from "./job-actions";
 

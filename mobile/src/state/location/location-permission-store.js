@@ -1,6 +1,9 @@
 import { create } from "zustand";
 
-import { locationSource } from "./location-source";
+import { findSimulatedDrive } from "@/mock/simulated-drive";
+import { deviceLocation } from "@/services/location";
+import { openSystemSettings } from "@/services/system-settings";
+import { flashToast } from "@/state/toast-store";
 
 /**
  * Each permission is "granted", "denied" or "undetermined", and null until it has been read.
@@ -34,4 +37,23 @@ export function requestForegroundLocation() {
 
 export function requestBackgroundLocation() {
   return request("requestBackground", "background");
+}
+
+/** The phone's own location, or in the browser demo a simulated truck that answers to the same calls. */
+export async function locationSource() {
+  return (await findSimulatedDrive()) ?? deviceLocation;
+}
+
+async function openSettings() {
+  if (!(await openSystemSettings())) flashToast("Allow location in this site's settings, then try again.");
+}
+
+/** The requests resolve to whether the permission is now granted. */
+export function useLocationPermission() {
+  return {
+    ...useLocationPermissionStore(),
+    requestForeground: requestForegroundLocation,
+    requestBackground: requestBackgroundLocation,
+    openSettings,
+  };
 }

@@ -1,18 +1,28 @@
 import { isTrackedStatus } from "@recovery/common/rules/job-steps";
 import { POLL_MILLIS } from "@recovery/common/rules/live-events";
 import { isStale } from "@recovery/common/rules/positions";
+import { useEffect } from "react";
 import { AppState, Platform } from "react-native";
 import { create } from "zustand";
 
 import { LIVE_CONNECTED, onLive } from "@/services/live-socket";
-import { forgetPosition, recordReading, restorePosition, savePosition, usePositionStore } from "@/services/position-store";
+import {
+  forgetPosition,
+  recordReading,
+  restorePosition,
+  savePosition,
+  usePositionStore,
+} from "@/services/position-store";
 import { checkForOffers } from "@/state/offers/offers";
 import { runQueue } from "@/state/queue";
 import { refreshAccount, restoreSession, useSessionStore } from "@/state/session/session-store";
 import { getActiveJob, subscribeToActiveJob } from "@/state/work/active-job";
 
-import { refreshLocationPermissions, useLocationPermissionStore } from "./location-permission-store";
-import { locationSource } from "./location-source";
+import {
+  locationSource,
+  refreshLocationPermissions,
+  useLocationPermissionStore,
+} from "./location-permission-store";
 import { sendWaitingPosition, sharePosition, stopSharingPosition } from "./position-sender";
 
 // The task outlives the app, so what it is doing is unknown until it has been set.
@@ -114,4 +124,18 @@ export function startLocating() {
   ];
   restorePosition().then(resumeTracking);
   return () => stops.forEach((stop) => stop());
+}
+
+/** The newest fix, kept fresh while mounted even when the operator is offline. It never prompts or sends. */
+export function useLiveFix() {
+  const isAllowed = useLocationPermissionStore((state) => state.foreground === "granted");
+  useEffect(() => {
+    if (!isAllowed) return;
+    const watching = locationSource()
+      .then((source) => source.watchInFront(recordReading))
+      // With location switched off, the last fix stays, and shows its age.
+      .catch(() => null);
+    return () => void watching.then((stop) => stop?.());
+  }, [isAllowed]);
+  return usePositionStore((state) => state.fix);
 }

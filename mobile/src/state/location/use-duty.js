@@ -2,10 +2,10 @@ import { useState } from "react";
 
 import { feelTap } from "@/services/haptics";
 import { changeAccount } from "@/state/session/account-actions";
-import { useOperator } from "@/state/session/use-operator";
+import { useOperator } from "@/state/session/session-store";
 import { flashToast } from "@/state/toast-store";
 
-import { useLocationPermission } from "./use-location-permission";
+import { useLocationPermission } from "./location-permission-store";
 
 /** The Online switch. Going online needs location permission, and either way needs the server's word. */
 export function useDuty() {

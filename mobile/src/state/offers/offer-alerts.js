@@ -3,8 +3,8 @@ import { formatPounds } from "@recovery/common/rules/money";
 import { toMillis } from "@recovery/common/rules/time-spans";
 import { create } from "zustand";
 
+import { raiseAlert } from "@/services/push-channel";
 import { serverNow } from "@/services/server-clock";
-import { raiseAlert } from "@/state/alerts";
 import { getWork } from "@/state/work/work-store";
 
 /** Each announced offer's expiry, by id. A job that is offered again has a new expiry, and is news again. */

@@ -1,6 +1,7 @@
 import { isInUk, metresBetween, milesBetween, roundMiles } from "@recovery/common/rules/distance";
 import { OFFERS_LISTED } from "@recovery/common/rules/offers";
 import { SECOND } from "@recovery/common/rules/time-spans";
+import { useQuery } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
 import { sendRequest } from "@/services/api-client";
@@ -107,4 +108,9 @@ export async function checkForOffers() {
   if (!receivesOffers(useSessionStore.getState())) return;
   runQueue();
   await Promise.all([pollOffers(0), refreshAccount()]);
+}
+
+/** The query of `{ jobs, total }`, idle while offline. The app polls it on every screen. */
+export function useOffers() {
+  return useQuery({ ...offersQuery, enabled: useSessionStore(receivesOffers) });
 }

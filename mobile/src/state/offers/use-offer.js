@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import { api } from "@/services/api-client";
 
-import { useOffers } from "./use-offers";
+import { useOffers } from "./offers";
 
 async function readOffer(id) {
   try {

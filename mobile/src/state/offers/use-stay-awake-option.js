@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { useKeepAwake } from "@/hooks/use-keep-awake";
+import { useKeepAwake } from "@/services/keep-awake";
 import { readStored, writeStored } from "@/services/storage";
 
 const STORAGE_KEY = "stay-awake";

@@ -30,3 +30,9 @@ export async function testPush() {
   await requestPushPermission();
   return PushChannel.test();
 }
+
+/** `status` is null until known, then "granted", "denied" or "undetermined". */
+export function usePushPermission() {
+  const status = usePushStore((state) => state.status);
+  return { status, request: requestPushPermission, test: testPush };
+}

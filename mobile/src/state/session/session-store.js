@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { create } from "zustand";
 
 import { api, whenSessionEnds } from "@/services/api-client";
@@ -104,3 +105,11 @@ export const refreshAccount = singleFlight(async () => {
     return false;
   }
 });
+
+/** The signed-in operator. A screen that is leaving on sign-out goes on seeing the last one. */
+export function useOperator() {
+  const current = useSessionStore((session) => session.operator);
+  const [last, setLast] = useState(current);
+  if (current && current !== last) setLast(current);
+  return current ?? last;
+}

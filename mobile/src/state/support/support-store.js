@@ -1,8 +1,9 @@
 import { LIVE, POLL_MILLIS } from "@recovery/common/rules/live-events";
 import { supportPhoneAt } from "@recovery/common/rules/rota";
-import { MINUTE } from "@recovery/common/rules/time-spans";
+import { MINUTE, SECOND } from "@recovery/common/rules/time-spans";
 import { create } from "zustand";
 
+import { useNow } from "@/hooks/use-now";
 import { api } from "@/services/api-client";
 import { buildSettings } from "@/services/build-settings";
 import { LIVE_CONNECTED, onLive } from "@/services/live-socket";
@@ -67,4 +68,12 @@ export function startSupport() {
     () => clearInterval(poll),
   ];
   return () => stops.forEach((stop) => stop());
+}
+
+/** The number that takes calls now, and another to try, or null when there is no other. */
+export function useSupportNumbers() {
+  const numbers = orBuiltIn(useSupportStore((state) => state.numbers));
+  const current = supportPhoneAt(numbers, useNow(5 * SECOND));
+  const backup = [numbers.backupPhone, numbers.phone].find((phone) => phone && phone !== current) ?? null;
+  return { current, backup };
 }

@@ -1,5 +1,6 @@
 // The job as the operator sees it: the server's, with the queued writes laid over it.
 import { STEP_TIME_FIELDS } from "@recovery/common/rules/job-steps";
+import { useShallow } from "zustand/react/shallow";
 
 import { tappedStatus } from "./work-changes";
 import { useWorkStore } from "./work-store";
@@ -79,4 +80,18 @@ export function subscribeToActiveJob(listener) {
     told = job;
     listener(job);
   });
+}
+
+function select(state) {
+  return { job: selectActiveJob(state), ending: state.work.ending, notices: state.work.notices };
+}
+
+/** `job` has the queued writes laid over it. `ending` is how the last job ended, until it is dismissed. */
+export function useActiveJob() {
+  return useWorkStore(useShallow(select));
+}
+
+/** One plain value out of `useActiveJob()`, for what must not be redrawn on every change to the job. */
+export function useJobFact(pick) {
+  return useWorkStore((state) => pick(select(state)));
 }

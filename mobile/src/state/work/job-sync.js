@@ -5,7 +5,7 @@ import { create } from "zustand";
 
 import { api } from "@/services/api-client";
 import { discardPhoto } from "@/services/photo-files";
-import { raiseAlert } from "@/state/alerts";
+import { raiseAlert } from "@/services/push-channel";
 import { refreshQueriesAfterJob } from "@/state/query-client";
 
 import { endingTitle } from "./ending-titles";

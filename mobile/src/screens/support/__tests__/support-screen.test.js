@@ -6,7 +6,14 @@ import { serverInstant } from "@/services/server-clock";
 import { addPhoto, takeStep } from "@/state/job/job-actions";
 
 import { setAppState } from "../../../../jest/app-state";
-import { bodyOf, CARDIFF, runJobTo, SUPPORT_BACKUP_PHONE, SUPPORT_PHONE, withBackend } from "../../../../jest/backend";
+import {
+  bodyOf,
+  CARDIFF,
+  runJobTo,
+  SUPPORT_BACKUP_PHONE,
+  SUPPORT_PHONE,
+  withBackend,
+} from "../../../../jest/backend";
 import { holdReply, requestsTo } from "../../../../jest/network";
 import { eventually, killApp, setSignal, signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";

@@ -2,7 +2,7 @@ import { DOCUMENT_LABELS } from "@recovery/common/rules/accounts";
 import { screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { keepDocumentDrafts } from "@/state/session/document-drafts";
+import { keepDocumentDrafts } from "@/state/session/document-uploads";
 
 import { bodyOf, withBackend } from "../../../../jest/backend";
 import { findButton, tap } from "../../../../jest/controls";

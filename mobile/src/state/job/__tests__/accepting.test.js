@@ -6,7 +6,14 @@ import { getActiveJob } from "@/state/work/active-job";
 import { getWork } from "@/state/work/work-store";
 
 import { bodyOf, withBackend } from "../../../../jest/backend";
-import { allowSocket, answerWith, dropRequest, holdReply, intercept, loseReply } from "../../../../jest/network";
+import {
+  allowSocket,
+  answerWith,
+  dropRequest,
+  holdReply,
+  intercept,
+  loseReply,
+} from "../../../../jest/network";
 import { coldStart, eventually, setSignal, signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";
 import { acceptNewJob, alertTitles, flushQueue, startShift, takePhotos } from "../../../../jest/shift";

@@ -14,8 +14,20 @@ import { refreshAccount, setOperator, startSession } from "@/state/session/sessi
 
 import { setAppState } from "../../../../jest/app-state";
 import { bodyOf, CARDIFF, milesNorthOf, pickupAt, withBackend } from "../../../../jest/backend";
-import { AndroidImportance, notificationPermission, setNotificationChannelAsync, shownNotifications } from "../../../../jest/fakes/expo-notifications";
-import { allowSocket, dropRequest, holdReply, intercept, network, requestsTo } from "../../../../jest/network";
+import {
+  AndroidImportance,
+  notificationPermission,
+  setNotificationChannelAsync,
+  shownNotifications,
+} from "../../../../jest/fakes/expo-notifications";
+import {
+  allowSocket,
+  dropRequest,
+  holdReply,
+  intercept,
+  network,
+  requestsTo,
+} from "../../../../jest/network";
 import { eventually, killApp, setSignal, signInAs } from "../../../../jest/phone";
 import { acceptNewJob, alertTitles, startShift, wakeWithFix } from "../../../../jest/shift";
 

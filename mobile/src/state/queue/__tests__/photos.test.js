@@ -9,7 +9,16 @@ import { files, Paths, purgeCache } from "../../../../jest/fakes/expo-file-syste
 import { savedImages } from "../../../../jest/fakes/expo-image-manipulator";
 import { answerWith, dropRequest, holdReply, intercept, network, requestsTo } from "../../../../jest/network";
 import { coldStart, eventually, killApp, launchApp, setSignal } from "../../../../jest/phone";
-import { acceptNewJob, CAMERA_URI, everythingOnDisk, flushQueue, loadVehicle, startShift, takePhotos, wakeWithFix } from "../../../../jest/shift";
+import {
+  acceptNewJob,
+  CAMERA_URI,
+  everythingOnDisk,
+  flushQueue,
+  loadVehicle,
+  startShift,
+  takePhotos,
+  wakeWithFix,
+} from "../../../../jest/shift";
 
 const backend = withBackend();
 const UPLOAD = /POST \/media/;

@@ -1,6 +1,12 @@
 import { renderHook } from "@testing-library/react-native";
 
-import { deliverWithCode, deliverWithPhotos, recordContact, reportProblem, takeStep } from "@/state/job/job-actions";
+import {
+  deliverWithCode,
+  deliverWithPhotos,
+  recordContact,
+  reportProblem,
+  takeStep,
+} from "@/state/job/job-actions";
 import { dismissSetAside, queueSupportCall, runQueue } from "@/state/queue";
 import { useQueue } from "@/state/queue/use-queue";
 import { refreshAccount } from "@/state/session/session-store";
@@ -11,7 +17,14 @@ import { bodyOf, withBackend } from "../../../../jest/backend";
 import { disk } from "../../../../jest/fakes/@react-native-async-storage__async-storage";
 import { answerWith, holdReply, intercept, requestsTo } from "../../../../jest/network";
 import { coldStart, eventually, setSignal } from "../../../../jest/phone";
-import { acceptNewJob, flushQueue, loadVehicle, startShift, stepsOf, takePhotos } from "../../../../jest/shift";
+import {
+  acceptNewJob,
+  flushQueue,
+  loadVehicle,
+  startShift,
+  stepsOf,
+  takePhotos,
+} from "../../../../jest/shift";
 
 const backend = withBackend();
 const STEP = /POST .*\/status/;

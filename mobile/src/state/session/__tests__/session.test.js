@@ -6,14 +6,27 @@ import { serverNow } from "@/services/server-clock";
 import { takeStep } from "@/state/job/job-actions";
 import { queryClient } from "@/state/query-client";
 import { signIn } from "@/state/session/account-actions";
-import { refreshAccount, setOperator, signOut, startSession, useSessionStore } from "@/state/session/session-store";
+import {
+  refreshAccount,
+  setOperator,
+  signOut,
+  startSession,
+  useSessionStore,
+} from "@/state/session/session-store";
 import { getActiveJob } from "@/state/work/active-job";
 import { getWork } from "@/state/work/work-store";
 
 import { bodyOf, withBackend } from "../../../../jest/backend";
 import { files } from "../../../../jest/fakes/expo-file-system";
 import { AFTER_FIRST_UNLOCK, keychain } from "../../../../jest/fakes/expo-secure-store";
-import { allowSocket, dropRequest, holdReply, intercept, network, requestsTo } from "../../../../jest/network";
+import {
+  allowSocket,
+  dropRequest,
+  holdReply,
+  intercept,
+  network,
+  requestsTo,
+} from "../../../../jest/network";
 import { coldStart, eventually, killApp, setSignal, signInAs } from "../../../../jest/phone";
 import { acceptNewJob, everythingOnDisk, flushQueue, startShift, takePhotos } from "../../../../jest/shift";
 

@@ -1,5 +1,13 @@
 import { api } from "@/services/api-client";
-import { deliverWithCode, deliverWithPhotos, dismissEnding, dismissNotice, recordContact, reportProblem, takeStep } from "@/state/job/job-actions";
+import {
+  deliverWithCode,
+  deliverWithPhotos,
+  dismissEnding,
+  dismissNotice,
+  recordContact,
+  reportProblem,
+  takeStep,
+} from "@/state/job/job-actions";
 import { queryClient } from "@/state/query-client";
 import { refreshAccount } from "@/state/session/session-store";
 import { getActiveJob } from "@/state/work/active-job";
@@ -10,7 +18,16 @@ import { bodyOf, CARDIFF, withBackend } from "../../../../jest/backend";
 import { shownNotifications } from "../../../../jest/fakes/expo-notifications";
 import { allowSocket } from "../../../../jest/network";
 import { coldStart, eventually, killApp, setSignal } from "../../../../jest/phone";
-import { acceptNewJob, alertTitles, everythingOnDisk, flushQueue, loadVehicle, startShift, takePhotos, wakeWithFix } from "../../../../jest/shift";
+import {
+  acceptNewJob,
+  alertTitles,
+  everythingOnDisk,
+  flushQueue,
+  loadVehicle,
+  startShift,
+  takePhotos,
+  wakeWithFix,
+} from "../../../../jest/shift";
 
 const backend = withBackend();
 let operator;

@@ -1,11 +1,30 @@
+// Documents that are uploaded but not yet submitted. Only their addresses on the server are kept, never a copy.
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
 import { uploadImage } from "@/services/media-upload";
 import { discardPhoto, keepPhoto } from "@/services/photo-files";
+import { readStored, removeStored, writeStored } from "@/services/storage";
 
 import { sendDocuments } from "./account-actions";
-import { forgetDocumentDrafts, keepDocumentDrafts, readDocumentDrafts } from "./document-drafts";
+
+const STORAGE_KEY = "document-drafts";
+// At worst the photos are taken again.
+const ignoreFailure = () => null;
+
+/** Resolves to a `mediaUrl` for each kind of document that this operator has uploaded. */
+export async function readDocumentDrafts(operatorId) {
+  const stored = await readStored(STORAGE_KEY).catch(ignoreFailure);
+  return stored?.operatorId === operatorId ? stored.mediaUrls : {};
+}
+
+export function keepDocumentDrafts(operatorId, mediaUrls) {
+  return writeStored(STORAGE_KEY, { operatorId, mediaUrls }).catch(ignoreFailure);
+}
+
+export function forgetDocumentDrafts() {
+  return removeStored(STORAGE_KEY).catch(ignoreFailure);
+}
 
 async function resizeAndUpload(uri, onProgress) {
   const resized = await keepPhoto(uri);
