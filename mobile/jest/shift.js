@@ -1,9 +1,9 @@
 // An operator's work, done through the app's own actions with no screens.
 import { acceptOffer, addPhoto, takeStep } from "@/state/job/job-actions";
 import { takeReading } from "@/state/location/tracking";
-import { photoLane } from "@/state/queue/photo-queue";
-import { supportLane } from "@/state/queue/support-queue";
-import { writeLane } from "@/state/queue/write-queue";
+import { photoQueue } from "@/state/queue/photo-queue";
+import { supportQueue } from "@/state/queue/support-queue";
+import { writeQueue } from "@/state/queue/write-queue";
 
 import { stored } from "./fakes/@react-native-async-storage__async-storage";
 import { shownNotifications } from "./fakes/expo-notifications";
@@ -48,11 +48,11 @@ export function wakeWithFix({ lat, lng }) {
   });
 }
 
-/** Tries every lane once, without waiting out any pause. */
+/** Tries every queue once, without waiting out any pause. */
 export async function flushQueue() {
-  await supportLane.flush();
-  await writeLane.flush();
-  await photoLane.flush();
+  await supportQueue.flush();
+  await writeQueue.flush();
+  await photoQueue.flush();
 }
 
 export const stepsOf = (job) =>

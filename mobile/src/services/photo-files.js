@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
 import { newId } from "./ids";
-import { listShelvedNames, nameOfPhoto, removeShelvedPhoto, shelvePhoto, sizeOfPhoto } from "./photo-storage";
+import { listStoredPhotos, nameOfPhoto, removeStoredPhoto, storePhoto, sizeOfPhoto } from "./photo-storage";
 
 // Enough to show a scratch, and small enough to leave a lay-by on one bar of signal.
 const LONGEST_SIDE = 1600;
@@ -31,18 +31,18 @@ async function shrink(uri) {
  * Without an `owner` it is kept for this run of the app only.
  */
 export async function keepPhoto(uri, owner = NO_OWNER) {
-  return shelvePhoto(await shrink(uri), `${owner}_${newId()}.jpg`);
+  return storePhoto(await shrink(uri), `${owner}_${newId()}.jpg`);
 }
 
 /** Deletes a kept photo. Never rejects, since a file left behind harms nothing. */
 export function discardPhoto(uri) {
-  return removeShelvedPhoto(uri).catch(() => {});
+  return removeStoredPhoto(uri).catch(() => {});
 }
 
 /** Deletes what a kill left behind: photos of `owner` that are not in `neededUris`, and any with no owner. */
 export async function discardStrayPhotos(owner, neededUris) {
   const needed = neededUris.map(nameOfPhoto);
   const isStray = (name) => [owner, NO_OWNER].includes(name.split("_")[0]) && !needed.includes(name);
-  const names = await listShelvedNames().catch(() => []);
+  const names = await listStoredPhotos().catch(() => []);
   await Promise.all(names.filter(isStray).map(discardPhoto));
 }

@@ -8,9 +8,9 @@ export function nameOfPhoto(uri) {
   return uri.split("/").pop();
 }
 
-const shelved = (uri) => new File(Paths.document, FOLDER, nameOfPhoto(uri));
+const storedFile = (uri) => new File(Paths.document, FOLDER, nameOfPhoto(uri));
 
-export async function listShelvedNames() {
+export async function listStoredPhotos() {
   const folder = new Directory(Paths.document, FOLDER);
   return folder.exists ? folder.list().map(({ uri }) => nameOfPhoto(uri)) : [];
 }
@@ -19,21 +19,21 @@ export async function sizeOfPhoto(uri) {
   return new File(uri).size;
 }
 
-export async function shelvePhoto(uri, name) {
+export async function storePhoto(uri, name) {
   new Directory(Paths.document, FOLDER).create({ idempotent: true, intermediates: true });
-  const target = shelved(name);
+  const target = storedFile(name);
   await new File(uri).move(target);
   return target.uri;
 }
 
 /** The present address of a photo that was kept in an earlier run, or null if it has gone. */
-export async function findShelvedPhoto(uri) {
-  const file = shelved(uri);
+export async function findStoredPhoto(uri) {
+  const file = storedFile(uri);
   return file.exists ? file.uri : null;
 }
 
-export async function removeShelvedPhoto(uri) {
-  const file = shelved(uri);
+export async function removeStoredPhoto(uri) {
+  const file = storedFile(uri);
   if (file.exists) file.delete();
 }
 
@@ -42,6 +42,6 @@ export async function formPartOf(uri) {
   return { uri, name: "photo.jpg", type: "image/jpeg" };
 }
 
-export async function isShelved(uri) {
-  return shelved(uri).exists;
+export async function isPhotoStored(uri) {
+  return storedFile(uri).exists;
 }

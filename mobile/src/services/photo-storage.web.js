@@ -22,7 +22,7 @@ function inStore(mode, act) {
   });
 }
 
-export function listShelvedNames() {
+export function listStoredPhotos() {
   return inStore("readonly", (store) => store.getAllKeys());
 }
 
@@ -34,21 +34,21 @@ export async function sizeOfPhoto(uri) {
   return (await formPartOf(uri)).size;
 }
 
-export async function shelvePhoto(uri, name) {
+export async function storePhoto(uri, name) {
   const blob = await formPartOf(uri);
   await inStore("readwrite", (store) => store.put(blob, name));
   return addressOf(blob, name);
 }
 
-export async function findShelvedPhoto(uri) {
+export async function findStoredPhoto(uri) {
   const blob = await inStore("readonly", (store) => store.get(nameOfPhoto(uri)));
   return blob ? addressOf(blob, nameOfPhoto(uri)) : null;
 }
 
-export async function removeShelvedPhoto(uri) {
+export async function removeStoredPhoto(uri) {
   await inStore("readwrite", (store) => store.delete(nameOfPhoto(uri)));
 }
 
-export async function isShelved(uri) {
+export async function isPhotoStored(uri) {
   return (await inStore("readonly", (store) => store.count(nameOfPhoto(uri)))) > 0;
 }

@@ -8,7 +8,7 @@ import { startLocating } from "@/state/location/tracking";
 import { startSupport } from "@/state/support/support-store";
 import { hideToast } from "@/state/toast-store";
 
-import { keepInTouch } from "./sync";
+import { startSync } from "./sync";
 
 const useRunningStore = create(() => ({ stops: null }));
 
@@ -18,7 +18,7 @@ export function startApp() {
     restoreMapSettings();
     // With notifications refused, an open app can still be felt.
     const stopBuzzing = PushChannel.onMessage(({ shown }) => shown || Vibration.vibrate());
-    useRunningStore.setState({ stops: [keepInTouch(), startLocating(), startSupport(), stopBuzzing] });
+    useRunningStore.setState({ stops: [startSync(), startLocating(), startSupport(), stopBuzzing] });
   }
   return stopApp;
 }

@@ -68,7 +68,7 @@ function onAppState(state) {
 }
 
 /** Returns the function that stops. */
-export function keepInTouch() {
+export function startSync() {
   let polls = 0;
   const timer = setInterval(() => {
     polls += 1;

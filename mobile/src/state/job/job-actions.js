@@ -18,7 +18,7 @@ import { serverInstant, serverNow } from "@/services/server-clock";
 import { removeOffer } from "@/state/offers/offers";
 import { refreshQueriesAfterJob } from "@/state/query-client";
 import { runQueue } from "@/state/queue";
-import { writeLane } from "@/state/queue/write-queue";
+import { writeQueue } from "@/state/queue/write-queue";
 import { refreshAccount } from "@/state/session/session-store";
 import { getActiveJob, jobOfWork } from "@/state/work/active-job";
 import { applyNews, noteAccepting, outdateReads, tidyPhotos } from "@/state/work/job-sync";
@@ -71,7 +71,7 @@ async function saveAndSend(edit) {
 /** Sends the queued writes that a direct request depends on, or throws what stopped them. */
 async function sendFirst(isNeeded) {
   if (!getWork().writes.some(isNeeded)) return;
-  const error = await writeLane.flush();
+  const error = await writeQueue.flush();
   if (error && getWork().writes.some(isNeeded)) throw error;
 }
 

@@ -8,7 +8,7 @@ export function useHistory() {
   return usePagedList({ queryKey: ["history", "list"], path: "/jobs/history", field: "jobs" });
 }
 
-/** The record of one spell on a job: the latest, unless `assignmentId` names another. */
+/** The record of one assignment to a job: the latest, unless `assignmentId` names another. */
 export function usePastJob(id, assignmentId) {
   return useQuery({
     queryKey: ["history", "job", id, assignmentId],

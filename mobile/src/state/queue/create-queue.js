@@ -16,7 +16,7 @@ function isRefusal(error) {
 }
 
 /**
- * Sends the `waiting` items one at a time, oldest first, and stops at the first that can't go yet. A lane
+ * Sends the `waiting` items one at a time, oldest first, and stops at the first that can't go yet. A queue
  * keeps no timer, since timers stop in the background: the poll, the location task and the return of signal
  * all nudge it.
  *
@@ -24,7 +24,7 @@ function isRefusal(error) {
  * it out for good. `entryOf(item)` is `{ id, jobId, label }`. `needs(item, earlier)` keeps it behind a
  * stalled one.
  */
-export function createLane({ waiting, send, refuse, entryOf, needs = () => false }) {
+export function createQueue({ waiting, send, refuse, entryOf, needs = () => false }) {
   const backOff = createStore(() => ({ failures: 0, pause: 0, since: 0, owner: null }));
 
   function noteFailure(error) {
@@ -55,7 +55,7 @@ export function createLane({ waiting, send, refuse, entryOf, needs = () => false
     });
   }
 
-  /** Tries now. Resolves to the error that stopped the lane, or to null once nothing more can go. */
+  /** Tries now. Resolves to the error that stopped the queue, or to null once nothing more can go. */
   const flush = singleFlight(async () => {
     for (let item = next(); item; item = next()) {
       try {

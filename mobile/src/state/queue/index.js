@@ -3,17 +3,17 @@ import { serverInstant } from "@/services/server-clock";
 import { tidyPhotos } from "@/state/work/job-sync";
 import { getWorkOwner, noteInWork } from "@/state/work/work-store";
 
-import { photoLane } from "./photo-queue";
+import { photoQueue } from "./photo-queue";
 import { endRest } from "./stalls";
-import { supportLane } from "./support-queue";
-import { writeLane } from "./write-queue";
+import { supportQueue } from "./support-queue";
+import { writeQueue } from "./write-queue";
 
-const LANES = [supportLane, writeLane, photoLane];
+const QUEUES = [supportQueue, writeQueue, photoQueue];
 const STALLED = "Dispatch's system keeps failing on this. It is kept, and tried again every five minutes.";
 
-/** Sends whatever is waiting. Resolves when each lane is empty or stuck, and never rejects. */
+/** Sends whatever is waiting. Resolves when each queue is empty or stuck, and never rejects. */
 export async function runQueue() {
-  await Promise.all([supportLane.nudge(), photoLane.nudge(), writeLane.nudge().then(photoLane.nudge)]);
+  await Promise.all([supportQueue.nudge(), photoQueue.nudge(), writeQueue.nudge().then(photoQueue.nudge)]);
 }
 
 /** Resolves once the request is queued, and never rejects. Does nothing when signed out. */
@@ -25,23 +25,23 @@ export async function queueSupportCall(body) {
       body.kind === "callback" && work.supportCalls.some((call) => call.body.kind === "callback");
     return isRepeat ? work : { ...work, supportCalls: [...work.supportCalls, request] };
   });
-  supportLane.flush();
+  supportQueue.flush();
 }
 
 /** What the server has refused, and with `isStalled` what it keeps failing on. */
 export function setAsideOf(work, restsUntil) {
-  const stalled = LANES.flatMap((lane) => lane.entriesOf(work)).filter(({ id }) => id in restsUntil);
+  const stalled = QUEUES.flatMap((queue) => queue.entriesOf(work)).filter(({ id }) => id in restsUntil);
   return [...stalled.map((entry) => ({ ...entry, message: STALLED, isStalled: true })), ...work.setAside];
 }
 
 export async function retryStalled(id) {
   endRest(id);
-  await Promise.all(LANES.map((lane) => lane.flush()));
+  await Promise.all(QUEUES.map((queue) => queue.flush()));
 }
 
 /** The item stays in view as a refused one, with its photo if it has one. */
 export async function giveUpStalled(id) {
-  await Promise.all(LANES.map((lane) => lane.giveUp(id)));
+  await Promise.all(QUEUES.map((queue) => queue.giveUp(id)));
   await runQueue();
 }
 

@@ -1,11 +1,11 @@
-// Photo bytes, in a lane of their own so that a slow upload never holds back a step.
+// Photo bytes, in a queue of their own so that a slow upload never holds back a step.
 import { api, ApiError } from "@/services/api-client";
 import { uploadImage } from "@/services/media-upload";
-import { isShelved } from "@/services/photo-storage";
+import { isPhotoStored } from "@/services/photo-storage";
 import { applyNews } from "@/state/work/job-sync";
 import { getWorkOwner, noteInWork, useWorkStore } from "@/state/work/work-store";
 
-import { createLane } from "./create-queue";
+import { createQueue } from "./create-queue";
 
 const LOST = { status: 410, code: "photo_lost", message: "The photo is no longer on this phone." };
 
@@ -37,8 +37,8 @@ function withRefusal(work, photo, { message }) {
 }
 
 async function upload(photo, owner) {
-  // Otherwise a missing file would look like no signal, and block the lane for good.
-  if (!(await isShelved(photo.uri))) throw new ApiError(LOST);
+  // Otherwise a missing file would look like no signal, and block the queue for good.
+  if (!(await isPhotoStored(photo.uri))) throw new ApiError(LOST);
   if (owner !== getWorkOwner()) return;
   const onProgress = (progress) => useWorkStore.setState({ upload: { photoId: photo.id, progress } });
   let isOver = false;
@@ -67,13 +67,13 @@ async function attach(photo, owner) {
   );
 }
 
-/** Photos whose records the write lane has sent. */
+/** Photos whose records the write queue has sent. */
 function waiting({ photos, writes }) {
   const lacksRecord = ({ id }) => writes.some(({ kind, body }) => kind === "photo" && body.id === id);
   return photos.filter((photo) => photo.state === "queued" && !lacksRecord(photo));
 }
 
-export const photoLane = createLane({
+export const photoQueue = createQueue({
   waiting,
   send: (photo, owner) => (photo.mediaUrl ? attach(photo, owner) : upload(photo, owner)),
   refuse: (photo, owner, error) => noteInWork(owner, (work) => withRefusal(work, photo, error)),

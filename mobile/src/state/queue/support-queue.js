@@ -3,7 +3,7 @@ import { api } from "@/services/api-client";
 import { queryClient } from "@/state/query-client";
 import { noteInWork } from "@/state/work/work-store";
 
-import { createLane } from "./create-queue";
+import { createQueue } from "./create-queue";
 
 const LABELS = { callback: "Request for a call back", call: "Note of your call to support" };
 
@@ -27,4 +27,4 @@ function refuse(call, owner, { message }) {
   }));
 }
 
-export const supportLane = createLane({ waiting: (work) => work.supportCalls, send, refuse, entryOf });
+export const supportQueue = createQueue({ waiting: (work) => work.supportCalls, send, refuse, entryOf });

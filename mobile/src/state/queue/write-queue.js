@@ -8,8 +8,8 @@ import { refreshAccount } from "@/state/session/session-store";
 import { applyNews, outdateReads } from "@/state/work/job-sync";
 import { isClosingWrite, withEndingCorrected, withJob, withNotices } from "@/state/work/work-changes";
 
-import { createLane } from "./create-queue";
-import { photoLane, withPhotoRecord } from "./photo-queue";
+import { createQueue } from "./create-queue";
+import { photoQueue, withPhotoRecord } from "./photo-queue";
 
 const ROUTES = { step: "status", photo: "photos", problem: "problems", contact: "contacts" };
 const LABELS = {
@@ -80,7 +80,7 @@ function withRefusal(work, write, error) {
 async function settle(write, owner, edit) {
   outdateReads();
   await applyNews(owner, edit);
-  if (write.kind === "photo") photoLane.nudge();
+  if (write.kind === "photo") photoQueue.nudge();
   if (isClosingWrite(write)) refreshQueriesAfterJob();
 }
 
@@ -103,4 +103,4 @@ function needs(write, earlier) {
   return earlier.body.stage === "problem" ? write.body.photoId === earlier.body.id : write.kind === "step";
 }
 
-export const writeLane = createLane({ waiting: (work) => work.writes, send, refuse, entryOf, needs });
+export const writeQueue = createQueue({ waiting: (work) => work.writes, send, refuse, entryOf, needs });

@@ -2,7 +2,7 @@
 import { create } from "zustand";
 
 import { discardStrayPhotos } from "@/services/photo-files";
-import { findShelvedPhoto } from "@/services/photo-storage";
+import { findStoredPhoto } from "@/services/photo-storage";
 import { readStored, removeStored, writeStored } from "@/services/storage";
 
 const EMPTY_WORK = {
@@ -57,7 +57,7 @@ async function readWork(operatorId) {
     operatorId,
     stored.photos.map(({ uri }) => uri),
   );
-  const relocate = async (photo) => ({ ...photo, uri: (await findShelvedPhoto(photo.uri)) ?? photo.uri });
+  const relocate = async (photo) => ({ ...photo, uri: (await findStoredPhoto(photo.uri)) ?? photo.uri });
   return { ...stored, photos: await Promise.all(stored.photos.map(relocate)) };
 }
 

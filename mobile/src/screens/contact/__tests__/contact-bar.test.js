@@ -84,7 +84,7 @@ describe("Call and Text", () => {
     expect(counts).toEqual([1, 1, 2]);
   });
 
-  it("Field case 17: dial even when canOpenURL says no", async () => {
+  it("dial even when canOpenURL says no", async () => {
     canOpenURL.mockResolvedValue(false);
     await openJob("accepted");
 
@@ -93,7 +93,7 @@ describe("Call and Text", () => {
     expect(openedLinks()).toEqual([CALL_LINK]);
   });
 
-  it("Field case 18: show the number and message to copy when they won't open, and record nothing", async () => {
+  it("show the number and message to copy when they won't open, and record nothing", async () => {
     await openJob("arrived");
     openURL.mockRejectedValue(new Error("Unable to open URL"));
 
@@ -116,7 +116,7 @@ describe("Call and Text", () => {
     expect(screen.queryByText(/^Opened a|^No answer/)).toBeNull();
   });
 
-  it("Field case 19: hand £, &, #, +, an apostrophe and a new line to the composer intact", async () => {
+  it("hand £, &, #, +, an apostrophe and a new line to the composer intact", async () => {
     await openDiallerOrComposer({ number: "+447700900123", message: "£85 & #2 + it's\nok" });
 
     expect(openedLinks()).toEqual([`${TEXT_LINK}%C2%A385%20%26%20%232%20%2B%20it's%0Aok`]);

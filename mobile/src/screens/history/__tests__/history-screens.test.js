@@ -23,7 +23,7 @@ test("a delivery shows in Earnings, and opens its record", async () => {
   expect(await screen.findByText("AB12 CDE")).toBeOnTheScreen();
 });
 
-test("two spells on one job each open their own record", async () => {
+test("two assignments to one job each open their own record", async () => {
   const operator = await backend.addOperator();
   const job = await backend.addJob();
   const dispatch = (action, body) => bodyOf(backend.staff.post(`/dispatch/jobs/${job.id}/${action}`, body));

@@ -34,7 +34,7 @@ describe("with a Google key", () => {
     buildSettings.hasMapKey = true;
   });
 
-  test("Field case 12: Accept before any fix centres the exact pickup, from its reply alone", async () => {
+  test("Accept before any fix centres the exact pickup, from its reply alone", async () => {
     const job = await backend.addJob();
     await signInAs(await backend.addOperator());
     await renderApp("/");
@@ -147,7 +147,7 @@ describe("with a Google key", () => {
 });
 
 describe("with no Google key", () => {
-  test("Field case 11: Google's map never mounts, and the place, Navigate, Call and Text all work", async () => {
+  test("Google's map never mounts, and the place, Navigate, Call and Text all work", async () => {
     await changeMapSettings({ navigationApp: "waze" });
     await openJobAt(backend, "accepted");
 

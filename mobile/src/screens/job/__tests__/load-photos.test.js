@@ -51,7 +51,7 @@ test("no ninth photo is offered", async () => {
   expect(screen.queryByRole("button", { name: /^Add photo/ })).toBeNull();
 });
 
-test("Field case 10: a dark shot has the torch, a preview and a retake", async () => {
+test("a dark shot has the torch, a preview and a retake", async () => {
   await tap("Add photo: Front");
   await tap("Take photo");
   expect((await screen.findByLabelText("The photo just taken")).props.source.uri).toBe(

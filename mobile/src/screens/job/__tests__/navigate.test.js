@@ -47,7 +47,7 @@ async function choose(name) {
   return names;
 }
 
-test("Field case 13: Navigate sends the pin's coordinates, whatever the address says", async () => {
+test("Navigate sends the pin's coordinates, whatever the address says", async () => {
   await openJobAt(backend, "accepted", { pickupAddress: "1 Sample Street, Aberdeen" });
   await tap("Navigate");
 
@@ -112,7 +112,7 @@ test("a place beside the Greenwich meridian is written in plain figures", async 
   await untilOpened("waze://?ll=51.52791,0&navigate=yes");
 });
 
-test("Field case 14: On my way, then Navigate at once, starts tracking before the app leaves", async () => {
+test("On my way, then Navigate at once, starts tracking before the app leaves", async () => {
   await changeMapSettings({ navigationApp: "waze" });
   locationPermission.foreground = "undetermined";
   const starting = {};

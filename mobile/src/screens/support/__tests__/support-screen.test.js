@@ -106,7 +106,7 @@ describe("Call support 24/7", () => {
     expect(screen.queryByRole("button", { name: "Open Support" })).toBeNull();
   });
 
-  it("Field case 18: shows the number when the dialler won't open, and still tells the desk", async () => {
+  it("shows the number when the dialler won't open, and still tells the desk", async () => {
     const operator = await openSupport({ status: "suspended" });
     openURL.mockRejectedValue(new Error("No activity found"));
 

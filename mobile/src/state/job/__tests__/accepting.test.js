@@ -32,20 +32,17 @@ async function openHomeWithAnOffer() {
 test.each([
   ["the reply is", 1],
   ["every reply is", Infinity],
-])(
-  "Field case 1: the server takes Accept but %s lost, and the operator lands on Active job",
-  async (_, times) => {
-    const accept = await openHomeWithAnOffer();
-    allowSocket(false);
-    intercept(/POST .*\/accept/, loseReply, times);
-    await userEvent.press(accept);
+])("the server takes Accept but %s lost, and the operator lands on Active job", async (_, times) => {
+  const accept = await openHomeWithAnOffer();
+  allowSocket(false);
+  intercept(/POST .*\/accept/, loseReply, times);
+  await userEvent.press(accept);
 
-    expect(await screen.findByRole("button", { name: /^On my way/ })).toBeOnTheScreen();
-    expect(screen.queryByText(/Taken by another driver/)).toBeNull();
-  },
-);
+  expect(await screen.findByRole("button", { name: /^On my way/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/Taken by another driver/)).toBeNull();
+});
 
-test("Field case 4: NetInfo says offline but the server answers, and Accept works", async () => {
+test("NetInfo says offline but the server answers, and Accept works", async () => {
   const accept = await openHomeWithAnOffer();
   reportConnection(false);
   await userEvent.press(accept);

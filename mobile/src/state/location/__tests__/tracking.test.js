@@ -97,7 +97,7 @@ describe("the one location task", () => {
     expect(await truckSeenByCustomer(job)).toMatchObject({ ...north(300), heading: 45 });
   });
 
-  test("Field case 16: stopped by the system, the position keeps its age, and it restarts on resume", async () => {
+  test("stopped by the system, the position keeps its age, and it restarts on resume", async () => {
     const { job } = await setOff();
     await reportPosition({ ...CARDIFF, at: Date.now() - 4 * MINUTE });
     setAppState("background");
@@ -152,7 +152,7 @@ describe("live location", () => {
     expect(positionsSent()).toEqual([]);
   });
 
-  test("Field case 15: fixes every second are sent every 10 s or 50 m, and every 10 s when standing", async () => {
+  test("fixes every second are sent every 10 s or 50 m, and every 10 s when standing", async () => {
     await setOff();
     const start = Date.now() - 2 * MINUTE;
     // A shade over a second apart, so that the clock's own ticking can't decide a send.

@@ -42,7 +42,7 @@ async function expectUploaded(toJob, ids) {
 
 const uploadStates = () => getActiveJob().photos.map(({ uploadState }) => uploadState);
 
-test("Field case 5: a photo refused with 413 is shown for retaking, and everything else syncs", async () => {
+test("a photo refused with 413 is shown for retaking, and everything else syncs", async () => {
   intercept(UPLOAD, answerWith(413, "too_large", "That photo is too large."), 1);
   const [refusedId, ...others] = await loadVehicle();
   await flushQueue();
@@ -59,7 +59,7 @@ test("Field case 5: a photo refused with 413 is shown for retaking, and everythi
   expect(getWork().setAside).toEqual([]);
 });
 
-test("Field case 6: the cache folder is wiped with photos queued, and they still upload", async () => {
+test("the cache folder is wiped with photos queued, and they still upload", async () => {
   setSignal(false);
   const ids = await loadVehicle();
   purgeCache();
@@ -68,7 +68,7 @@ test("Field case 6: the cache folder is wiped with photos queued, and they still
   await expectUploaded(job, ids);
 });
 
-test("Field case 7: photos for two jobs wait together, and each lands on its own job", async () => {
+test("photos for two jobs wait together, and each lands on its own job", async () => {
   const recover = intercept(UPLOAD, dropRequest);
   const firstIds = [...(await loadVehicle()), ...(await takePhotos("delivery", 1))];
   await deliverWithPhotos({});
@@ -83,7 +83,7 @@ test("Field case 7: photos for two jobs wait together, and each lands on its own
   expect(files.size).toBe(secondIds.length);
 });
 
-test("Field case 8: after eight hours with no signal the stored queue holds no image and one position", async () => {
+test("after eight hours with no signal the stored queue holds no image and one position", async () => {
   setSignal(false);
   await loadVehicle();
   const start = Date.now();

@@ -74,7 +74,7 @@ describe.each([
   ["photo", () => deliverWithPhotos({})],
   ["code", () => deliverWithCode(job.handoverCode)],
 ])("Delivered by %s", (_, deliver) => {
-  test("Field case 3: the app is killed with it in flight, leaving one delivery, one earning, one text", async () => {
+  test("the app is killed with it in flight, leaving one delivery, one earning, one text", async () => {
     await loadVehicle();
     await takePhotos("delivery", 1);
     await flushQueue();

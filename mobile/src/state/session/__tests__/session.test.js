@@ -40,31 +40,28 @@ async function signInAgain({ email, password }) {
   await startSession(await api.post("/auth/login", { email, password }));
 }
 
-test.each([20, -20])(
-  "Field case 2: the phone's clock is out by %i minutes, and times are right",
-  async (minutes) => {
-    jest.spyOn(Date, "now").mockImplementation(() => realNow() + minutes * MINUTE);
-    await startShift(backend);
-    const job = await acceptNewJob(backend);
-    setSignal(false);
-    await coldStart();
+test.each([20, -20])("the phone's clock is out by %i minutes, and times are right", async (minutes) => {
+  jest.spyOn(Date, "now").mockImplementation(() => realNow() + minutes * MINUTE);
+  await startShift(backend);
+  const job = await acceptNewJob(backend);
+  setSignal(false);
+  await coldStart();
 
-    // Countdowns read serverNow. The allowance covers a header in whole seconds and a busy test machine.
-    const error = (instant) => Math.abs(toMillis(instant) - realNow());
-    expect(error(serverNow())).toBeLessThan(30 * SECOND);
-    await takeStep("enRoute");
-    await takePhotos("problem", 1);
-    expect(error(getActiveJob().enRouteAt)).toBeLessThan(30 * SECOND);
+  // Countdowns read serverNow. The allowance covers a header in whole seconds and a busy test machine.
+  const error = (instant) => Math.abs(toMillis(instant) - realNow());
+  expect(error(serverNow())).toBeLessThan(30 * SECOND);
+  await takeStep("enRoute");
+  await takePhotos("problem", 1);
+  expect(error(getActiveJob().enRouteAt)).toBeLessThan(30 * SECOND);
 
-    setSignal(true);
-    await flushQueue();
-    const stored = await backend.readJob(job.id);
-    expect(error(stored.enRouteAt)).toBeLessThan(30 * SECOND);
-    expect(error(stored.photos[0].takenAt)).toBeLessThan(30 * SECOND);
-  },
-);
+  setSignal(true);
+  await flushQueue();
+  const stored = await backend.readJob(job.id);
+  expect(error(stored.enRouteAt)).toBeLessThan(30 * SECOND);
+  expect(error(stored.photos[0].takenAt)).toBeLessThan(30 * SECOND);
+});
 
-test("Field case 9: reading the token throws on a locked phone, and the operator stays signed in", async () => {
+test("reading the token throws on a locked phone, and the operator stays signed in", async () => {
   await startShift(backend);
   const job = await acceptNewJob(backend);
   expect([...keychain.items.values()]).toMatchObject([
