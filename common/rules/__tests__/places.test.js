@@ -1,11 +1,14 @@
 import assert from "node:assert/strict";
+import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
 import fc from "fast-check";
+import pluscodes from "pluscodes";
 
 import { formatCoordinates, isInUk, metresBetween } from "../distance.js";
 import { gridReferenceOf } from "../grid-reference.js";
 import { readPlace } from "../places.js";
+import { pointOfPlusCode } from "../written-places.js";
 import { holds, pointInBritain } from "./properties.js";
 
 const CARDIFF_CASTLE = { lat: 51.4822, lng: -3.1812 };
@@ -39,13 +42,43 @@ const SAME_PLACE = [
   "https://waze.com/ul?ll=51.4822%2C-3.1812&navigate=yes",
   "https://www.waze.com/live-map/directions?to=ll.51.4822%2C-3.1812",
   "geo:51.4822,-3.1812",
+  "geo:0,0?q=51.4822,-3.1812(My+car)",
+  "geo:51.4822,-3.1812,14;u=12",
+  "google.navigation:q=51.4822,-3.1812",
+  "comgooglemaps://?saddr=51.6,-3.0&daddr=51.4822,-3.1812&directionsmode=driving",
+  "waze://?ll=51.4822,-3.1812&navigate=yes",
+  "https://waze.com/ul/hgcjszs598",
+  "https://www.waze.com/live-map/directions?from=ll.51.6%2C-3.0&to=ll.51.4822%2C-3.1812",
+  "[06/01/2027, 03:12:44] Sam: Location: https://maps.google.com/?q=51.4822,-3.1812.",
+  "(https://maps.google.com/maps?q=51.4822%2C-3.1812&amp;z=9&amp;hl=en)",
+  "https://maps.google.com/?q=51.4822, -3.1812",
+  "https://www.google.com/maps/place/51%C2%B028'55.9%22N+3%C2%B010'52.3%22W/@51.5,-3.3,12z",
+  "https://www.google.com/maps/@51.4822,-3.1812,3a,75y,90t/data=!3m6!1e1",
+  "https://www.google.com/maps/dir//51.4822,-3.1812/",
+  "https://www.google.com/maps/dir/Home/Castle/data=!3m1!4b1!4m14!4m13!1m5!1m1!1s0x0:0x0!2m2!1d-3.0!2d51.6!1m5!1m1!1s0x0:0x0!2m2!1d-3.1812!2d51.4822!3e0",
+  "https://consent.google.com/m?continue=https://www.google.com/maps?q%3D51.4822,-3.1812&gl=GB",
+  "https://maps.apple.com/?address=Castle%20St,%20CF10%203RB&ll=51.4822,-3.1812&q=Castle&z=10",
+  "https://maps.apple.com/directions?source=51.6,-3.0&destination=51.4822,-3.1812",
+  "https://www.bing.com/maps?cp=51.6~-3.0&lvl=9&sp=point.51.4822_-3.1812_Car",
+  "https://www.bing.com/maps?rtp=pos.51.6_-3.0_Home~pos.51.4822_-3.1812_Car&cp=51.5~-3.1&lvl=18",
+  "https://www.openstreetmap.org/directions?route=51.6%2C-3.0%3B51.4822%2C-3.1812#map=18/51.5/-3.1",
+  "https://www.openstreetmap.org/#map=19/51.4822/-3.1812",
+  "https://explore.osmaps.com/pin?lat=51.4822&lon=-3.1812&zoom=17.5",
+  "https://plus.codes/9C3RFRJ9+VG",
+  "https://www.google.com/maps/search/9C3RFRJ9%2BVG",
+  `we're at 51°28'55.9"N 3°10'52.3"W by the gate`,
+  "Latitude: 51.4822 Longitude: -3.1812 Accuracy: 5 m",
+  "51.4822 north, 3.1812 west",
+  "it says 51.4822, 3.1812 W",
+  "the grid ref is ST 18073 76578, thanks",
+  "E 318073 N 176578",
 ];
 
 for (const pasted of SAME_PLACE) {
   test(`reads ${JSON.stringify(pasted)}`, () => {
     const { value, error } = readPlace(pasted);
     assert.equal(error, undefined);
-    assert.ok(metresBetween(value, CARDIFF_CASTLE) < 15, JSON.stringify(value));
+    assert.ok(metresBetween(value, CARDIFF_CASTLE) < 15 && value.radiusMetres <= 150, JSON.stringify(value));
   });
 }
 
@@ -54,16 +87,28 @@ const REFUSALS = [
   ["51.4822, 3.1812", /minus sign/],
   ["48.8566, 2.3522", /outside the UK/],
   ["https://maps.app.goo.gl/AbC123", /shortened/],
-  ["https://waze.com/ul/hgcjszmp4q", /shortened/],
+  ["https://osm.org/go/euMpJ1k", /shortened/],
+  ["https://www.google.com/maps/dir/51.4822,-3.1812//@51.4822,-3.1812,18z", /no destination/],
+  ["https://maps.google.com/maps?saddr=CF10+3RB&ll=51.4822,-3.1812&z=18", /no destination/],
+  ["https://maps.google.com/maps?saddr=51.4822,-3.1812&daddr=Garage", /for its destination/],
+  [
+    "https://www.google.com/maps/dir/Home/Garage/data=!4m8!4m7!1m5!1m1!1s0x0:0x0!2m2!1d-3.0!2d51.6!1m0",
+    /for its destination/,
+  ],
+  ["https://www.bing.com/maps?rtp=pos.51.4822_-3.1812~adr.Garage", /for its destination/],
+  ["geo:51.4822,-3.1812?q=tyres", /names "tyres"/],
+  ["https://www.google.com/maps/@54.1,-3.2,6z", /zoomed-out/],
+  ["from 51.5842,-2.9977 to 51.4822,-3.1812", /more than one/],
+  ["https://w3w.co/filled.count.soap", /what3words/],
   ["https://www.google.com/maps/place/Cardiff/@51.5,-3.3,12z", /no pin coordinates/],
   ["51,4822 -3,1812", /full stops/],
   ["51 75 10 N 3 10 52 W", /under 60/],
   ["51.48 N 3.18 N", /one latitude/],
   ["ST 180 7654", /equal halves/],
-  ["ST 18 76", /6, 8 or 10/],
+  ["ST 180731 765781", /4 to 10/],
   ["J 338 740", /Irish/],
   ["ZZ 1806 7654", /isn't a square/],
-  ["///filled.count.soap", /Paste a full postcode/],
+  ["///filled.count.soap", /what3words.*Ask for/],
   ["by the big Tesco", /Paste a full postcode/],
   ["5".repeat(3000), /too long/],
 ];
@@ -71,6 +116,73 @@ const REFUSALS = [
 for (const [pasted, cause] of REFUSALS) {
   test(`names the cause for ${pasted.slice(0, 60)}`, () => assert.match(readPlace(pasted).error, cause));
 }
+
+const { cases } = JSON.parse(readFileSync(new URL("pasted-places.json", import.meta.url), "utf8"));
+
+for (const { kind, typed, want } of cases) {
+  test(`reads ${kind}`, () => {
+    const { value, error } = readPlace(typed);
+    if (want === null) assert.ok(error || value.radiusMetres > 150);
+    else if (typeof want === "string") assert.deepEqual(value, { postcode: want });
+    else assert.ok(metresBetween(value, { lat: want[0], lng: want[1] }) < 15 && value.radiusMetres <= 150);
+  });
+}
+
+const ROUGH = [
+  "51.48, -3.18",
+  "51°29'N 3°11'W",
+  "ST 18 76",
+  "geo:51.4850,-3.1812;u=900",
+  "https://www.openstreetmap.org/#map=13/51.4850/-3.1812",
+  "https://maps.apple.com/?ll=51.4850,-3.1812&spn=0.2,0.3",
+  "https://maps.google.com/?ll=51.4850,-3.1812",
+  "https://www.google.com/maps/@51.4850,-3.1812,9000m/data=!3m1!1e3",
+];
+
+for (const pasted of ROUGH) {
+  test(`takes ${pasted} as a rough place`, () => {
+    const { value } = readPlace(pasted);
+    assert.ok(
+      value.radiusMetres > Math.max(150, metresBetween(value, CARDIFF_CASTLE)),
+      JSON.stringify(value),
+    );
+  });
+}
+
+test("leaves road talk and other numbers as words to search for", () => {
+  const phrases = [
+    "A4042",
+    "B4591",
+    "M4 28",
+    "M4 27 28",
+    "27, 28",
+    "A48 2nd exit",
+    "M4 off",
+    "M4 J28WB",
+    "M4 3am westbound",
+    "member no 123456",
+    "St.Mary/High St",
+  ];
+  assert.deepEqual(
+    phrases.map((phrase) => readPlace(phrase).words),
+    phrases,
+  );
+});
+
+test("finds the postcode beside a shortened link, and one typed with O for zero", () => {
+  assert.equal(readPlace("Castle, CF10 3RB https://maps.app.goo.gl/AbC123").value.postcode, "CF10 3RB");
+  assert.equal(readPlace("4 Mill Lane, NP19 OAB").value.postcode, "NP19 0AB");
+});
+
+test("completes a short plus code from a point nearby", () => {
+  holds(pointInBritain, (point) => {
+    const short = pluscodes.encode({ latitude: point.lat, longitude: point.lng }).slice(4);
+    assert.equal(readPlace(`${short} Town`).shortPlusCode, short);
+    assert.ok(
+      metresBetween(pointOfPlusCode(short, { lat: point.lat + 0.2, lng: point.lng - 0.2 }), point) < 15,
+    );
+  });
+});
 
 test("hands a postcode over for look-up", () => {
   assert.deepEqual(readPlace(" cf103rb "), { value: { postcode: "CF10 3RB" } });
