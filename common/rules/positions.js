@@ -1,11 +1,13 @@
 import { METRES_PER_MILE, metresBetween } from "./distance.js";
-import { SECOND, toMillis } from "./time-spans.js";
+import { DAY, MINUTE, SECOND, toMillis } from "./time-spans.js";
 
 // A fix is `{ lat, lng, heading?, accuracy?, at }`, with the accuracy in metres.
 
 export const SEND_EVERY_MILLIS = 10 * SECOND;
 const SEND_EVERY_METRES = 50;
 const STALE_AFTER_MILLIS = 45 * SECOND;
+const RECENT_MILLIS = 2 * MINUTE;
+const GPS_ROLLOVER_MILLIS = 1024 * 7 * DAY;
 export const POOR_ACCURACY_METRES = 100;
 export const ARRIVAL_NEAR_METRES = 150;
 const ARRIVAL_FAR_METRES = 1000;
@@ -23,6 +25,43 @@ export function isStale(fixTime, now) {
 
 export function isPoorFix({ accuracy }) {
   return accuracy > POOR_ACCURACY_METRES;
+}
+
+function millisApart(one, other) {
+  return Math.abs(toMillis(one) - toMillis(other));
+}
+
+/** Accurate and fresh enough to act on. A fix dated well ahead of `now` is of unknown age. */
+export function isGoodFix(fix, now) {
+  return Boolean(fix) && !isPoorFix(fix) && millisApart(fix.at, now) <= STALE_AFTER_MILLIS;
+}
+
+/**
+ * When a fix stamped `stampedAt` was taken, as an ISO time no later than `now`. A receiver that missed a GPS
+ * week rollover is out by a multiple of 1,024 weeks, and what is left over is the fix's real age.
+ */
+export function fixTime(stampedAt, now) {
+  const apparentAge = toMillis(now) - toMillis(stampedAt ?? now);
+  const rollovers = Math.round(apparentAge / GPS_ROLLOVER_MILLIS);
+  const remainder = apparentAge - rollovers * GPS_ROLLOVER_MILLIS;
+  const age = Math.abs(remainder) <= DAY ? remainder : apparentAge;
+  return new Date(toMillis(now) - Math.max(0, age)).toISOString();
+}
+
+/** Whether `fix` replaces `held`, the truck's position so far, which may be missing. */
+export function movesTruck(held, fix, now) {
+  if (!held) return true;
+  const isLessAccurate = isPoorFix(fix) && (!isPoorFix(held) || fix.accuracy > 2 * held.accuracy);
+  if (isLessAccurate && millisApart(held.at, fix.at) <= RECENT_MILLIS) return false;
+  // A held time in the future means that the clock has stepped back, so the two times can't be compared.
+  if (toMillis(held.at) > toMillis(now)) return !isStale(fix.at, now);
+  return toMillis(fix.at) >= toMillis(held.at);
+}
+
+/** Whether the truck's `fix` says where a vehicle that was loaded at `loadedAt` is at the time `at`. */
+export function standsForVehicle(fix, { loadedAt, at }) {
+  if (!fix || !loadedAt || isPoorFix(fix)) return false;
+  return toMillis(fix.at) >= toMillis(loadedAt) && millisApart(fix.at, at) <= RECENT_MILLIS;
 }
 
 /** "near", "far" or "between"; "unknown" when the fix is missing, old or poor. */
