@@ -1,8 +1,11 @@
-import { decode, expand } from "pluscodes";
+import * as plusCodes from "pluscodes";
 
 import { readCoordinates } from "./coordinates.js";
 import { readGridReference } from "./grid-reference.js";
 import { findPostcode, readPostcode } from "./postcodes.js";
+
+// Node finds this CommonJS package's exports only under `default`, and Metro only beside it.
+const { decode, expand } = plusCodes.default ?? plusCodes;
 
 // A third character after the plus is left out: it adds little, and `expand` misreads a code that has one.
 const PLUS_CODE = /\b((?:[2-9CFGHJMPQRVWX]{2}){2,4})\+[2-9CFGHJMPQRVWX]{2}(?=[2-9CFGHJMPQRVWX]?\b)/i;
