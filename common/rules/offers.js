@@ -1,10 +1,12 @@
-import { milesBetween } from "./distance.js";
+import { milesBetween, roundMiles } from "./distance.js";
 import { MINUTE } from "./time-spans.js";
+import { countOf } from "./typed-text.js";
 
 export const OFFER_RADIUS_MILES = 150;
 export const OFFERS_LISTED = 100;
 export const OFFER_LIFETIMES = { fixed: 10 * MINUTE, quote: 30 * MINUTE };
 export const APPROXIMATE_PIN_RADIUS_METRES = 750;
+export const LIVE_LANE_UNTAKEN_AFTER = 2 * MINUTE;
 
 // Both steps are about 1 km at UK latitudes.
 const LAT_STEP = 0.009;
@@ -18,4 +20,29 @@ export function approximatePin({ lat, lng }) {
 
 export function isWithinOfferRadius(home, pickup) {
   return milesBetween(home, pickup) <= OFFER_RADIUS_MILES;
+}
+
+export function approximatePickupOf(offer) {
+  return { lat: offer.pickupApproxLat, lng: offer.pickupApproxLng };
+}
+
+export function milesToOffer(point, offer) {
+  return roundMiles(milesBetween(point, approximatePickupOf(offer)));
+}
+
+/** The offers with their `pickupMiles` from a point, nearest first. */
+export function byDistance(offers, point) {
+  return offers
+    .map((offer) => ({ ...offer, pickupMiles: milesToOffer(point, offer) }))
+    .sort((a, b) => a.pickupMiles - b.pickupMiles);
+}
+
+/** For dispatch: how many operators an offer would go to. */
+export function describeReach({ operators, quiet, busy }) {
+  if (operators === 0) {
+    const who = busy > 0 ? "every online operator" : "no operator";
+    return `Nobody can get this offer: ${who} within ${OFFER_RADIUS_MILES} miles is ${busy > 0 ? "on a job" : "online"}.`;
+  }
+  const unsure = quiet > 0 ? `, but ${countOf(quiet, "phone")} may not ring` : "";
+  return `${countOf(operators, "operator")} can get this offer${unsure}.`;
 }
