@@ -1,3 +1,4 @@
+import { currentEta, formatEtaMiddle } from "./eta.js";
 import { smsName } from "./sms-text.js";
 
 // What an operator texts to a customer. Each fits one SMS, and says who is writing, since the number is
@@ -8,6 +9,11 @@ const STEP_NEWS = {
   enRoute: "I'm on my way. Please wait somewhere safe.",
   arrived: "I've arrived at your vehicle.",
   loaded: "Your vehicle is loaded and on its way.",
+};
+const TIMED_NEWS = {
+  accepted: (time) => `I have your job. I'll be with you ${time}.`,
+  enRoute: (time) => `I'm on my way. I'll be with you ${time}. Wait somewhere safe.`,
+  loaded: (time) => `Your vehicle is loaded and should arrive ${time}.`,
 };
 const ENDED_NEWS = "I still have your vehicle. Please call me.";
 const NO_ANSWER_NEWS = "I tried to call you. Please call me back.";
@@ -30,9 +36,22 @@ function signed(news, { job, operator }) {
   return `Hi, it's ${sender}. ${news} Truck ${operator.truckPlate}, job ${job.reference}.`;
 }
 
-/** `parties` is `{ job, operator }`, here and below. */
+function arrivalTime({ job, now }) {
+  const eta = now && currentEta(job.eta, now);
+  return eta && formatEtaMiddle(eta);
+}
+
+/** `parties` is `{ job, operator, now }`, here and below. */
 export function stepText(parties) {
-  return signed(STEP_NEWS[parties.job.status] ?? ENDED_NEWS, parties);
+  const { status } = parties.job;
+  const time = arrivalTime(parties);
+  return signed((time && TIMED_NEWS[status]?.(time)) || (STEP_NEWS[status] ?? ENDED_NEWS), parties);
+}
+
+export function newTimeText(parties) {
+  const time = arrivalTime(parties);
+  const arrival = parties.job.status === "loaded" ? "Your vehicle should arrive" : "I'll be with you";
+  return signed(`Sorry, I'm running late.${time ? ` ${arrival} ${time}.` : ""}`, parties);
 }
 
 export function noAnswerText(parties) {
