@@ -1,6 +1,6 @@
 const path = require("node:path");
 
-const TRANSFORMED_PACKAGES = "@rn-primitives|lucide-react-native|geodesy";
+const TRANSFORMED_PACKAGES = "@rn-primitives|lucide-react-native|geodesy|p-limit|yocto-queue";
 const SCRIPTS = "\\.[jt]sx?$";
 
 /** Every test runs once as each platform. */

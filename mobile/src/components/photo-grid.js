@@ -22,7 +22,7 @@ export function PhotoGrid({ children }) {
 
 /** `uploadState` is queued, uploading, done or failed. */
 export function PhotoTile({ source, label, uploadState, onPress }) {
-  const { word, tone, Icon } = UPLOAD_STATES[uploadState];
+  const { word, tone, Icon } = UPLOAD_STATES[uploadState] ?? UPLOAD_STATES.queued;
   const hasFailed = uploadState === "failed";
   return (
     <Pressable

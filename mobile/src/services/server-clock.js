@@ -1,11 +1,9 @@
-import { SECOND } from "@recovery/common/rules/time-spans";
+import { nextClockOffset } from "@recovery/common/rules/server-clock";
 import { create } from "zustand";
 
 import { readStored, writeStored } from "./storage";
 
 const KEY = "clock-offset";
-// The Date header counts whole seconds, and servers cache it for up to one more.
-const HEADER_LAG = 2 * SECOND;
 
 const useClockStore = create(() => ({ offset: null }));
 
@@ -18,16 +16,13 @@ export function serverInstant() {
   return new Date(serverNow()).toISOString();
 }
 
-/** The server stamped `dateHeader` between `sentAt` and now. The offset moves only if that rules it out. */
+/** Takes the Date header of a reply, just received, to a request that left at `sentAt`. */
 export function noteServerDate(dateHeader, sentAt) {
-  const stamped = Date.parse(dateHeader);
-  if (Number.isNaN(stamped)) return;
+  if (Number.isNaN(Date.parse(dateHeader))) return;
   const known = useClockStore.getState().offset ?? 0;
-  const least = stamped - Date.now();
-  const isPossible = known >= least && known <= stamped + HEADER_LAG - sentAt;
-  const offset = isPossible ? known : least + SECOND / 2;
+  const offset = nextClockOffset(known, { dateHeader, sentAt, receivedAt: Date.now() });
   useClockStore.setState({ offset });
-  if (!isPossible) writeStored(KEY, offset).catch(() => {});
+  if (offset !== known) writeStored(KEY, offset).catch(() => {});
 }
 
 /** Taps after a cold start with no signal still need the right time. */

@@ -1,5 +1,6 @@
 import { TRUCK_TYPE_LABELS } from "@recovery/common/rules/accounts";
 import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
+import { labelOf } from "@recovery/common/rules/typed-text";
 import { router } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
@@ -36,7 +37,7 @@ export function AccountScreen() {
           label="Home"
           value={[operator.homeTown, operator.homePostcode].filter(Boolean).join(", ")}
         />
-        <DetailRow label={TRUCK_TYPE_LABELS[operator.truckType]}>
+        <DetailRow label={labelOf(TRUCK_TYPE_LABELS, operator.truckType)}>
           <NumberPlate registration={operator.truckPlate} />
         </DetailRow>
       </Card>

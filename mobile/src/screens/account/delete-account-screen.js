@@ -5,9 +5,8 @@ import { Card } from "@/components/card";
 import { PasswordField } from "@/components/password-field";
 import { PasswordForm } from "@/components/password-form";
 import { Type } from "@/components/type";
-import { useForm } from "@/hooks/use-form";
+import { FormField, SubmitButton, useSchemaForm } from "@/screens/frame/form";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { SubmitButton } from "@/screens/frame/submit-button";
 import { useUnsentWork } from "@/state/queue/use-queue";
 import { deleteAccount } from "@/state/session/account-actions";
 import { useOperator } from "@/state/session/session-store";
@@ -18,9 +17,9 @@ export function DeleteAccountScreen() {
   const { email } = useOperator();
   const { job } = useActiveJob();
   const { waiting } = useUnsentWork();
-  const form = useForm({
+  const form = useSchemaForm({
     schema: accountDeletionSchema,
-    initialValues: { password: "" },
+    defaultValues: { password: "" },
     async onSubmit(confirmation) {
       await deleteAccount(confirmation);
       flashToast("Your account has been deleted");
@@ -47,7 +46,7 @@ export function DeleteAccountScreen() {
         <Banner tone="warning" title={`${waiting} not sent yet`} message="Unsent work will be lost." />
       ) : null}
       <PasswordForm username={email}>
-        <PasswordField hint="So that we know it's you." {...form.field("password")} />
+        <FormField form={form} name="password" as={PasswordField} hint="So that we know it's you." />
       </PasswordForm>
     </ScreenFrame>
   );

@@ -1,10 +1,10 @@
 import { TRUCK_TYPE_LABELS } from "@recovery/common/rules/accounts";
 import { OFFER_RADIUS_MILES } from "@recovery/common/rules/offers";
+import { useWatch } from "react-hook-form";
 
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
-import { ChoiceGroup } from "@/components/choice-group";
-import { TextField } from "@/components/text-field";
+import { FormChoice, FormField } from "@/screens/frame/form";
 import { usePostcodeLookup } from "@/state/queries/postcodes";
 
 /** What sign-up and the profile both ask for. */
@@ -12,33 +12,36 @@ export function ProfileFields({ form }) {
   return (
     <>
       <Card title="You">
-        <TextField
+        <FormField
+          form={form}
+          name="name"
           label="Full name"
           hint="As it is on your driving licence."
           autoCapitalize="words"
           autoComplete="name"
           autoCorrect={false}
           enterKeyHint="next"
-          onSubmitEditing={() => form.focus("mobile")}
-          {...form.field("name")}
+          onSubmitEditing={() => form.setFocus("mobile")}
         />
-        <TextField
+        <FormField
+          form={form}
+          name="mobile"
           label="Mobile"
           inputMode="tel"
           autoComplete="tel"
-          onSubmitEditing={() => form.focus("homePostcode")}
-          {...form.field("mobile")}
+          onSubmitEditing={() => form.setFocus("homePostcode")}
         />
         <HomePostcodeField form={form} />
       </Card>
       <Card title="Your truck">
-        <ChoiceGroup label="Truck type" options={TRUCK_TYPE_LABELS} {...form.choice("truckType")} />
-        <TextField
+        <FormChoice form={form} name="truckType" label="Truck type" options={TRUCK_TYPE_LABELS} />
+        <FormField
+          form={form}
+          name="truckPlate"
           label="Number plate"
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          {...form.field("truckPlate")}
         />
       </Card>
     </>
@@ -52,17 +55,18 @@ function describeLookupError(error) {
 }
 
 function HomePostcodeField({ form }) {
-  const { data: place, error, isFetching, refetch } = usePostcodeLookup(form.values.homePostcode);
-  const field = form.field("homePostcode");
+  const postcode = useWatch({ control: form.control, name: "homePostcode" });
+  const { data: place, error, isFetching, refetch } = usePostcodeLookup(postcode);
   return (
     <>
-      <TextField
+      <FormField
+        form={form}
+        name="homePostcode"
         label="Home postcode"
         autoCapitalize="characters"
         autoComplete="postal-code"
         autoCorrect={false}
-        {...field}
-        error={field.error ?? describeLookupError(error)}
+        error={describeLookupError(error)}
         hint={
           isFetching
             ? "Looking it up…"

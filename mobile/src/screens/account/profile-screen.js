@@ -3,11 +3,10 @@ import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
 import { profileChangeSchema } from "@recovery/common/schemas/accounts";
 
 import { Type } from "@/components/type";
-import { useForm } from "@/hooks/use-form";
 import { DiscardGuard } from "@/screens/frame/discard-guard";
+import { SubmitButton, useSchemaForm } from "@/screens/frame/form";
 import { goBack } from "@/screens/frame/go-back";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { SubmitButton } from "@/screens/frame/submit-button";
 import { changeAccount } from "@/state/session/account-actions";
 import { useOperator } from "@/state/session/session-store";
 import { flashToast } from "@/state/toast-store";
@@ -17,9 +16,9 @@ import { ProfileFields } from "./profile-fields";
 export function ProfileScreen() {
   const operator = useOperator();
   const { name, mobile, homePostcode, truckType, truckPlate } = operator;
-  const form = useForm({
+  const form = useSchemaForm({
     schema: profileChangeSchema,
-    initialValues: { name, mobile: formatPhoneNumber(mobile), homePostcode, truckType, truckPlate },
+    defaultValues: { name, mobile: formatPhoneNumber(mobile), homePostcode, truckType, truckPlate },
     async onSubmit(profile) {
       const changes = Object.entries(profile).filter(([field, value]) => value !== operator[field]);
       await changeAccount(Object.fromEntries(changes));
@@ -33,7 +32,7 @@ export function ProfileScreen() {
       <Type variant="small" tone="muted">
         Dispatch checks a new name or plate. Your home postcode can change {HOME_CHANGES_PER_DAY} times a day.
       </Type>
-      <DiscardGuard when={form.changed && !form.busy} />
+      <DiscardGuard when={form.isUnsaved} />
     </ScreenFrame>
   );
 }

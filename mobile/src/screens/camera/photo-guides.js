@@ -1,4 +1,5 @@
 import { PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
+import { labelOf } from "@recovery/common/rules/typed-text";
 
 const SIDES = [
   { label: "Front", prompt: "The front, with the number plate" },
@@ -13,6 +14,7 @@ export function guideAt(stage, index) {
   if (stage === "delivery") {
     return { label: `Delivery ${index + 1}`, prompt: "The vehicle, and where you have left it" };
   }
+  if (stage !== "load") return { label: `${labelOf({}, stage)} ${index + 1}` };
   return SIDES[index] ?? { label: `Damage ${index - SIDES.length + 1}`, prompt: "A close-up of any damage" };
 }
 

@@ -5,17 +5,15 @@ import { Card } from "@/components/card";
 import { EmailField } from "@/components/email-field";
 import { PasswordField } from "@/components/password-field";
 import { PasswordForm } from "@/components/password-form";
-import { TextField } from "@/components/text-field";
 import { Type } from "@/components/type";
-import { useForm } from "@/hooks/use-form";
+import { FormField, SubmitButton, useSchemaForm } from "@/screens/frame/form";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { SubmitButton } from "@/screens/frame/submit-button";
 import { resetPassword } from "@/state/session/account-actions";
 
 export function ResetPasswordScreen() {
-  const form = useForm({
+  const form = useSchemaForm({
     schema: passwordResetSchema,
-    initialValues: { email: "", code: "", password: "" },
+    defaultValues: { email: "", code: "", password: "" },
     onSubmit: resetPassword,
   });
   return (
@@ -25,23 +23,26 @@ export function ResetPasswordScreen() {
       </Type>
       <Card>
         <PasswordForm>
-          <EmailField {...form.field("email")} onSubmitEditing={() => form.focus("code")} />
-          <TextField
+          <FormField form={form} name="email" as={EmailField} onSubmitEditing={() => form.setFocus("code")} />
+          <FormField
+            form={form}
+            name="code"
             label="Reset code"
             autoCapitalize="characters"
             autoComplete="one-time-code"
             autoCorrect={false}
             enterKeyHint="next"
-            onSubmitEditing={() => form.focus("password")}
-            {...form.field("code")}
+            onSubmitEditing={() => form.setFocus("password")}
           />
-          <PasswordField
+          <FormField
+            form={form}
+            name="password"
+            as={PasswordField}
             isNew
             label="New password"
             hint={`At least ${PASSWORD_MIN_LENGTH} characters. Any other phone will be signed out.`}
             enterKeyHint="go"
             onSubmitEditing={form.submit}
-            {...form.field("password")}
           />
         </PasswordForm>
       </Card>

@@ -1,4 +1,5 @@
 import { OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
+import { labelOf } from "@recovery/common/rules/typed-text";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/button";
@@ -21,7 +22,7 @@ export function SampleSignIns({ onChoose }) {
           <Button
             key={email}
             variant="secondary"
-            label={`${name} (${OPERATOR_STATUS_LABELS[status].toLowerCase()})`}
+            label={`${name} (${labelOf(OPERATOR_STATUS_LABELS, status).toLowerCase()})`}
             style={styles.sample}
             onPress={() => onChoose({ email, password: demo.password })}
           />

@@ -11,9 +11,8 @@ import { PasswordField } from "@/components/password-field";
 import { PasswordForm } from "@/components/password-form";
 import { Type } from "@/components/type";
 import { colours, radii, space } from "@/design/theme";
-import { useForm } from "@/hooks/use-form";
+import { FormField, SubmitButton, useSchemaForm } from "@/screens/frame/form";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { SubmitButton } from "@/screens/frame/submit-button";
 import { signIn } from "@/state/session/account-actions";
 import { useSessionStore } from "@/state/session/session-store";
 
@@ -21,15 +20,16 @@ import { SampleSignIns } from "./sample-sign-ins";
 
 export function SignInScreen() {
   const wasExpired = useSessionStore((session) => session.wasExpired);
-  const form = useForm({
+  const form = useSchemaForm({
     schema: signInSchema,
-    initialValues: { email: "", password: "" },
+    defaultValues: { email: "", password: "" },
     onSubmit: signIn,
   });
 
   function fill({ email, password }) {
     form.setValue("email", email);
     form.setValue("password", password);
+    form.clearErrors();
   }
 
   return (
@@ -54,8 +54,19 @@ export function SignInScreen() {
       ) : null}
       <Card strong>
         <PasswordForm>
-          <EmailField {...form.field("email")} onSubmitEditing={() => form.focus("password")} />
-          <PasswordField {...form.field("password")} enterKeyHint="go" onSubmitEditing={form.submit} />
+          <FormField
+            form={form}
+            name="email"
+            as={EmailField}
+            onSubmitEditing={() => form.setFocus("password")}
+          />
+          <FormField
+            form={form}
+            name="password"
+            as={PasswordField}
+            enterKeyHint="go"
+            onSubmitEditing={form.submit}
+          />
         </PasswordForm>
         <SubmitButton form={form} label="Sign in" />
         <Button

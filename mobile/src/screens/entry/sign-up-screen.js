@@ -8,11 +8,10 @@ import { EmailField } from "@/components/email-field";
 import { PasswordField } from "@/components/password-field";
 import { PasswordForm } from "@/components/password-form";
 import { Type } from "@/components/type";
-import { useForm } from "@/hooks/use-form";
 import { ProfileFields } from "@/screens/account/profile-fields";
 import { DiscardGuard } from "@/screens/frame/discard-guard";
+import { FormField, SubmitButton, useSchemaForm } from "@/screens/frame/form";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { SubmitButton } from "@/screens/frame/submit-button";
 import { signUp } from "@/state/session/account-actions";
 
 const BLANK = {
@@ -26,7 +25,7 @@ const BLANK = {
 };
 
 export function SignUpScreen() {
-  const form = useForm({ schema: signUpSchema, initialValues: BLANK, onSubmit: signUp });
+  const form = useSchemaForm({ schema: signUpSchema, defaultValues: BLANK, onSubmit: signUp });
   return (
     <ScreenFrame
       back
@@ -38,18 +37,25 @@ export function SignUpScreen() {
       <ProfileFields form={form} />
       <Card title="Your sign-in">
         <PasswordForm>
-          <EmailField {...form.field("email")} onSubmitEditing={() => form.focus("password")} />
-          <PasswordField
+          <FormField
+            form={form}
+            name="email"
+            as={EmailField}
+            onSubmitEditing={() => form.setFocus("password")}
+          />
+          <FormField
+            form={form}
+            name="password"
+            as={PasswordField}
             isNew
             hint={`At least ${PASSWORD_MIN_LENGTH} characters.`}
             enterKeyHint="go"
             onSubmitEditing={form.submit}
-            {...form.field("password")}
           />
         </PasswordForm>
       </Card>
       <Button variant="quiet" label="What we collect, and why" onPress={() => router.push("/privacy")} />
-      <DiscardGuard when={form.changed && !form.busy} />
+      <DiscardGuard when={form.isUnsaved} />
     </ScreenFrame>
   );
 }

@@ -1,12 +1,10 @@
-import { statusLabel } from "@recovery/common/rules/job-statuses";
+import { describeEnding, statusLabel } from "@recovery/common/rules/job-statuses";
 import { StyleSheet } from "react-native";
 
 import { Pill } from "@/components/pill";
 
-const TONES = { delivered: "good", handedBack: "warning", cancelled: "danger" };
-
 export function OutcomePill({ outcome }) {
-  return <Pill tone={TONES[outcome]} label={statusLabel(outcome)} style={styles.pill} />;
+  return <Pill tone={describeEnding({ outcome }).tone} label={statusLabel(outcome)} style={styles.pill} />;
 }
 
 const styles = StyleSheet.create({

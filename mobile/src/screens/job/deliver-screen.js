@@ -12,12 +12,12 @@ import { ChoiceGroup } from "@/components/choice-group";
 import { TextField } from "@/components/text-field";
 import { Type } from "@/components/type";
 import { fonts, space, textScaleFor, typeSizes } from "@/design/theme";
-import { useForm } from "@/hooks/use-form";
 import { CameraScreen } from "@/screens/camera/camera-screen";
 import { JobPhotoGrid } from "@/screens/camera/job-photo-grid";
 import { useStagePhotos } from "@/screens/camera/use-stage-photos";
 import { ContactBar } from "@/screens/contact/contact-bar";
 import { ContactExtras, UnpinnedNoAnswer } from "@/screens/contact/contact-extras";
+import { FormFailure, FormField, useSchemaForm } from "@/screens/frame/form";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
@@ -43,9 +43,9 @@ function Deliver({ job, retroactive }) {
   const entry = useHandoverCode(job, { retroactive });
   const { photos, grid, camera } = useStagePhotos(job, "delivery");
   const [chosen, setChosen] = useState(null);
-  const form = useForm({
+  const form = useSchemaForm({
     schema: recipientSchema,
-    initialValues: { recipientName: "" },
+    defaultValues: { recipientName: "" },
     onSubmit: ({ recipientName }) => deliverWithPhotos({ recipientName, retroactive }).then(feelSuccess),
   });
   if (camera) return <CameraScreen {...camera} />;
@@ -105,13 +105,14 @@ function Deliver({ job, retroactive }) {
             have left it.
           </Type>
           <JobPhotoGrid {...grid} />
-          <TextField
+          <FormField
+            form={form}
+            name="recipientName"
             label="Recipient name (optional)"
             autoCapitalize="words"
             autoComplete="off"
-            {...form.field("recipientName")}
           />
-          {form.failure ? <Banner tone="danger" message={form.failure} /> : null}
+          <FormFailure form={form} />
         </>
       )}
       <ContactExtras job={job} />

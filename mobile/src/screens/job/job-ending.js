@@ -1,3 +1,4 @@
+import { describeEnding } from "@recovery/common/rules/job-statuses";
 import { formatPounds } from "@recovery/common/rules/money";
 import { SECOND } from "@recovery/common/rules/time-spans";
 import { useIsFocused } from "expo-router";
@@ -16,21 +17,17 @@ import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { dismissEnding } from "@/state/job/job-actions";
 import { useQueue } from "@/state/queue/use-queue";
-import { endingTitle } from "@/state/work/ending-titles";
 
 const SECONDS_TO_READ = 10;
 const AMOUNT_SIZE = 52;
 
-const OUTCOME_LOOKS = {
-  delivered: { tone: "good", Icon: CircleCheckBig },
-  cancelled: { tone: "danger", Icon: CircleX },
-  handedBack: { tone: "warning", Icon: Undo2 },
-};
+const TONE_ICONS = { good: CircleCheckBig, danger: CircleX, warning: Undo2 };
 
 /** How the job ended. With the vehicle still on the truck, it stays until the operator says that it is off. */
 export function JobEnding({ ending }) {
   const { outcome, endedBy, endReason, vehicleOnTruck, contact } = ending;
-  const { tone, Icon } = OUTCOME_LOOKS[outcome];
+  const { title, tone } = describeEnding(ending);
+  const Icon = TONE_ICONS[tone];
   const leave = (
     <StepButton label={vehicleOnTruck ? "Dropped off" : "Back to Home"} onPress={dismissEnding} />
   );
@@ -45,7 +42,7 @@ export function JobEnding({ ending }) {
           <Icon color={tones[tone].ink} size={44} />
         </View>
         <Type role="heading" aria-level={2} variant="title" style={styles.centred}>
-          {endingTitle(ending)}
+          {title}
         </Type>
         {outcome === "delivered" ? <Earnings pence={ending.earningsPence} /> : null}
         {outcome !== "delivered" && endedBy === "dispatch" && endReason ? (

@@ -3,17 +3,16 @@ import { problemSchema } from "@recovery/common/schemas/operator-jobs";
 import { useLocalSearchParams } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import { useRef, useState } from "react";
+import { useWatch } from "react-hook-form";
 import { Image, StyleSheet, View } from "react-native";
 
-import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { ChoiceGroup } from "@/components/choice-group";
-import { TextField } from "@/components/text-field";
 import { radii, space, tapHeights } from "@/design/theme";
-import { useForm } from "@/hooks/use-form";
 import { CameraScreen } from "@/screens/camera/camera-screen";
 import { guideAt } from "@/screens/camera/photo-guides";
 import { DiscardGuard } from "@/screens/frame/discard-guard";
+import { FormChoice, FormFailure, FormField, useSchemaForm } from "@/screens/frame/form";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
@@ -59,8 +58,8 @@ function ReportProblem({ job, initialValues }) {
     returnToJob();
   }
 
-  const form = useForm({ schema: schemaFor(job), initialValues, onSubmit: send });
-  const { handBack, text } = form.values;
+  const form = useSchemaForm({ schema: schemaFor(job), defaultValues: initialValues, onSubmit: send });
+  const { handBack, text } = useWatch({ control: form.control });
   const needsText = handBack && handBackNeedsReport(job.status);
 
   function keepPhoto(uri) {
@@ -81,7 +80,7 @@ function ReportProblem({ job, initialValues }) {
       subtitle={job.registration}
       footer={
         <>
-          {form.failure ? <Banner tone="danger" message={form.failure} /> : null}
+          <FormFailure form={form} />
           <StepButton
             label={handBack ? "Hand back job" : "Send report"}
             variant={handBack ? "danger" : "primary"}
@@ -91,7 +90,7 @@ function ReportProblem({ job, initialValues }) {
         </>
       }
     >
-      <ChoiceGroup label="What is the problem?" options={PROBLEM_LABELS} {...form.choice("category")} />
+      <FormChoice form={form} name="category" label="What is the problem?" options={PROBLEM_LABELS} />
       <ChoiceGroup
         label="What happens to the job?"
         options={OUTCOMES}
@@ -99,12 +98,13 @@ function ReportProblem({ job, initialValues }) {
         hint={handBack ? "It goes to another driver, and you earn nothing for it." : null}
         onChange={(outcome) => form.setValue("handBack", outcome === "handBack")}
       />
-      <TextField
+      <FormField
+        form={form}
+        name="text"
         label={needsText ? "Details" : "Details (optional)"}
         hint={needsText && !text ? WRITE_REPORT : `${text.length} of ${PROBLEM_TEXT_MAX} characters`}
         multiline
         maxLength={PROBLEM_TEXT_MAX}
-        {...form.field("text")}
       />
       {photoUri ? (
         <View style={styles.photoRow}>

@@ -25,7 +25,8 @@ export function OfferCountdown({ expiresAt }) {
 /** The countdown at a glance. It is full while an offer has its usual time, or more, still to run. */
 export function OfferTimeBar({ offer }) {
   const { millisLeft, isShort } = useTimeLeft(offer.offerExpiresAt);
-  const width = `${100 * Math.min(1, millisLeft / OFFER_LIFETIMES[offer.type])}%`;
+  const lifetime = OFFER_LIFETIMES[offer.type] ?? OFFER_LIFETIMES.fixed;
+  const width = `${100 * Math.min(1, millisLeft / lifetime)}%`;
   return (
     <View aria-hidden style={styles.track}>
       <AnimatedView style={[styles.left, isShort && styles.short, DRAINING, { width }]} />

@@ -7,12 +7,10 @@ import { useState } from "react";
 
 import { Card } from "@/components/card";
 import { ChoiceGroup } from "@/components/choice-group";
-import { TextField } from "@/components/text-field";
-import { useForm } from "@/hooks/use-form";
 import { useNow } from "@/hooks/use-now";
 import { DiscardGuard } from "@/screens/frame/discard-guard";
+import { FormChoice, FormField, SubmitButton, useSchemaForm } from "@/screens/frame/form";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { SubmitButton } from "@/screens/frame/submit-button";
 import { ClosedOffer } from "@/screens/offer/closed-offer";
 import { OfferFacts } from "@/screens/offer/offer-facts";
 import { useHasSignal } from "@/services/signal";
@@ -29,9 +27,9 @@ export function QuoteFormScreen() {
   const reading = useOffer(id);
   const hasSignal = useHasSignal();
   const [arrivalWay, setArrivalWay] = useState("minutes");
-  const form = useForm({
+  const form = useSchemaForm({
     schema: QUOTE_FORM_SCHEMAS[arrivalWay],
-    initialValues: { pricePence: "", etaMinutes: "" },
+    defaultValues: { pricePence: "", etaMinutes: "" },
     async onSubmit(quote) {
       await sendQuote(id, quote);
       flashToast("Quote sent");
@@ -40,7 +38,7 @@ export function QuoteFormScreen() {
   });
 
   function chooseArrivalWay(way) {
-    if (way !== arrivalWay) form.setValue("etaMinutes", "");
+    if (way !== arrivalWay) form.resetField("etaMinutes");
     setArrivalWay(way);
   }
 
@@ -63,27 +61,29 @@ export function QuoteFormScreen() {
       <Card>
         <OfferFacts brief offer={reading.offer} />
       </Card>
-      <TextField
+      <FormField
+        form={form}
+        name="pricePence"
         label="Price"
         prefix="£"
         inputMode="decimal"
-        onSubmitEditing={() => form.focus("etaMinutes")}
+        onSubmitEditing={() => form.setFocus("etaMinutes")}
         hint={`What you'll be paid, from ${formatPounds(QUOTE_PRICE_PENCE.min)} to ${formatPounds(QUOTE_PRICE_PENCE.max)}.`}
-        {...form.field("pricePence")}
       />
       <ChoiceGroup label="Arrival" options={ARRIVAL_WAYS} value={arrivalWay} onChange={chooseArrivalWay} />
       {arrivalWay === "minutes" ? (
-        <TextField
+        <FormField
+          form={form}
+          name="etaMinutes"
           label="Minutes to the pickup"
           inputMode="numeric"
           hint={`From ${QUOTE_ETA_MINUTES.min} to ${QUOTE_ETA_MINUTES.max}.`}
           onSubmitEditing={form.submit}
-          {...form.field("etaMinutes")}
         />
       ) : (
-        <SlotChoice {...form.choice("etaMinutes")} />
+        <FormChoice form={form} name="etaMinutes" as={SlotChoice} />
       )}
-      <DiscardGuard when={form.changed && !form.busy} />
+      <DiscardGuard when={form.isUnsaved} />
     </ScreenFrame>
   );
 }

@@ -1,6 +1,7 @@
 import { formatPounds } from "@recovery/common/rules/money";
 import { QUOTE_STATUS_LABELS } from "@recovery/common/rules/quotes";
 import { formatSpan, MINUTE } from "@recovery/common/rules/time-spans";
+import { labelOf } from "@recovery/common/rules/typed-text";
 import { formatUkDateTime } from "@recovery/common/rules/uk-time";
 import Tag from "lucide-react-native/icons/tag";
 import { useState } from "react";
@@ -72,7 +73,10 @@ function QuoteCard({ quote, onWithdraw }) {
             To {destTown} · {reference}
           </Type>
         </View>
-        <Pill tone={STATUS_TONES[quote.status]} label={QUOTE_STATUS_LABELS[quote.status]} />
+        <Pill
+          tone={STATUS_TONES[quote.status] ?? "soft"}
+          label={labelOf(QUOTE_STATUS_LABELS, quote.status)}
+        />
       </View>
       <DetailRow label="Your price" value={formatPounds(quote.pricePence)} />
       <DetailRow label="Arrival in" value={formatSpan(quote.etaMinutes * MINUTE)} />

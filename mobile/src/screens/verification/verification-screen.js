@@ -1,4 +1,5 @@
 import { OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
+import { labelOf } from "@recovery/common/rules/typed-text";
 import { router } from "expo-router";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Ban from "lucide-react-native/icons/ban";
@@ -31,14 +32,16 @@ const STATES = {
     message: "You can't take jobs for now. Call support to talk it over.",
   },
 };
+const UNKNOWN_STATE = { ...STATES.suspended, tone: "warning", icon: Hourglass };
 
 export function VerificationScreen() {
   const { status, rejectReason } = useOperator();
+  const state = STATES[status] ?? UNKNOWN_STATE;
   return (
     <ScreenFrame title="Verification status">
       <Card strong aria-live="polite">
-        <StateView title={OPERATOR_STATUS_LABELS[status]} {...STATES[status]} />
-        {rejectReason && STATES[status].tone === "danger" ? (
+        <StateView title={labelOf(OPERATOR_STATUS_LABELS, status)} {...state} />
+        {rejectReason && state.tone === "danger" ? (
           <Banner tone="danger" title="Reason" message={rejectReason} />
         ) : null}
         {status === "rejected" ? (

@@ -9,6 +9,7 @@ import { useJobFact } from "@/state/work/active-job";
 import { acceptOffer } from "./job-actions";
 
 const REFUSALS = { taken: "Taken by another driver", expired: "That offer has expired" };
+const NOT_OPEN = "That job is no longer open";
 const NO_ANSWER = "No answer yet. If the job is yours, it will open when the signal is back.";
 
 // Shared, so that one offer is accepted at a time and a tap redraws only its own button.
@@ -20,7 +21,7 @@ async function accept(id) {
   useAcceptingStore.setState({ id });
   feelTap();
   const refusal = await acceptOffer(id).then(
-    (result) => REFUSALS[result],
+    (result) => (result === "ok" ? null : (REFUSALS[result] ?? NOT_OPEN)),
     (error) => (error.noSignal ? NO_ANSWER : error.message),
   );
   useAcceptingStore.setState({ id: null });

@@ -8,8 +8,6 @@ import { useQueue } from "@/state/queue/use-queue";
 
 import { askForCallBack } from "./support-calls";
 
-const STATE_BY_STATUS = { open: "received", claimed: "beingCalled" };
-
 /** `request` is null, or the call back that is under way: `{ state, at }`. */
 export function useCallBack() {
   const { data, refetch } = useQuery({
@@ -23,7 +21,7 @@ export function useCallBack() {
   const waiting = useQueue().waitingSupport.find(({ kind }) => kind === "callback");
   const sent = data?.calls.find(({ kind, status }) => kind === "callback" && status !== "closed");
   const request = sent
-    ? { state: STATE_BY_STATUS[sent.status], at: sent.at }
+    ? { state: sent.status === "claimed" ? "beingCalled" : "received", at: sent.at }
     : waiting && { state: "waiting", at: waiting.at };
   return {
     request: request ?? null,

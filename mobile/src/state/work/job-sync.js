@@ -1,4 +1,5 @@
 // Brings what the server says about the job into the stored work, and alerts the operator to what is new.
+import { describeEnding } from "@recovery/common/rules/job-statuses";
 import { isActiveStatus } from "@recovery/common/rules/job-steps";
 import { formatPounds } from "@recovery/common/rules/money";
 import { create } from "zustand";
@@ -8,7 +9,6 @@ import { discardPhoto } from "@/services/photo-files";
 import { raiseAlert } from "@/services/push-channel";
 import { refreshQueriesAfterJob } from "@/state/query-client";
 
-import { endingTitle } from "./ending-titles";
 import { withEnding, withJob } from "./work-changes";
 import { getWork, noteInWork } from "./work-store";
 
@@ -39,7 +39,7 @@ function alertsOfChange(before, { job, ending, notices }) {
   if (ending !== before.ending && ending?.endedBy === "dispatch") {
     const next = ending.vehicleOnTruck ? "Open Recovery Driver to see what to do with the vehicle." : "";
     alerts.push({
-      title: endingTitle(ending),
+      title: describeEnding(ending).title,
       body: `Job ${ending.reference} has ended. ${next}`.trim(),
     });
   }

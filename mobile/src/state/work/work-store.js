@@ -1,4 +1,5 @@
 // One operator's job and unsent work. They are stored as one document, so a kill can't leave them disagreeing.
+import pLimit from "p-limit";
 import { create } from "zustand";
 
 import { discardStrayPhotos } from "@/services/photo-files";
@@ -30,13 +31,7 @@ export const useWorkStore = create(() => ({
 }));
 
 const keyOf = (operatorId) => `work.${operatorId}`;
-let lastTurn = Promise.resolve();
-
-function inTurn(task) {
-  const turn = lastTurn.then(task);
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
+const inTurn = pLimit(1);
 
 export function getWork() {
   return useWorkStore.getState().work;
