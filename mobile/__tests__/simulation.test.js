@@ -22,7 +22,7 @@ const SHIFTS = Array.from({ length: Math.ceil(JOBS / JOBS_PER_SHIFT) }, (_, inde
   jobs: Math.min(JOBS_PER_SHIFT, JOBS - index * JOBS_PER_SHIFT),
 }));
 
-const backend = withBackend();
+const backend = withBackend({ canCrash: true });
 const tally = {};
 const count = (name, times = 1) => void (tally[name] = (tally[name] ?? 0) + times);
 const doubled = (values) => values.filter((value, index) => values.indexOf(value) !== index);

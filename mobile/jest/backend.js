@@ -14,24 +14,25 @@ async function cancelLiveJobs({ staff }) {
 }
 
 /**
- * Runs a real backend process for this test file, and points the app at it. From the first test on, the result
- * holds everything that `connectToService` gives.
+ * Runs a real backend for this test file, and points the app at it. From the first test on, the result
+ * holds everything that `connectToService` gives. Only one that `canCrash` gets a process of its own.
  */
-export function withBackend(settings = {}) {
-  const processes = [];
+export function withBackend({ settings = {}, canCrash = false } = {}) {
+  const start = canCrash ? globalThis.startServiceProcess : globalThis.startServiceInProcess;
+  const services = [];
   const backend = {
     /** `kill -9`, then a new process on the same port and data. */
     async crashAndRestart() {
-      const { url, dataDir, kill } = processes.at(-1);
+      const { url, dataDir, kill } = services.at(-1);
       await kill("SIGKILL");
       const same = { ...settings, DATA_DIR: dataDir, PORT: new URL(url).port };
-      processes.push(await globalThis.startServiceProcess({ settings: same }));
+      services.push(await start({ settings: same }));
     },
   };
 
   beforeAll(async () => {
-    processes.push(await globalThis.startServiceProcess({ settings }));
-    Object.assign(backend, await connectToService(processes[0].url));
+    services.push(await start({ settings }));
+    Object.assign(backend, await connectToService(services[0].url));
   });
 
   beforeEach(() => {
@@ -47,7 +48,7 @@ export function withBackend(settings = {}) {
   });
 
   afterAll(async () => {
-    for (const { stop } of processes.reverse()) await stop();
+    for (const { stop } of services.reverse()) await stop();
   });
 
   return backend;

@@ -18,6 +18,7 @@ export const network = {
 };
 
 export const isReachable = () => network.hasBackend && network.hasSignal && power.isOn;
+export const isAwaitingReply = () => cutters.size > 0;
 
 /** Streams `{ uri }` parts from the fake disk, as React Native does from the real one. */
 function encodeForm(form) {

@@ -14,9 +14,11 @@ import { reportConnection } from "./fakes/@react-native-community__netinfo";
 import { resetStores } from "./fakes/zustand";
 import { cutConnections, network, resetNetwork } from "./network";
 import { power } from "./power";
+import { skipAhead } from "./timers";
 
 const BUILD = { apiUrl: "http://127.0.0.1:0", supportPhone: SUPPORT_PHONE, hasMapKey: false };
 const SETTLING_TURNS = 5;
+export const RETRY_MILLIS = 10;
 export const PATIENCE_MILLIS = 20_000;
 
 Object.assign(buildSettings, BUILD);
@@ -27,7 +29,7 @@ export function setTextScale(fontScale) {
   Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
 }
 
-/** Retries `check` until it stops throwing, letting React draw in between. */
+/** Retries `check` until it stops throwing, letting React draw and the app's timers skip ahead in between. */
 export async function eventually(check) {
   const deadline = performance.now() + PATIENCE_MILLIS;
   for (;;) {
@@ -35,7 +37,7 @@ export async function eventually(check) {
       return await check();
     } catch (error) {
       if (performance.now() > deadline) throw error;
-      await act(() => pause(15));
+      await act(() => pause(RETRY_MILLIS).then(skipAhead));
     }
   }
 }

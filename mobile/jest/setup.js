@@ -17,11 +17,13 @@ const { configure } = require("@testing-library/react-native");
 
 const { installAppState } = require("./app-state");
 const { installNetwork } = require("./network");
+const { installTimers } = require("./timers");
 
 // Loaded now, since the router's test tools would put their own in its place.
 require("expo-linking");
 installAppState();
 installNetwork();
+installTimers();
 
 const { PATIENCE_MILLIS, wipePhone } = require("./phone");
 
