@@ -1,10 +1,10 @@
-import { useDeferredValue } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { useDeferredValue, useState } from "react";
 
 import { Pager, Table } from "@/components/ui/table";
 
 import { useDrawer } from "../hooks/use-drawer";
-import { usePagedQuery } from "../hooks/use-paged-query";
-import { Loaded } from "./loaded";
+import { QueryResult } from "./query-result";
 
 /**
  * A live list from the server. `rowsKey` names the rows in its reply, and `empty` stands in for none.
@@ -16,7 +16,7 @@ export function PagedTable({ queryFor, filters, rowsKey, empty, firstRows = Infi
   const mostRows = useDeferredValue(Infinity, firstRows);
   return (
     <div className="stack">
-      <Loaded query={query}>
+      <QueryResult query={query}>
         {({ [rowsKey]: rows }) =>
           rows.length > 0 ? (
             <Table rows={rows.slice(0, mostRows)} selectedId={open?.id} {...tableProps} />
@@ -24,8 +24,27 @@ export function PagedTable({ queryFor, filters, rowsKey, empty, firstRows = Infi
             empty
           )
         }
-      </Loaded>
+      </QueryResult>
       <Pager {...paging} />
     </div>
   );
+}
+
+/** One page of a list at a time, so that polling costs the same however far back staff have gone. */
+export function usePagedQuery(queryFor, filters = {}) {
+  const filterKey = JSON.stringify(filters);
+  const [trail, setTrail] = useState({ filterKey, cursors: [] });
+  const cursors = trail.filterKey === filterKey ? trail.cursors : [];
+  const query = useQuery(queryFor({ ...filters, before: cursors.at(-1) }));
+  const nextCursor = query.data?.nextCursor;
+  const goTo = (next) => () => setTrail({ filterKey, cursors: next });
+
+  return {
+    query,
+    paging: {
+      page: cursors.length + 1,
+      onNewer: cursors.length > 0 ? goTo(cursors.slice(0, -1)) : null,
+      onOlder: nextCursor ? goTo([...cursors, nextCursor]) : null,
+    },
+  };
 }

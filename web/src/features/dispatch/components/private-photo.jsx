@@ -3,9 +3,22 @@ import { Hourglass, ImageOff } from "lucide-react";
 import { useCallback, useState } from "react";
 
 import { Modal } from "@/components/ui/modal";
+import { request } from "@/services/http";
 
-import { photoQuery } from "../queries/photos";
+import { withStaffToken } from "../queries/desk-api";
 import "./private-photo.css";
+
+export const PHOTOS_KEY = ["photos"];
+
+/** Photos are private, so an image tag can't fetch them by itself. They never change once stored. */
+export function photoQuery(mediaUrl) {
+  return {
+    queryKey: [...PHOTOS_KEY, mediaUrl],
+    queryFn: () => withStaffToken((token) => request(mediaUrl, { token, as: "blob" })),
+    staleTime: "static",
+    refetchInterval: false,
+  };
+}
 
 export function PhotoGrid({ large = false, children }) {
   return (

@@ -3,8 +3,8 @@ import { useEffect, useState } from "react";
 
 import { openLiveSocket } from "@/services/live-socket";
 
+import { queryClient } from "../queries/desk-api";
 import { moveTrucks, pollJobs } from "../queries/jobs";
-import { queryClient } from "../queries/query-client";
 import { showCall } from "../queries/support";
 import { useSessionStore } from "../state/session-store";
 

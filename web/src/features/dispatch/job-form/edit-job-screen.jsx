@@ -7,11 +7,11 @@ import { useLocation } from "wouter";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 
-import { Loaded } from "../components/loaded";
-import { useForm } from "../hooks/use-form";
+import { QueryResult } from "../components/query-result";
+import { flashToast } from "../components/toast";
+import { useForm } from "../forms/use-desk-form";
 import { Screen } from "../layout/screen";
 import { changeJob, jobQuery } from "../queries/jobs";
-import { flashToast } from "../state/toast-store";
 import { JobForm } from "./job-form";
 import { checkJobChange, valuesOfJob } from "./job-values";
 
@@ -23,7 +23,7 @@ export function EditJobScreen({ params: { id } }) {
       title={job ? `Edit job ${job.reference}` : "Edit job"}
       lead={job?.operator && `Changes reach ${job.operator.name}'s phone at once.`}
     >
-      <Loaded query={query}>{() => <JobEditor job={job} />}</Loaded>
+      <QueryResult query={query}>{() => <JobEditor job={job} />}</QueryResult>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { ChoiceField, FieldGrid, TextField } from "@/components/ui/field";
 
-import { FormRefusal } from "../forms/form-refusal";
-import { PhoneField } from "../forms/phone-field";
+import { FormRefusal, PhoneField } from "../forms/fields";
 import { PlaceField, PlaceMap } from "./place-field";
 import { usePlace } from "./use-place";
 import "./job-form.css";

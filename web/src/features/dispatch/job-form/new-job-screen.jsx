@@ -4,13 +4,13 @@ import { Button } from "@/components/ui/button";
 import { ChoiceField } from "@/components/ui/field";
 import { serverNow } from "@/services/http";
 
-import { DialogButton } from "../components/dialog-button";
-import { ConfirmDialog } from "../forms/confirm-dialog";
-import { ExpiryField, PayField } from "../forms/offer-fields";
-import { useForm } from "../hooks/use-form";
+import { DialogButton } from "../components/buttons";
+import { flashToast } from "../components/toast";
+import { ConfirmDialog } from "../forms/dialogs";
+import { ExpiryField, PayField } from "../forms/fields";
+import { useForm } from "../forms/use-desk-form";
 import { Screen } from "../layout/screen";
 import { createJob } from "../queries/jobs";
-import { flashToast } from "../state/toast-store";
 import { FormPart, JobForm } from "./job-form";
 import { BLANK_JOB, checkNewJob, isBookedAs } from "./job-values";
 

@@ -3,7 +3,7 @@ import { TextField } from "@/components/ui/field";
 import { Notice } from "@/components/ui/notice";
 import { useClientConfig } from "@/hooks/use-client-config";
 
-import { describePoint } from "../components/describe-point";
+import { describePoint } from "../jobs/job-places";
 
 const MARKER_LABELS = { pickup: "Pickup", destination: "Destination" };
 

@@ -1,10 +1,24 @@
 import { formatCoordinates } from "@recovery/common/rules/distance";
+import { POLL_MILLIS } from "@recovery/common/rules/live-events";
 import { readPlace } from "@recovery/common/rules/places";
 import { tidyTyped } from "@recovery/common/rules/typed-text";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
-import { postcodeQuery } from "../queries/places";
+import { request } from "@/services/http";
+
+/** No answer, or the server's own trouble, says nothing about the postcode. */
+const mayPass = (status) => status === 0 || status >= 500;
+
+export function postcodeQuery(postcode) {
+  return {
+    queryKey: ["postcodes", postcode],
+    queryFn: () => request(`/geo/postcode/${encodeURIComponent(postcode)}`),
+    enabled: Boolean(postcode),
+    staleTime: "static",
+    refetchInterval: ({ state }) => mayPass(state.error?.status) && POLL_MILLIS,
+  };
+}
 
 const FIELDS = {
   pickup: { lat: "pickupLat", lng: "pickupLng", source: "pickupSource" },

@@ -10,8 +10,8 @@ import { Notice } from "@/components/ui/notice";
 import { Pill } from "@/components/ui/pill";
 import { useNow } from "@/hooks/use-now";
 
-import { CopyButton } from "../components/copy-button";
-import { PhoneLink } from "../components/phone-link";
+import { CopyButton } from "../components/buttons";
+import { PhoneLink } from "../components/links";
 
 const OVERDUE_MILLIS = 30 * SECOND;
 

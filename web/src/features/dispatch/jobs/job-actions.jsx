@@ -10,8 +10,7 @@ import {
   UserRoundCheck,
 } from "lucide-react";
 
-import { DialogButton } from "../components/dialog-button";
-import { LinkButton } from "../components/link-button";
+import { DialogButton, LinkButton } from "../components/buttons";
 import {
   CancelDialog,
   MarkDeliveredDialog,
@@ -19,7 +18,7 @@ import {
   RaisePayDialog,
   TakeBackDialog,
 } from "./job-dialogs";
-import { canChangePay, isStranded } from "./job-states";
+import { canChangePay, isStranded } from "./job-status";
 import { ReassignDialog } from "./reassign-dialog";
 
 const hasTruck = (job) => isActiveStatus(job.status);

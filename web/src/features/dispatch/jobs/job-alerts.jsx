@@ -5,11 +5,10 @@ import { formatUkTime } from "@recovery/common/rules/uk-time";
 import { JobMap } from "@/components/map/job-map";
 import { Notice } from "@/components/ui/notice";
 
-import { ActionButton } from "../components/action-button";
-import { describePoint } from "../components/describe-point";
-import { PhoneLink } from "../components/phone-link";
+import { ActionButton } from "../components/buttons";
+import { PhoneLink } from "../components/links";
 import { actOnJob } from "../queries/jobs";
-import { pickupMarker } from "./job-markers";
+import { describePoint, pickupMarker } from "./job-places";
 
 const STALLS = {
   noStep: "The operator accepted but hasn't set off. Ring them, or take the job back.",

@@ -11,12 +11,11 @@ import { checkForm, line } from "@recovery/common/schemas/fields";
 import { TextField } from "@/components/ui/field";
 import { serverNow } from "@/services/http";
 
-import { FormDialog } from "../forms/form-dialog";
-import { ExpiryField, PayField } from "../forms/offer-fields";
-import { ReasonField } from "../forms/reason-field";
+import { FormDialog } from "../forms/dialogs";
+import { ExpiryField, PayField, ReasonField } from "../forms/fields";
 import { checkTyped, expiryReader, poundsAsTyped, readOptionalPounds } from "../forms/typed-values";
 import { actOnJob, changeJob } from "../queries/jobs";
-import { describePay } from "./job-states";
+import { describePay } from "./job-status";
 
 const loadedCancellationSchema = cancellationSchema.extend({
   dropOff: line(200, "Say where the operator should leave the vehicle."),

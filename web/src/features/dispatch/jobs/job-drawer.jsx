@@ -8,18 +8,17 @@ import { NumberPlate } from "@/components/ui/number-plate";
 import { Pill } from "@/components/ui/pill";
 import { useNow } from "@/hooks/use-now";
 
-import { Loaded } from "../components/loaded";
+import { QueryResult } from "../components/query-result";
 import { jobQuery } from "../queries/jobs";
-import { JobQuotes } from "../quotes/job-quotes";
-import { JobReports } from "../reports/job-reports";
+import { JobQuotes } from "../quotes/quote-parts";
+import { JobReports } from "../reports/report-parts";
 import { CustomerContact } from "./customer-contact";
 import { JobActions } from "./job-actions";
 import { JobAlerts } from "./job-alerts";
 import { JourneyFacts, VehicleFacts, WorkFacts } from "./job-facts";
-import { markersOfJob } from "./job-markers";
 import { JobPhotos } from "./job-photos";
-import { describePay } from "./job-states";
-import { JobStatus } from "./job-status";
+import { markersOfJob } from "./job-places";
+import { describePay, JobStatus } from "./job-status";
 import { JobTimeline } from "./job-timeline";
 import "./job-drawer.css";
 
@@ -32,7 +31,7 @@ export function JobDrawer({ id, onClose }) {
       badges={job && <JobStatus job={job} />}
       onClose={onClose}
     >
-      <Loaded query={query}>{() => <JobDetails job={job} />}</Loaded>
+      <QueryResult query={query}>{() => <JobDetails job={job} />}</QueryResult>
     </Drawer>
   );
 }

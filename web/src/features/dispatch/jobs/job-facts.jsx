@@ -4,10 +4,9 @@ import { destinationOf, pickupOf } from "@recovery/common/rules/job-steps";
 import { Fact, FactList } from "@/components/ui/fact-list";
 import { Pill } from "@/components/ui/pill";
 
-import { describePoint } from "../components/describe-point";
-import { DrawerLink } from "../components/drawer-link";
-import { PhoneLink } from "../components/phone-link";
+import { DrawerLink, PhoneLink } from "../components/links";
 import { Age, ClockTime, Countdown } from "../components/times";
+import { describePoint } from "./job-places";
 
 /** Who has the job, or how it ended. */
 export function WorkFacts({ job }) {

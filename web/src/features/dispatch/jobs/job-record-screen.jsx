@@ -10,11 +10,11 @@ import { Button } from "@/components/ui/button";
 import { Fact, FactList } from "@/components/ui/fact-list";
 import { serverNow } from "@/services/http";
 
-import { LinkButton } from "../components/link-button";
-import { Loaded } from "../components/loaded";
+import { LinkButton } from "../components/buttons";
+import { PHOTOS_KEY } from "../components/private-photo";
+import { QueryResult } from "../components/query-result";
 import { Screen } from "../layout/screen";
 import { jobQuery } from "../queries/jobs";
-import { PHOTOS_KEY } from "../queries/photos";
 import { JourneyFacts, VehicleFacts } from "./job-facts";
 import { JobPhotos } from "./job-photos";
 import "./job-record.css";
@@ -35,7 +35,7 @@ export function JobRecordScreen({ params: { id } }) {
         </>
       }
     >
-      <Loaded query={query}>{(job) => <JobRecord job={job} />}</Loaded>
+      <QueryResult query={query}>{(job) => <JobRecord job={job} />}</QueryResult>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { statusLabel } from "@recovery/common/rules/job-statuses";
+import { isActiveStatus, isFinished } from "@recovery/common/rules/job-steps";
+import { formatPounds } from "@recovery/common/rules/money";
 import { TriangleAlert } from "lucide-react";
 
 import { Pill } from "@/components/ui/pill";
-
-import { STATUS_TONES } from "./job-states";
 
 export function JobStatus({ job }) {
   return (
@@ -16,4 +16,35 @@ export function JobStatus({ job }) {
       )}
     </span>
   );
+}
+
+export const STATUS_TONES = {
+  open: "neutral",
+  accepted: "info",
+  enRoute: "info",
+  arrived: "info",
+  loaded: "info",
+  delivered: "good",
+  handedBack: "danger",
+  cancelled: "neutral",
+  expired: "warning",
+};
+
+/** Nobody has it, and nobody is being offered it. */
+export function isStranded({ status }) {
+  return status === "expired" || status === "handedBack";
+}
+
+export function canChangePay(job) {
+  return job.type === "fixed" && !isFinished(job) && !isActiveStatus(job.status);
+}
+
+/** The tone of a job that won't move unless dispatch acts. */
+export function alarmToneOf(job) {
+  if (job.stalled) return "danger";
+  return isStranded(job) ? STATUS_TONES[job.status] : undefined;
+}
+
+export function describePay({ earningsPence }) {
+  return earningsPence == null ? "By quote" : formatPounds(earningsPence);
 }

@@ -2,7 +2,7 @@ import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
 import { timelineRows } from "@recovery/common/rules/timeline";
 import { Send } from "lucide-react";
 
-import { ActionButton } from "../components/action-button";
+import { ActionButton } from "../components/buttons";
 import { ClockTime } from "../components/times";
 import { resendText } from "../queries/jobs";
 import "./job-timeline.css";

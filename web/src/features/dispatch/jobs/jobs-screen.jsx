@@ -2,12 +2,9 @@ import { Search, Truck } from "lucide-react";
 
 import { NothingHere } from "@/components/ui/nothing-here";
 
-import { FilterChoice } from "../components/filter-choice";
-import { SearchBox } from "../components/search-box";
-import { useUrlFilter } from "../hooks/use-url-filter";
+import { FilterChoice, SearchBox, useUrlFilter } from "../components/filters";
 import { Screen } from "../layout/screen";
-import { JobsTable } from "./jobs-table";
-import { NewJobButton } from "./new-job-button";
+import { JobsTable, NewJobButton } from "./jobs-table";
 
 const VIEWS = { live: "Live", active: "With a truck", ended: "Ended", all: "All" };
 

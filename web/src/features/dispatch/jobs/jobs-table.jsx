@@ -1,12 +1,14 @@
+import { Plus } from "lucide-react";
+
 import { NumberPlate } from "@/components/ui/number-plate";
 import { TwoLines } from "@/components/ui/table";
 
-import { DrawerLink } from "../components/drawer-link";
+import { LinkButton } from "../components/buttons";
+import { DrawerLink } from "../components/links";
 import { PagedTable } from "../components/paged-table";
 import { Age, Countdown } from "../components/times";
 import { jobsQuery } from "../queries/jobs";
-import { alarmToneOf, describePay } from "./job-states";
-import { JobStatus } from "./job-status";
+import { alarmToneOf, describePay, JobStatus } from "./job-status";
 
 // Laying out rows is most of the time that a section takes to open, and these fill a tall window.
 const ROWS_IN_SIGHT = 16;
@@ -76,5 +78,13 @@ function TimeLeft({ job }) {
     <>
       Expires in <Countdown to={job.offerExpiresAt} />
     </>
+  );
+}
+
+export function NewJobButton() {
+  return (
+    <LinkButton href="/jobs/new" variant="primary" icon={Plus}>
+      New job
+    </LinkButton>
   );
 }

@@ -8,10 +8,10 @@ import { useEffect, useState } from "react";
 import { FieldNote } from "@/components/ui/field";
 import { TwoLines } from "@/components/ui/table";
 
-import { Loaded } from "../components/loaded";
-import { SearchBox } from "../components/search-box";
-import { FormDialog } from "../forms/form-dialog";
-import { PayField } from "../forms/offer-fields";
+import { SearchBox } from "../components/filters";
+import { QueryResult } from "../components/query-result";
+import { FormDialog } from "../forms/dialogs";
+import { PayField } from "../forms/fields";
 import { checkTyped, poundsAsTyped } from "../forms/typed-values";
 import { Presence } from "../operators/operator-status";
 import { actOnJob } from "../queries/jobs";
@@ -58,7 +58,7 @@ function OperatorPicker({ job, name, value, error, onChange }) {
   return (
     <>
       <SearchBox label="Find an operator" placeholder="Name, plate or mobile" value={q} onSearch={setQ} />
-      <Loaded query={query}>
+      <QueryResult query={query}>
         {({ operators, total }) => (
           <div
             className="operator-picker"
@@ -91,7 +91,7 @@ function OperatorPicker({ job, name, value, error, onChange }) {
             {total > operators.length && <p className="muted">There are more. Search to find them.</p>}
           </div>
         )}
-      </Loaded>
+      </QueryResult>
       <FieldNote error={error} />
     </>
   );

@@ -1,12 +1,12 @@
 import { useLocation } from "wouter";
 
+import { Toaster } from "../components/toast";
 import { useDrawer } from "../hooks/use-drawer";
 import { JobDrawer } from "../jobs/job-drawer";
 import { OperatorDrawer } from "../operators/operator-drawer";
 import { CallDrawer } from "../support/call-drawer";
 import { CallsStrip } from "../support/calls-strip";
 import { Sidebar } from "./sidebar";
-import { Toaster } from "./toaster";
 import "./desk-frame.css";
 
 const DRAWERS = { job: JobDrawer, operator: OperatorDrawer, call: CallDrawer };

@@ -1,4 +1,4 @@
-import { useWaitingCalls } from "../support/use-waiting-calls";
+import { useWaitingCalls } from "../support/waiting-calls";
 
 /** A section's heading and body. The tab's title counts the waiting calls, for staff in another tab. */
 export function Screen({ title, lead, actions, children }) {

@@ -1,11 +1,11 @@
 import { BadgePoundSterling, Flag, Headset, LayoutDashboard, ScrollText, Truck, Users } from "lucide-react";
 
+import { AuditLogScreen } from "../audit-log/audit-log-screen";
 import { JobsScreen } from "../jobs/jobs-screen";
 import { OperatorsScreen } from "../operators/operators-screen";
 import { OverviewScreen } from "../overview/overview-screen";
 import { QuotesScreen } from "../quotes/quotes-screen";
 import { ReportsScreen } from "../reports/reports-screen";
-import { StaffActionsScreen } from "../staff-actions/staff-actions-screen";
 import { SupportScreen } from "../support/support-screen";
 
 export const SECTIONS = [
@@ -15,5 +15,5 @@ export const SECTIONS = [
   { path: "/reports", label: "Reports", icon: Flag, screen: ReportsScreen },
   { path: "/operators", label: "Operators", icon: Users, screen: OperatorsScreen },
   { path: "/support", label: "Support", icon: Headset, screen: SupportScreen },
-  { path: "/staff-actions", label: "Staff actions", icon: ScrollText, screen: StaffActionsScreen },
+  { path: "/staff-actions", label: "Staff actions", icon: ScrollText, screen: AuditLogScreen },
 ];

@@ -6,12 +6,11 @@ import { Button } from "@/components/ui/button";
 import { Pill } from "@/components/ui/pill";
 
 import { useLiveUpdates } from "../hooks/use-live-updates";
-import { ATTENTION_KINDS } from "../overview/attention-kinds";
-import { attentionQuery } from "../queries/attention";
+import { ATTENTION_KINDS, attentionQuery } from "../overview/attention";
 import { signOut } from "../queries/staff";
 import { useSessionStore } from "../state/session-store";
 import { useRingerStore } from "../support/ringer";
-import { useWaitingCalls } from "../support/use-waiting-calls";
+import { useWaitingCalls } from "../support/waiting-calls";
 import { Brand } from "./brand";
 import { SECTIONS } from "./sections";
 import "./sidebar.css";

@@ -7,15 +7,13 @@ import { Fact, FactList } from "@/components/ui/fact-list";
 import { Notice } from "@/components/ui/notice";
 import { NumberPlate } from "@/components/ui/number-plate";
 
-import { ActionButton } from "../components/action-button";
-import { DrawerLink } from "../components/drawer-link";
-import { Loaded } from "../components/loaded";
-import { PhoneLink } from "../components/phone-link";
+import { ActionButton } from "../components/buttons";
+import { DrawerLink, PhoneLink } from "../components/links";
 import { PhotoGrid, PrivatePhoto } from "../components/private-photo";
+import { QueryResult } from "../components/query-result";
 import { Age, ClockTime } from "../components/times";
 import { markProfileChecked, operatorQuery } from "../queries/operators";
-import { OperatorActions } from "./operator-actions";
-import { OperatorStatus, Presence } from "./operator-status";
+import { OperatorActions, OperatorStatus, Presence } from "./operator-status";
 import { ResetCode } from "./reset-code";
 
 const CHANGED_FIELD_LABELS = { name: "Name", truckPlate: "Plate" };
@@ -31,7 +29,7 @@ export function OperatorDrawer({ id, onClose }) {
   );
   return (
     <Drawer title={operator?.name ?? "Operator"} badges={badges} onClose={onClose}>
-      <Loaded query={query}>{() => <OperatorDetails operator={operator} />}</Loaded>
+      <QueryResult query={query}>{() => <OperatorDetails operator={operator} />}</QueryResult>
     </Drawer>
   );
 }

@@ -6,12 +6,10 @@ import { NothingHere } from "@/components/ui/nothing-here";
 import { NumberPlate } from "@/components/ui/number-plate";
 import { TwoLines } from "@/components/ui/table";
 
-import { DrawerLink } from "../components/drawer-link";
-import { FilterChoice } from "../components/filter-choice";
+import { FilterChoice, SearchBox, useUrlFilter } from "../components/filters";
+import { DrawerLink } from "../components/links";
 import { PagedTable } from "../components/paged-table";
-import { SearchBox } from "../components/search-box";
 import { Age } from "../components/times";
-import { useUrlFilter } from "../hooks/use-url-filter";
 import { Screen } from "../layout/screen";
 import { operatorsQuery } from "../queries/operators";
 import { OperatorStatus, Presence } from "./operator-status";

@@ -1,7 +1,7 @@
 import { KeyRound } from "lucide-react";
 import { useState } from "react";
 
-import { ActionButton } from "../components/action-button";
+import { ActionButton } from "../components/buttons";
 import { ClockTime } from "../components/times";
 import { issueResetCode } from "../queries/operators";
 

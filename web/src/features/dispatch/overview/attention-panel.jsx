@@ -4,18 +4,17 @@ import { CircleCheck } from "lucide-react";
 import { NothingHere } from "@/components/ui/nothing-here";
 import { TwoLines } from "@/components/ui/table";
 
-import { DrawerLink } from "../components/drawer-link";
-import { Loaded } from "../components/loaded";
+import { DrawerLink } from "../components/links";
+import { QueryResult } from "../components/query-result";
 import { Elapsed } from "../components/times";
-import { attentionQuery } from "../queries/attention";
-import { ATTENTION_KINDS } from "./attention-kinds";
+import { ATTENTION_KINDS, attentionQuery } from "./attention";
 
 export function AttentionPanel() {
   const query = useQuery(attentionQuery);
   return (
     <section className="overview-part" aria-label="Needs attention">
       <h2>Needs attention</h2>
-      <Loaded query={query}>{(attention) => <AttentionList {...attention} />}</Loaded>
+      <QueryResult query={query}>{(attention) => <AttentionList {...attention} />}</QueryResult>
     </section>
   );
 }

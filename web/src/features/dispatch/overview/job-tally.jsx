@@ -1,7 +1,7 @@
 import { isActiveStatus } from "@recovery/common/rules/job-steps";
 import { groupThousands } from "@recovery/common/rules/money";
 
-import { useLiveJobs } from "./use-live-jobs";
+import { useLiveJobs } from "../queries/jobs";
 
 const STAGES = [
   { label: "Need a truck", tone: "good", holds: (status) => !isActiveStatus(status) },

@@ -2,8 +2,7 @@ import { Truck } from "lucide-react";
 
 import { NothingHere } from "@/components/ui/nothing-here";
 
-import { JobsTable } from "../jobs/jobs-table";
-import { NewJobButton } from "../jobs/new-job-button";
+import { JobsTable, NewJobButton } from "../jobs/jobs-table";
 import { Screen } from "../layout/screen";
 import { AttentionPanel } from "./attention-panel";
 import { JobTally } from "./job-tally";

@@ -8,10 +8,10 @@ import { Table } from "@/components/ui/table";
 import { useNow } from "@/hooks/use-now";
 
 import { useDrawer } from "../hooks/use-drawer";
-import { pickupMarker, truckMarker } from "../jobs/job-markers";
+import { pickupMarker, truckMarker } from "../jobs/job-places";
 import { JOB_COLUMNS } from "../jobs/jobs-table";
+import { useLiveJobs } from "../queries/jobs";
 import { groupMarkers } from "./group-markers";
-import { useLiveJobs } from "./use-live-jobs";
 
 /** Each live job once: its truck when that is sending positions, otherwise the vehicle that is waiting. */
 export function TrucksMap() {

@@ -1,7 +1,21 @@
+import { POLL_MILLIS } from "@recovery/common/rules/live-events";
+import { QueryClient } from "@tanstack/react-query";
+
 import { request } from "@/services/http";
 
 import { expireSession, useSessionStore } from "../state/session-store";
-import { queryClient } from "./query-client";
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // The next poll is the retry, and only the server's answer says whether it can be reached.
+    queries: { refetchInterval: POLL_MILLIS, retry: false, networkMode: "always" },
+    mutations: { networkMode: "always" },
+  },
+});
+
+useSessionStore.subscribe((session, previous) => {
+  if (session.token !== previous.token) queryClient.clear();
+});
 
 /** Runs `send` with the staff token, and returns to sign-in when the server no longer takes it. */
 export async function withStaffToken(send) {

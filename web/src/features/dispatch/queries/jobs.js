@@ -1,7 +1,7 @@
 import { isActiveStatus } from "@recovery/common/rules/job-steps";
+import { useQuery } from "@tanstack/react-query";
 
-import { readDesk, writeDesk } from "./desk-api";
-import { queryClient } from "./query-client";
+import { queryClient, readDesk, writeDesk } from "./desk-api";
 
 // Each position written into a query starts its own timer again, so on a busy night it would never poll.
 const POLLED_BY_HAND = { refetchInterval: false, meta: { holdsTrucks: true } };
@@ -81,4 +81,32 @@ export function moveTrucks(trucksByJobId) {
       page?.jobs.some(({ id }) => trucksByJobId.has(id)) ? { ...page, jobs: page.jobs.map(move) } : undefined,
     );
   }
+}
+
+/** Every job that has not ended, or undefined until they load. Most nights they fit on the first page. */
+export function useLiveJobs() {
+  const newest = useQuery(jobsQuery({ view: "live" })).data;
+  const hasMore = Boolean(newest?.nextCursor);
+  const every = useQuery({ ...everyLiveJobQuery, enabled: hasMore }).data;
+  return (hasMore && every ? every : newest)?.jobs;
+}
+
+export function quotesQuery(filters) {
+  return { queryKey: ["quotes", filters], queryFn: () => readDesk("/quotes", filters) };
+}
+
+export function acceptQuote(id) {
+  return writeDesk(`/quotes/${id}/accept`);
+}
+
+export function declineQuote(id) {
+  return writeDesk(`/quotes/${id}/decline`);
+}
+
+export function reportsQuery(filters) {
+  return { queryKey: ["reports", filters], queryFn: () => readDesk("/reports", filters) };
+}
+
+export function resolveReport(id, resolution) {
+  return writeDesk(`/reports/${id}/resolve`, resolution);
 }

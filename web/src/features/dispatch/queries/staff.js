@@ -1,7 +1,6 @@
 import { request } from "@/services/http";
 
-import { discardAllDrafts } from "../state/draft-store";
-import { endSession, startSession, useSessionStore } from "../state/session-store";
+import { discardAllDrafts, endSession, startSession, useSessionStore } from "../state/session-store";
 import { readDesk } from "./desk-api";
 
 export async function signIn(credentials) {
@@ -16,6 +15,6 @@ export async function signOut() {
   await request("/dispatch/logout", { method: "POST", body: {}, token }).catch(() => {});
 }
 
-export function staffActionsQuery(filters) {
-  return { queryKey: ["staff-actions", filters], queryFn: () => readDesk("/actions", filters) };
+export function auditLogQuery(filters) {
+  return { queryKey: ["audit-log", filters], queryFn: () => readDesk("/actions", filters) };
 }

@@ -1,7 +1,6 @@
 import { request } from "@/services/http";
 
-import { readDesk, writeDesk } from "./desk-api";
-import { queryClient } from "./query-client";
+import { queryClient, readDesk, writeDesk } from "./desk-api";
 
 export const supportNumbersQuery = { queryKey: ["support-numbers"], queryFn: () => request("/support") };
 

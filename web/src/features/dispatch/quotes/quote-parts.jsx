@@ -6,9 +6,24 @@ import { formatSpan, MINUTE } from "@recovery/common/rules/time-spans";
 import { Pill } from "@/components/ui/pill";
 import { TwoLines } from "@/components/ui/table";
 
-import { ActionButton } from "../components/action-button";
-import { DrawerLink } from "../components/drawer-link";
-import { acceptQuote, declineQuote } from "../queries/quotes";
+import { ActionButton } from "../components/buttons";
+import { DrawerLink } from "../components/links";
+import { acceptQuote, declineQuote } from "../queries/jobs";
+
+export function JobQuotes({ quotes }) {
+  if (quotes.length === 0) return <p className="muted">No operator has quoted.</p>;
+  return (
+    <ul className="stack bare-list">
+      {quotes.map((quote) => (
+        <li key={quote.id} className="panel cluster" data-align="apart">
+          <QuoteOperator quote={quote} />
+          <QuoteTerms quote={quote} />
+          <QuoteDecision quote={quote} />
+        </li>
+      ))}
+    </ul>
+  );
+}
 
 export function QuoteOperator({ quote: { operatorId, operator } }) {
   return (

@@ -4,13 +4,12 @@ import { BadgePoundSterling } from "lucide-react";
 import { NothingHere } from "@/components/ui/nothing-here";
 import { TwoLines } from "@/components/ui/table";
 
-import { DrawerLink } from "../components/drawer-link";
-import { FilterChoice } from "../components/filter-choice";
+import { FilterChoice, useUrlFilter } from "../components/filters";
+import { DrawerLink } from "../components/links";
 import { PagedTable } from "../components/paged-table";
 import { Age } from "../components/times";
-import { useUrlFilter } from "../hooks/use-url-filter";
 import { Screen } from "../layout/screen";
-import { quotesQuery } from "../queries/quotes";
+import { quotesQuery } from "../queries/jobs";
 import { QuoteDecision, QuoteOperator, QuoteTerms } from "./quote-parts";
 
 const COLUMNS = [

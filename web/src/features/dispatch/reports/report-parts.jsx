@@ -6,9 +6,36 @@ import { TextField } from "@/components/ui/field";
 import { Pill } from "@/components/ui/pill";
 import { TwoLines } from "@/components/ui/table";
 
-import { DialogButton } from "../components/dialog-button";
-import { FormDialog } from "../forms/form-dialog";
-import { resolveReport } from "../queries/reports";
+import { DialogButton } from "../components/buttons";
+import { PhotoGrid, PrivatePhoto } from "../components/private-photo";
+import { ClockTime } from "../components/times";
+import { FormDialog } from "../forms/dialogs";
+import { describePoint } from "../jobs/job-places";
+import { resolveReport } from "../queries/jobs";
+
+export function JobReports({ reports }) {
+  return (
+    <ul className="stack bare-list">
+      {reports.map((report) => (
+        <li key={report.id} className="panel stack">
+          <ReportProblem report={report} />
+          {report.photoId && (
+            <PhotoGrid>
+              <PrivatePhoto mediaUrl={report.mediaUrl} label="Report photo" />
+            </PhotoGrid>
+          )}
+          <div className="cluster" data-align="apart">
+            <div className="muted">
+              {report.operatorName} · <ClockTime at={report.createdAt} />
+              {report.lat != null && <div>{describePoint(report)}</div>}
+            </div>
+            <ReportResolution report={report} />
+          </div>
+        </li>
+      ))}
+    </ul>
+  );
+}
 
 export function ReportProblem({ report }) {
   return (

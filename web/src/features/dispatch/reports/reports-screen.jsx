@@ -3,13 +3,12 @@ import { Flag } from "lucide-react";
 import { NothingHere } from "@/components/ui/nothing-here";
 import { TwoLines } from "@/components/ui/table";
 
-import { DrawerLink } from "../components/drawer-link";
-import { FilterChoice } from "../components/filter-choice";
+import { FilterChoice, useUrlFilter } from "../components/filters";
+import { DrawerLink } from "../components/links";
 import { PagedTable } from "../components/paged-table";
 import { Age } from "../components/times";
-import { useUrlFilter } from "../hooks/use-url-filter";
 import { Screen } from "../layout/screen";
-import { reportsQuery } from "../queries/reports";
+import { reportsQuery } from "../queries/jobs";
 import { ReportProblem, ReportResolution } from "./report-parts";
 
 const FILTERS = { open: "Open", resolved: "Resolved" };

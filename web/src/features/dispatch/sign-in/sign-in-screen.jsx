@@ -6,8 +6,8 @@ import { TextField } from "@/components/ui/field";
 import { Notice } from "@/components/ui/notice";
 import { useClientConfig } from "@/hooks/use-client-config";
 
-import { FormRefusal } from "../forms/form-refusal";
-import { useForm } from "../hooks/use-form";
+import { FormRefusal } from "../forms/fields";
+import { useForm } from "../forms/use-desk-form";
 import { Brand } from "../layout/brand";
 import { signIn } from "../queries/staff";
 import { useSessionStore } from "../state/session-store";

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { persist } from "zustand/middleware";
+import { createJSONStorage, persist } from "zustand/middleware";
 
 const SIGNED_OUT = { token: null, staff: null, expired: false };
 
@@ -20,4 +20,17 @@ export function endSession() {
 /** A late refusal of an earlier token must not end the session that replaced it. */
 export function expireSession(token) {
   if (useSessionStore.getState().token === token) useSessionStore.setState({ ...SIGNED_OUT, expired: true });
+}
+
+/** What has been typed into each long form. It outlives a reload and an expired session, but not the tab. */
+export const useDraftStore = create(
+  persist(() => ({}), { name: "office-drafts", storage: createJSONStorage(() => sessionStorage) }),
+);
+
+export function changeDraft(key, change) {
+  useDraftStore.setState((drafts) => ({ [key]: change(drafts[key]) }));
+}
+
+export function discardAllDrafts() {
+  useDraftStore.setState({}, true);
 }

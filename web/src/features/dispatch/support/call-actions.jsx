@@ -4,12 +4,11 @@ import { supportCallChangeSchema } from "@recovery/common/schemas/support";
 import { TextField } from "@/components/ui/field";
 import { Pill } from "@/components/ui/pill";
 
-import { ActionButton } from "../components/action-button";
-import { DialogButton } from "../components/dialog-button";
-import { FormDialog } from "../forms/form-dialog";
+import { ActionButton, DialogButton } from "../components/buttons";
+import { FormDialog } from "../forms/dialogs";
 import { changeCall } from "../queries/support";
 import { useSessionStore } from "../state/session-store";
-import { useWaitingCalls } from "./use-waiting-calls";
+import { useWaitingCalls } from "./waiting-calls";
 
 const callBackClosingSchema = supportCallChangeSchema.extend({
   note: paragraph(500, "Say what was agreed, for the next shift."),

@@ -4,14 +4,12 @@ import { Drawer, DrawerSection } from "@/components/ui/drawer";
 import { Fact, FactList } from "@/components/ui/fact-list";
 import { NumberPlate } from "@/components/ui/number-plate";
 
-import { DrawerLink } from "../components/drawer-link";
-import { Loaded } from "../components/loaded";
-import { PhoneLink } from "../components/phone-link";
+import { DrawerLink, PhoneLink } from "../components/links";
+import { QueryResult } from "../components/query-result";
 import { ClockTime } from "../components/times";
 import { supportCallQuery } from "../queries/support";
 import { CallActions } from "./call-actions";
-import { AccountWarning, CallJob, CallMap, CallPosition } from "./call-facts";
-import { CALL_KIND_LABELS, CallStatus } from "./call-status";
+import { AccountWarning, CALL_KIND_LABELS, CallJob, CallMap, CallPosition, CallStatus } from "./call-facts";
 
 export function CallDrawer({ id, onClose }) {
   const query = useQuery(supportCallQuery(id));
@@ -22,7 +20,7 @@ export function CallDrawer({ id, onClose }) {
       badges={call && <CallStatus call={call} />}
       onClose={onClose}
     >
-      <Loaded query={query}>{() => <CallDetails call={call} />}</Loaded>
+      <QueryResult query={query}>{() => <CallDetails call={call} />}</QueryResult>
     </Drawer>
   );
 }

@@ -6,9 +6,17 @@ import { pickupOf } from "@recovery/common/rules/job-steps";
 import { JobMap } from "@/components/map/job-map";
 import { Pill } from "@/components/ui/pill";
 
-import { describePoint } from "../components/describe-point";
-import { DrawerLink } from "../components/drawer-link";
-import { pickupMarker } from "../jobs/job-markers";
+import { DrawerLink } from "../components/links";
+import { describePoint, pickupMarker } from "../jobs/job-places";
+
+export const CALL_KIND_LABELS = { call: "Call", callback: "Call back" };
+
+const STATUSES = { open: ["warning", "Open"], claimed: ["info", "Claimed"], closed: ["neutral", "Closed"] };
+
+export function CallStatus({ call }) {
+  const [tone, label] = STATUSES[call.status];
+  return <Pill tone={tone}>{label}</Pill>;
+}
 
 export function AccountWarning({ operator: { status } }) {
   return (

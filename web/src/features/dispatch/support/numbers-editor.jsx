@@ -6,11 +6,10 @@ import { Plus } from "lucide-react";
 import { Button } from "@/components/ui/button";
 import { FieldGrid, FieldNote } from "@/components/ui/field";
 
-import { FormRefusal } from "../forms/form-refusal";
-import { PhoneField } from "../forms/phone-field";
-import { useForm } from "../hooks/use-form";
+import { flashToast } from "../components/toast";
+import { FormRefusal, PhoneField } from "../forms/fields";
+import { useForm } from "../forms/use-desk-form";
 import { saveSupportNumbers } from "../queries/support";
-import { flashToast } from "../state/toast-store";
 import { RotaRow } from "./rota-row";
 import { RotaWeek } from "./rota-week";
 import "./numbers-editor.css";

@@ -4,7 +4,7 @@ import { ArrowUp, Trash2 } from "lucide-react";
 import { Button } from "@/components/ui/button";
 import { ChoiceField, TextField } from "@/components/ui/field";
 
-import { PhoneField } from "../forms/phone-field";
+import { PhoneField } from "../forms/fields";
 
 const DAYS = WEEKDAY_NAMES.map((label, index) => ({ value: index + 1, label }));
 

@@ -4,17 +4,14 @@ import { Headset } from "lucide-react";
 import { NothingHere } from "@/components/ui/nothing-here";
 import { TwoLines } from "@/components/ui/table";
 
-import { DrawerLink } from "../components/drawer-link";
-import { FilterChoice } from "../components/filter-choice";
-import { Loaded } from "../components/loaded";
+import { FilterChoice, useUrlFilter } from "../components/filters";
+import { DrawerLink, PhoneLink } from "../components/links";
 import { PagedTable } from "../components/paged-table";
-import { PhoneLink } from "../components/phone-link";
+import { QueryResult } from "../components/query-result";
 import { ClockTime } from "../components/times";
-import { useUrlFilter } from "../hooks/use-url-filter";
 import { Screen } from "../layout/screen";
 import { supportCallsQuery, supportNumbersQuery } from "../queries/support";
-import { CallJob } from "./call-facts";
-import { CALL_KIND_LABELS, CallStatus } from "./call-status";
+import { CALL_KIND_LABELS, CallJob, CallStatus } from "./call-facts";
 import { NumbersEditor } from "./numbers-editor";
 
 const FILTERS = { "": "All", unclosed: "Not closed", closed: "Closed" };
@@ -49,7 +46,7 @@ export function SupportScreen() {
 
   return (
     <Screen title="Support" lead="The number that operators' phones dial, at every hour of the week.">
-      <Loaded query={numbers}>{(saved) => <NumbersEditor saved={saved} />}</Loaded>
+      <QueryResult query={numbers}>{(saved) => <NumbersEditor saved={saved} />}</QueryResult>
       <div className="filters">
         <h2>Calls and call backs</h2>
         <FilterChoice labels={FILTERS} value={status} onChange={setStatus} />

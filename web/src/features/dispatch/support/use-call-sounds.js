@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
 
-import { isRinging } from "./call-states";
 import { allowSound, chime, ring, useRingerStore } from "./ringer";
+import { isRinging } from "./waiting-calls";
 
 const RING_EVERY_MILLIS = 3000;
 

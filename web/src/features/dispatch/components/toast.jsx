@@ -1,9 +1,24 @@
 import { X } from "lucide-react";
+import { create } from "zustand";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 
-import { dismissToast, useToastStore } from "../state/toast-store";
+const SHOWN_FOR_MILLIS = { good: 4000, danger: 12000 };
+
+export const useToastStore = create(() => ({ toast: null }));
+
+let timer;
+
+export function dismissToast() {
+  useToastStore.setState({ toast: null });
+}
+
+export function flashToast(message, tone = "good") {
+  useToastStore.setState({ toast: { message, tone } });
+  clearTimeout(timer);
+  timer = setTimeout(dismissToast, SHOWN_FOR_MILLIS[tone]);
+}
 
 export function Toaster() {
   const toast = useToastStore((state) => state.toast);

@@ -4,10 +4,10 @@ import { ScrollText } from "lucide-react";
 import { NothingHere } from "@/components/ui/nothing-here";
 import { TwoLines } from "@/components/ui/table";
 
-import { DrawerLink } from "../components/drawer-link";
+import { DrawerLink } from "../components/links";
 import { PagedTable } from "../components/paged-table";
 import { Screen } from "../layout/screen";
-import { staffActionsQuery } from "../queries/staff";
+import { auditLogQuery } from "../queries/staff";
 import { describeAction } from "./describe-action";
 
 const COLUMNS = [
@@ -23,12 +23,12 @@ const COLUMNS = [
   { heading: "When", cell: ({ at }) => <span className="soft">{formatUkDateTime(at)}</span> },
 ];
 
-export function StaffActionsScreen() {
+export function AuditLogScreen() {
   return (
     <Screen title="Staff actions" lead="Every change made from the back office, newest first.">
       <PagedTable
         label="Staff actions"
-        queryFor={staffActionsQuery}
+        queryFor={auditLogQuery}
         rowsKey="actions"
         columns={COLUMNS}
         empty={

@@ -12,6 +12,10 @@ import {
   UserRoundPen,
 } from "lucide-react";
 
+import { readDesk } from "../queries/desk-api";
+
+export const attentionQuery = { queryKey: ["attention"], queryFn: () => readDesk("/attention") };
+
 /** Most urgent first: a customer at the roadside comes before paperwork. `section` is where it is counted. */
 export const ATTENTION_KINDS = {
   handedBack: { title: "Handed back loaded", icon: Undo2, tone: "danger", section: "/jobs" },

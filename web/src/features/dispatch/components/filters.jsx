@@ -1,5 +1,8 @@
 import { Search } from "lucide-react";
 import { useEffect, useEffectEvent, useState } from "react";
+import { useSearchParams } from "wouter";
+
+import { ChoiceField } from "@/components/ui/field";
 
 const PAUSE_MILLIS = 250;
 
@@ -35,4 +38,24 @@ export function SearchBox({ label, placeholder, value, onSearch }) {
       />
     </div>
   );
+}
+
+/** `labels` maps each value of a filter to its name. */
+export function FilterChoice({ labels, value, onChange }) {
+  const options = Object.entries(labels).map(([option, label]) => ({ value: option, label }));
+  return <ChoiceField label="Show" hideLabel options={options} value={value} onChange={onChange} />;
+}
+
+/** A filter that lives in the address, so that a reload or a shared link shows the same list. */
+export function useUrlFilter(name, fallback = "") {
+  const [params, setParams] = useSearchParams();
+
+  function setValue(value) {
+    const next = new URLSearchParams(window.location.search);
+    if (value === fallback) next.delete(name);
+    else next.set(name, value);
+    setParams(next, { replace: true });
+  }
+
+  return [params.get(name) ?? fallback, setValue];
 }

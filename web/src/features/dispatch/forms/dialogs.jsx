@@ -1,9 +1,9 @@
 import { Button } from "@/components/ui/button";
 import { Modal } from "@/components/ui/modal";
 
-import { useForm } from "../hooks/use-form";
-import { flashToast } from "../state/toast-store";
-import { FormRefusal } from "./form-refusal";
+import { flashToast } from "../components/toast";
+import { FormRefusal } from "./fields";
+import { useForm } from "./use-desk-form";
 
 /** A short form in a dialog. `children(form)` draws its fields, and `done` is said once it has been sent. */
 export function FormDialog({
@@ -38,6 +38,28 @@ export function FormDialog({
           </Button>
         </div>
       </form>
+    </Modal>
+  );
+}
+
+/** Asks before something that can't be undone. */
+export function ConfirmDialog({ title, confirmLabel, onConfirm, onClose, children }) {
+  function confirm() {
+    onClose();
+    onConfirm();
+  }
+
+  return (
+    <Modal title={title} onClose={onClose}>
+      <div className="stack">
+        <p className="soft">{children}</p>
+        <div className="cluster" data-align="end">
+          <Button onClick={onClose}>Go back</Button>
+          <Button variant="danger" onClick={confirm}>
+            {confirmLabel}
+          </Button>
+        </div>
+      </div>
     </Modal>
   );
 }

@@ -1,10 +1,10 @@
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 
-import "./loaded.css";
+import "./query-result.css";
 
 /** Draws `children(data)` once a query has data. What was last read stays up, marked, when a refresh fails. */
-export function Loaded({ query: { data, error, refetch }, children }) {
+export function QueryResult({ query: { data, error, refetch }, children }) {
   const retry = <Button onClick={() => refetch()}>Try again</Button>;
   if (data === undefined) {
     if (!error) return <div className="loading-block" role="status" aria-label="Loading" />;

@@ -1,4 +1,10 @@
+import { POLL_MILLIS } from "@recovery/common/rules/live-events";
 import { MINUTE, SECOND, toMillis } from "@recovery/common/rules/time-spans";
+import { useQuery } from "@tanstack/react-query";
+
+import { useNow } from "@/hooks/use-now";
+
+import { unclosedCallsQuery } from "../queries/support";
 
 const RINGS_FOR_MILLIS = 30 * SECOND;
 const CALLING_FOR_MILLIS = 2 * MINUTE;
@@ -41,4 +47,15 @@ export function byUrgency(now) {
 export function callHeading(call, now) {
   if (call.kind === "callback") return "Call back";
   return isCallingNow(call, now) ? "Calling now" : "Earlier call";
+}
+
+/** The calls and call-back requests that stand at the top of every section. */
+export function useWaitingCalls() {
+  const { data: calls = [] } = useQuery(unclosedCallsQuery);
+  const now = useNow(POLL_MILLIS);
+  const waiting = calls.filter((call) => isWaiting(call, now));
+  return waiting
+    .filter((call) => !waiting.some((later) => isRepeatedBy(call, later)))
+    .map((call) => ({ ...call, earlierTries: waiting.filter((earlier) => isRepeatedBy(earlier, call)) }))
+    .sort(byUrgency(now));
 }

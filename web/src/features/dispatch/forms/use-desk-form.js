@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { flushSync } from "react-dom";
 
-import { changeDraft, useDraftStore } from "../state/draft-store";
+import { changeDraft, useDraftStore } from "../state/session-store";
 
 const UNTRIED = { tried: false, visited: [], refusal: null };
 

@@ -1,0 +1,62 @@
+import { useMutation } from "@tanstack/react-query";
+import { Copy } from "lucide-react";
+import { useState } from "react";
+import { Link } from "wouter";
+
+import { Button } from "@/components/ui/button";
+
+import { flashToast } from "./toast";
+
+/** A one-press change. It is busy while `action` runs, then says `done`, or why it was refused. */
+export function ActionButton({ action, done, ...buttonProps }) {
+  const { mutate, isPending } = useMutation({
+    mutationFn: action,
+    onSuccess: () => done && flashToast(done),
+    onError: (error) => flashToast(error.message, "danger"),
+  });
+  return <Button busy={isPending} onClick={() => mutate()} {...buttonProps} />;
+}
+
+/** A button that opens `dialog(close)`. */
+export function DialogButton({ dialog, ...buttonProps }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button aria-haspopup="dialog" onClick={() => setIsOpen(true)} {...buttonProps} />
+      {isOpen && dialog(() => setIsOpen(false))}
+    </>
+  );
+}
+
+export function LinkButton({ href, ...buttonProps }) {
+  return (
+    <Link href={href} asChild>
+      <Button {...buttonProps} />
+    </Link>
+  );
+}
+
+/** The older way, which is all that a page served over plain HTTP has. */
+function copyByCommand(text) {
+  const fill = (event) => {
+    event.preventDefault();
+    event.clipboardData.setData("text/plain", text);
+  };
+  document.addEventListener("copy", fill);
+  const isCopied = document.execCommand("copy");
+  document.removeEventListener("copy", fill);
+  return isCopied;
+}
+
+async function copy(text) {
+  try {
+    await navigator.clipboard.writeText(text);
+  } catch {
+    if (!copyByCommand(text))
+      throw new Error(`This browser won't copy for us. Select and copy this: ${text}`);
+  }
+}
+
+export function CopyButton({ text, ...buttonProps }) {
+  return <ActionButton icon={Copy} action={() => copy(text)} done="Copied" {...buttonProps} />;
+}

@@ -1,3 +1,0 @@
-import { readDesk } from "./desk-api";
-
-export const attentionQuery = { queryKey: ["attention"], queryFn: () => readDesk("/attention") };
