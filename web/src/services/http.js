@@ -1,6 +1,6 @@
+import { nextClockOffset } from "@recovery/common/rules/server-clock";
+
 const TIMEOUT_MILLIS = 15_000;
-// The Date header is in whole seconds, so a smaller difference says nothing about this clock.
-const CLOCK_TOLERANCE_MILLIS = 2000;
 
 let clockOffset = 0;
 
@@ -16,17 +16,13 @@ export function serverNow() {
   return Date.now() + clockOffset;
 }
 
-function noteServerClock(reply) {
-  const offset = Date.parse(reply.headers.get("Date")) + 500 - Date.now();
-  clockOffset = Math.abs(offset) > CLOCK_TOLERANCE_MILLIS ? offset : 0;
-}
-
 function refuseAsUnreachable() {
   throw new RequestError(0, { message: "No connection to the service. Check your signal and try again." });
 }
 
 /** Resolves to the reply's JSON, or to its bytes with `as: "blob"`. */
 export async function request(path, { method = "GET", body, token, headers, as = "json" } = {}) {
+  const sentAt = Date.now();
   const reply = await fetch(path, {
     method,
     headers: {
@@ -38,7 +34,10 @@ export async function request(path, { method = "GET", body, token, headers, as =
     signal: AbortSignal.timeout(TIMEOUT_MILLIS),
   }).catch(refuseAsUnreachable);
   // A photo may come from the browser's cache, with the date that it was first fetched.
-  if (as === "json") noteServerClock(reply);
+  if (as === "json") {
+    const dateHeader = reply.headers.get("Date");
+    clockOffset = nextClockOffset(clockOffset, { dateHeader, sentAt, receivedAt: Date.now() });
+  }
   if (!reply.ok) throw new RequestError(reply.status, (await reply.json().catch(() => ({}))).error);
   return reply.status === 204 ? null : reply[as]().catch(refuseAsUnreachable);
 }

@@ -1,6 +1,7 @@
 import "./front-page.css";
 
 import { OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
+import { labelOf } from "@recovery/common/rules/typed-text";
 import { Headset, MapPinned, Truck } from "lucide-react";
 
 import { Button } from "@/components/ui/button";
@@ -60,7 +61,10 @@ function View({ icon: Icon, title, href, action, isMain, children }) {
 
 function SampleSignIns({ demo }) {
   const rows = [
-    ...demo.operators.map(({ email, status }) => [`${OPERATOR_STATUS_LABELS[status]} operator`, email]),
+    ...demo.operators.map(({ email, status }) => [
+      `${labelOf(OPERATOR_STATUS_LABELS, status)} operator`,
+      email,
+    ]),
     ["Dispatch", demo.staffEmail],
     ["Password for all", demo.password],
   ];

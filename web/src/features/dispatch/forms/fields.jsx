@@ -27,7 +27,7 @@ export function ExpiryField({ form, type }) {
     <TextField
       label="Expires in (minutes)"
       inputMode="numeric"
-      hint={`Leave empty for the usual ${OFFER_LIFETIMES[type] / MINUTE}.`}
+      hint={OFFER_LIFETIMES[type] && `Leave empty for the usual ${OFFER_LIFETIMES[type] / MINUTE}.`}
       {...form.field("offerExpiresAt")}
     />
   );

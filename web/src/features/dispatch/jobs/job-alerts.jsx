@@ -24,7 +24,7 @@ export function JobAlerts({ job }) {
       {job.pendingPickup && <PinMove job={job} />}
       {job.stalled && (
         <Notice tone="danger" title="This job has stalled">
-          {STALLS[job.stalled]}
+          {STALLS[job.stalled] ?? "Ring the operator."}
         </Notice>
       )}
       {job.status === "expired" && (

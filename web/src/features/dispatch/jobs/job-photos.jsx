@@ -1,4 +1,5 @@
 import { formatCoordinates } from "@recovery/common/rules/distance";
+import { labelOf } from "@recovery/common/rules/typed-text";
 import { formatUkDateTime } from "@recovery/common/rules/uk-time";
 
 import { PhotoGrid, PrivatePhoto } from "../components/private-photo";
@@ -16,7 +17,7 @@ export function JobPhotos({ photos, asEvidence = false }) {
         <PrivatePhoto
           key={photo.id}
           mediaUrl={photo.mediaUrl}
-          label={`${STAGE_LABELS[photo.stage]} photo ${numberOf(photo)}`}
+          label={`${labelOf(STAGE_LABELS, photo.stage)} photo ${numberOf(photo)}`}
           caption={asEvidence ? <Evidence photo={photo} /> : <ClockTime at={photo.takenAt} />}
         />
       ))}

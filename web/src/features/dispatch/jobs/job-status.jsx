@@ -1,4 +1,4 @@
-import { statusLabel } from "@recovery/common/rules/job-statuses";
+import { statusLabel, statusTone } from "@recovery/common/rules/job-statuses";
 import { isActiveStatus, isFinished } from "@recovery/common/rules/job-steps";
 import { formatPounds } from "@recovery/common/rules/money";
 import { TriangleAlert } from "lucide-react";
@@ -8,7 +8,7 @@ import { Pill } from "@/components/ui/pill";
 export function JobStatus({ job }) {
   return (
     <span className="cluster">
-      <Pill tone={STATUS_TONES[job.status]}>{statusLabel(job.status)}</Pill>
+      <Pill tone={statusTone(job.status)}>{statusLabel(job.status)}</Pill>
       {job.stalled && (
         <Pill tone="danger" icon={TriangleAlert}>
           Stalled
@@ -17,18 +17,6 @@ export function JobStatus({ job }) {
     </span>
   );
 }
-
-export const STATUS_TONES = {
-  open: "neutral",
-  accepted: "info",
-  enRoute: "info",
-  arrived: "info",
-  loaded: "info",
-  delivered: "good",
-  handedBack: "danger",
-  cancelled: "neutral",
-  expired: "warning",
-};
 
 /** Nobody has it, and nobody is being offered it. */
 export function isStranded({ status }) {
@@ -42,7 +30,7 @@ export function canChangePay(job) {
 /** The tone of a job that won't move unless dispatch acts. */
 export function alarmToneOf(job) {
   if (job.stalled) return "danger";
-  return isStranded(job) ? STATUS_TONES[job.status] : undefined;
+  return isStranded(job) ? statusTone(job.status) : undefined;
 }
 
 export function describePay({ earningsPence }) {

@@ -7,7 +7,7 @@ import { ClockTime } from "../components/times";
 import { resendText } from "../queries/jobs";
 import "./job-timeline.css";
 
-const TEXT_TONES = { sent: "good", waiting: "warning", failed: "danger", notSent: "neutral" };
+const TEXT_TONES = { sent: "good", waiting: "warning", failed: "danger" };
 const ALARMING_EVENTS = [
   "problem",
   "handedBack",
@@ -19,7 +19,7 @@ const ALARMING_EVENTS = [
 ];
 
 function toneOf({ event, message }) {
-  if (message) return TEXT_TONES[message.status];
+  if (message) return TEXT_TONES[message.status] ?? "neutral";
   return ALARMING_EVENTS.includes(event.kind) ? "warning" : "info";
 }
 

@@ -10,9 +10,6 @@ import { Age, Countdown } from "../components/times";
 import { jobsQuery } from "../queries/jobs";
 import { alarmToneOf, describePay, JobStatus } from "./job-status";
 
-// Laying out rows is most of the time that a section takes to open, and these fill a tall window.
-const ROWS_IN_SIGHT = 16;
-
 export const JOB_COLUMNS = [
   {
     heading: "Job",
@@ -66,7 +63,6 @@ export function JobsTable({ label, filters, empty }) {
       filters={filters}
       rowsKey="jobs"
       columns={JOB_COLUMNS}
-      firstRows={ROWS_IN_SIGHT}
       toneOf={alarmToneOf}
       empty={empty}
     />

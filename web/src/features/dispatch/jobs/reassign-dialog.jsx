@@ -1,6 +1,7 @@
 import { TRUCK_TYPE_LABELS } from "@recovery/common/rules/accounts";
 import { formatMiles } from "@recovery/common/rules/distance";
 import { readPounds } from "@recovery/common/rules/money";
+import { labelOf } from "@recovery/common/rules/typed-text";
 import { reassignmentSchema } from "@recovery/common/schemas/dispatch-jobs";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
@@ -78,7 +79,7 @@ function OperatorPicker({ job, name, value, error, onChange }) {
                   onChange={() => onChange(operator.id)}
                 />
                 <TwoLines
-                  detail={`${TRUCK_TYPE_LABELS[operator.truckType]} · home ${formatMiles(operator.homeMiles)} away`}
+                  detail={`${labelOf(TRUCK_TYPE_LABELS, operator.truckType)} · home ${formatMiles(operator.homeMiles)} away`}
                 >
                   <span className="cluster" data-align="apart">
                     <strong>{operator.name}</strong>

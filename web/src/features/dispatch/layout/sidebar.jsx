@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/button";
 import { Pill } from "@/components/ui/pill";
 
 import { useLiveUpdates } from "../hooks/use-live-updates";
-import { ATTENTION_KINDS, attentionQuery } from "../overview/attention";
+import { attentionQuery, countBySection } from "../overview/attention";
 import { signOut } from "../queries/staff";
 import { useSessionStore } from "../state/session-store";
 import { useRingerStore } from "../support/ringer";
@@ -53,15 +53,6 @@ export function Sidebar() {
       </div>
     </header>
   );
-}
-
-function countBySection(countsByKind = {}) {
-  const counts = { "/": 0 };
-  for (const [kind, { section }] of Object.entries(ATTENTION_KINDS)) {
-    counts[section] = (counts[section] ?? 0) + (countsByKind[kind] ?? 0);
-    counts["/"] += countsByKind[kind] ?? 0;
-  }
-  return counts;
 }
 
 function Connection({ isReachable }) {

@@ -1,4 +1,5 @@
 import { DOCUMENT_LABELS, TRUCK_TYPE_LABELS } from "@recovery/common/rules/accounts";
+import { labelOf } from "@recovery/common/rules/typed-text";
 import { formatUkDate } from "@recovery/common/rules/uk-time";
 import { useQuery } from "@tanstack/react-query";
 
@@ -45,7 +46,7 @@ function OperatorDetails({ operator }) {
       )}
       <FactList>
         <Fact label="Mobile">{operator.mobile && <PhoneLink number={operator.mobile} />}</Fact>
-        <Fact label={TRUCK_TYPE_LABELS[operator.truckType]}>
+        <Fact label={labelOf(TRUCK_TYPE_LABELS, operator.truckType)}>
           <NumberPlate>{operator.truckPlate}</NumberPlate>
         </Fact>
         <Fact label="Home">{[operator.homeTown, operator.homePostcode].filter(Boolean).join(", ")}</Fact>
@@ -88,7 +89,7 @@ function ProfileChanges({ operator }) {
     >
       {operator.profileChanges.map(({ field, from, to, at }) => (
         <p key={`${field}-${at}`}>
-          {CHANGED_FIELD_LABELS[field]} from {from} to <b>{to}</b>, <Age of={at} />
+          {labelOf(CHANGED_FIELD_LABELS, field)} from {from} to <b>{to}</b>, <Age of={at} />
         </p>
       ))}
     </Notice>
@@ -106,7 +107,7 @@ function Documents({ documents }) {
         <PrivatePhoto
           key={mediaUrl + kind}
           mediaUrl={mediaUrl}
-          label={DOCUMENT_LABELS[kind]}
+          label={labelOf(DOCUMENT_LABELS, kind)}
           caption={<ClockTime at={uploadedAt} />}
         />
       ))}

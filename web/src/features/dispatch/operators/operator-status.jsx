@@ -1,4 +1,5 @@
 import { OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
+import { labelOf } from "@recovery/common/rules/typed-text";
 import { operatorStatusSchema } from "@recovery/common/schemas/accounts";
 import { checkForm } from "@recovery/common/schemas/fields";
 
@@ -12,7 +13,7 @@ import { setOperatorStatus } from "../queries/operators";
 const TONES = { pending: "warning", approved: "good", rejected: "danger", suspended: "danger" };
 
 export function OperatorStatus({ operator: { status } }) {
-  return <Pill tone={TONES[status]}>{OPERATOR_STATUS_LABELS[status]}</Pill>;
+  return <Pill tone={TONES[status]}>{labelOf(OPERATOR_STATUS_LABELS, status)}</Pill>;
 }
 
 export function Presence({ operator: { activeJobId, online, quiet } }) {

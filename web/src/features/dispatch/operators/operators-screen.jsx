@@ -1,5 +1,6 @@
 import { OPERATOR_STATUS_LABELS, TRUCK_TYPE_LABELS } from "@recovery/common/rules/accounts";
 import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
+import { labelOf } from "@recovery/common/rules/typed-text";
 import { Users } from "lucide-react";
 
 import { NothingHere } from "@/components/ui/nothing-here";
@@ -44,7 +45,7 @@ const COLUMNS = [
     heading: "Truck",
     cell: (operator) => (
       <TwoLines detail={<NumberPlate>{operator.truckPlate}</NumberPlate>}>
-        {TRUCK_TYPE_LABELS[operator.truckType]}
+        {labelOf(TRUCK_TYPE_LABELS, operator.truckType)}
       </TwoLines>
     ),
   },

@@ -7,7 +7,7 @@ import { TwoLines } from "@/components/ui/table";
 import { DrawerLink } from "../components/links";
 import { QueryResult } from "../components/query-result";
 import { Elapsed } from "../components/times";
-import { ATTENTION_KINDS, attentionQuery } from "./attention";
+import { attentionQuery, describeAttention, sortByUrgency } from "./attention";
 
 export function AttentionPanel() {
   const query = useQuery(attentionQuery);
@@ -27,13 +27,10 @@ function AttentionList({ items, counts }) {
       </NothingHere>
     );
   }
-  const byUrgency = Object.keys(ATTENTION_KINDS).flatMap((kind) =>
-    items.filter((item) => item.kind === kind),
-  );
   const unlisted = Object.values(counts).reduce((sum, count) => sum + count, 0) - items.length;
   return (
     <ul className="attention bare-list">
-      {byUrgency.map((item) => (
+      {sortByUrgency(items).map((item) => (
         <AttentionItem key={`${item.kind}-${item.id}`} item={item} />
       ))}
       {unlisted > 0 && <li className="muted">{unlisted} more will show as these are cleared.</li>}
@@ -42,7 +39,7 @@ function AttentionList({ items, counts }) {
 }
 
 function AttentionItem({ item: { kind, label, since, jobId, operatorId } }) {
-  const { title, icon: Icon, tone } = ATTENTION_KINDS[kind];
+  const { title, icon: Icon, tone } = describeAttention(kind);
   return (
     <li data-tone={tone}>
       <DrawerLink kind={jobId ? "job" : "operator"} id={jobId ?? operatorId}>

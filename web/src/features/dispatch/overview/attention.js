@@ -1,5 +1,7 @@
+import { labelOf } from "@recovery/common/rules/typed-text";
 import {
   BadgePoundSterling,
+  CircleAlert,
   CircleX,
   Flag,
   History,
@@ -17,7 +19,7 @@ import { readDesk } from "../queries/desk-api";
 export const attentionQuery = { queryKey: ["attention"], queryFn: () => readDesk("/attention") };
 
 /** Most urgent first: a customer at the roadside comes before paperwork. `section` is where it is counted. */
-export const ATTENTION_KINDS = {
+const ATTENTION_KINDS = {
   handedBack: { title: "Handed back loaded", icon: Undo2, tone: "danger", section: "/jobs" },
   stalled: { title: "Stalled job", icon: Hourglass, tone: "danger", section: "/jobs" },
   pinMove: { title: "Far pin move", icon: MapPin, tone: "danger", section: "/jobs" },
@@ -30,3 +32,24 @@ export const ATTENTION_KINDS = {
   pendingOperator: { title: "Operator to check", icon: UserRoundCheck, tone: "info", section: "/operators" },
   profileChange: { title: "Changed name or plate", icon: UserRoundPen, tone: "info", section: "/operators" },
 };
+
+/** A tab stays open through an upgrade of the service, so it may meet a kind that is not listed. */
+export function describeAttention(kind) {
+  return ATTENTION_KINDS[kind] ?? { title: labelOf({}, kind), icon: CircleAlert, tone: "warning" };
+}
+
+/** A kind that is not listed comes first, since it may be urgent. */
+export function sortByUrgency(items) {
+  const kinds = Object.keys(ATTENTION_KINDS);
+  return items.toSorted((a, b) => kinds.indexOf(a.kind) - kinds.indexOf(b.kind));
+}
+
+export function countBySection(countsByKind = {}) {
+  const counts = { "/": 0 };
+  for (const [kind, count] of Object.entries(countsByKind)) {
+    const { section } = describeAttention(kind);
+    if (section) counts[section] = (counts[section] ?? 0) + count;
+    counts["/"] += count;
+  }
+  return counts;
+}

@@ -2,6 +2,7 @@ import { TRUCK_TYPE_LABELS } from "@recovery/common/rules/accounts";
 import { formatPounds } from "@recovery/common/rules/money";
 import { QUOTE_STATUS_LABELS } from "@recovery/common/rules/quotes";
 import { formatSpan, MINUTE } from "@recovery/common/rules/time-spans";
+import { labelOf } from "@recovery/common/rules/typed-text";
 
 import { Pill } from "@/components/ui/pill";
 import { TwoLines } from "@/components/ui/table";
@@ -27,7 +28,7 @@ export function JobQuotes({ quotes }) {
 
 export function QuoteOperator({ quote: { operatorId, operator } }) {
   return (
-    <TwoLines detail={`${TRUCK_TYPE_LABELS[operator.truckType]} · ${operator.truckPlate}`}>
+    <TwoLines detail={`${labelOf(TRUCK_TYPE_LABELS, operator.truckType)} · ${operator.truckPlate}`}>
       <DrawerLink kind="operator" id={operatorId}>
         {operator.name}
       </DrawerLink>
@@ -46,7 +47,9 @@ export function QuoteTerms({ quote }) {
 /** Accept and Decline while the quote is pending, and its outcome afterwards. */
 export function QuoteDecision({ quote: { id, status, operator, job, pricePence } }) {
   if (status !== "pending") {
-    return <Pill tone={status === "accepted" ? "good" : "neutral"}>{QUOTE_STATUS_LABELS[status]}</Pill>;
+    return (
+      <Pill tone={status === "accepted" ? "good" : "neutral"}>{labelOf(QUOTE_STATUS_LABELS, status)}</Pill>
+    );
   }
   const subject = `${operator.name}'s quote of ${formatPounds(pricePence)}`;
   return (

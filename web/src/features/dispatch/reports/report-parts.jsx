@@ -1,4 +1,5 @@
 import { PROBLEM_LABELS } from "@recovery/common/rules/job-steps";
+import { labelOf } from "@recovery/common/rules/typed-text";
 import { resolutionSchema } from "@recovery/common/schemas/dispatch-jobs";
 import { checkForm } from "@recovery/common/schemas/fields";
 
@@ -41,7 +42,7 @@ export function ReportProblem({ report }) {
   return (
     <div className="two-lines">
       <div className="cluster">
-        <strong>{PROBLEM_LABELS[report.category]}</strong>
+        <strong>{labelOf(PROBLEM_LABELS, report.category)}</strong>
         {report.handBack && <Pill tone="warning">Handed back</Pill>}
         {report.photoId && <Pill>With a photo</Pill>}
       </div>

@@ -1,3 +1,4 @@
+import { labelOf } from "@recovery/common/rules/typed-text";
 import { useQuery } from "@tanstack/react-query";
 
 import { Drawer, DrawerSection } from "@/components/ui/drawer";
@@ -16,7 +17,7 @@ export function CallDrawer({ id, onClose }) {
   const call = query.data;
   return (
     <Drawer
-      title={call ? `${CALL_KIND_LABELS[call.kind]}: ${call.operator.name}` : "Call"}
+      title={call ? `${labelOf(CALL_KIND_LABELS, call.kind)}: ${call.operator.name}` : "Call"}
       badges={call && <CallStatus call={call} />}
       onClose={onClose}
     >

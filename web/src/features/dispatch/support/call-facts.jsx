@@ -2,6 +2,7 @@ import { OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
 import { describeOffset } from "@recovery/common/rules/distance";
 import { statusLabel } from "@recovery/common/rules/job-statuses";
 import { pickupOf } from "@recovery/common/rules/job-steps";
+import { labelOf } from "@recovery/common/rules/typed-text";
 
 import { JobMap } from "@/components/map/job-map";
 import { Pill } from "@/components/ui/pill";
@@ -14,14 +15,14 @@ export const CALL_KIND_LABELS = { call: "Call", callback: "Call back" };
 const STATUSES = { open: ["warning", "Open"], claimed: ["info", "Claimed"], closed: ["neutral", "Closed"] };
 
 export function CallStatus({ call }) {
-  const [tone, label] = STATUSES[call.status];
+  const [tone, label] = STATUSES[call.status] ?? ["neutral", labelOf({}, call.status)];
   return <Pill tone={tone}>{label}</Pill>;
 }
 
 export function AccountWarning({ operator: { status } }) {
   return (
     status !== "approved" && (
-      <Pill tone="warning">Account {OPERATOR_STATUS_LABELS[status].toLowerCase()}</Pill>
+      <Pill tone="warning">Account {labelOf(OPERATOR_STATUS_LABELS, status).toLowerCase()}</Pill>
     )
   );
 }

@@ -1,3 +1,4 @@
+import { labelOf } from "@recovery/common/rules/typed-text";
 import { useQuery } from "@tanstack/react-query";
 import { Headset } from "lucide-react";
 
@@ -29,7 +30,9 @@ const COLUMNS = [
   },
   {
     heading: "Request",
-    cell: (call) => <TwoLines detail={<ClockTime at={call.at} />}>{CALL_KIND_LABELS[call.kind]}</TwoLines>,
+    cell: (call) => (
+      <TwoLines detail={<ClockTime at={call.at} />}>{labelOf(CALL_KIND_LABELS, call.kind)}</TwoLines>
+    ),
   },
   { heading: "Job", minor: true, cell: (call) => <CallJob call={call} /> },
   {
