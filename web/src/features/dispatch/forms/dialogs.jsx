@@ -3,7 +3,7 @@ import { Modal } from "@/components/ui/modal";
 
 import { flashToast } from "../components/toast";
 import { FormRefusal } from "./fields";
-import { useForm } from "./use-desk-form";
+import { useDeskForm } from "./use-desk-form";
 
 /** A short form in a dialog. `children(form)` draws its fields, and `done` is said once it has been sent. */
 export function FormDialog({
@@ -16,7 +16,7 @@ export function FormDialog({
   children,
   ...formProps
 }) {
-  const form = useForm({
+  const form = useDeskForm({
     ...formProps,
     onSubmit: async (data) => {
       await formProps.onSubmit(data);

@@ -1,76 +1,94 @@
-import { useState } from "react";
-import { flushSync } from "react-dom";
+import { toNestErrors } from "@hookform/resolvers";
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
+import { get, useForm, useWatch } from "react-hook-form";
 
-import { changeDraft, useDraftStore } from "../state/session-store";
+import { readDraft, saveDraft } from "../state/session-store";
 
-const UNTRIED = { tried: false, visited: [], refusal: null };
-
-function useChanges(draftKey) {
-  const stored = useDraftStore((drafts) => drafts[draftKey]);
-  const local = useState();
-  return draftKey ? [stored, (change) => changeDraft(draftKey, change)] : local;
+function resolverOf(check) {
+  return (values, context, options) => {
+    const { data = {}, fields = {} } = check(values);
+    const errors = Object.entries(fields).map(([name, message]) => [name, { type: "validate", message }]);
+    return { values: data, errors: toNestErrors(Object.fromEntries(errors), options) };
+  };
 }
 
 /**
- * `check(values)` answers `{ data }` or `{ fields }`, and `onSubmit(data, changedNames)` sends it. Values are
- * kept under the API's field names, so that the server's errors land beside the same fields as ours.
- * Only what was changed is held, over `initial`; with a `draftKey` that outlives the form.
+ * react-hook-form, with values under the API's field names, so that the server's errors land beside ours.
+ * - `initial` may change while the form is open, and a field follows it until it is changed here.
+ * - `check(values)` answers `{ data }` or `{ fields }`.
+ * - `onSubmit(data, changedData)` sends it. If it throws, the refusal is shown and what was typed stays.
+ * - `linked` lists groups of fields that count as changed together.
+ * - With a `draftKey`, the changes outlive the form.
  */
-export function useForm({ initial, check, onSubmit, draftKey }) {
-  const [changes, setChanges] = useChanges(draftKey);
-  const [{ tried, visited, refusal }, setProgress] = useState(UNTRIED);
-  const [busy, setBusy] = useState(false);
-  const values = { ...initial, ...changes };
-  const { data, fields } = check(values);
-  const update = (change) => setProgress((progress) => ({ ...progress, ...change }));
+export function useDeskForm({ initial, check, onSubmit, linked = [], draftKey }) {
+  const form = useForm({ defaultValues: initial, resolver: resolverOf(check) });
+  const values = useWatch({ control: form.control });
+  const { dirtyFields, errors, isSubmitting, submitCount, touchedFields } = form.formState;
+  const [refusal, setRefusal] = useState(null);
+  const element = useRef(null);
 
-  /** A value of `undefined` takes a change back, so that the field follows `initial` again. */
-  function set(changed) {
-    setChanges((earlier) => {
-      const held = Object.entries({ ...earlier, ...changed }).filter(([, value]) => value !== undefined);
-      return held.length > 0 ? Object.fromEntries(held) : undefined;
-    });
-    update({ refusal: null });
+  function pickChanged(fields) {
+    const groupOf = (name) => linked.find((group) => group.includes(name)) ?? [name];
+    const isDirty = (name) => form.getFieldState(name).isDirty;
+    return Object.fromEntries(Object.entries(fields).filter(([name]) => groupOf(name).some(isDirty)));
+  }
+
+  const followInitial = useEffectEvent(() => {
+    const changes = draftKey ? readDraft(draftKey) : pickChanged(form.getValues());
+    form.resetDefaultValues(initial);
+    form.setValues({ ...initial, ...changes }, { shouldDirty: true });
+  });
+  const initialKey = JSON.stringify(initial);
+  useLayoutEffect(() => followInitial(), [initialKey]);
+
+  /** A value of `undefined` takes a change back. */
+  function set(changes) {
+    for (const [name, value] of Object.entries(changes)) {
+      form.setValue(name, value === undefined ? initial[name] : value, { shouldDirty: true });
+    }
+    if (draftKey) saveDraft(draftKey, pickChanged(form.getValues()));
+    setRefusal(null);
+    form.trigger();
   }
 
   function reset() {
-    setChanges(() => undefined);
-    setProgress(UNTRIED);
+    if (draftKey) saveDraft(draftKey, undefined);
+    setRefusal(null);
+    form.reset();
   }
 
   function errorOf(name) {
-    return refusal?.fields?.[name] ?? (tried || visited.includes(name) ? fields?.[name] : undefined);
-  }
-
-  function setOne(name, value) {
-    set({ [name]: value === initial[name] ? undefined : value });
+    const { error, isTouched } = form.getFieldState(name, { errors, touchedFields });
+    return refusal?.fields?.[name] ?? (submitCount > 0 || isTouched ? error?.message : undefined);
   }
 
   /** Props for a control. Its error shows on leaving it, unless it was only tabbed through. */
-  function field(name, value = values[name], onChange = (changed) => setOne(name, changed)) {
-    const onBlur = () => value !== "" && update({ visited: [...visited, name] });
+  function field(name, value = get(values, name), onChange = (changed) => set({ [name]: changed })) {
+    function onBlur() {
+      if (value !== "")
+        form.setValue(name, form.getValues(name), { shouldTouch: true, shouldValidate: true });
+    }
     return { name, value, error: errorOf(name), onChange, onBlur };
   }
 
-  async function submit(event) {
-    event.preventDefault();
-    if (busy) return;
-    const form = event.currentTarget;
-    const showErrors = (change) => {
-      flushSync(() => update(change));
-      form.querySelector("[aria-invalid=true]")?.focus();
-    };
-    if (fields) return showErrors({ tried: true });
-    setBusy(true);
+  async function send(data) {
     try {
-      await onSubmit(data, Object.keys(changes ?? {}));
+      await onSubmit(data, pickChanged(data));
       reset();
     } catch (error) {
-      showErrors({ refusal: error });
-    } finally {
-      setBusy(false);
+      setRefusal(error);
     }
   }
 
-  return { values, data, isChanged: Boolean(changes), busy, refusal, set, reset, errorOf, field, submit };
+  function submit(event) {
+    event.preventDefault();
+    element.current = event.currentTarget;
+    if (!isSubmitting) form.handleSubmit(send)();
+  }
+
+  // In the page's order, and for the server's errors too, which the library's own focusing doesn't cover.
+  useEffect(() => element.current?.querySelector("[aria-invalid=true]")?.focus(), [submitCount]);
+
+  const isChanged = Object.keys(dirtyFields).length > 0;
+  return { values, isChanged, busy: isSubmitting, refusal, set, reset, errorOf, field, submit };
 }

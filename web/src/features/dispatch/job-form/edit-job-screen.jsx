@@ -9,11 +9,12 @@ import { Notice } from "@/components/ui/notice";
 
 import { QueryResult } from "../components/query-result";
 import { flashToast } from "../components/toast";
-import { useForm } from "../forms/use-desk-form";
+import { useDeskForm } from "../forms/use-desk-form";
 import { Screen } from "../layout/screen";
 import { changeJob, jobQuery } from "../queries/jobs";
 import { JobForm } from "./job-form";
 import { checkJobChange, valuesOfJob } from "./job-values";
+import { PIN_FIELDS } from "./use-place";
 
 export function EditJobScreen({ params: { id } }) {
   const query = useQuery(jobQuery(id));
@@ -32,14 +33,14 @@ function JobEditor({ job }) {
   const [, navigate] = useLocation();
   const backToJob = () => navigate(`/jobs?job=${job.id}`);
   const initial = valuesOfJob(job);
-  const form = useForm({
+  const form = useDeskForm({
     draftKey: `job-${job.id}`,
     initial,
     check: checkJobChange,
-    onSubmit: async (fields, changedNames) => {
+    linked: PIN_FIELDS,
+    onSubmit: async (fields, changes) => {
       // Sending only these keeps what the customer or a colleague has changed in the meantime.
-      const changes = Object.entries(fields).filter(([name]) => changedNames.includes(name));
-      if (changes.length > 0) await changeJob(job.id, Object.fromEntries(changes));
+      if (Object.keys(changes).length > 0) await changeJob(job.id, changes);
       flashToast(`Job ${job.reference} saved`);
       backToJob();
     },

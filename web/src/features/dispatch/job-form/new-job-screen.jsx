@@ -8,7 +8,7 @@ import { DialogButton } from "../components/buttons";
 import { flashToast } from "../components/toast";
 import { ConfirmDialog } from "../forms/dialogs";
 import { ExpiryField, PayField } from "../forms/fields";
-import { useForm } from "../forms/use-desk-form";
+import { useDeskForm } from "../forms/use-desk-form";
 import { Screen } from "../layout/screen";
 import { createJob } from "../queries/jobs";
 import { FormPart, JobForm } from "./job-form";
@@ -24,7 +24,7 @@ const randomKey = () => crypto.getRandomValues(new Uint32Array(4)).join("-");
 
 export function NewJobScreen() {
   const [, navigate] = useLocation();
-  const form = useForm({
+  const form = useDeskForm({
     draftKey: "new-job",
     initial: BLANK_JOB,
     check: (values) => checkNewJob(values, serverNow()),

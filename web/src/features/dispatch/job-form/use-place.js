@@ -25,6 +25,9 @@ const FIELDS = {
   destination: { lat: "destLat", lng: "destLng", source: "destSource" },
 };
 
+/** A pin changes as a whole, even when it moves due north. */
+export const PIN_FIELDS = Object.values(FIELDS).map(Object.values);
+
 /**
  * One of a job's two pins, set from its box or from the map. The pin always follows the box: text that
  * names no place takes the pin away, and an empty box gives back the pin that the job has now.

@@ -7,7 +7,7 @@ import { Notice } from "@/components/ui/notice";
 import { useClientConfig } from "@/hooks/use-client-config";
 
 import { FormRefusal } from "../forms/fields";
-import { useForm } from "../forms/use-desk-form";
+import { useDeskForm } from "../forms/use-desk-form";
 import { Brand } from "../layout/brand";
 import { signIn } from "../queries/staff";
 import { useSessionStore } from "../state/session-store";
@@ -16,7 +16,7 @@ import "./sign-in-screen.css";
 export function SignInScreen() {
   const expired = useSessionStore((session) => session.expired);
   const { demo } = useClientConfig();
-  const form = useForm({
+  const form = useDeskForm({
     initial: { email: "", password: "" },
     check: (values) => checkForm(signInSchema, values),
     onSubmit: signIn,

@@ -23,14 +23,18 @@ export function expireSession(token) {
 }
 
 /** What has been typed into each long form. It outlives a reload and an expired session, but not the tab. */
-export const useDraftStore = create(
+const draftStore = create(
   persist(() => ({}), { name: "office-drafts", storage: createJSONStorage(() => sessionStorage) }),
 );
 
-export function changeDraft(key, change) {
-  useDraftStore.setState((drafts) => ({ [key]: change(drafts[key]) }));
+export function readDraft(key) {
+  return draftStore.getState()[key];
+}
+
+export function saveDraft(key, changes) {
+  draftStore.setState({ [key]: changes });
 }
 
 export function discardAllDrafts() {
-  useDraftStore.setState({}, true);
+  draftStore.setState({}, true);
 }

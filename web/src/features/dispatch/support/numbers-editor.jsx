@@ -8,13 +8,15 @@ import { FieldGrid, FieldNote } from "@/components/ui/field";
 
 import { flashToast } from "../components/toast";
 import { FormRefusal, PhoneField } from "../forms/fields";
-import { useForm } from "../forms/use-desk-form";
+import { useDeskForm } from "../forms/use-desk-form";
 import { saveSupportNumbers } from "../queries/support";
 import { RotaRow } from "./rota-row";
 import { RotaWeek } from "./rota-week";
 import "./numbers-editor.css";
 
 const NIGHT_LINE = { days: [1, 2, 3, 4, 5, 6, 7], from: "22:00", to: "06:00", phone: "" };
+
+const check = (values) => checkForm(supportSettingsSchema, values);
 
 function asTyped({ phone, backupPhone, rota }) {
   return {
@@ -25,10 +27,10 @@ function asTyped({ phone, backupPhone, rota }) {
 }
 
 export function NumbersEditor({ saved }) {
-  const form = useForm({
+  const form = useDeskForm({
     draftKey: "support-numbers",
     initial: asTyped(saved),
-    check: (values) => checkForm(supportSettingsSchema, values),
+    check,
     onSubmit: async (settings) => {
       await saveSupportNumbers(settings);
       flashToast("Saved. Operators' phones are picking up the new numbers.");
@@ -38,7 +40,7 @@ export function NumbersEditor({ saved }) {
 
   return (
     <>
-      <RotaWeek saved={saved} draft={form.isChanged ? form.data : undefined} />
+      <RotaWeek saved={saved} draft={form.isChanged ? check(form.values).data : undefined} />
       <form className="panel stack" noValidate onSubmit={form.submit}>
         <h2>Numbers and rota</h2>
         <FieldGrid>

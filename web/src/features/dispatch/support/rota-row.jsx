@@ -12,10 +12,7 @@ export function RotaRow({ form, index }) {
   const { rota } = form.values;
   const row = rota[index];
   const name = `Shift ${index + 1}`;
-  const field = (key) =>
-    form.field(`rota.${index}.${key}`, row[key], (value) =>
-      form.set({ rota: rota.with(index, { ...row, [key]: value }) }),
-    );
+  const field = (key) => form.field(`rota.${index}.${key}`);
   const moveUp = () => form.set({ rota: rota.toSpliced(index - 1, 2, row, rota[index - 1]) });
   const remove = () => form.set({ rota: rota.toSpliced(index, 1) });
 
