@@ -6,7 +6,9 @@ export default defineConfig({
   testDir: "e2e",
   testMatch: "**/*.spec.mjs",
   fullyParallel: true,
-  workers: 2,
+  workers: "100%",
+  // Only the tests need Playwright's transform, which is slow to load a whole service through.
+  build: { external: ["**/backend/**", "**/common/**"] },
   // Generous, so that a slow machine never fails a test.
   timeout: 180_000,
   expect: { timeout: 20_000 },

@@ -1,6 +1,5 @@
 import { SMALL_PHONE } from "./support/browser.mjs";
-import { button, expect, test } from "./support/fixtures.mjs";
-import { catchPhoneLinks } from "./support/phone-links.mjs";
+import { button, catchPhoneLinks, expect, test } from "./support/fixtures.mjs";
 import { addPhotos, bodyOf, runJobTo } from "./support/service-client.mjs";
 
 const NEXT_BUTTON = { enRoute: /^Arrived/, arrived: /^Loaded/, loaded: /^Delivered/ };
@@ -17,12 +16,10 @@ async function phoneOnJob({ service, openPhone }, status, details) {
 test("a double tap on Call and on Text opens each once, and dispatch sees both", async ({
   service,
   openPhone,
-  openOffice,
+  openDesk,
 }) => {
   const { job, phone, links } = await phoneOnJob({ service, openPhone }, "enRoute");
-  const office = await openOffice();
-  await expect(office.getByRole("navigation", { name: "Sections" })).toBeVisible();
-  await office.goto(`${service.url}/office/jobs?job=${job.id}`);
+  const office = await openDesk(`/jobs?job=${job.id}`);
 
   await button(phone, "Call customer").dblclick();
   await button(phone, "Text customer").dblclick();

@@ -44,14 +44,18 @@ test.describe("in the demo", () => {
   });
 });
 
-test("the real service has no simulated drive and no sample photos", async ({ service, openPhone }) => {
-  const { page } = await openJobAt({ service, openPhone }, "arrived");
-  await expect(page.getByText("4.2 miles north-west")).toBeVisible();
-  await expect(page.getByText("Simulated drive")).toBeHidden();
+test.describe("the real service", () => {
+  test.use({ command: "serve" });
 
-  await page.evaluate(removeCamera);
-  await button(page, "Load photos").click();
-  await button(page, "Add photo: Front").click();
-  await expect(button(page, "Use the camera app")).toBeVisible();
-  await expect(button(page, "Use a sample photo")).toBeHidden();
+  test("has no simulated drive and no sample photos", async ({ service, openPhone }) => {
+    const { page } = await openJobAt({ service, openPhone }, "arrived");
+    await expect(page.getByText("4.2 miles north-west")).toBeVisible();
+    await expect(page.getByText("Simulated drive")).toBeHidden();
+
+    await page.evaluate(removeCamera);
+    await button(page, "Load photos").click();
+    await button(page, "Add photo: Front").click();
+    await expect(button(page, "Use the camera app")).toBeVisible();
+    await expect(button(page, "Use a sample photo")).toBeHidden();
+  });
 });

@@ -20,13 +20,13 @@ async function catchNewTabs(page) {
 test("the customer corrects the pin, the operator sees it move and drives, and both others see the truck", async ({
   service,
   openPhone,
-  openOffice,
+  openDesk,
   openWindow,
 }) => {
   const [operator, job] = await Promise.all([service.addOperator(), service.addJob()]);
   const vehicle = pointAtOffset(pickupOf(job), { east: 155, north: 155 });
   const phone = await openPhone(operator, { position: milesNorthOf(vehicle, -3) });
-  const office = await openOffice();
+  const office = await openDesk();
   const customer = await openWindow(job.trackingUrl, { position: vehicle });
   await button(phone, /^Accept/).click();
   await button(phone, "On my way").click();

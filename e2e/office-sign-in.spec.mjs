@@ -1,7 +1,7 @@
 import { DAY } from "@recovery/common/rules/time-spans";
 
 import { DESKTOP } from "./support/browser.mjs";
-import { signIn, test as processTest } from "./support/fixtures.mjs";
+import { signIn } from "./support/fixtures.mjs";
 import { box, button, expect, fillBoxes, sectionLink, tableRow, test } from "./support/office.mjs";
 import { caller, STAFF } from "./support/service-client.mjs";
 
@@ -73,10 +73,10 @@ test("polling keeps the lists fresh with no socket, and a lost connection is sai
   await expect(page.getByText("This may be out of date")).toBeHidden();
 });
 
-processTest.describe("the demo", () => {
-  processTest.use({ command: "demo" });
+test.describe("the demo", () => {
+  test.use({ command: "demo" });
 
-  processTest("offers its sample staff account", async ({ openWindow }) => {
+  test("offers its sample staff account", async ({ openWindow }) => {
     const page = await openWindow("/office/", { viewport: DESKTOP });
     await button(page, "Fill in the sample staff account").click();
     await button(page, /^Sign in/).click();

@@ -1,8 +1,7 @@
-import AxeBuilder from "@axe-core/playwright";
-
 import { SMALL_PHONE } from "./support/browser.mjs";
 import { button, expect, test } from "./support/fixtures.mjs";
 import { openJobAt } from "./support/job-screens.mjs";
+import { findAxeViolations } from "./support/page-checks.mjs";
 import { PHONE_TOURS } from "./support/phone-tours.mjs";
 import { findTextFaults } from "./support/text-faults.mjs";
 
@@ -13,9 +12,9 @@ const LEAST_ROOM_TO_SCROLL = 160;
 const TEXT_SCALES = [1, 1.125, 2];
 
 async function findSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const violations = await findAxeViolations(page);
   const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
-  return serious.map(({ id, nodes }) => `${id} ${nodes[0].html}`);
+  return serious.map(({ fault }) => fault);
 }
 
 function findSmallControls(page) {

@@ -49,10 +49,7 @@ test("photos and steps taken with no signal outlive a reload, and then reach dis
     });
 });
 
-test("Field case 5: a photo that a proxy refuses as too large is offered for retaking", async ({
-  service,
-  openPhone,
-}) => {
+test("a photo that a proxy refuses as too large is offered for retaking", async ({ service, openPhone }) => {
   const { page, job } = await openLoadPhotos({ service, openPhone });
   await page.route("**/media", (route) => route.fulfill({ status: 413, body: "Too large" }), { times: 1 });
   await takeLoadPhotos(page);
@@ -64,7 +61,7 @@ test("Field case 5: a photo that a proxy refuses as too large is offered for ret
   expect((await service.readJob(job.id)).photosToCome).toBe(0);
 });
 
-test("Field case 2: with the clock 20 minutes fast, a ten-minute offer still counts down", async ({
+test("with the clock 20 minutes fast, a ten-minute offer still counts down", async ({
   service,
   openPhone,
 }) => {

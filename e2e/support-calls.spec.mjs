@@ -1,6 +1,5 @@
 import { SMALL_PHONE } from "./support/browser.mjs";
-import { button, expect, test } from "./support/fixtures.mjs";
-import { catchPhoneLinks } from "./support/phone-links.mjs";
+import { button, catchPhoneLinks, expect, test } from "./support/fixtures.mjs";
 import { bodyOf, runJobTo, SUPPORT_BACKUP_PHONE, SUPPORT_PHONE } from "./support/service-client.mjs";
 
 const NIGHT_LINE = "+442079460999";
@@ -12,12 +11,12 @@ function card(office, title) {
 test("the desk sees who is calling, then claims and closes their call back", async ({
   service,
   openPhone,
-  openOffice,
+  openDesk,
 }) => {
   const operator = await service.addOperator();
   const job = await service.addJob();
   await runJobTo(operator, job, "enRoute");
-  const office = await openOffice();
+  const office = await openDesk();
   await expect(office.getByText("Live", { exact: true }).first()).toBeVisible();
   const phone = await openPhone(operator, { viewport: SMALL_PHONE });
   await expect(button(phone, /^Arrived/)).toBeVisible();
@@ -54,20 +53,24 @@ test("the desk sees who is calling, then claims and closes their call back", asy
   await expect(button(phone, "Ask for a call back")).toBeVisible();
 });
 
-test("a signed-out phone learns a new number, and dials it with the server down", async ({
-  server,
-  service,
-  openPhone,
-}) => {
-  const phone = await openPhone(null, { timezoneId: "Pacific/Auckland" });
-  await phone.goto(`${service.url}/driver/support`);
-  const links = await catchPhoneLinks(phone);
-  const allWeek = { days: [1, 2, 3, 4, 5, 6, 7], from: "00:00", to: "00:00", phone: NIGHT_LINE };
+test.describe("with a service that can be killed", () => {
+  test.use({ command: "serve" });
 
-  await bodyOf(service.staff.put("/dispatch/support", { phone: SUPPORT_PHONE, rota: [allWeek] }));
-  await expect(phone.getByText("Taking calls now: 020 7946 0999")).toBeVisible();
-  await server.kill("SIGKILL");
+  test("a signed-out phone learns a new number, and dials it with the server down", async ({
+    server,
+    service,
+    openPhone,
+  }) => {
+    const phone = await openPhone(null, { timezoneId: "Pacific/Auckland" });
+    await phone.goto(`${service.url}/driver/support`);
+    const links = await catchPhoneLinks(phone);
+    const allWeek = { days: [1, 2, 3, 4, 5, 6, 7], from: "00:00", to: "00:00", phone: NIGHT_LINE };
 
-  await button(phone, "Call support 24/7").click();
-  await expect.poll(() => links).toEqual([`tel:${NIGHT_LINE}`]);
+    await bodyOf(service.staff.put("/dispatch/support", { phone: SUPPORT_PHONE, rota: [allWeek] }));
+    await expect(phone.getByText("Taking calls now: 020 7946 0999")).toBeVisible();
+    await server.kill("SIGKILL");
+
+    await button(phone, "Call support 24/7").click();
+    await expect.poll(() => links).toEqual([`tel:${NIGHT_LINE}`]);
+  });
 });

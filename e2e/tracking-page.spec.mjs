@@ -98,7 +98,7 @@ for (const [screen, options] of Object.entries(SCREENS)) {
   });
 }
 
-test("Field case 16: the customer sees how old a position is", async ({ service, openWindow }) => {
+test("the customer sees how old a position is", async ({ service, openWindow }) => {
   const [job, operator] = await Promise.all([service.addJob(), service.addOperator()]);
   await runJobTo(operator, job, "enRoute");
   await bodyOf(operator.post("/location", milesNorthOf(pickupOf(job), 2)));

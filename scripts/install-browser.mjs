@@ -7,7 +7,7 @@ if (!launchOptions.executablePath) {
   // Debian's own package needs no download from outside its mirrors, but only root may install it.
   const command =
     process.getuid?.() === 0
-      ? "(apt-get update -qq && apt-get install -y -qq chromium) || npx playwright install --with-deps chromium"
-      : "npx playwright install chromium";
+      ? "(apt-get update -qq && apt-get install -y -qq chromium-headless-shell) || npx playwright install --with-deps --only-shell chromium"
+      : "npx playwright install --only-shell chromium";
   execSync(command, { stdio: "inherit" });
 }

@@ -1,15 +1,22 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
-const onPath = (process.env.PATH ?? "")
-  .split(path.delimiter)
-  .flatMap((dir) => NAMES.map((name) => path.join(dir, name)));
+// The headless shell has no browser window to build for each profile, so it comes first.
+const NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
+const folders = (process.env.PATH ?? "").split(path.delimiter);
+const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
 
 /** `CHROMIUM_PATH`, else a Chromium on the PATH, else Playwright's own. */
 export const launchOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? onPath.find(existsSync),
-  args: ["--use-fake-device-for-media-stream", "--use-fake-ui-for-media-stream", "--disable-quic"],
+  args: [
+    "--use-fake-device-for-media-stream",
+    "--use-fake-ui-for-media-stream",
+    "--disable-quic",
+    // Otherwise a machine with no graphics card emulates one.
+    "--disable-gpu",
+    "--disable-software-rasterizer",
+  ],
 };
 
 export const SMALL_PHONE = { width: 360, height: 640 };

@@ -1,7 +1,9 @@
 import { test as base, expect } from "@playwright/test";
+import { POLL_MILLIS } from "@recovery/common/rules/live-events";
 
 import { DESKTOP, PHONE } from "./browser.mjs";
-import { CARDIFF, connectToService, STAFF } from "./service-client.mjs";
+import { bodyOf, CARDIFF, connectToService, STAFF } from "./service-client.mjs";
+import { startServiceInProcess } from "./service-in-process.mjs";
 import { startServiceProcess } from "./service-process.mjs";
 
 export { expect };
@@ -29,16 +31,54 @@ function isComplaint(message) {
 async function enlargeText(page, scale) {
   const session = await page.context().newCDPSession(page);
   await session.send("Page.setFontSizes", { fontSizes: { standard: 16 * scale } });
-  await page.reload();
 }
 
-/** Each test gets a service of its own, and a separate browser profile for each window that it opens. */
+/** Collects the `tel:` and `sms:` links that a page opens from now on, and keeps them from any real app. */
+export async function catchPhoneLinks(page) {
+  const links = [];
+  await page.exposeFunction("notePhoneLink", (link) => links.push(link));
+  function watch() {
+    window.navigation.addEventListener("navigate", (event) => {
+      if (!/^(tel|sms):/.test(event.destination.url)) return;
+      event.preventDefault();
+      window.notePhoneLink(event.destination.url);
+    });
+  }
+  await page.addInitScript(watch);
+  await page.evaluate(watch);
+  return links;
+}
+
+/** Brings on the next poll of a page that was opened with `movableClock`. */
+export function skipToNextPoll(page) {
+  return page.clock.fastForward(POLL_MILLIS);
+}
+
+async function startInProcess(settings) {
+  const server = await startServiceInProcess({ settings });
+  // Pages take their clock from this header, which Node would fill in from the real one.
+  server.app.server.prependListener("request", (request, response) =>
+    response.setHeader("Date", new Date(server.context.now()).toUTCString()),
+  );
+  return server;
+}
+
+/** Runs in the page. Only once, so that a reload finds what the app has stored since. */
+function storeOnce(stored) {
+  if (localStorage.length > 0) return;
+  for (const [key, value] of Object.entries(stored)) localStorage.setItem(key, JSON.stringify(value));
+}
+
+/**
+ * Each test gets a service and database of its own, and a separate browser profile for each window that it opens.
+ * The service runs in this process, where a test can move its clock, unless `command` names a real command.
+ */
 export const test = base.extend({
   settings: [{}, { option: true }],
-  command: ["serve", { option: true }],
+  command: [null, { option: true }],
 
   server: async ({ settings, command }, use) => {
-    const server = await startServiceProcess({ settings, command });
+    const server = await (command ? startServiceProcess({ settings, command }) : startInProcess(settings));
     await use(server);
     await server.stop();
   },
@@ -48,37 +88,46 @@ export const test = base.extend({
   openWindow: async ({ browser, server }, use) => {
     const contexts = [];
     const complaints = [];
-    await use(async (address, { position = CARDIFF, textScale, ...options } = {}) => {
+    await use(async (address, { position = CARDIFF, textScale, stored, movableClock, ...options } = {}) => {
       const context = await browser.newContext({
         viewport: PHONE,
         geolocation: toGeolocation(position),
         permissions: ["geolocation", "notifications", "camera", "clipboard-read", "clipboard-write"],
+        reducedMotion: "reduce",
         ...options,
       });
       contexts.push(context);
+      if (stored) await context.addInitScript(storeOnce, stored);
+      if (movableClock) await context.clock.install();
       const page = await context.newPage();
       page.on("pageerror", (error) => complaints.push(error.message));
       page.on("console", (message) => isComplaint(message) && complaints.push(message.text()));
-      await page.goto(new URL(address, server.url).href);
       if (textScale) await enlargeText(page, textScale);
+      await page.goto(new URL(address, server.url).href);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
     expect(complaints).toEqual([]);
   },
 
+  /** The phone app, with the session of `operator` if there is one. */
   openPhone: async ({ openWindow }, use) => {
     await use(async (operator, options) => {
-      const page = await openWindow("/driver/", options);
-      if (operator) await signIn(page, operator);
-      return page;
+      const stored = operator && {
+        "recovery.token": operator.token,
+        "recovery.operator": (await bodyOf(operator.get("/me"))).operator,
+      };
+      return openWindow("/driver/", { stored, ...options });
     });
   },
 
-  openOffice: async ({ openWindow }, use) => {
-    await use(async (staff = STAFF, options = {}) => {
-      const page = await openWindow("/office/", { viewport: DESKTOP, ...options });
-      await signIn(page, staff);
+  /** An address within the back office, signed in and with its socket up. */
+  openDesk: async ({ openWindow, service }, use) => {
+    await use(async (address = "/", { staff = STAFF, ...options } = {}) => {
+      const state = await bodyOf(service.anyone.post("/dispatch/login", staff));
+      const stored = { "office-session": { state, version: 0 } };
+      const page = await openWindow(`/office${address}`, { viewport: DESKTOP, stored, ...options });
+      await expect(page.getByRole("banner").getByRole("status")).toHaveText("Live");
       return page;
     });
   },

@@ -1,6 +1,6 @@
 // What every web page, drawer and dialog is held to.
-import AxeBuilder from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import axe from "axe-core";
 
 import { DESKTOP, SMALL_PHONE } from "./browser.mjs";
 
@@ -42,9 +42,17 @@ function findLayoutFaults() {
   return faults;
 }
 
+/** Axe is loaded once to a document, and describes only what fails: both cost more than its rules do. */
+export async function findAxeViolations(page) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({ resultTypes: ["violations"] });
+    return violations.map(({ id, impact, nodes }) => ({ impact, fault: `${id}: ${nodes[0].html}` }));
+  });
+}
+
 export async function checkPage(page, where) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  const found = (await findAxeViolations(page)).map(({ fault }) => fault);
   expect.soft([...found, ...(await page.evaluate(findLayoutFaults))], where).toEqual([]);
 }
 

@@ -1,8 +1,7 @@
 // Between them, these reach every route of the phone app and its common sheets. Each calls
 // `look(page, text)` at each stop, with some text that shows once the screen is ready.
-import { button, expect } from "./fixtures.mjs";
+import { button, catchPhoneLinks, expect } from "./fixtures.mjs";
 import { chooseFromJobMenu, openJobAt, takePhotos } from "./job-screens.mjs";
-import { catchPhoneLinks } from "./phone-links.mjs";
 import { bodyOf, runJobTo } from "./service-client.mjs";
 
 const BACK = /^Back$/;
