@@ -7,7 +7,6 @@ import { connectToService } from "../../../e2e/support/service-client.mjs";
 import { startServiceInProcess } from "../../../e2e/support/service-in-process.mjs";
 import { openSocket } from "./test-socket.mjs";
 
-const CHEAPEST_BCRYPT_COST = 4;
 const { TEST_DATABASE_URL } = process.env;
 
 /** The `skip` option of a test that needs PostgreSQL. */
