@@ -4,11 +4,11 @@ import { installGuard } from "./auth/guard.mjs";
 import { openContext } from "./context.mjs";
 import { replyNotFound, replyWithError } from "./http/error-replies.mjs";
 import { installRequestReading, MAX_BODY_BYTES, ZOD_COMPILERS } from "./http/request-reading.mjs";
-import { installStaffRecord } from "./http/staff-record.mjs";
+import { installStaffRecord } from "./features/staff/audit-log.mjs";
 import { loadFolder } from "./load-folder.mjs";
 import { loggerOptions } from "./logging.mjs";
-import { attachRealtime } from "./realtime.mjs";
-import { ensureFirstStaff } from "./services/staff.mjs";
+import { attachRealtime } from "./live/socket-server.mjs";
+import { ensureFirstStaff } from "./features/staff/staff-accounts.mjs";
 
 // Long enough for a photo over one bar of signal.
 const REQUEST_TIMEOUT_MILLIS = 5 * 60 * 1000;

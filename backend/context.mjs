@@ -1,8 +1,8 @@
-import { openPhotoStore } from "./adapters/photo-store.mjs";
+import { openPhotoStore } from "./features/media/photo-storage.mjs";
 import { createPasswordHasher } from "./auth/passwords.mjs";
 import { openDatabase } from "./db/connection.mjs";
 import { UsageError } from "./errors.mjs";
-import { createPresence } from "./services/presence.mjs";
+import { createPresence } from "./features/operators/presence.mjs";
 
 /** A command has no sockets; the serving processes notice its changes for themselves. */
 const NO_SOCKETS = { closeSessions() {} };

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from "@recovery/common/rules/time-spans";
 import { formatUkTime } from "@recovery/common/rules/uk-time";
 
-import { addStaff } from "../backend/services/staff.mjs";
+import { addStaff } from "../backend/features/staff/staff-accounts.mjs";
 import {
   answerDialog,
   box,

@@ -16,8 +16,8 @@ import {
   STAFF,
 } from "../../e2e/support/service-client.mjs";
 import { startServiceProcess } from "../../e2e/support/service-process.mjs";
-import { photoFolder } from "../adapters/disk-store.mjs";
-import { lockJob } from "../db/jobs.mjs";
+import { photoFolder } from "../features/media/disk-storage.mjs";
+import { lockJob } from "../features/jobs/job-queries.mjs";
 import { inTransaction } from "../db/transaction.mjs";
 import { jobAt, trackingPathOf } from "./support/job-checks.mjs";
 import {

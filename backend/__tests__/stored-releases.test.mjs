@@ -7,8 +7,8 @@ import { after, before, describe, it } from "node:test";
 import { MINUTE } from "@recovery/common/rules/time-spans";
 
 import { bodyOf, caller } from "../../e2e/support/service-client.mjs";
-import { whenSendingPauses } from "../services/text-sender.mjs";
-import sendTexts from "../workers/send-texts.mjs";
+import { whenSendingPauses } from "../features/texts/text-sender.mjs";
+import sendTexts from "../features/texts/text-tasks.mjs";
 import { STORED_RELEASES, STORED_SETTINGS, takeReading, unpackRelease } from "./support/stored-release.mjs";
 import { startTestGateway } from "./support/test-gateway.mjs";
 import { startTestService } from "./support/test-service.mjs";

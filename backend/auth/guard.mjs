@@ -1,5 +1,5 @@
 import { forbidden, unauthorised } from "../errors.mjs";
-import { identify } from "../services/sessions.mjs";
+import { identify } from "./sessions.mjs";
 
 /** Who may call a route, by its `config.access`. */
 const ADMITS = {

@@ -4,7 +4,7 @@ import { countOf } from "@recovery/common/rules/typed-text";
 
 import { readConfig } from "../config.mjs";
 
-const loadBackups = () => import("../services/backup.mjs");
+const loadBackups = () => import("../features/backup/backup.mjs");
 
 function report(config, { done, files }) {
   console.log(`${done}: the database and ${countOf(files, "other file")}.`);

@@ -5,7 +5,7 @@ const NO_STAFF = "Nobody can sign in to the back office yet. Run: recovery-drive
 async function serve() {
   const config = readConfig(process.env);
   const { serveUntilSignalled, startServer } = await import("../server.mjs");
-  const { hasStaff } = await import("../services/staff.mjs");
+  const { hasStaff } = await import("../features/staff/staff-accounts.mjs");
   const server = await startServer(config);
   if (!(await hasStaff(server.context))) console.log(NO_STAFF);
   serveUntilSignalled(server);

@@ -27,7 +27,7 @@ async function askForPassword() {
 async function withStaffService(config, work) {
   const [{ withContext }, staff] = await Promise.all([
     import("../context.mjs"),
-    import("../services/staff.mjs"),
+    import("../features/staff/staff-accounts.mjs"),
   ]);
   return withContext(config, (context) => work(staff, context));
 }

@@ -8,8 +8,8 @@ import { SECOND } from "@recovery/common/rules/time-spans";
 import sharp from "sharp";
 
 import { bodyOf, CARDIFF, milesNorthOf, runJobTo } from "../../../e2e/support/service-client.mjs";
-import { whenSendingPauses } from "../../services/text-sender.mjs";
-import expireOffers from "../../workers/expire-offers.mjs";
+import { whenSendingPauses } from "../../features/texts/text-sender.mjs";
+import expireOffers from "../../features/jobs/expiry-tasks.mjs";
 import { photoRecord, timeOf, trackingPathOf, withKey } from "./job-checks.mjs";
 import { STORED_SETTINGS, storeRelease, takeReading } from "./stored-release.mjs";
 import { startTestGateway } from "./test-gateway.mjs";

@@ -3,7 +3,7 @@ import { cp, mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { gunzipSync, gzipSync } from "node:zlib";
 
-import { photoFolder } from "../../adapters/disk-store.mjs";
+import { photoFolder } from "../../features/media/disk-storage.mjs";
 import { digest } from "../../auth/secrets.mjs";
 import { snapshotSqlite, sqliteFile } from "../../db/sqlite.mjs";
 

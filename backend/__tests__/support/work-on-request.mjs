@@ -2,7 +2,7 @@
 // Loaded in advance, so that what fails for a password is the starting of its worker.
 import "piscina";
 
-import { reencodePhoto } from "../../adapters/photo-encoder.mjs";
+import { reencodePhoto } from "../../features/media/photo-encoder.mjs";
 import { createPasswordHasher } from "../../auth/passwords.mjs";
 
 const ONE_PIXEL_PNG =

@@ -3,9 +3,9 @@ import { before, it } from "node:test";
 
 import { addPhotos, bodyOf, runJobTo } from "../../../e2e/support/service-client.mjs";
 import { describeOnEachDatabase } from "../../__tests__/support/test-service.mjs";
-import { readAccount } from "../../services/profile.mjs";
-import { identify } from "../../services/sessions.mjs";
-import { findActiveJob, updateJob } from "../jobs.mjs";
+import { readAccount } from "../../features/accounts/profile.mjs";
+import { identify } from "../../auth/sessions.mjs";
+import { findActiveJob, updateJob } from "../../features/jobs/job-queries.mjs";
 import { inTransaction } from "../transaction.mjs";
 
 describeOnEachDatabase("Reads that share a query", (start) => {

@@ -4,7 +4,7 @@ import { it } from "node:test";
 import Database from "better-sqlite3";
 
 import { startTestService } from "../../__tests__/support/test-service.mjs";
-import { identify } from "../../services/sessions.mjs";
+import { identify } from "../../auth/sessions.mjs";
 import { sqliteFile } from "../sqlite.mjs";
 
 it("keeps each value under its own name when a newer release's command adds a column", async (test) => {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { before, it } from "node:test";
 
 import { describeOnEachDatabase } from "../../__tests__/support/test-service.mjs";
-import { findOperator, lockOperator, updateOperator } from "../operators.mjs";
+import { findOperator, lockOperator, updateOperator } from "../../features/operators/operator-queries.mjs";
 import { inTransaction } from "../transaction.mjs";
 
 describeOnEachDatabase("A transaction", (start) => {

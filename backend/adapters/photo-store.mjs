@@ -1,6 +1,0 @@
-import { openDiskStore, photoFolder } from "./disk-store.mjs";
-
-/** `{put(name, bytes), get(name) → bytes or null, remove(name)}`. `put` resolves once the photo is durable. */
-export async function openPhotoStore({ s3, dataDir }) {
-  return s3 ? (await import("./s3-store.mjs")).openS3Store(s3) : openDiskStore(photoFolder(dataDir));
-}

@@ -1,0 +1,19 @@
+import { sql } from "kysely";
+
+import { deleteLocationOf } from "../jobs/position-queries.mjs";
+
+/** An operator's number and positions outside their own row, which would otherwise wait for a purge. */
+export async function eraseOperatorTraces(trx, operatorId) {
+  const callbackLanes = trx
+    .selectFrom("supportCalls")
+    .select(sql`'callback-' || id`.as("lane"))
+    .where("operatorId", "=", operatorId);
+  await trx.deleteFrom("messages").where("lane", "in", callbackLanes).execute();
+  await trx.deleteFrom("messages").where("lane", "=", `operator-${operatorId}`).execute();
+  await trx
+    .updateTable("supportCalls")
+    .set({ lat: null, lng: null })
+    .where("operatorId", "=", operatorId)
+    .execute();
+  await deleteLocationOf(trx, operatorId);
+}

@@ -1,0 +1,47 @@
+import { whyStalled } from "@recovery/common/rules/job-steps";
+
+import {
+  contactView,
+  dispatchEventView,
+  dispatchPhotoView,
+  dispatchReportView,
+  truckView,
+} from "../jobs/record-views.mjs";
+import { dispatchMessageView } from "../texts/text-views.mjs";
+import { jobFacts } from "../jobs/job-views.mjs";
+import { pick } from "../../pick.mjs";
+import { dispatchQuoteView } from "../quotes/quote-views.mjs";
+
+/** `job` comes with its `operator` and `truck`. A vehicle handed back loaded shows where it was left. */
+export function jobRowView({ operator, truck, ...job }, now) {
+  return {
+    ...pick(job, ["id", "reference", "type", "status", "make", "model", "registration", "customerName"]),
+    ...pick(job, ["pickupAddress", "pickupLat", "pickupLng", "destTown", "earningsPence"]),
+    ...pick(job, ["offerExpiresAt", "createdAt"]),
+    stalled: whyStalled(job, truck?.updatedAt, now),
+    operator: operator && pick(operator, ["id", "name", "mobile", "truckPlate"]),
+    truck: truckView(truck ?? JSON.parse(job.strandedTruck)),
+  };
+}
+
+export function dispatchJobView(
+  job,
+  { photos, events, messages, reports, quotes, needsReview, trackingUrl, now },
+) {
+  return {
+    ...jobRowView(job, now),
+    ...jobFacts(job, now),
+    ...pick(job, ["assignedOperatorId", "pickupApproxLat", "pickupApproxLng", "handoverCode"]),
+    ...pick(job, ["deliveryMethod", "recipientName", "cancelReason", "dropOff"]),
+    trackingUrl,
+    pendingPickup: JSON.parse(job.pendingPickup),
+    needsReview,
+    photosToCome: photos.filter((photo) => !photo.mediaUrl).length,
+    photos: photos.map(dispatchPhotoView),
+    timeline: events.map(dispatchEventView),
+    contacts: events.filter(({ kind }) => kind === "contact").map(contactView),
+    messages: messages.map(dispatchMessageView),
+    reports: reports.map(dispatchReportView),
+    quotes: quotes.map(dispatchQuoteView),
+  };
+}

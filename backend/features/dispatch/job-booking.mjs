@@ -1,0 +1,63 @@
+import { randomUUID } from "node:crypto";
+
+import { HANDOVER_CODE, pickupOf } from "@recovery/common/rules/job-steps";
+import { compactPlate } from "@recovery/common/rules/plates";
+
+import { randomText } from "../../auth/secrets.mjs";
+import { insertJob } from "../jobs/job-queries.mjs";
+import { isoNow } from "../../clock.mjs";
+import { readDispatchJob } from "./dispatch-jobs.mjs";
+import { runOnce } from "../../db/idempotency.mjs";
+import { byStaff, JobChange } from "../jobs/job-change.mjs";
+import { offerExpiry } from "../offers/offer-rules.mjs";
+import { confirmedFields, pickupFields, tripFields } from "../jobs/pickups.mjs";
+import { newTrackingToken } from "../jobs/tracking-links.mjs";
+
+// Nothing that is misread or misheard as something else (0 and O, 1 and I), and no vowels to spell words.
+const REFERENCE_CHARACTERS = "23456789BCDFGHJKLMNPQRSTVWXYZ";
+const REFERENCE_LENGTH = 6;
+
+/** Typed fields as the database holds them. */
+export function toJobColumns(fields) {
+  const columns = Object.entries(fields)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => [name, typeof value === "boolean" ? Number(value) : value]);
+  if (fields.registration) columns.push(["registrationKey", compactPlate(fields.registration)]);
+  return Object.fromEntries(columns);
+}
+
+function newJob(context, booking) {
+  const createdAt = isoNow(context);
+  return {
+    liveLane: 0,
+    ...toJobColumns(booking),
+    ...pickupFields(pickupOf(booking)),
+    ...confirmedFields(pickupOf(booking)),
+    ...tripFields(booking, booking.tripMiles),
+    id: randomUUID(),
+    status: "open",
+    earningsPence: booking.type === "quote" ? null : booking.earningsPence,
+    handoverCode: randomText("0123456789", HANDOVER_CODE.length),
+    trackingToken: newTrackingToken(),
+    offerExpiresAt: offerExpiry(context, booking),
+    createdAt,
+    statusSince: createdAt,
+  };
+}
+
+async function insertWithFreeReference(trx, job) {
+  const reference = randomText(REFERENCE_CHARACTERS, REFERENCE_LENGTH);
+  return (await insertJob(trx, { ...job, reference })) ?? insertWithFreeReference(trx, job);
+}
+
+export async function bookJob(context, { staff, key, booking }) {
+  const jobId = await runOnce(context, { ownerId: staff.id, key, action: "booking" }, async (transaction) => {
+    const job = await insertWithFreeReference(transaction.trx, newJob(context, booking));
+    const change = new JobChange(context, transaction, { job, before: null, actor: byStaff(staff) });
+    change.record("created");
+    change.textCustomer("booking");
+    await change.save();
+    return job.id;
+  });
+  return readDispatchJob(context, jobId);
+}

@@ -1,0 +1,65 @@
+// An assignment is one spell of one operator on one job.
+import { readPage } from "../../db/paging.mjs";
+
+const HISTORY_JOB_COLUMNS = [
+  "reference",
+  "type",
+  "make",
+  "model",
+  "registration",
+  "colour",
+  "condition",
+  "destTown",
+  "destLat",
+  "destLng",
+  "pickupApproxLat",
+  "pickupApproxLng",
+  "tripMiles",
+  "tripStraightLine",
+].map((column) => `jobs.${column}`);
+
+export function insertAssignment(trx, assignment) {
+  return trx.insertInto("assignments").values(assignment).execute();
+}
+
+export function updateAssignment(trx, id, fields) {
+  return trx.updateTable("assignments").set(fields).where("id", "=", id).execute();
+}
+
+function withTheirJobs(db) {
+  return db
+    .selectFrom("assignments")
+    .innerJoin("jobs", "jobs.id", "assignments.jobId")
+    .selectAll("assignments")
+    .select(HISTORY_JOB_COLUMNS);
+}
+
+/** The operator's spells on a job, the current or latest first. */
+export function assignmentsOn(db, { jobId, operatorId }) {
+  return withTheirJobs(db)
+    .where("assignments.jobId", "=", jobId)
+    .where("assignments.operatorId", "=", operatorId)
+    .orderBy((eb) => eb("assignments.endedAt", "is not", null))
+    .orderBy("assignments.endedAt", "desc")
+    .execute();
+}
+
+export function pageOfEndedAssignments(db, { operatorId, before }) {
+  const query = withTheirJobs(db)
+    .where("assignments.operatorId", "=", operatorId)
+    .where("assignments.endedAt", "is not", null);
+  return readPage(query, { time: "assignments.endedAt", id: "assignments.id", before });
+}
+
+export async function hasAssignmentToReview(db, jobId) {
+  const query = db.selectFrom("assignments").select("id").where("jobId", "=", jobId);
+  return Boolean(await query.where("reviewReason", "is not", null).executeTakeFirst());
+}
+
+export function markAssignmentsReviewed(trx, jobId) {
+  return trx
+    .updateTable("assignments")
+    .set({ reviewReason: null, reviewSince: null })
+    .where("jobId", "=", jobId)
+    .execute();
+}

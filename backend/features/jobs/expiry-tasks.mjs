@@ -1,0 +1,3 @@
+import { expireOffers } from "./offer-expiry.mjs";
+
+export default { everyMillis: 500, run: expireOffers };

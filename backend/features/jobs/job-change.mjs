@@ -1,0 +1,113 @@
+import { LIVE } from "@recovery/common/rules/live-events";
+
+import { appendEvents } from "./event-queries.mjs";
+import { lockJob, updateJob } from "./job-queries.mjs";
+import { raiseOfferRevision } from "../offers/offer-queries.mjs";
+import { inTransaction } from "../../db/transaction.mjs";
+import { conflict, notFound } from "../../errors.mjs";
+import { isoNow } from "../../clock.mjs";
+import { announceOffer } from "../offers/offer-alerts.mjs";
+import { queueCustomerText } from "../texts/customer-texts.mjs";
+import { trackingUrlOf } from "./tracking-links.mjs";
+
+export const BY_CUSTOMER = { role: "customer", id: null, name: null };
+export const BY_SYSTEM = { role: "system", id: null, name: null };
+export const byOperator = ({ id, name }) => ({ role: "operator", id, name });
+export const byStaff = ({ id, email }) => ({ role: "dispatch", id, name: email });
+
+/**
+ * What one transaction does to a job whose row it holds. Every write to a job ends in `save`, so none can
+ * forget the version, the offer list, the timeline, the customer's text or the live events.
+ */
+export class JobChange {
+  #before;
+  #fields = {};
+  #events = [];
+  #texts = [];
+  #touched = false;
+
+  /** `before` is the job as everyone last knew it, or null for a new one. */
+  constructor(context, transaction, { job, before = job, actor }) {
+    this.context = context;
+    this.transaction = transaction;
+    this.trx = transaction.trx;
+    this.now = isoNow(context);
+    this.job = job;
+    this.actor = actor;
+    this.#before = before;
+  }
+
+  set(fields) {
+    const since = fields.status && { statusSince: this.now };
+    this.#fields = { ...this.#fields, ...fields, ...since };
+    this.job = { ...this.job, ...this.#fields };
+  }
+
+  /** Adds to the timeline, by default that of the current assignment. */
+  record(kind, detail = {}, { at = this.now, assignmentId = this.job.assignmentId } = {}) {
+    const { role: actor, id: actorId, name: actorName } = this.actor;
+    this.#events.push({ kind, detail, at, assignmentId, actor, actorId, actorName });
+  }
+
+  textCustomer(kind, operator) {
+    this.#texts.push({ kind, operator });
+  }
+
+  /** For a change to one of the job's records, such as a photo. */
+  touch() {
+    this.#touched = true;
+  }
+
+  get #rowChanged() {
+    return !this.#before || Object.keys(this.#fields).length > 0;
+  }
+
+  async save() {
+    if (!this.#rowChanged && !this.#touched && this.#events.length === 0) return;
+    const { context, transaction, trx } = this;
+    const offerChanged = this.#rowChanged && [this.#before?.status, this.job.status].includes("open");
+    // Before the texts, whose own work after the commit must not delay an offer.
+    transaction.afterCommit(() => this.#announce());
+    if (offerChanged) transaction.afterCommit(() => announceOffer(context, this.#before, this.job));
+
+    await appendEvents(trx, this.job.id, this.#events);
+    const trackingUrl = trackingUrlOf(context, this.job);
+    for (const text of this.#texts) {
+      await queueCustomerText(context, transaction, { ...text, job: this.job, trackingUrl });
+    }
+
+    const counters = { version: this.job.version + 1 };
+    if (offerChanged) counters.offerRevision = await raiseOfferRevision(trx);
+    await updateJob(trx, this.job.id, { ...this.#fields, ...counters });
+    this.job = { ...this.job, ...counters };
+  }
+
+  #announce() {
+    const { live } = this.context;
+    const { id, version } = this.job;
+    const working = [this.#before, this.job].filter((job) => job?.assignmentId);
+    const operatorIds = [...new Set(working.map((job) => job.assignedOperatorId))];
+    live.toOperators(operatorIds, LIVE.jobChanged, { id, version });
+    live.toStaff(LIVE.jobChanged, { id, version });
+    if (this.#rowChanged) live.toCustomer(id, LIVE.jobChanged, {});
+  }
+}
+
+/** Locks a job, runs `work(change)`, saves the change and answers what `work` answered. */
+export async function changeJob(context, transaction, { jobId, actor }, work) {
+  const job = await lockJob(transaction.trx, jobId);
+  if (!job) throw notFound();
+  const change = new JobChange(context, transaction, { job, actor });
+  const result = await work(change);
+  await change.save();
+  return result;
+}
+
+/** The same in a transaction of its own. */
+export function changeJobAlone(context, target, work) {
+  return inTransaction(context, (trx, afterCommit) => changeJob(context, { trx, afterCommit }, target, work));
+}
+
+export function refuseIfEnded(job) {
+  if (job.endedAt) throw conflict("job_ended", `This job has been ${job.status}.`);
+}

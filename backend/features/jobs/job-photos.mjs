@@ -1,0 +1,63 @@
+// Photos are evidence, so they are taken even after the job has ended for their operator.
+import { countPhotos, PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
+
+import { findPhoto, insertPhoto, photosOf, setPhotoMedia } from "./photo-queries.mjs";
+import { findJob } from "./job-queries.mjs";
+import { ownsMedia } from "../media/media-queries.mjs";
+import { conflict, invalid, notFound } from "../../errors.mjs";
+import { photoView } from "./record-views.mjs";
+import { writeToOwnJob } from "./assignments.mjs";
+
+export function isOwnPhoto({ job, actor }, photo) {
+  return photo?.jobId === job.id && photo.operatorId === actor.id;
+}
+
+async function refuseUnlessOwnMedia({ trx, actor }, mediaUrl) {
+  if (!(await ownsMedia(trx, actor.id, mediaUrl))) throw invalid({ mediaUrl: "Upload the photo first." });
+}
+
+async function attachMedia(change, photo, mediaUrl) {
+  if (photo.mediaUrl === mediaUrl) return;
+  if (photo.mediaUrl) throw conflict("conflict", "That photo has already been uploaded.");
+  await refuseUnlessOwnMedia(change, mediaUrl);
+  await setPhotoMedia(change.trx, photo.id, mediaUrl);
+  change.touch();
+}
+
+async function recordPhoto(change, assignment, photo) {
+  const spell = { jobId: assignment.jobId, assignmentId: assignment.id };
+  const { max } = PHOTO_LIMITS[photo.stage];
+  if (countPhotos(await photosOf(change.trx, spell), photo.stage) >= max) {
+    throw invalid({ stage: `A job takes at most ${max} ${photo.stage} photos.` });
+  }
+  if (photo.mediaUrl) await refuseUnlessOwnMedia(change, photo.mediaUrl);
+  const added = await insertPhoto(change.trx, { ...photo, ...spell, operatorId: assignment.operatorId });
+  if (!added) throw invalid({ id: "Another photo has that id." });
+  change.touch();
+}
+
+async function photoReply({ db }, photoId) {
+  const photo = await findPhoto(db, photoId);
+  const job = await findJob(db, photo.jobId);
+  return { photo: photoView(photo, { withPlace: job.assignmentId === photo.assignmentId }) };
+}
+
+export async function addPhoto(context, { operator, jobId, key, photo }) {
+  const write = { operator, jobId, key, action: "photo", at: photo.takenAt };
+  const photoId = await writeToOwnJob(context, write, async (change, { assignment, at }) => {
+    const known = await findPhoto(change.trx, photo.id);
+    if (!isOwnPhoto(change, known)) await recordPhoto(change, assignment, { ...photo, takenAt: at });
+    else if (photo.mediaUrl) await attachMedia(change, known, photo.mediaUrl);
+    return photo.id;
+  });
+  return photoReply(context, photoId);
+}
+
+export async function completePhoto(context, { operator, jobId, key, photoId, mediaUrl }) {
+  await writeToOwnJob(context, { operator, jobId, key, action: `upload ${photoId}` }, async (change) => {
+    const photo = await findPhoto(change.trx, photoId);
+    if (!isOwnPhoto(change, photo)) throw notFound();
+    await attachMedia(change, photo, mediaUrl);
+  });
+  return photoReply(context, photoId);
+}

@@ -1,0 +1,47 @@
+import { randomUUID } from "node:crypto";
+import { mkdir, open, readFile, rename, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+
+import { unavailable } from "../../errors.mjs";
+
+export const UNFINISHED_SUFFIX = ".part";
+
+export function photoFolder(dataDir) {
+  return path.join(dataDir, "photos");
+}
+
+/** A new name survives a power cut only once its folder is flushed. Windows can't flush a folder. */
+async function flushFolder(folder) {
+  if (process.platform === "win32") return;
+  const handle = await open(folder, "r");
+  await handle.sync().finally(() => handle.close());
+}
+
+async function writeDurably(file, bytes) {
+  const folder = path.dirname(file);
+  if (await mkdir(folder, { recursive: true, mode: 0o700 })) await flushFolder(path.dirname(folder));
+  const draft = `${file}.${randomUUID()}${UNFINISHED_SUFFIX}`;
+  try {
+    await writeFile(draft, bytes, { flush: true, mode: 0o600 });
+    await rename(draft, file);
+  } catch (error) {
+    await rm(draft, { force: true });
+    throw error;
+  }
+  await flushFolder(folder);
+}
+
+function failAsUnavailable(error) {
+  throw unavailable(error);
+}
+
+export function openDiskStore(root) {
+  // Spread over subfolders, so that none grows to millions of files.
+  const fileOf = (name) => path.join(root, name.slice(0, 2), name);
+  return {
+    put: (name, bytes) => writeDurably(fileOf(name), bytes).catch(failAsUnavailable),
+    get: (name) =>
+      readFile(fileOf(name)).catch((error) => (error.code === "ENOENT" ? null : failAsUnavailable(error))),
+    remove: (name) => rm(fileOf(name), { force: true }).catch(failAsUnavailable),
+  };
+}

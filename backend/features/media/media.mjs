@@ -1,0 +1,47 @@
+import { randomUUID } from "node:crypto";
+import { basename } from "node:path/posix";
+
+import { reencodePhoto } from "./photo-encoder.mjs";
+import { digest } from "../../auth/secrets.mjs";
+import { deleteMedia, findMedia, insertMedia } from "./media-queries.mjs";
+import { notFound } from "../../errors.mjs";
+import { uploadLimits } from "../accounts/account-limits.mjs";
+import { isoNow } from "../../clock.mjs";
+import { countAttempts } from "../../auth/rate-limits.mjs";
+
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+
+/** Made from the idempotency key, so that a repeated upload names the photo that the first one stored. */
+function mediaUrlFor(operatorId, key) {
+  return `/media/${digest(`${operatorId} ${key || randomUUID()}`).slice(0, 32)}.jpg`;
+}
+
+/** The file is durable before its row exists, so a `mediaUrl` never points at nothing. */
+async function storePhoto(context, { operatorId, bytes, key }) {
+  const url = mediaUrlFor(operatorId, key);
+  if (key && (await findMedia(context.db, url))) return url;
+  await context.photos.put(basename(url), await reencodePhoto(bytes));
+  await insertMedia(context.db, { url, operatorId, createdAt: isoNow(context) });
+  return url;
+}
+
+/** `readBytes()` is called only once the limits have let the upload in. */
+export async function uploadPhoto(context, { operator, address, key, readBytes }) {
+  await countAttempts(context, uploadLimits(operator, address));
+  return { mediaUrl: await storePhoto(context, { operatorId: operator.id, bytes: await readBytes(), key }) };
+}
+
+export async function readPhoto(context, { name, operator, staff }) {
+  const media = await findMedia(context.db, `/media/${name}`);
+  const bytes = media && (staff || media.operatorId === operator.id) && (await context.photos.get(name));
+  if (!bytes) throw notFound();
+  return bytes;
+}
+
+/** The row goes last, so that a failure leaves something for the next purge to find. */
+export async function eraseMedia(context, media) {
+  for (const { url } of media) {
+    await context.photos.remove(basename(url));
+    await deleteMedia(context.db, url);
+  }
+}

@@ -1,0 +1,45 @@
+// Every online operator asks for the open offers every few seconds, so each process keeps them ready to
+// send. The database stays the truth: each request reads its offer counter, and loads what has changed.
+import { hash } from "node:crypto";
+
+import { pickupOf } from "@recovery/common/rules/job-steps";
+
+import { offersSince } from "./offer-queries.mjs";
+import { approximatePickupOf, offerJsonStart } from "./offer-views.mjs";
+import { inSpace } from "./nearest-offers.mjs";
+
+const boards = new WeakMap();
+
+function boardEntry(job) {
+  const jsonStart = offerJsonStart(job);
+  return {
+    jsonStart,
+    fingerprint: hash("sha1", jsonStart, "buffer").readUIntBE(0, 6),
+    pickup: inSpace(pickupOf(job)),
+    approximatePickup: inSpace(approximatePickupOf(job)),
+    expiresAt: Date.parse(job.offerExpiresAt),
+    pastOperatorIds: job.pastOperatorIds.length > 0 ? job.pastOperatorIds : null,
+    reference: job.reference,
+  };
+}
+
+async function catchUp(db, board, revision) {
+  const changed = await offersSince(db, board.revision);
+  const replaced = new Set(changed.map(({ reference }) => reference));
+  const kept = board.offers.filter(({ reference }) => !replaced.has(reference));
+  const added = changed.filter(({ status }) => status === "open").map(boardEntry);
+  // A fixed order, so that offers at the same distance are listed alike by every process.
+  board.offers = [...kept, ...added].sort((a, b) => (a.reference < b.reference ? -1 : 1));
+  board.revision = revision;
+}
+
+/** Every job whose status is open, as of a revision of the offer counter or later. */
+export async function offersAsOf({ db }, revision) {
+  if (!boards.has(db)) boards.set(db, { revision: null, offers: [], loading: null });
+  const board = boards.get(db);
+  while (board.revision === null || board.revision < revision) {
+    board.loading ??= catchUp(db, board, revision).finally(() => (board.loading = null));
+    await board.loading;
+  }
+  return board.offers;
+}

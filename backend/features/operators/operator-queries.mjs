@@ -1,0 +1,103 @@
+import { sql } from "kysely";
+
+import { isPostgres } from "../../db/connection.mjs";
+import { activeJobs } from "../jobs/job-queries.mjs";
+import { readPage } from "../../db/paging.mjs";
+
+function undeleted(db) {
+  return db.selectFrom("operators").where("deletedAt", "is", null);
+}
+
+export function findOperator(db, id) {
+  return undeleted(db).selectAll().where("id", "=", id).executeTakeFirst();
+}
+
+export function insertOperator(trx, operator) {
+  return trx.insertInto("operators").values(operator).returningAll().executeTakeFirstOrThrow();
+}
+
+export function updateOperator(trx, id, fields) {
+  return trx
+    .updateTable("operators")
+    .set(fields)
+    .where("id", "=", id)
+    .where("deletedAt", "is", null)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Answers the row, and holds it until the transaction ends. A write is the one lock that both databases have. */
+export function lockOperator(trx, id) {
+  return updateOperator(trx, id, { online: sql.ref("online") });
+}
+
+/** Passes over a row that another transaction holds, rather than wait; the next request marks it. */
+export function markSeen(trx, ids, lastSeenAt) {
+  const free = trx.selectFrom("operators").select("id").where("id", "in", ids);
+  return trx
+    .updateTable("operators")
+    .set({ lastSeenAt })
+    .where("id", "in", isPostgres(trx) ? free.forNoKeyUpdate().skipLocked() : ids)
+    .execute();
+}
+
+function containing(expression, text) {
+  return sql`lower(${expression}) like ${`%${text.toLowerCase().replace(/[!%_]/g, "!$&")}%`} escape '!'`;
+}
+
+function matching({ text, plate, mobile }) {
+  return (eb) =>
+    eb.or([
+      containing(sql.ref("name"), text),
+      containing(sql.ref("email"), text),
+      ...(plate ? [containing(sql`replace(truck_plate, ' ', '')`, plate)] : []),
+      ...(mobile ? [containing(sql.ref("mobile"), mobile)] : []),
+    ]);
+}
+
+export function operatorsPage(db, { status, online, search, before }) {
+  const query = undeleted(db)
+    .selectAll()
+    .$if(Boolean(status), (found) => found.where("status", "=", status))
+    .$if(online != null, (found) => found.where("online", "=", Number(online)))
+    .$if(Boolean(search), (found) => found.where(matching(search)));
+  return readPage(query, { time: "createdAt", id: "id", before });
+}
+
+/** Every approved operator's home and whether they are online, with `activeJobId` if they have a job. */
+export function approvedOperators(db, search) {
+  const activeJob = activeJobs(db).select("jobs.id").whereRef("assignedOperatorId", "=", "operators.id");
+  return undeleted(db)
+    .select(["id", "homeLat", "homeLng", "online", activeJob.as("activeJobId")])
+    .where("status", "=", "approved")
+    .$if(Boolean(search), (found) => found.where(matching(search)))
+    .orderBy("id")
+    .execute();
+}
+
+export function findOperators(db, ids) {
+  return undeleted(db).selectAll().where("id", "in", ids).execute();
+}
+
+/** Those who have sent their documents and wait for a decision, longest first. */
+export function pendingOperators(db) {
+  return undeleted(db)
+    .select(["id", "name", "statusChangedAt as since"])
+    .where("status", "=", "pending")
+    .where("documentsSubmitted", "=", 1)
+    .orderBy("statusChangedAt")
+    .execute();
+}
+
+/** Marks the documents of operators rejected before `instant` as no longer sent, and answers their ids. */
+export async function withdrawRejectedDocuments(trx, instant) {
+  const rows = await trx
+    .updateTable("operators")
+    .set({ documentsSubmitted: 0 })
+    .where("status", "=", "rejected")
+    .where("documentsSubmitted", "=", 1)
+    .where("statusChangedAt", "<", instant)
+    .returning("id")
+    .execute();
+  return rows.map(({ id }) => id);
+}

@@ -1,0 +1,34 @@
+import { roundMiles } from "@recovery/common/rules/distance";
+
+import { pick, pickFlags } from "../../pick.mjs";
+
+const PROFILE = ["id", "name", "mobile", "email", "truckType", "truckPlate", "createdAt"];
+const HOME = ["homePostcode", "homeTown", "homeLat", "homeLng"];
+
+export function operatorView(operator) {
+  return {
+    ...pick(operator, [...PROFILE, ...HOME, "status", "rejectReason", "pushToken"]),
+    ...pickFlags(operator, ["online", "documentsSubmitted"]),
+  };
+}
+
+export function dispatchOperatorView(operator, { quiet, activeJobId, profileChanges, documents }) {
+  return {
+    ...operatorView(operator),
+    lastSeenAt: operator.lastSeenAt,
+    quiet,
+    activeJobId,
+    profileChanges: profileChanges.map(({ field, fromValue, toValue, at }) => ({
+      field,
+      from: fromValue,
+      to: toValue,
+      at,
+    })),
+    documents: documents?.map((document) => pick(document, ["kind", "mediaUrl", "uploadedAt"])),
+  };
+}
+
+/** A `dispatchOperatorView` of someone who could be given a job, with how far their home is from the vehicle. */
+export function candidateView(described, homeMiles) {
+  return { ...described, homeMiles: roundMiles(homeMiles) };
+}

@@ -1,0 +1,15 @@
+import { ukPeriodStarts } from "@recovery/common/rules/uk-time";
+
+import { pageOfEarnings, penceEarnedSince } from "./earning-queries.mjs";
+import { earningView } from "../jobs/job-views.mjs";
+
+export async function readEarnings({ db, now }, { operator, before }) {
+  const operatorId = operator.id;
+  const { today, week, month } = ukPeriodStarts(now());
+  const totalSince = (start) => penceEarnedSince(db, { operatorId, since: new Date(start).toISOString() });
+  const [{ rows, nextCursor }, todayPence, weekPence, monthPence] = await Promise.all([
+    pageOfEarnings(db, { operatorId, before }),
+    ...[today, week, month].map(totalSince),
+  ]);
+  return { todayPence, weekPence, monthPence, entries: rows.map(earningView), nextCursor };
+}

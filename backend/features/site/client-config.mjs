@@ -1,0 +1,5 @@
+import { pick } from "../../pick.mjs";
+
+export function clientConfigView(config, demo = null) {
+  return { ...pick(config, ["googleMapsBrowserKey", "mapTileUrl", "mapTileCredit"]), demo };
+}

@@ -1,0 +1,130 @@
+import { readPage } from "../../db/paging.mjs";
+
+const UNCLOSED = ["open", "claimed"];
+const UNCLAIMED = { status: "open", claimedById: null, claimedByEmail: null, claimedAt: null };
+
+function withCallerAndJob(db) {
+  return db
+    .selectFrom("supportCalls")
+    .innerJoin("operators", "operators.id", "supportCalls.operatorId")
+    .leftJoin("jobs", "jobs.id", "supportCalls.jobId")
+    .selectAll("supportCalls")
+    .select([
+      "operators.name",
+      "operators.mobile",
+      "operators.truckPlate",
+      "operators.status as operatorStatus",
+    ])
+    .select(["jobs.reference", "jobs.status as jobStatus", "jobs.make", "jobs.model"])
+    .select(["jobs.pickupLat", "jobs.pickupLng", "jobs.assignedOperatorId"]);
+}
+
+export function findSupportCall(db, id) {
+  return withCallerAndJob(db).where("supportCalls.id", "=", id).executeTakeFirst();
+}
+
+export function pageOfSupportCalls(db, { operatorId, status, kind, before }) {
+  const statuses = status === "unclosed" ? UNCLOSED : [status];
+  const query = withCallerAndJob(db)
+    .$if(Boolean(operatorId), (calls) => calls.where("supportCalls.operatorId", "=", operatorId))
+    .$if(Boolean(status), (calls) => calls.where("supportCalls.status", "in", statuses))
+    .$if(Boolean(kind), (calls) => calls.where("supportCalls.kind", "=", kind));
+  return readPage(query, { time: "supportCalls.receivedAt", id: "supportCalls.id", before });
+}
+
+/** Answers nothing when this is a call back and the operator already has one that isn't closed. */
+export function insertSupportCall(trx, call) {
+  return trx
+    .insertInto("supportCalls")
+    .values(call)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("id")
+    .executeTakeFirst();
+}
+
+/** A position from one job never passes to another, where it would mislead the desk and reveal the old pickup. */
+export function updateUnclosedCallback(trx, operatorId, { job, position }) {
+  const ifSameJob = (eb, column) => eb.case().when("jobId", "=", job.jobId).then(eb.ref(column)).end();
+  const keptPosition = (eb) => job && { lat: ifSameJob(eb, "lat"), lng: ifSameJob(eb, "lng") };
+  return trx
+    .updateTable("supportCalls")
+    .set((eb) => ({ operatorId, ...job, ...(position ?? keptPosition(eb)) }))
+    .where("operatorId", "=", operatorId)
+    .where("kind", "=", "callback")
+    .where("status", "in", UNCLOSED)
+    .returning("id")
+    .executeTakeFirst();
+}
+
+/** The one write that decides who owns a call. It answers nothing when the call is closed or another's. */
+export function changeOwnOrOpenCall(db, { id, staff, status, note, now }) {
+  const changesOf = (eb) => {
+    if (status === "open") return UNCLAIMED;
+    const claimedAt = eb.fn.coalesce("claimedAt", eb.val(now));
+    const closedAt = status === "closed" ? now : null;
+    return { status, claimedById: staff.id, claimedByEmail: staff.email, claimedAt, closedAt };
+  };
+  return db
+    .updateTable("supportCalls")
+    .set((eb) => ({ ...changesOf(eb), note }))
+    .where("id", "=", id)
+    .where((eb) => eb.or([eb("status", "=", "open"), eb.and({ status: "claimed", claimedById: staff.id })]))
+    .returning("id")
+    .executeTakeFirst();
+}
+
+/** Marks approved operators' unclaimed requests as texted and answers them, each to one process only. */
+export function takeCallbacksToEscalate(trx, { receivedBefore, now }) {
+  return trx
+    .updateTable("supportCalls")
+    .set({ onCallTextedAt: now })
+    .where("status", "=", "open")
+    .where("kind", "=", "callback")
+    .where("receivedAt", "<=", receivedBefore)
+    .where("onCallTextedAt", "is", null)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom("operators")
+          .select("operators.id")
+          .whereRef("operators.id", "=", "supportCalls.operatorId")
+          .where("operators.status", "=", "approved"),
+      ),
+    )
+    .returning("id")
+    .execute();
+}
+
+function closing(db, now) {
+  return db.updateTable("supportCalls").set({ status: "closed", closedAt: now }).returning("id");
+}
+
+export function closeUnclaimedCalls(db, { receivedBefore, now }) {
+  return closing(db, now)
+    .where("status", "=", "open")
+    .where("kind", "=", "call")
+    .where("receivedAt", "<=", receivedBefore)
+    .execute();
+}
+
+export function closeOperatorsCalls(trx, { operatorId, now }) {
+  return closing(trx, now).where("operatorId", "=", operatorId).where("status", "in", UNCLOSED).execute();
+}
+
+export function releaseClaims(db, claimedBefore) {
+  return db
+    .updateTable("supportCalls")
+    .set(UNCLAIMED)
+    .where("status", "=", "claimed")
+    .where("claimedAt", "<=", claimedBefore)
+    .returning("id")
+    .execute();
+}
+
+export function eraseCallPositions(db, receivedBefore) {
+  return db
+    .updateTable("supportCalls")
+    .set({ lat: null, lng: null })
+    .where("receivedAt", "<", receivedBefore)
+    .where("lat", "is not", null)
+    .execute();
+}

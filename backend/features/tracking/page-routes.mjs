@@ -1,0 +1,23 @@
+import { readFile } from "node:fs/promises";
+
+import { usePageHeaders } from "../../http/page-headers.mjs";
+import { forAnyone } from "../../http/route-access.mjs";
+import { readTracking } from "./tracking.mjs";
+import { trackingPageView } from "./page-views.mjs";
+
+const PAGE = new URL("../../../dist/web/track/index.html", import.meta.url);
+
+export default async function trackingPageRoutes(app) {
+  await usePageHeaders(app);
+
+  app.get("/track/*", forAnyone(), async ({ params }, reply) => {
+    // Messaging apps sometimes take a following full stop or slash into the link.
+    const [token] = /^[\w-]*/.exec(params["*"]);
+    // Without a view the page asks for one itself, and explains a dead link or a service that is down.
+    const [html, view] = await Promise.all([
+      readFile(PAGE, "utf8"),
+      readTracking(app.context, token).catch(() => null),
+    ]);
+    return reply.type("text/html; charset=utf-8").send(view ? trackingPageView(html, view) : html);
+  });
+}

@@ -1,5 +1,0 @@
-import { HOUR } from "@recovery/common/rules/time-spans";
-
-import { purgeAccountData } from "../services/purge.mjs";
-
-export default { everyMillis: HOUR, run: purgeAccountData };

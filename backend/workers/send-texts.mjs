@@ -1,5 +1,0 @@
-import { SECOND } from "@recovery/common/rules/time-spans";
-
-import { startSendingDueTexts, stopSending } from "../services/text-sender.mjs";
-
-export default { everyMillis: SECOND, run: startSendingDueTexts, stop: stopSending };

@@ -1,5 +1,0 @@
-import { MINUTE } from "@recovery/common/rules/time-spans";
-
-import { takeSilentOperatorsOffline } from "../services/quiet-operators.mjs";
-
-export default { everyMillis: MINUTE, run: takeSilentOperatorsOffline };
