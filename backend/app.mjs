@@ -2,13 +2,14 @@ import Fastify, { LogController } from "fastify";
 
 import { installGuard } from "./auth/guard.mjs";
 import { openContext } from "./context.mjs";
+import { installAuditLog } from "./features/staff/audit-log.mjs";
+import { ensureFirstStaff } from "./features/staff/staff-accounts.mjs";
+import { findTrackedJobId } from "./features/tracking/tracking.mjs";
 import { replyNotFound, replyWithError } from "./http/error-replies.mjs";
 import { installRequestReading, MAX_BODY_BYTES, ZOD_COMPILERS } from "./http/request-reading.mjs";
-import { installStaffRecord } from "./features/staff/audit-log.mjs";
-import { loadFolder } from "./load-folder.mjs";
+import { attachSockets } from "./live/socket-server.mjs";
+import { loadFeatureFiles } from "./loading.mjs";
 import { loggerOptions } from "./logging.mjs";
-import { attachRealtime } from "./live/socket-server.mjs";
-import { ensureFirstStaff } from "./features/staff/staff-accounts.mjs";
 
 // Long enough for a photo over one bar of signal.
 const REQUEST_TIMEOUT_MILLIS = 5 * 60 * 1000;
@@ -56,7 +57,7 @@ function installHooks(app) {
   app.setNotFoundHandler(replyNotFound);
   installGuard(app);
   installRequestReading(app);
-  installStaffRecord(app);
+  installAuditLog(app);
 }
 
 /** The whole service, apart from listening and periodic work. `options` are those of `openContext`. */
@@ -68,13 +69,10 @@ export async function buildApp(config, options = {}) {
   app.addHook("onClose", () => context.close());
 
   try {
-    context.live = await attachRealtime(app);
+    context.live = await attachSockets(app, { findTrackedJobId });
     installHooks(app);
-    const [routeFiles] = await Promise.all([
-      loadFolder(new URL("routes/", import.meta.url)),
-      ensureFirstStaff(context),
-    ]);
-    for (const [, routes] of routeFiles) app.register(async (scope) => void (await routes.default(scope)));
+    const [routeFiles] = await Promise.all([loadFeatureFiles("routes"), ensureFirstStaff(context)]);
+    for (const routes of routeFiles) app.register(async (scope) => void (await routes(scope)));
     await app.ready();
   } catch (error) {
     await app.close();

@@ -5,7 +5,7 @@ import { Command } from "commander";
 
 import { SETTINGS } from "./config.mjs";
 import { UsageError } from "./errors.mjs";
-import { loadFolder } from "./load-folder.mjs";
+import { loadFolder } from "./loading.mjs";
 
 const { version, description } = JSON.parse(
   readFileSync(new URL("../package.json", import.meta.url), "utf8"),

@@ -1,7 +1,7 @@
-import { openPhotoStore } from "./features/media/photo-storage.mjs";
 import { createPasswordHasher } from "./auth/passwords.mjs";
 import { openDatabase } from "./db/connection.mjs";
 import { UsageError } from "./errors.mjs";
+import { openPhotoStorage } from "./features/media/photo-storage.mjs";
 import { createPresence } from "./features/operators/presence.mjs";
 
 /** A command has no sockets; the serving processes notice its changes for themselves. */
@@ -27,7 +27,7 @@ export async function openContext(
     log,
     demo,
     live: NO_SOCKETS,
-    photos: await openPhotoStore(config),
+    photos: await openPhotoStorage(config),
     db: await connect(config, log),
     passwords,
     async close() {

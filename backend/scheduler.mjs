@@ -1,11 +1,10 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { loadFolder } from "./load-folder.mjs";
+import { loadFeatureFiles } from "./loading.mjs";
 
-/** Every periodic task, by name. */
+/** Every feature's periodic tasks, each `{everyMillis, run, stop?}`, by name. */
 export async function loadTasks() {
-  const files = await loadFolder(new URL("workers/", import.meta.url));
-  return Object.fromEntries(files.map(([name, module]) => [name, module.default]));
+  return Object.assign({}, ...(await loadFeatureFiles("tasks")));
 }
 
 async function logFailure(context, task, work) {
@@ -25,7 +24,7 @@ async function repeat(context, { name, task, signal }) {
 }
 
 /**
- * Runs each `{everyMillis, run, stop?}` in workers/, now and then at its interval, never overlapping itself.
+ * Runs each task now and then at its interval, never overlapping itself.
  * Answers a function that stops them and waits for the runs under way.
  */
 export async function startScheduler(context) {

@@ -10,7 +10,7 @@ import { waitUntil } from "./support/test-socket.mjs";
 
 const FLEET = Array.from({ length: 2000 }, (unused, index) => `sample-operator-${index}`);
 
-it("never closes an offer for the last of a crowd before opening it", async (test) => {
+it("never closes an offer for the last of a broadcast before opening it", async (test) => {
   const service = await startTestService();
   test.after(service.stop);
   const { id, token } = await service.addOperator();

@@ -16,9 +16,9 @@ import {
   STAFF,
 } from "../../e2e/support/service-client.mjs";
 import { startServiceProcess } from "../../e2e/support/service-process.mjs";
-import { photoFolder } from "../features/media/disk-storage.mjs";
-import { lockJob } from "../features/jobs/job-queries.mjs";
 import { inTransaction } from "../db/transaction.mjs";
+import { lockJob } from "../features/jobs/job-queries.mjs";
+import { photoFolder } from "../features/media/disk-storage.mjs";
 import { jobAt, trackingPathOf } from "./support/job-checks.mjs";
 import {
   runOnPostgres,

@@ -8,7 +8,6 @@ import { MINUTE } from "@recovery/common/rules/time-spans";
 
 import { bodyOf, caller } from "../../e2e/support/service-client.mjs";
 import { whenSendingPauses } from "../features/texts/text-sender.mjs";
-import sendTexts from "../features/texts/text-tasks.mjs";
 import { STORED_RELEASES, STORED_SETTINGS, takeReading, unpackRelease } from "./support/stored-release.mjs";
 import { startTestGateway } from "./support/test-gateway.mjs";
 import { startTestService } from "./support/test-service.mjs";
@@ -63,7 +62,7 @@ for (const version of versions) {
     it("sends the texts that were waiting, under their own ids", async () => {
       const [booking] = (await service.readJob(notes.inHand.id)).messages;
       time += MINUTE;
-      await sendTexts.run(service.context);
+      await service.runTasks("send-texts");
       await whenSendingPauses(service.context);
       assert.deepEqual([booking.status, gateway.taken[0].id], ["waiting", booking.id]);
     });

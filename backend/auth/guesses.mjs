@@ -1,6 +1,21 @@
+import { MINUTE } from "@recovery/common/rules/time-spans";
+
 import { inTransaction } from "../db/transaction.mjs";
-import { guessLimits } from "../features/accounts/account-limits.mjs";
-import { countAttempts, refundAttempts } from "./rate-limits.mjs";
+import { countAttempts, rateLimit, refundAttempts } from "./rate-limits.mjs";
+
+const GUESS_WINDOW = 15 * MINUTE;
+
+/**
+ * Wrong passwords or reset codes, as `[from this address, from anywhere, at any account]`. One address runs
+ * out before the account does, so a stranger at one address can't keep its owner from signing in.
+ */
+export function guessLimits(secret, account, address) {
+  return [
+    rateLimit(`${secret} ${account} from ${address}`, 10, GUESS_WINDOW),
+    rateLimit(`${secret} ${account}`, 15, GUESS_WINDOW),
+    rateLimit(`guesses from ${address}`, 1000, GUESS_WINDOW),
+  ];
+}
 
 const lastInLine = new Map();
 

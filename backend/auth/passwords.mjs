@@ -1,7 +1,7 @@
 import { availableParallelism } from "node:os";
 
 import { unavailable } from "../errors.mjs";
-import { loadOnUse } from "../load-on-use.mjs";
+import { loadOnUse } from "../loading.mjs";
 
 const BCRYPT_COST = 10;
 const MAX_WAITING = 1000;

@@ -1,13 +1,15 @@
 import { formatSpan, MINUTE, SECOND, toMillis } from "@recovery/common/rules/time-spans";
 
-import { digest } from "./secrets.mjs";
-import { deleteRateLimit, returnAttempt, takeAttempt, windowEnd } from "./rate-limit-queries.mjs";
+import { isoNow } from "../clock.mjs";
 import { inTransaction } from "../db/transaction.mjs";
 import { ApiError } from "../errors.mjs";
-import { isoNow } from "../clock.mjs";
+import { deleteRateLimit, returnAttempt, takeAttempt, windowEnd } from "./rate-limit-queries.mjs";
+import { digest } from "./secrets.mjs";
 
-// A limit is `{key, max, windowMillis, message?}`. Counts are kept in the database, so processes share
-// them, and under a hash of the key, which may hold an email or a network address.
+/** Counts are kept in the database, so processes share them, and under a hash of `key`, which may name a person. */
+export function rateLimit(key, max, windowMillis, message) {
+  return { key, max, windowMillis, message };
+}
 
 /** Throws 429 once the limit's attempts are used up. Inside a transaction, pass it as `db`. */
 export async function countAttempt(context, limit, db = context.db) {

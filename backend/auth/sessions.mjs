@@ -1,5 +1,6 @@
 import { HOUR } from "@recovery/common/rules/time-spans";
 
+import { isoNow } from "../clock.mjs";
 import { digest, newToken } from "./secrets.mjs";
 import {
   deleteSessions,
@@ -8,7 +9,6 @@ import {
   insertSession,
   standingSessions,
 } from "./session-queries.mjs";
-import { isoNow } from "../clock.mjs";
 
 // Longer than any shift. An operator's session lasts until it is ended, so it never lapses mid-job.
 const STAFF_SESSION_MILLIS = 16 * HOUR;

@@ -1,6 +1,6 @@
 import { CamelCasePlugin, Kysely, Migrator, PostgresAdapter } from "kysely";
 
-import { loadFolder } from "../load-folder.mjs";
+import { loadFolder } from "../loading.mjs";
 
 export const POSTGRES_CONNECTIONS = 12;
 

@@ -1,7 +1,7 @@
+import { isoNow } from "../clock.mjs";
+import { ApiError, invalid } from "../errors.mjs";
 import { claimKey, findKey, releaseKey, setKeySubject } from "./idempotency-keys.mjs";
 import { inTransaction } from "./transaction.mjs";
-import { ApiError, invalid } from "../errors.mjs";
-import { isoNow } from "../clock.mjs";
 
 async function subjectOfRepeat(trx, request) {
   const first = await findKey(trx, request);

@@ -1,9 +1,8 @@
 import { Server } from "socket.io";
 import { WebSocketServer } from "ws";
 
-import { customerRoom, liveChannels, operatorRoom, sessionRoom, STAFF_ROOM } from "./channels.mjs";
 import { identify } from "../auth/sessions.mjs";
-import { findTrackedJobId } from "../features/tracking/tracking.mjs";
+import { customerRoom, liveChannels, operatorRoom, sessionRoom, STAFF_ROOM } from "./channels.mjs";
 
 // Clients send nothing but their token.
 const MAX_MESSAGE_BYTES = 4096;
@@ -18,7 +17,7 @@ class PromptlyClosingServer extends WebSocketServer {
 }
 
 /** Who a socket belongs to and the rooms that it hears, or null. A client never chooses its rooms. */
-async function admit(context, { token, trackingToken }) {
+async function admit(context, { token, trackingToken }, findTrackedJobId) {
   if (trackingToken) {
     const jobId = await findTrackedJobId(context, trackingToken);
     return jobId ? { role: "customer", rooms: [customerRoom(jobId)] } : null;
@@ -30,10 +29,10 @@ async function admit(context, { token, trackingToken }) {
   return { role, tokenHash, rooms: [room, sessionRoom(tokenHash)] };
 }
 
-function guardSockets(io, context) {
+function guardSockets(io, context, findTrackedJobId) {
   io.use(async (socket, next) => {
     try {
-      socket.data = await admit(context, socket.handshake.auth ?? {});
+      socket.data = await admit(context, socket.handshake.auth ?? {}, findTrackedJobId);
       next(socket.data ? undefined : new Error("unauthorised"));
     } catch (err) {
       context.log.error({ err }, "Couldn't check a socket's token");
@@ -50,7 +49,7 @@ async function openRelay({ config, log }) {
 }
 
 /** Serves Socket.IO on the app's port, and answers `context.live`. On PostgreSQL, events reach every process. */
-export async function attachRealtime(app) {
+export async function attachSockets(app, { findTrackedJobId }) {
   const relay = await openRelay(app.context);
   const io = new Server(app.server, {
     adapter: relay?.adapter,
@@ -60,7 +59,7 @@ export async function attachRealtime(app) {
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     connectTimeout: JOIN_TIMEOUT_MILLIS,
   });
-  guardSockets(io, app.context);
+  guardSockets(io, app.context, findTrackedJobId);
 
   // Dropping the transport, unlike a disconnect, tells clients to reconnect.
   app.addHook("preClose", async () => void io.engine.close());

@@ -15,7 +15,7 @@ export function isInUk({ lat, lng }) {
   return lat >= UK_BOUNDS.south && lat <= UK_BOUNDS.north && lng >= UK_BOUNDS.west && lng <= UK_BOUNDS.east;
 }
 
-/** Great-circle distance. Written out, since it runs for every open job on every poll. */
+/** Great-circle distance. */
 export function metresBetween(from, to) {
   const north = Math.sin(((to.lat - from.lat) * RADIANS) / 2);
   const east = Math.sin(((to.lng - from.lng) * RADIANS) / 2);
@@ -65,4 +65,8 @@ export function describeOffset(from, to) {
 /** "51.48160, -3.17910", good to about a metre. */
 export function formatCoordinates({ lat, lng }) {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+export function isSamePlace(one, other) {
+  return one.lat === other.lat && one.lng === other.lng;
 }

@@ -9,7 +9,6 @@ import sharp from "sharp";
 
 import { bodyOf, CARDIFF, milesNorthOf, runJobTo } from "../../../e2e/support/service-client.mjs";
 import { whenSendingPauses } from "../../features/texts/text-sender.mjs";
-import expireOffers from "../../features/jobs/expiry-tasks.mjs";
 import { photoRecord, timeOf, trackingPathOf, withKey } from "./job-checks.mjs";
 import { STORED_SETTINGS, storeRelease, takeReading } from "./stored-release.mjs";
 import { startTestGateway } from "./test-gateway.mjs";
@@ -110,7 +109,7 @@ await dispatch(`jobs/${(await addJob({ customerPhone: "029 2018 0456" })).id}/ca
 });
 await addJob({ offerExpiresAt: timeOf(service, SECOND) });
 clock.time += SECOND;
-await expireOffers.run(context);
+await service.runTasks("expire-offers");
 
 const quoted = await addJob({ type: "quote" });
 const { quote } = await write(colleague, quoted, "quotes", { pricePence: 15000, etaMinutes: 45 });

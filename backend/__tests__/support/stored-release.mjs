@@ -3,9 +3,9 @@ import { cp, mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { gunzipSync, gzipSync } from "node:zlib";
 
-import { photoFolder } from "../../features/media/disk-storage.mjs";
 import { digest } from "../../auth/secrets.mjs";
 import { snapshotSqlite, sqliteFile } from "../../db/sqlite.mjs";
+import { photoFolder } from "../../features/media/disk-storage.mjs";
 
 export const STORED_RELEASES = path.resolve(import.meta.dirname, "../stored-releases");
 // Tracking links are in the replies, so they must not depend on the port.

@@ -3,8 +3,8 @@ import { before, it } from "node:test";
 
 import { addPhotos, bodyOf, runJobTo } from "../../../e2e/support/service-client.mjs";
 import { describeOnEachDatabase } from "../../__tests__/support/test-service.mjs";
-import { readAccount } from "../../features/accounts/profile.mjs";
 import { identify } from "../../auth/sessions.mjs";
+import { readAccount } from "../../features/accounts/profile.mjs";
 import { findActiveJob, updateJob } from "../../features/jobs/job-queries.mjs";
 import { inTransaction } from "../transaction.mjs";
 
@@ -21,7 +21,7 @@ describeOnEachDatabase("Reads that share a query", (start) => {
     }
   });
 
-  it("give each of a crowd the account and job that they would get alone", async () => {
+  it("give each of many callers the account and job that they would get alone", async () => {
     const alone = [];
     for (const operator of operators) alone.push(await bodyOf(operator.get("/me")));
     assert.deepEqual(
@@ -35,10 +35,10 @@ describeOnEachDatabase("Reads that share a query", (start) => {
       return caller && JSON.parse(JSON.stringify(await readAccount(context, caller)));
     }
     // More than one query takes.
-    const crowd = Array.from({ length: 1200 }, (unused, index) => index % tokens.length);
+    const callers = Array.from({ length: 1200 }, (unused, index) => index % tokens.length);
     assert.deepEqual(
-      await Promise.all(crowd.map((index) => accountOf(tokens[index]))),
-      crowd.map((index) => alone[index] ?? null),
+      await Promise.all(callers.map((index) => accountOf(tokens[index]))),
+      callers.map((index) => alone[index] ?? null),
     );
   });
 

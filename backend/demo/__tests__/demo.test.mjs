@@ -6,8 +6,8 @@ import { after, before, describe, it } from "node:test";
 
 import { isDramaNumber, readPhoneNumber } from "@recovery/common/rules/phone-numbers";
 import { DAY } from "@recovery/common/rules/time-spans";
-import { checkForm } from "@recovery/common/schemas/fields";
 import { newJobSchema } from "@recovery/common/schemas/dispatch-jobs";
+import { checkForm } from "@recovery/common/schemas/fields";
 
 import { bodyOf, caller } from "../../../e2e/support/service-client.mjs";
 import { startServiceProcess } from "../../../e2e/support/service-process.mjs";

@@ -1,19 +1,18 @@
-import { deleteCredentials } from "./credential-queries.mjs";
-import { deleteDocuments } from "./documents.mjs";
-import { findActiveJob } from "../jobs/job-queries.mjs";
-import { NO_LAST_POSITION } from "../jobs/last-positions.mjs";
-import { unusedMediaOf } from "../media/media-queries.mjs";
-import { eraseOperatorTraces } from "./erasure-queries.mjs";
-import { updateOperator } from "../operators/operator-queries.mjs";
-import { clearProfileChanges } from "./vetting-queries.mjs";
-import { conflict, invalid } from "../../errors.mjs";
-import { isoNow } from "../../clock.mjs";
-import { eraseMedia } from "../media/media.mjs";
-import { announceOperator } from "../operators/operator-news.mjs";
-import { settleQuotes } from "../quotes/quote-settlement.mjs";
 import { endSessions } from "../../auth/sessions.mjs";
-import { withPassword } from "./sign-in.mjs";
+import { isoNow } from "../../clock.mjs";
+import { conflict, invalid } from "../../errors.mjs";
+import { findActiveJob } from "../jobs/job-queries.mjs";
+import { NO_LAST_POSITION } from "../jobs/position-queries.mjs";
+import { unusedMediaOf } from "../media/media-queries.mjs";
+import { eraseMedia } from "../media/media.mjs";
+import { updateOperator } from "../operators/operator-queries.mjs";
+import { announceOperator } from "../operators/operators.mjs";
+import { settleQuotes } from "../quotes/quotes.mjs";
 import { closeCallsOf } from "../support/support-calls.mjs";
+import { deleteCredentials } from "./credential-queries.mjs";
+import { eraseOperatorTraces } from "./erasure-queries.mjs";
+import { withPassword } from "./sign-in.mjs";
+import { clearProfileChanges, deleteDocuments } from "./vetting-queries.mjs";
 
 /** The row stays, for the job and pay records that point to it, but says nothing of the person. */
 function erasedFields(id, deletedAt) {

@@ -8,9 +8,9 @@ import {
 } from "@recovery/common/schemas/accounts";
 
 import { idempotencyKeyOf } from "../../http/request-reading.mjs";
-import { forAnyone, forOperator } from "../../http/route-access.mjs";
+import { forAnyone, forOperator } from "../../http/route-options.mjs";
 import { deleteAccount } from "./account-deletion.mjs";
-import { submitDocuments } from "./document-submission.mjs";
+import { submitDocuments } from "./documents.mjs";
 import { resetPassword } from "./password-reset.mjs";
 import { changeProfile, readAccount } from "./profile.mjs";
 import { signIn, signOut } from "./sign-in.mjs";

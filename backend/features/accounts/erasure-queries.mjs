@@ -4,11 +4,11 @@ import { deleteLocationOf } from "../jobs/position-queries.mjs";
 
 /** An operator's number and positions outside their own row, which would otherwise wait for a purge. */
 export async function eraseOperatorTraces(trx, operatorId) {
-  const callbackLanes = trx
+  const callbackQueues = trx
     .selectFrom("supportCalls")
     .select(sql`'callback-' || id`.as("lane"))
     .where("operatorId", "=", operatorId);
-  await trx.deleteFrom("messages").where("lane", "in", callbackLanes).execute();
+  await trx.deleteFrom("messages").where("lane", "in", callbackQueues).execute();
   await trx.deleteFrom("messages").where("lane", "=", `operator-${operatorId}`).execute();
   await trx
     .updateTable("supportCalls")

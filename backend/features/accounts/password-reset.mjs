@@ -1,16 +1,15 @@
 import { MINUTE } from "@recovery/common/rules/time-spans";
 
+import { guessLimits, tryGuess } from "../../auth/guesses.mjs";
+import { clearAttempts } from "../../auth/rate-limits.mjs";
 import { newResetCode } from "../../auth/secrets.mjs";
-import { findCredentials, updateCredentials } from "./credential-queries.mjs";
-import { lockOperator } from "../operators/operator-queries.mjs";
+import { endSessions, startSession } from "../../auth/sessions.mjs";
+import { isoNow } from "../../clock.mjs";
 import { inTransaction } from "../../db/transaction.mjs";
 import { invalid, notFound } from "../../errors.mjs";
+import { lockOperator } from "../operators/operator-queries.mjs";
 import { operatorView } from "../operators/operator-views.mjs";
-import { guessLimits } from "./account-limits.mjs";
-import { isoNow } from "../../clock.mjs";
-import { tryGuess } from "../../auth/guesses.mjs";
-import { clearAttempts } from "../../auth/rate-limits.mjs";
-import { endSessions, startSession } from "../../auth/sessions.mjs";
+import { findCredentials, updateCredentials } from "./credential-queries.mjs";
 
 const RESET_CODE_MILLIS = 30 * MINUTE;
 

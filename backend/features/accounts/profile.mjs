@@ -1,17 +1,25 @@
-import { findOperator, lockOperator, updateOperator } from "../operators/operator-queries.mjs";
-import { flagProfileChange } from "./vetting-queries.mjs";
-import { forbidden, invalid, unauthorised } from "../../errors.mjs";
-import { operatorView } from "../operators/operator-views.mjs";
-import { homeChangeLimit, wasVetted } from "./account-limits.mjs";
-import { findActiveJobView } from "../jobs/active-job.mjs";
+import { HOME_CHANGES_PER_DAY } from "@recovery/common/rules/accounts";
+import { DAY } from "@recovery/common/rules/time-spans";
+
+import { countAttempt, rateLimit } from "../../auth/rate-limits.mjs";
 import { isoNow } from "../../clock.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
-import { announceOperator } from "../operators/operator-news.mjs";
+import { forbidden, invalid, unauthorised } from "../../errors.mjs";
+import { findActiveJobView } from "../jobs/operator-jobs.mjs";
+import { findOperator, lockOperator, updateOperator } from "../operators/operator-queries.mjs";
+import { operatorView } from "../operators/operator-views.mjs";
+import { announceOperator, wasVetted } from "../operators/operators.mjs";
 import { lookUpPostcode } from "../places/postcodes.mjs";
-import { countAttempt } from "../../auth/rate-limits.mjs";
+import { flagProfileChange } from "./vetting-queries.mjs";
 
 // What dispatch checked against the documents, and what the customer is told to look out for.
 const VETTED_FIELDS = ["name", "truckPlate"];
+
+/** Moving home at will would let an operator find an exact pickup from the edge of the offer radius. */
+function homeChangeLimit(operatorId) {
+  const message = `Your home postcode can change ${HOME_CHANGES_PER_DAY} times a day.`;
+  return rateLimit(`home ${operatorId}`, HOME_CHANGES_PER_DAY, DAY, message);
+}
 
 export async function locateHome(context, homePostcode) {
   const place = await lookUpPostcode(context, homePostcode);

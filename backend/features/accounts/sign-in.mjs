@@ -1,11 +1,11 @@
-import { findCredentials } from "./credential-queries.mjs";
-import { lockOperator, updateOperator } from "../operators/operator-queries.mjs";
+import { tryGuess } from "../../auth/guesses.mjs";
+import { endSessions, startSession } from "../../auth/sessions.mjs";
 import { inTransaction } from "../../db/transaction.mjs";
 import { wrongSignIn } from "../../errors.mjs";
+import { lockOperator, updateOperator } from "../operators/operator-queries.mjs";
 import { operatorView } from "../operators/operator-views.mjs";
-import { tryGuess } from "../../auth/guesses.mjs";
-import { announceOperator } from "../operators/operator-news.mjs";
-import { endSessions, startSession } from "../../auth/sessions.mjs";
+import { announceOperator } from "../operators/operators.mjs";
+import { findCredentials } from "./credential-queries.mjs";
 
 /** Runs `proceed(operator, transaction)` with the operator's row held if the password is right, else throws `refusal`. */
 export function withPassword(context, { email, password, address, refusal }, proceed) {

@@ -1,19 +1,25 @@
 import { randomUUID } from "node:crypto";
 
-import { insertCredentials } from "./credential-queries.mjs";
+import { HOUR } from "@recovery/common/rules/time-spans";
+
+import { countAttempts, rateLimit } from "../../auth/rate-limits.mjs";
+import { startSession } from "../../auth/sessions.mjs";
+import { isoNow } from "../../clock.mjs";
 import { isUniqueViolation } from "../../db/failures.mjs";
-import { insertOperator } from "../operators/operator-queries.mjs";
 import { inTransaction } from "../../db/transaction.mjs";
 import { conflict } from "../../errors.mjs";
+import { insertOperator } from "../operators/operator-queries.mjs";
 import { operatorView } from "../operators/operator-views.mjs";
-import { signUpLimits } from "./account-limits.mjs";
-import { isoNow } from "../../clock.mjs";
-import { announceOperator } from "../operators/operator-news.mjs";
+import { announceOperator } from "../operators/operators.mjs";
+import { insertCredentials } from "./credential-queries.mjs";
 import { locateHome } from "./profile.mjs";
-import { countAttempts } from "../../auth/rate-limits.mjs";
-import { startSession } from "../../auth/sessions.mjs";
 
 const EMAIL_TAKEN = "That email already has an account. Sign in instead.";
+
+/** A mobile network puts thousands of phones behind one address, so the limit by address only stops floods. */
+function signUpLimits(email, address) {
+  return [rateLimit(`sign-up ${email}`, 10, HOUR), rateLimit(`sign-up from ${address}`, 3000, HOUR)];
+}
 
 function refuseTakenEmail(error) {
   throw isUniqueViolation(error)

@@ -3,8 +3,8 @@ import { operatorStatusSchema } from "@recovery/common/schemas/accounts";
 import { choice, line, optional } from "@recovery/common/schemas/fields";
 import * as z from "zod";
 
-import { forStaff } from "../../http/route-access.mjs";
-import { idParams, pageQuery } from "../../http/route-schemas.mjs";
+import { forStaff, idParams, pageQuery } from "../../http/route-options.mjs";
+import { issueResetCode } from "./password-reset.mjs";
 import {
   listCandidates,
   listOperators,
@@ -12,7 +12,6 @@ import {
   readOperator,
   setOperatorStatus,
 } from "./vetting.mjs";
-import { issueResetCode } from "./password-reset.mjs";
 
 const onOperator = (schema) => forStaff({ params: idParams, ...schema });
 

@@ -3,7 +3,11 @@ import { milesBetween } from "@recovery/common/rules/distance";
 import { compactPlate } from "@recovery/common/rules/plates";
 import { toMillis } from "@recovery/common/rules/time-spans";
 
-import { documentsOf } from "./documents.mjs";
+import { isoNow } from "../../clock.mjs";
+import { PAGE_SIZE } from "../../db/paging.mjs";
+import { inTransaction } from "../../db/transaction.mjs";
+import { conflict, notFound } from "../../errors.mjs";
+import { takeBackActiveJob, whereNextTruckGoes } from "../jobs/hand-back.mjs";
 import { findJob } from "../jobs/job-queries.mjs";
 import { activeJobsOf } from "../jobs/position-queries.mjs";
 import {
@@ -14,16 +18,11 @@ import {
   operatorsPage,
   updateOperator,
 } from "../operators/operator-queries.mjs";
-import { PAGE_SIZE } from "../../db/paging.mjs";
-import { clearProfileChanges, profileChangesOf } from "./vetting-queries.mjs";
-import { inTransaction } from "../../db/transaction.mjs";
-import { conflict, notFound } from "../../errors.mjs";
 import { candidateView, dispatchOperatorView } from "../operators/operator-views.mjs";
-import { isoNow } from "../../clock.mjs";
-import { takeBackActiveJob, whereNextTruckGoes } from "../jobs/hand-back.mjs";
-import { homeOf } from "../offers/offer-rules.mjs";
-import { announceOperator } from "../operators/operator-news.mjs";
+import { announceOperator, homeOf } from "../operators/operators.mjs";
 import { QUIET_AFTER } from "../operators/presence.mjs";
+import { settleQuotes } from "../quotes/quotes.mjs";
+import { clearProfileChanges, documentsOf, profileChangesOf } from "./vetting-queries.mjs";
 
 const DOCUMENT_KINDS = Object.keys(DOCUMENT_LABELS);
 
@@ -112,7 +111,9 @@ export function setOperatorStatus(context, { operatorId, status, reason, staff }
       rejectReason: approved ? null : (reason ?? null),
       online: approved ? operator.online : 0,
     });
-    if (!approved) await takeBackActiveJob(context, transaction, { operatorId, reason, staff });
+    if (approved) return;
+    await settleQuotes(context, transaction, { operatorId }, "declined");
+    await takeBackActiveJob(context, transaction, { operatorId, reason, staff });
   });
 }
 

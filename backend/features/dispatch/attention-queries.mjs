@@ -1,5 +1,5 @@
-import { joinTrucks } from "./dispatch-queries.mjs";
 import { activeJobs } from "../jobs/job-queries.mjs";
+import { joinTrucks } from "./dispatch-queries.mjs";
 
 export const LISTED_OF_A_KIND = 50;
 

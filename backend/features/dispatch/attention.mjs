@@ -1,6 +1,10 @@
 import { whyStalled } from "@recovery/common/rules/job-steps";
 import { DAY } from "@recovery/common/rules/time-spans";
 
+import { isoNow } from "../../clock.mjs";
+import { uncheckedProfileChanges } from "../accounts/vetting-queries.mjs";
+import { pendingOperators } from "../operators/operator-queries.mjs";
+import { failedTexts } from "../texts/text-queries.mjs";
 import {
   activeJobsWithLastPosition,
   assignmentsToReview,
@@ -11,11 +15,7 @@ import {
   openReports,
   waitingQuotes,
 } from "./attention-queries.mjs";
-import { failedTexts } from "../texts/text-queries.mjs";
-import { pendingOperators } from "../operators/operator-queries.mjs";
-import { uncheckedProfileChanges } from "../accounts/vetting-queries.mjs";
 import { attentionView } from "./attention-views.mjs";
-import { isoNow } from "../../clock.mjs";
 
 // Otherwise a dead number would stand for ever, and each look would read every text that has ever failed.
 const FAILED_TEXT_STANDS_FOR = 7 * DAY;

@@ -1,17 +1,17 @@
 import { readPhoneNumber } from "@recovery/common/rules/phone-numbers";
 import { compactPlate } from "@recovery/common/rules/plates";
 
+import { isoNow } from "../../clock.mjs";
+import { notFound } from "../../errors.mjs";
 import { hasAssignmentToReview } from "../jobs/assignment-queries.mjs";
-import { findJobWithCrew, pageOfJobsInView, pageOfJobsMatching } from "./dispatch-queries.mjs";
 import { eventsOf } from "../jobs/event-queries.mjs";
 import { photosOf } from "../jobs/photo-queries.mjs";
-import { messagesOfJob } from "../texts/text-queries.mjs";
 import { reportsOf } from "../jobs/report-queries.mjs";
-import { quotesOf } from "../quotes/quote-queries.mjs";
-import { notFound } from "../../errors.mjs";
-import { dispatchJobView, jobRowView } from "./dispatch-views.mjs";
-import { isoNow } from "../../clock.mjs";
 import { trackingUrlOf } from "../jobs/tracking-links.mjs";
+import { quotesOf } from "../quotes/quote-queries.mjs";
+import { messagesOfJob } from "../texts/text-queries.mjs";
+import { findJobWithCrew, pageOfJobsInView, pageOfJobsMatching } from "./dispatch-queries.mjs";
+import { dispatchJobView, jobRowView } from "./dispatch-views.mjs";
 
 export async function readDispatchJob(context, jobId) {
   const { db } = context;

@@ -12,8 +12,9 @@ import {
 import { choice, line, optional } from "@recovery/common/schemas/fields";
 
 import { idempotencyKeyOf } from "../../http/request-reading.mjs";
-import { forStaff } from "../../http/route-access.mjs";
-import { idParams, pageQuery } from "../../http/route-schemas.mjs";
+import { forStaff, idParams, pageQuery } from "../../http/route-options.mjs";
+import { listReports, resolveReport } from "../jobs/problem-reports.mjs";
+import { dispatchMessageView } from "../texts/text-views.mjs";
 import { readAttention } from "./attention.mjs";
 import {
   cancelJob,
@@ -22,12 +23,12 @@ import {
   reassignJob,
   releaseJob,
   reofferJob,
+  resendText,
   reviewJob,
 } from "./dispatch-actions.mjs";
 import { listJobs, readDispatchJob } from "./dispatch-jobs.mjs";
 import { bookJob } from "./job-booking.mjs";
 import { editJob } from "./job-editing.mjs";
-import { listReports, resolveReport } from "../jobs/problem-reports.mjs";
 
 const jobsQuery = pageQuery.extend({
   view: optional(choice(["live", "active", "ended", "all"], "Choose live, active, ended or all.")),
@@ -81,4 +82,8 @@ export default function dispatchJobRoutes(app) {
     forStaff({ params: idParams, body: resolutionSchema }),
     ({ staff, params, body }) => resolveReport(context, { ...body, staff, reportId: params.id }),
   );
+
+  app.post("/dispatch/messages/:id/resend", forStaff({ params: idParams }), async ({ params }) => ({
+    message: dispatchMessageView(await resendText(context, params.id)),
+  }));
 }

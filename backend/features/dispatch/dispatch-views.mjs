@@ -1,5 +1,7 @@
 import { whyStalled } from "@recovery/common/rules/job-steps";
 
+import { pick } from "../../pick.mjs";
+import { jobFacts } from "../jobs/job-views.mjs";
 import {
   contactView,
   dispatchEventView,
@@ -7,10 +9,8 @@ import {
   dispatchReportView,
   truckView,
 } from "../jobs/record-views.mjs";
-import { dispatchMessageView } from "../texts/text-views.mjs";
-import { jobFacts } from "../jobs/job-views.mjs";
-import { pick } from "../../pick.mjs";
 import { dispatchQuoteView } from "../quotes/quote-views.mjs";
+import { dispatchMessageView } from "../texts/text-views.mjs";
 
 /** `job` comes with its `operator` and `truck`. A vehicle handed back loaded shows where it was left. */
 export function jobRowView({ operator, truck, ...job }, now) {

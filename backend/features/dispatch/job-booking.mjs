@@ -4,14 +4,14 @@ import { HANDOVER_CODE, pickupOf } from "@recovery/common/rules/job-steps";
 import { compactPlate } from "@recovery/common/rules/plates";
 
 import { randomText } from "../../auth/secrets.mjs";
-import { insertJob } from "../jobs/job-queries.mjs";
 import { isoNow } from "../../clock.mjs";
-import { readDispatchJob } from "./dispatch-jobs.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
 import { byStaff, JobChange } from "../jobs/job-change.mjs";
-import { offerExpiry } from "../offers/offer-rules.mjs";
+import { insertJob } from "../jobs/job-queries.mjs";
 import { confirmedFields, pickupFields, tripFields } from "../jobs/pickups.mjs";
 import { newTrackingToken } from "../jobs/tracking-links.mjs";
+import { offerExpiry } from "../offers/offer-rules.mjs";
+import { readDispatchJob } from "./dispatch-jobs.mjs";
 
 // Nothing that is misread or misheard as something else (0 and O, 1 and I), and no vowels to spell words.
 const REFERENCE_CHARACTERS = "23456789BCDFGHJKLMNPQRSTVWXYZ";

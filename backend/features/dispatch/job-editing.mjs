@@ -1,12 +1,13 @@
+import { isSamePlace } from "@recovery/common/rules/distance";
 import { pickupOf } from "@recovery/common/rules/job-steps";
 import { jobChangeSchema } from "@recovery/common/schemas/dispatch-jobs";
 import { checkForm } from "@recovery/common/schemas/fields";
 
 import { conflict, invalid } from "../../errors.mjs";
+import { byStaff, changeJobAlone, refuseIfEnded } from "../jobs/job-change.mjs";
+import { movePickup, remeasureTrip, tripFields } from "../jobs/pickups.mjs";
 import { readDispatchJob } from "./dispatch-jobs.mjs";
 import { toJobColumns } from "./job-booking.mjs";
-import { byStaff, changeJobAlone, refuseIfEnded } from "../jobs/job-change.mjs";
-import { isSamePlace, movePickup, remeasureTrip, tripFields } from "../jobs/pickups.mjs";
 
 const COORDINATES = ["pickupLat", "pickupLng", "destLat", "destLng"];
 

@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import { assignmentsOn } from "./assignment-queries.mjs";
-import { claimOffer, findActiveJob, findJob } from "./job-queries.mjs";
-import { lockOperator } from "../operators/operator-queries.mjs";
-import { conflict } from "../../errors.mjs";
-import { startAssignment } from "./assignments.mjs";
 import { isoNow } from "../../clock.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
-import { byOperator, JobChange } from "./job-change.mjs";
+import { conflict } from "../../errors.mjs";
 import { refuseUnlessOfferedTo } from "../offers/offer-rules.mjs";
+import { lockOperator } from "../operators/operator-queries.mjs";
+import { assignmentsOn } from "./assignment-queries.mjs";
+import { startAssignment } from "./assignments.mjs";
+import { byOperator, JobChange } from "./job-change.mjs";
+import { claimOffer, findActiveJob, findJob } from "./job-queries.mjs";
 import { readJobAs } from "./operator-jobs.mjs";
 
 const NOBODY_TOOK_IT = ["open", "expired", "cancelled"];

@@ -1,4 +1,4 @@
-// An assignment is one spell of one operator on one job.
+// An assignment is one operator's time on one job, from accepting it until it leaves them.
 import { readPage } from "../../db/paging.mjs";
 
 const HISTORY_JOB_COLUMNS = [
@@ -34,7 +34,7 @@ function withTheirJobs(db) {
     .select(HISTORY_JOB_COLUMNS);
 }
 
-/** The operator's spells on a job, the current or latest first. */
+/** The operator's assignments on a job, the current or latest first. */
 export function assignmentsOn(db, { jobId, operatorId }) {
   return withTheirJobs(db)
     .where("assignments.jobId", "=", jobId)

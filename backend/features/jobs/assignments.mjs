@@ -3,16 +3,16 @@ import { randomUUID } from "node:crypto";
 import { describeEnding } from "@recovery/common/rules/job-statuses";
 import { STEP_TIME_FIELDS } from "@recovery/common/rules/job-steps";
 
-import { assignmentsOn, insertAssignment, updateAssignment } from "./assignment-queries.mjs";
-import { findActiveJob } from "./job-queries.mjs";
-import { lockOperator } from "../operators/operator-queries.mjs";
-import { conflict, forbidden, notFound } from "../../errors.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
+import { conflict, forbidden, notFound } from "../../errors.mjs";
+import { lockOperator } from "../operators/operator-queries.mjs";
+import { assignmentsOn, insertAssignment, updateAssignment } from "./assignment-queries.mjs";
 import { byOperator, changeJob } from "./job-change.mjs";
+import { findActiveJob } from "./job-queries.mjs";
 
 const STEP_TIMES = Object.values(STEP_TIME_FIELDS);
 
-/** What one operator's spell leaves on a job, and the next must not inherit. */
+/** What one operator's assignment leaves on a job, and the next must not inherit. */
 export const NOBODY_ASSIGNED = {
   assignedOperatorId: null,
   previousPickup: null,

@@ -3,10 +3,10 @@ import { randomUUID } from "node:crypto";
 import { HANDOVER_CODE } from "@recovery/common/rules/job-steps";
 import { countOf } from "@recovery/common/rules/typed-text";
 
-import { insertEarning } from "../pay/earning-queries.mjs";
-import { ApiError } from "../../errors.mjs";
-import { endAssignment } from "./assignments.mjs";
 import { isoNow } from "../../clock.mjs";
+import { ApiError } from "../../errors.mjs";
+import { insertEarning } from "../pay/earning-queries.mjs";
+import { endAssignment } from "./assignments.mjs";
 
 function codeLocked(lockedUntil) {
   const message = "Code entry is locked after too many wrong codes. Deliver with a photo, or wait.";

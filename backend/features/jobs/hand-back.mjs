@@ -1,13 +1,12 @@
 import { isInUk } from "@recovery/common/rules/distance";
 import { pickupOf } from "@recovery/common/rules/job-steps";
 
+import { offerExpiry } from "../offers/offer-rules.mjs";
+import { endAssignment, isWorkingOn, NOBODY_ASSIGNED } from "./assignments.mjs";
+import { byStaff, changeJob } from "./job-change.mjs";
 import { findActiveJob } from "./job-queries.mjs";
 import { findTruckOf } from "./position-queries.mjs";
 import { truckView } from "./record-views.mjs";
-import { endAssignment, isWorkingOn, NOBODY_ASSIGNED } from "./assignments.mjs";
-import { byStaff, changeJob } from "./job-change.mjs";
-import { offerExpiry } from "../offers/offer-rules.mjs";
-import { settleQuotes } from "../quotes/quote-settlement.mjs";
 
 async function whereVehicleIs(change, { position, at }) {
   if (position && isInUk(position)) return { ...position, heading: null, updatedAt: at };
@@ -47,7 +46,6 @@ export async function handBack(change, details) {
 
 /** For a suspension, whose transaction has already written to the operator's row. */
 export async function takeBackActiveJob(context, transaction, { operatorId, reason, staff }) {
-  await settleQuotes(context, transaction, { operatorId }, "declined");
   const job = await findActiveJob(transaction.trx, operatorId);
   if (!job) return;
   await changeJob(context, transaction, { jobId: job.id, actor: byStaff(staff) }, async (change) => {

@@ -1,13 +1,13 @@
 import { LIVE } from "@recovery/common/rules/live-events";
 
-import { appendEvents } from "./event-queries.mjs";
-import { lockJob, updateJob } from "./job-queries.mjs";
-import { raiseOfferRevision } from "../offers/offer-queries.mjs";
+import { isoNow } from "../../clock.mjs";
 import { inTransaction } from "../../db/transaction.mjs";
 import { conflict, notFound } from "../../errors.mjs";
-import { isoNow } from "../../clock.mjs";
 import { announceOffer } from "../offers/offer-alerts.mjs";
+import { raiseOfferRevision } from "../offers/offer-queries.mjs";
 import { queueCustomerText } from "../texts/customer-texts.mjs";
+import { appendEvents } from "./event-queries.mjs";
+import { lockJob, updateJob } from "./job-queries.mjs";
 import { trackingUrlOf } from "./tracking-links.mjs";
 
 export const BY_CUSTOMER = { role: "customer", id: null, name: null };

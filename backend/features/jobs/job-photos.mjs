@@ -1,12 +1,12 @@
 // Photos are evidence, so they are taken even after the job has ended for their operator.
 import { countPhotos, PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
 
-import { findPhoto, insertPhoto, photosOf, setPhotoMedia } from "./photo-queries.mjs";
-import { findJob } from "./job-queries.mjs";
-import { ownsMedia } from "../media/media-queries.mjs";
 import { conflict, invalid, notFound } from "../../errors.mjs";
-import { photoView } from "./record-views.mjs";
+import { ownsMedia } from "../media/media-queries.mjs";
 import { writeToOwnJob } from "./assignments.mjs";
+import { findJob } from "./job-queries.mjs";
+import { findPhoto, insertPhoto, photosOf, setPhotoMedia } from "./photo-queries.mjs";
+import { photoView } from "./record-views.mjs";
 
 export function isOwnPhoto({ job, actor }, photo) {
   return photo?.jobId === job.id && photo.operatorId === actor.id;
@@ -25,13 +25,13 @@ async function attachMedia(change, photo, mediaUrl) {
 }
 
 async function recordPhoto(change, assignment, photo) {
-  const spell = { jobId: assignment.jobId, assignmentId: assignment.id };
+  const owner = { jobId: assignment.jobId, assignmentId: assignment.id };
   const { max } = PHOTO_LIMITS[photo.stage];
-  if (countPhotos(await photosOf(change.trx, spell), photo.stage) >= max) {
+  if (countPhotos(await photosOf(change.trx, owner), photo.stage) >= max) {
     throw invalid({ stage: `A job takes at most ${max} ${photo.stage} photos.` });
   }
   if (photo.mediaUrl) await refuseUnlessOwnMedia(change, photo.mediaUrl);
-  const added = await insertPhoto(change.trx, { ...photo, ...spell, operatorId: assignment.operatorId });
+  const added = await insertPhoto(change.trx, { ...photo, ...owner, operatorId: assignment.operatorId });
   if (!added) throw invalid({ id: "Another photo has that id." });
   change.touch();
 }

@@ -1,4 +1,4 @@
-import { id } from "@recovery/common/schemas/fields";
+import { id, optional } from "@recovery/common/schemas/fields";
 import {
   contactSchema,
   fixSchema,
@@ -9,15 +9,22 @@ import {
 } from "@recovery/common/schemas/operator-jobs";
 
 import { idempotencyKeyOf } from "../../http/request-reading.mjs";
-import { forApproved, forOperator } from "../../http/route-access.mjs";
-import { idParams, pageQuery } from "../../http/route-schemas.mjs";
-import { readEarnings } from "../pay/earnings.mjs";
-import { recordContact } from "./job-contacts.mjs";
+import {
+  forApproved,
+  forOperator,
+  idParams,
+  pageQuery,
+  positionIn,
+  positionQuery,
+} from "../../http/route-options.mjs";
+import { acceptOffer } from "./accept-offer.mjs";
 import { addPhoto, completePhoto } from "./job-photos.mjs";
-import { takeStep } from "./job-steps.mjs";
+import { recordContact, takeStep } from "./job-steps.mjs";
+import { listHistory, readJobAs, readPastAssignment } from "./operator-jobs.mjs";
 import { recordPosition } from "./positions.mjs";
-import { listHistory } from "./operator-jobs.mjs";
 import { reportProblem } from "./problem-reports.mjs";
+
+const jobQuery = positionQuery.extend({ assignmentId: optional(id) });
 
 // Open in every account status, so that the queue of an operator suspended mid-job still reaches dispatch.
 const queuedWrite = (body, params = idParams) => forOperator({ params, body });
@@ -28,6 +35,26 @@ function writeOf(request) {
 
 export default function operatorJobRoutes(app) {
   const { context } = app;
+
+  app.get(
+    "/jobs/:id",
+    forOperator({ params: idParams, querystring: jobQuery }),
+    async ({ operator, params, query }) => {
+      const { assignmentId } = query;
+      const read = assignmentId ? readPastAssignment : readJobAs;
+      return {
+        job: await read(context, { operator, jobId: params.id, assignmentId, position: positionIn(query) }),
+      };
+    },
+  );
+
+  app.post("/jobs/:id/accept", forApproved({ params: idParams }), (request) =>
+    acceptOffer(context, {
+      operator: request.operator,
+      jobId: request.params.id,
+      key: idempotencyKeyOf(request),
+    }),
+  );
 
   app.post("/jobs/:id/status", queuedWrite(stepSchema), (request) =>
     takeStep(context, { ...writeOf(request), step: request.body }),
@@ -53,8 +80,5 @@ export default function operatorJobRoutes(app) {
   );
   app.get("/jobs/history", forApproved({ querystring: pageQuery }), ({ operator, query }) =>
     listHistory(context, { operator, ...query }),
-  );
-  app.get("/earnings", forApproved({ querystring: pageQuery }), ({ operator, query }) =>
-    readEarnings(context, { operator, ...query }),
   );
 }

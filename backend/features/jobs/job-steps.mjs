@@ -1,11 +1,11 @@
 import { STEP_TIME_FIELDS, whyStepRefused } from "@recovery/common/rules/job-steps";
 
-import { updateAssignment } from "./assignment-queries.mjs";
-import { photosOf } from "./photo-queries.mjs";
 import { ApiError } from "../../errors.mjs";
+import { updateAssignment } from "./assignment-queries.mjs";
 import { assignmentEnded, writeToOwnJob } from "./assignments.mjs";
 import { deliver, tryHandoverCode } from "./delivery.mjs";
 import { readJobAs } from "./operator-jobs.mjs";
+import { photosOf } from "./photo-queries.mjs";
 
 async function whyRefused({ trx, job }, assignment, step) {
   if (assignment.outcome) return assignmentEnded(assignment);
@@ -47,6 +47,16 @@ export async function takeStep(context, { operator, jobId, key, step }) {
     if (status === "loaded") change.set({ pendingPickup: null });
     change.record("step", { status }, { at });
     change.textCustomer(status, operator);
+  });
+  return { job: await readJobAs(context, { operator, jobId }) };
+}
+
+/** Notes that the operator opened the dialler or the composer. */
+export async function recordContact(context, { operator, jobId, key, contact }) {
+  const write = { operator, jobId, key, action: "contact", at: contact.at };
+  const detail = { kind: contact.kind, to: contact.to ?? "customer" };
+  await writeToOwnJob(context, write, (change, { assignment, at }) => {
+    change.record("contact", detail, { at, assignmentId: assignment.id });
   });
   return { job: await readJobAs(context, { operator, jobId }) };
 }

@@ -1,10 +1,10 @@
 import { STEP_TIME_FIELDS } from "@recovery/common/rules/job-steps";
 import { describePhoneNumber } from "@recovery/common/rules/phone-numbers";
 
-import { operatorTimelineView, photoView } from "./record-views.mjs";
-import { operatorMessageView } from "../texts/text-views.mjs";
-import { approximateTrip } from "../offers/offer-views.mjs";
 import { pick, pickFlags } from "../../pick.mjs";
+import { approximateTrip } from "../offers/offer-views.mjs";
+import { operatorMessageView } from "../texts/text-views.mjs";
+import { operatorTimelineView, photoView } from "./record-views.mjs";
 
 const STEP_TIMES = Object.values(STEP_TIME_FIELDS);
 const VEHICLE = ["make", "model", "registration", "colour", "condition"];
@@ -55,8 +55,4 @@ export function historyDetailView(assignment, { photos, events }) {
     photos: photos.map((photo) => photoView(photo, { withPlace: false })),
     timeline: operatorTimelineView(events, { active: false }),
   };
-}
-
-export function earningView(earning) {
-  return pick(earning, ["id", "jobId", "amountPence", "earnedAt", "reference", "make", "model", "destTown"]);
 }

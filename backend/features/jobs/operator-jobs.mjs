@@ -1,14 +1,37 @@
 import { milesBetween, roundMiles } from "@recovery/common/rules/distance";
 
-import { assignmentsOn, pageOfEndedAssignments } from "./assignment-queries.mjs";
-import { findJob } from "./job-queries.mjs";
-import { notFound } from "../../errors.mjs";
-import { approximatePickupOf, offerView } from "../offers/offer-views.mjs";
-import { historyDetailView, historyView } from "./job-views.mjs";
-import { readAssignmentRecords, readWholeJob } from "./active-job.mjs";
-import { isWorkingOn, notTheirs } from "./assignments.mjs";
 import { isoNow } from "../../clock.mjs";
-import { isOnOffer, refuseUnlessOfferedTo, whereaboutsOf } from "../offers/offer-rules.mjs";
+import { notFound } from "../../errors.mjs";
+import { isOnOffer, refuseUnlessOfferedTo } from "../offers/offer-rules.mjs";
+import { approximatePickupOf, offerView } from "../offers/offer-views.mjs";
+import { whereaboutsOf } from "../operators/operators.mjs";
+import { messagesOfJob } from "../texts/text-queries.mjs";
+import { assignmentsOn, pageOfEndedAssignments } from "./assignment-queries.mjs";
+import { isWorkingOn, notTheirs } from "./assignments.mjs";
+import { eventsOf } from "./event-queries.mjs";
+import { findActiveJob, findJob } from "./job-queries.mjs";
+import { historyDetailView, historyView, wholeJobView } from "./job-views.mjs";
+import { photosOf } from "./photo-queries.mjs";
+
+async function readAssignmentRecords(db, assignment) {
+  const [photos, events] = await Promise.all([photosOf(db, assignment), eventsOf(db, assignment)]);
+  return { photos, events };
+}
+
+/** For the operator who has the job now, and nobody else. */
+async function readWholeJob(context, job) {
+  const { db } = context;
+  const [records, messages] = await Promise.all([
+    readAssignmentRecords(db, { jobId: job.id, assignmentId: job.assignmentId }),
+    messagesOfJob(db, job.id),
+  ]);
+  return wholeJobView(job, { ...records, messages, now: isoNow(context) });
+}
+
+export async function findActiveJobView(context, operatorId) {
+  const job = await findActiveJob(context.db, operatorId);
+  return job ? readWholeJob(context, job) : null;
+}
 
 function readOffer(context, { operator, job, position }) {
   if (!operator.online) throw notTheirs(operator);
@@ -19,8 +42,8 @@ function readOffer(context, { operator, job, position }) {
   return { ...offerView(job), pickupMiles, status: job.status };
 }
 
-/** The operator's latest ended spell on a job, or the one named. */
-async function findPastSpell({ db }, { operator, jobId, assignmentId }) {
+/** The operator's latest ended assignment on a job, or the one named. */
+async function findPastAssignment({ db }, { operator, jobId, assignmentId }) {
   const assignments = await assignmentsOn(db, { jobId, operatorId: operator.id });
   const ended = assignments.find(({ id, endedAt }) => endedAt && (!assignmentId || id === assignmentId));
   return (
@@ -28,10 +51,10 @@ async function findPastSpell({ db }, { operator, jobId, assignmentId }) {
   );
 }
 
-export async function readPastSpell(context, { operator, jobId, assignmentId }) {
-  const spell = await findPastSpell(context, { operator, jobId, assignmentId });
-  if (!spell) throw notFound();
-  return spell;
+export async function readPastAssignment(context, { operator, jobId, assignmentId }) {
+  const assignment = await findPastAssignment(context, { operator, jobId, assignmentId });
+  if (!assignment) throw notFound();
+  return assignment;
 }
 
 /** As much of a job as the operator may see now: the whole job, their history of it, or its offer. */
@@ -39,7 +62,8 @@ export async function readJobAs(context, { operator, jobId, position }) {
   const job = await findJob(context.db, jobId);
   if (job && isWorkingOn(operator, job)) return readWholeJob(context, job);
   return (
-    (await findPastSpell(context, { operator, jobId })) ?? readOffer(context, { operator, job, position })
+    (await findPastAssignment(context, { operator, jobId })) ??
+    readOffer(context, { operator, job, position })
   );
 }
 

@@ -31,10 +31,6 @@ export function remeasureTrip(change, before) {
   if (job.tripStraightLine || [pickupOf, destinationOf].some(movedFar)) change.set(tripFields(job));
 }
 
-export function isSamePlace(one, other) {
-  return one.lat === other.lat && one.lng === other.lng;
-}
-
 /** Any move settles a move that the customer has asked for. */
 export function movePickup(change, { lat, lng }) {
   const { job, actor, now } = change;

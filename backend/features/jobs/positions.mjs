@@ -3,12 +3,11 @@ import { setImmediate as nextTurn, setTimeout as sleep } from "node:timers/promi
 import { isTrackedStatus } from "@recovery/common/rules/job-steps";
 import { LIVE } from "@recovery/common/rules/live-events";
 
-import { saveLastPositions } from "./last-positions.mjs";
-import { activeJobsOf, saveLocations } from "./position-queries.mjs";
-import { asSeparateWrites } from "../../db/transaction.mjs";
-import { truckView } from "./record-views.mjs";
 import { isoNow } from "../../clock.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
+import { asSeparateWrites } from "../../db/transaction.mjs";
+import { activeJobsOf, saveLastPositions, saveLocations } from "./position-queries.mjs";
+import { truckView } from "./record-views.mjs";
 
 const BETWEEN_BATCHES_MILLIS = 25;
 

@@ -2,15 +2,15 @@ import { randomUUID } from "node:crypto";
 
 import { handBackNeedsReport, PROBLEM_LABELS } from "@recovery/common/rules/job-steps";
 
-import { findPhoto } from "./photo-queries.mjs";
-import { findReport, insertReport, markReportResolved, pageOfReports } from "./report-queries.mjs";
 import { invalid, notFound } from "../../errors.mjs";
-import { dispatchReportView, operatorReportView } from "./record-views.mjs";
 import { assignmentEnded, writeToOwnJob } from "./assignments.mjs";
 import { handBack } from "./hand-back.mjs";
 import { byStaff, changeJobAlone } from "./job-change.mjs";
 import { isOwnPhoto } from "./job-photos.mjs";
 import { readJobAs } from "./operator-jobs.mjs";
+import { findPhoto } from "./photo-queries.mjs";
+import { dispatchReportView, operatorReportView } from "./record-views.mjs";
+import { findReport, insertReport, markReportResolved, pageOfReports } from "./report-queries.mjs";
 
 /** A photo whose record was refused must not cost the operator the report that it came with. */
 async function usablePhotoId(change, photoId) {

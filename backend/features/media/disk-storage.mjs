@@ -35,7 +35,7 @@ function failAsUnavailable(error) {
   throw unavailable(error);
 }
 
-export function openDiskStore(root) {
+export function openDiskStorage(root) {
   // Spread over subfolders, so that none grows to millions of files.
   const fileOf = (name) => path.join(root, name.slice(0, 2), name);
   return {

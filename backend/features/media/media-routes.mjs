@@ -2,7 +2,7 @@ import multipart from "@fastify/multipart";
 
 import { invalid, tooLarge } from "../../errors.mjs";
 import { idempotencyKeyOf } from "../../http/request-reading.mjs";
-import { forOperator, forOperatorOrStaff } from "../../http/route-access.mjs";
+import { forOperator, forOperatorOrStaff } from "../../http/route-options.mjs";
 import { MAX_PHOTO_BYTES, readPhoto, uploadPhoto } from "./media.mjs";
 
 // Room for the form's boundaries and headers around the photo.

@@ -1,13 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { basename } from "node:path/posix";
 
-import { reencodePhoto } from "./photo-encoder.mjs";
+import { HOUR } from "@recovery/common/rules/time-spans";
+
+import { countAttempts, rateLimit } from "../../auth/rate-limits.mjs";
 import { digest } from "../../auth/secrets.mjs";
-import { deleteMedia, findMedia, insertMedia } from "./media-queries.mjs";
-import { notFound } from "../../errors.mjs";
-import { uploadLimits } from "../accounts/account-limits.mjs";
 import { isoNow } from "../../clock.mjs";
-import { countAttempts } from "../../auth/rate-limits.mjs";
+import { notFound } from "../../errors.mjs";
+import { wasVetted } from "../operators/operators.mjs";
+import { deleteMedia, findMedia, insertMedia } from "./media-queries.mjs";
+import { reencodePhoto } from "./photo-encoder.mjs";
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
@@ -23,6 +25,15 @@ async function storePhoto(context, { operatorId, bytes, key }) {
   await context.photos.put(basename(url), await reencodePhoto(bytes));
   await insertMedia(context.db, { url, operatorId, createdAt: isoNow(context) });
   return url;
+}
+
+function uploadLimits(operator, address) {
+  // Anyone can open an account, so one that has never been approved gets little more than its documents.
+  const max = wasVetted(operator) ? 600 : 60;
+  return [
+    rateLimit(`uploads ${operator.id}`, max, HOUR, "Too many photos."),
+    rateLimit(`uploads from ${address}`, 30000, HOUR, "Too many photos."),
+  ];
 }
 
 /** `readBytes()` is called only once the limits have let the upload in. */

@@ -1,7 +1,7 @@
 import fastq from "fastq";
 
 import { ApiError, tooLarge } from "../../errors.mjs";
-import { loadOnUse } from "../../load-on-use.mjs";
+import { loadOnUse } from "../../loading.mjs";
 
 const MAX_PHOTO_MEGAPIXELS = 50;
 const STORED_EDGE_PIXELS = 2560;

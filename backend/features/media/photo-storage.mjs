@@ -1,6 +1,6 @@
-import { openDiskStore, photoFolder } from "./disk-storage.mjs";
+import { openDiskStorage, photoFolder } from "./disk-storage.mjs";
 
 /** `{put(name, bytes), get(name) → bytes or null, remove(name)}`. `put` resolves once the photo is durable. */
-export async function openPhotoStore({ s3, dataDir }) {
-  return s3 ? (await import("./s3-storage.mjs")).openS3Store(s3) : openDiskStore(photoFolder(dataDir));
+export async function openPhotoStorage({ s3, dataDir }) {
+  return s3 ? (await import("./s3-storage.mjs")).openS3Storage(s3) : openDiskStorage(photoFolder(dataDir));
 }

@@ -5,7 +5,7 @@ import { unavailable } from "../../errors.mjs";
 const TIMEOUT_MILLIS = 20000;
 
 /** Any S3-compatible store, addressed by path. Photos stay private: the service fetches them itself. */
-export function openS3Store({ endpoint, bucket, ...credentials }) {
+export function openS3Storage({ endpoint, bucket, ...credentials }) {
   const client = new AwsClient({ ...credentials, service: "s3", retries: 1 });
 
   async function send(method, name, body) {

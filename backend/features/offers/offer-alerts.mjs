@@ -1,14 +1,14 @@
 import { isDeepStrictEqual } from "node:util";
 
+import { isSamePlace } from "@recovery/common/rules/distance";
 import { pickupOf } from "@recovery/common/rules/job-steps";
 import { LIVE } from "@recovery/common/rules/live-events";
 import { OFFER_RADIUS_MILES } from "@recovery/common/rules/offers";
 
+import { homeOf } from "../operators/operators.mjs";
+import { inSpace, isInRange } from "./nearest-offers.mjs";
 import { operatorsOnDutyWithin } from "./offer-queries.mjs";
 import { offerView } from "./offer-views.mjs";
-import { inSpace, isInRange } from "./nearest-offers.mjs";
-import { homeOf } from "./offer-rules.mjs";
-import { isSamePlace } from "../jobs/pickups.mjs";
 import { textQuietOperators } from "./quiet-operators.mjs";
 
 // A degree of latitude is a little over 69 miles, so the box errs on the large side.

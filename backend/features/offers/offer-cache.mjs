@@ -4,13 +4,13 @@ import { hash } from "node:crypto";
 
 import { pickupOf } from "@recovery/common/rules/job-steps";
 
+import { inSpace } from "./nearest-offers.mjs";
 import { offersSince } from "./offer-queries.mjs";
 import { approximatePickupOf, offerJsonStart } from "./offer-views.mjs";
-import { inSpace } from "./nearest-offers.mjs";
 
-const boards = new WeakMap();
+const caches = new WeakMap();
 
-function boardEntry(job) {
+function cacheEntry(job) {
   const jsonStart = offerJsonStart(job);
   return {
     jsonStart,
@@ -23,23 +23,23 @@ function boardEntry(job) {
   };
 }
 
-async function catchUp(db, board, revision) {
-  const changed = await offersSince(db, board.revision);
+async function catchUp(db, cache, revision) {
+  const changed = await offersSince(db, cache.revision);
   const replaced = new Set(changed.map(({ reference }) => reference));
-  const kept = board.offers.filter(({ reference }) => !replaced.has(reference));
-  const added = changed.filter(({ status }) => status === "open").map(boardEntry);
+  const kept = cache.offers.filter(({ reference }) => !replaced.has(reference));
+  const added = changed.filter(({ status }) => status === "open").map(cacheEntry);
   // A fixed order, so that offers at the same distance are listed alike by every process.
-  board.offers = [...kept, ...added].sort((a, b) => (a.reference < b.reference ? -1 : 1));
-  board.revision = revision;
+  cache.offers = [...kept, ...added].sort((a, b) => (a.reference < b.reference ? -1 : 1));
+  cache.revision = revision;
 }
 
 /** Every job whose status is open, as of a revision of the offer counter or later. */
 export async function offersAsOf({ db }, revision) {
-  if (!boards.has(db)) boards.set(db, { revision: null, offers: [], loading: null });
-  const board = boards.get(db);
-  while (board.revision === null || board.revision < revision) {
-    board.loading ??= catchUp(db, board, revision).finally(() => (board.loading = null));
-    await board.loading;
+  if (!caches.has(db)) caches.set(db, { revision: null, offers: [], loading: null });
+  const cache = caches.get(db);
+  while (cache.revision === null || cache.revision < revision) {
+    cache.loading ??= catchUp(db, cache, revision).finally(() => (cache.loading = null));
+    await cache.loading;
   }
-  return board.offers;
+  return cache.offers;
 }

@@ -1,23 +1,11 @@
 import { pickupOf } from "@recovery/common/rules/job-steps";
 import { isWithinOfferRadius, OFFER_LIFETIMES } from "@recovery/common/rules/offers";
-import { MINUTE, toMillis } from "@recovery/common/rules/time-spans";
 
-import { forbidden, invalid, notFound } from "../../errors.mjs";
 import { isoNow } from "../../clock.mjs";
+import { forbidden, invalid, notFound } from "../../errors.mjs";
+import { homeOf } from "../operators/operators.mjs";
 
-const POSITION_STANDS_FOR = 15 * MINUTE;
-
-export function homeOf(operator) {
-  return { lat: operator.homeLat, lng: operator.homeLng };
-}
-
-/** Where distances are measured from when a request gives no position: a recent fix, or else home. */
-export function whereaboutsOf(operator, now) {
-  const isRecent = operator.lastPositionAt && now - toMillis(operator.lastPositionAt) < POSITION_STANDS_FOR;
-  return isRecent ? { lat: operator.lastLat, lng: operator.lastLng } : homeOf(operator);
-}
-
-/** An offer lapses at its time, whether or not the expiry worker has marked it yet. */
+/** An offer lapses at its time, whether or not the expiry task has marked it yet. */
 export function isOnOffer(job, now) {
   return job.status === "open" && job.offerExpiresAt > now;
 }

@@ -2,10 +2,10 @@ import { hash } from "node:crypto";
 
 import { OFFERS_LISTED } from "@recovery/common/rules/offers";
 
-import { offerListJson } from "./offer-views.mjs";
+import { homeOf, whereaboutsOf } from "../operators/operators.mjs";
 import { inSpace, isInRange, nearestOffers } from "./nearest-offers.mjs";
 import { offersAsOf } from "./offer-cache.mjs";
-import { homeOf, whereaboutsOf } from "./offer-rules.mjs";
+import { offerListJson } from "./offer-views.mjs";
 
 // Reused by every poll.
 const summary = new Float64Array(2 * OFFERS_LISTED);

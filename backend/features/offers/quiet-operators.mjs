@@ -1,20 +1,18 @@
 // With no push vendor, an operator whose app has been closed or has lost signal hears of a job by text.
 import { milesBetween } from "@recovery/common/rules/distance";
-import { HOUR, MINUTE, toMillis } from "@recovery/common/rules/time-spans";
+import { MINUTE, toMillis } from "@recovery/common/rules/time-spans";
 
-import { claimOfferTexts, operatorsDueOfferText, setSilentOperatorsOffline } from "./quiet-operator-queries.mjs";
-import { inTransaction } from "../../db/transaction.mjs";
-import { approximatePickupOf } from "./offer-views.mjs";
-import { offerText } from "../texts/text-wording.mjs";
 import { isoNow } from "../../clock.mjs";
-import { homeOf } from "./offer-rules.mjs";
-import { announceOperator } from "../operators/operator-news.mjs";
-import { addToOutbox } from "../texts/outbox.mjs";
+import { inTransaction } from "../../db/transaction.mjs";
+import { homeOf } from "../operators/operators.mjs";
 import { QUIET_AFTER } from "../operators/presence.mjs";
+import { addToOutbox } from "../texts/outbox.mjs";
+import { offerText } from "../texts/text-wording.mjs";
+import { claimOfferTexts, operatorsDueOfferText } from "./offer-queries.mjs";
+import { approximatePickupOf } from "./offer-views.mjs";
 
 const TEXT_AT_MOST_EVERY = 5 * MINUTE;
 const TEXTS_PER_JOB = 10;
-const OFFLINE_AFTER = 12 * HOUR;
 
 /** `operators` are those to whom the job is offered, each with `id`, `homeLat` and `homeLng`. */
 export async function textQuietOperators(context, { job, operators }) {
@@ -38,7 +36,7 @@ export async function textQuietOperators(context, { job, operators }) {
   await inTransaction(context, async (trx, afterCommit) => {
     for (const { id, mobile } of await claimOfferTexts(trx, [...milesById.keys()], times)) {
       const draft = {
-        lane: `operator-${id}`,
+        queue: `operator-${id}`,
         kind: "offer",
         toPhone: mobile,
         text: offerText(job, milesById.get(id)),
@@ -47,10 +45,4 @@ export async function textQuietOperators(context, { job, operators }) {
       await addToOutbox(context, { trx, afterCommit }, draft);
     }
   });
-}
-
-export async function takeSilentOperatorsOffline(context) {
-  for (const { id } of await setSilentOperatorsOffline(context.db, isoNow(context, -OFFLINE_AFTER))) {
-    announceOperator(context, id);
-  }
 }

@@ -1,7 +1,6 @@
 import { sql } from "kysely";
 
 import { isPostgres } from "../../db/connection.mjs";
-import { activeJobs } from "../jobs/job-queries.mjs";
 import { readPage } from "../../db/paging.mjs";
 
 function undeleted(db) {
@@ -66,7 +65,11 @@ export function operatorsPage(db, { status, online, search, before }) {
 
 /** Every approved operator's home and whether they are online, with `activeJobId` if they have a job. */
 export function approvedOperators(db, search) {
-  const activeJob = activeJobs(db).select("jobs.id").whereRef("assignedOperatorId", "=", "operators.id");
+  const activeJob = db
+    .selectFrom("jobs")
+    .select("jobs.id")
+    .where("assignmentId", "is not", null)
+    .whereRef("assignedOperatorId", "=", "operators.id");
   return undeleted(db)
     .select(["id", "homeLat", "homeLng", "online", activeJob.as("activeJobId")])
     .where("status", "=", "approved")
@@ -100,4 +103,14 @@ export async function withdrawRejectedDocuments(trx, instant) {
     .returning("id")
     .execute();
   return rows.map(({ id }) => id);
+}
+
+export function setSilentOperatorsOffline(db, silentSince) {
+  return db
+    .updateTable("operators")
+    .set({ online: 0 })
+    .where("online", "=", 1)
+    .where("lastSeenAt", "<=", silentSince)
+    .returning("id")
+    .execute();
 }

@@ -1,5 +1,17 @@
-import { MINUTE } from "@recovery/common/rules/time-spans";
+import { HOUR, MINUTE } from "@recovery/common/rules/time-spans";
 
-import { takeSilentOperatorsOffline } from "../offers/quiet-operators.mjs";
+import { isoNow } from "../../clock.mjs";
+import { setSilentOperatorsOffline } from "./operator-queries.mjs";
+import { announceOperator } from "./operators.mjs";
 
-export default { everyMillis: MINUTE, run: takeSilentOperatorsOffline };
+const OFFLINE_AFTER = 12 * HOUR;
+
+async function takeSilentOperatorsOffline(context) {
+  for (const { id } of await setSilentOperatorsOffline(context.db, isoNow(context, -OFFLINE_AFTER))) {
+    announceOperator(context, id);
+  }
+}
+
+export default {
+  "silent-operators": { everyMillis: MINUTE, run: takeSilentOperatorsOffline },
+};

@@ -2,8 +2,8 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { MINUTE, SECOND, toMillis } from "@recovery/common/rules/time-spans";
 
-import { markSeen } from "./operator-queries.mjs";
 import { inTransaction } from "../../db/transaction.mjs";
+import { markSeen } from "./operator-queries.mjs";
 
 /** An online operator not heard from for this long has gone quiet. */
 export const QUIET_AFTER = MINUTE;

@@ -1,7 +1,11 @@
 import { ukPeriodStarts } from "@recovery/common/rules/uk-time";
 
+import { pick } from "../../pick.mjs";
 import { pageOfEarnings, penceEarnedSince } from "./earning-queries.mjs";
-import { earningView } from "../jobs/job-views.mjs";
+
+function earningView(earning) {
+  return pick(earning, ["id", "jobId", "amountPence", "earnedAt", "reference", "make", "model", "destTown"]);
+}
 
 export async function readEarnings({ db, now }, { operator, before }) {
   const operatorId = operator.id;

@@ -1,5 +1,5 @@
-import { readPostcodePlaces } from "./postcode-rows.mjs";
 import { replaceImportedPlaces } from "./postcode-queries.mjs";
+import { readPostcodePlaces } from "./postcode-rows.mjs";
 
 /** Resolves to how many postcodes were imported, and how many rows had no position. */
 export async function importPostcodeFile(dataDir, source, { onProgress, signal } = {}) {

@@ -1,7 +1,7 @@
 import { readPostcode } from "@recovery/common/rules/postcodes";
 
 import { invalid, notFound } from "../../errors.mjs";
-import { forAnyone } from "../../http/route-access.mjs";
+import { forAnyone } from "../../http/route-options.mjs";
 import { lookUpPostcode } from "./postcodes.mjs";
 
 export default function (app) {

@@ -3,16 +3,8 @@ import { choice, optional } from "@recovery/common/schemas/fields";
 import { quoteSchema } from "@recovery/common/schemas/operator-jobs";
 
 import { idempotencyKeyOf } from "../../http/request-reading.mjs";
-import { forApproved, forStaff } from "../../http/route-access.mjs";
-import { idParams, pageQuery } from "../../http/route-schemas.mjs";
-import {
-  awardQuote,
-  declineQuote,
-  listOwnQuotes,
-  listQuotes,
-  sendQuote,
-  withdrawQuote,
-} from "./quotes.mjs";
+import { forApproved, forStaff, idParams, pageQuery } from "../../http/route-options.mjs";
+import { awardQuote, declineQuote, listOwnQuotes, listQuotes, sendQuote, withdrawQuote } from "./quotes.mjs";
 
 const listQuery = pageQuery.extend({
   status: optional(choice(QUOTE_STATUS_LABELS, "That isn't a quote status.")),

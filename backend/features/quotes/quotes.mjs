@@ -1,18 +1,19 @@
 import { randomUUID } from "node:crypto";
 
-import { assignmentsOn } from "../jobs/assignment-queries.mjs";
-import { lockJob } from "../jobs/job-queries.mjs";
-import { lockOperator } from "../operators/operator-queries.mjs";
-import { findQuote, insertQuote, pageOfQuotes } from "./quote-queries.mjs";
-import { inTransaction } from "../../db/transaction.mjs";
-import { conflict, notFound } from "../../errors.mjs";
-import { dispatchQuoteView, operatorQuoteView } from "./quote-views.mjs";
-import { lockFreeOperator, startAssignment } from "../jobs/assignments.mjs";
+import { LIVE } from "@recovery/common/rules/live-events";
+
 import { isoNow } from "../../clock.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
+import { inTransaction } from "../../db/transaction.mjs";
+import { conflict, notFound } from "../../errors.mjs";
+import { assignmentsOn } from "../jobs/assignment-queries.mjs";
+import { lockFreeOperator, startAssignment } from "../jobs/assignments.mjs";
 import { byStaff, changeJob } from "../jobs/job-change.mjs";
+import { lockJob } from "../jobs/job-queries.mjs";
 import { isOnOffer, refuseUnlessOfferedTo } from "../offers/offer-rules.mjs";
-import { announceQuote, settleQuotes } from "./quote-settlement.mjs";
+import { lockOperator } from "../operators/operator-queries.mjs";
+import { findQuote, insertQuote, pageOfQuotes, settlePendingQuotes } from "./quote-queries.mjs";
+import { dispatchQuoteView, operatorQuoteView } from "./quote-views.mjs";
 
 async function addQuote(context, { trx, afterCommit }, { operatorId, jobId, pricePence, etaMinutes }) {
   // Both locks are held, so that no quote stays pending after a suspension, an award or a cancellation.
@@ -93,4 +94,17 @@ export async function declineQuote(context, { quoteId }) {
     settlePending(context, { trx, afterCommit }, quoteId, "declined"),
   );
   return { quote: dispatchQuoteView(await findQuote(context.db, quoteId)) };
+}
+
+function announceQuote({ live }, { id, jobId, operatorId, status }) {
+  live.toOperators([operatorId], LIVE.quoteChanged, { id, jobId, status });
+  live.toStaff(LIVE.quoteChanged, { id, jobId, status });
+}
+
+/** Gives a status to the pending quotes that `match`, and answers how many there were. */
+export async function settleQuotes(context, { trx, afterCommit }, match, status) {
+  const settledAt = isoNow(context);
+  const quotes = await settlePendingQuotes(trx, match, { status, settledAt });
+  afterCommit(() => quotes.forEach((quote) => announceQuote(context, quote)));
+  return quotes.length;
 }

@@ -2,8 +2,8 @@ import { LIVE } from "@recovery/common/rules/live-events";
 import { whyNotRealNumber } from "@recovery/common/rules/phone-numbers";
 import { supportPhoneAt } from "@recovery/common/rules/rota";
 
-import { findSupportSettings, saveSupportSettings } from "./rota-queries.mjs";
 import { invalid } from "../../errors.mjs";
+import { findSupportSettings, saveSupportSettings } from "./rota-queries.mjs";
 
 /** The numbers that dispatch saved, or until then those of the settings, and who takes calls now. */
 export async function readSupport({ db, config, now }) {

@@ -3,7 +3,7 @@ import path from "node:path";
 import serveFiles from "@fastify/static";
 
 import { usePageHeaders } from "../../http/page-headers.mjs";
-import { forAnyone } from "../../http/route-access.mjs";
+import { forAnyone } from "../../http/route-options.mjs";
 
 const BUILT = path.resolve(import.meta.dirname, "../../../dist");
 const NAMED_BY_CONTENT = /[\\/](assets|_expo)[\\/]/;

@@ -1,6 +1,18 @@
-import { forAnyone } from "../../http/route-access.mjs";
-import { checkHealth } from "./health.mjs";
-import { clientConfigView } from "./client-config.mjs";
+import { pingDatabase } from "../../db/connection.mjs";
+import { unavailable } from "../../errors.mjs";
+import { forAnyone } from "../../http/route-options.mjs";
+import { pick } from "../../pick.mjs";
+
+async function checkHealth(context) {
+  await pingDatabase(context.db).catch((error) => {
+    throw unavailable(error);
+  });
+  return { status: "ok" };
+}
+
+function clientConfigView(config, demo = null) {
+  return { ...pick(config, ["googleMapsBrowserKey", "mapTileUrl", "mapTileCredit"]), demo };
+}
 
 export default function (app) {
   const { context } = app;

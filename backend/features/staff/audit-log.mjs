@@ -1,4 +1,12 @@
-import { recordStaffAction } from "./staff-actions.mjs";
+import { randomUUID } from "node:crypto";
+
+import { isoNow } from "../../clock.mjs";
+import { insertStaffAction, staffActionsPage } from "./staff-queries.mjs";
+import { staffActionView } from "./staff-views.mjs";
+
+function recordStaffAction(context, action) {
+  return insertStaffAction(context.db, { ...action, id: randomUUID(), at: isoNow(context) });
+}
 
 /** A route with no id in its path answers what it made, such as `{job: {id}}`. */
 function createdId(payload) {
@@ -6,7 +14,7 @@ function createdId(payload) {
 }
 
 /** Records every staff write that succeeds, before its reply leaves. */
-export function installStaffRecord(app) {
+export function installAuditLog(app) {
   async function record(request, reply, payload) {
     if (reply.statusCode >= 300) return payload;
     const { method, routeOptions, params, body, staff } = request;
@@ -23,4 +31,9 @@ export function installStaffRecord(app) {
     if (route.config?.access !== "staff" || ["GET", "HEAD"].includes(route.method)) return;
     route.onSend = [route.onSend ?? [], record].flat();
   });
+}
+
+export async function listStaffActions(context, { before }) {
+  const { rows, nextCursor } = await staffActionsPage(context.db, { before });
+  return { actions: rows.map(staffActionView), nextCursor };
 }

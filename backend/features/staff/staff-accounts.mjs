@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { allStaff, findStaff, insertStaffIfNew, updateStaff } from "./staff-queries.mjs";
-import { inTransaction } from "../../db/transaction.mjs";
-import { wrongSignIn } from "../../errors.mjs";
-import { staffView } from "./staff-views.mjs";
-import { isoNow } from "../../clock.mjs";
 import { tryGuess } from "../../auth/guesses.mjs";
 import { endSessions, startSession } from "../../auth/sessions.mjs";
+import { isoNow } from "../../clock.mjs";
+import { inTransaction } from "../../db/transaction.mjs";
+import { wrongSignIn } from "../../errors.mjs";
+import { allStaff, findStaff, insertStaffIfNew, updateStaff } from "./staff-queries.mjs";
+import { staffView } from "./staff-views.mjs";
 
 async function newStaff(context, { email, password }) {
   return {

@@ -1,8 +1,7 @@
 import { signInSchema } from "@recovery/common/schemas/accounts";
 
-import { forAnyone, forStaff } from "../../http/route-access.mjs";
-import { pageQuery } from "../../http/route-schemas.mjs";
-import { listStaffActions } from "./staff-actions.mjs";
+import { forAnyone, forStaff, pageQuery } from "../../http/route-options.mjs";
+import { listStaffActions } from "./audit-log.mjs";
 import { signInStaff, signOutStaff } from "./staff-accounts.mjs";
 import { staffView } from "./staff-views.mjs";
 

@@ -1,15 +1,10 @@
 import { choice, optional } from "@recovery/common/schemas/fields";
-import {
-  supportCallChangeSchema,
-  supportCallSchema,
-  supportSettingsSchema,
-} from "@recovery/common/schemas/support";
+import { supportCallChangeSchema, supportCallSchema } from "@recovery/common/schemas/support";
 
-import { forStaff } from "../../http/route-access.mjs";
-import { idParams, pageQuery } from "../../http/route-schemas.mjs";
-import { changeSupportCall, listSupportCalls, readSupportCall } from "./support-calls.mjs";
-import { changeSupport } from "../rota/rota.mjs";
-import { dispatchCallView, supportView } from "./call-views.mjs";
+import { idempotencyKeyOf } from "../../http/request-reading.mjs";
+import { forOperator, forStaff, idParams, pageQuery } from "../../http/route-options.mjs";
+import { dispatchCallView, operatorCallView } from "./call-views.mjs";
+import { changeSupportCall, listSupportCalls, readSupportCall, recordSupportCall } from "./support-calls.mjs";
 
 const callsQuery = pageQuery.extend({
   status: optional(
@@ -21,9 +16,20 @@ const callsQuery = pageQuery.extend({
 export default function (app) {
   const { context } = app;
 
-  app.put("/dispatch/support", forStaff({ body: supportSettingsSchema }), async ({ body }) =>
-    supportView(await changeSupport(context, body)),
-  );
+  app.post("/support/calls", forOperator({ body: supportCallSchema }), async (request) => {
+    const { operator, body } = request;
+    const call = await recordSupportCall(context, {
+      operatorId: operator.id,
+      key: idempotencyKeyOf(request),
+      body,
+    });
+    return { call: operatorCallView(call) };
+  });
+
+  app.get("/support/calls", forOperator(), async ({ operator }) => {
+    const { rows } = await listSupportCalls(context, { operatorId: operator.id });
+    return { calls: rows.map(operatorCallView) };
+  });
 
   app.get("/dispatch/support/calls", forStaff({ querystring: callsQuery }), async ({ query }) => {
     const { rows, nextCursor } = await listSupportCalls(context, query);

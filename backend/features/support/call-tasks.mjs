@@ -1,10 +1,59 @@
-import { SECOND } from "@recovery/common/rules/time-spans";
+import { DAY, HOUR, MINUTE, SECOND } from "@recovery/common/rules/time-spans";
 
-import { textOnCallMobile, tidyForgottenCalls } from "./call-upkeep.mjs";
+import { isoNow } from "../../clock.mjs";
+import { inTransaction } from "../../db/transaction.mjs";
+import { addToOutbox } from "../texts/outbox.mjs";
+import { deleteMessagesWithoutJob } from "../texts/text-queries.mjs";
+import { callbackText } from "../texts/text-wording.mjs";
+import {
+  closeUnclaimedCalls,
+  eraseCallPositions,
+  findSupportCall,
+  releaseClaims,
+  takeCallbacksToEscalate,
+} from "./call-queries.mjs";
+import { announceSupportCall } from "./support-calls.mjs";
 
-async function run(context) {
+const TEXT_ON_CALL_AFTER = 3 * MINUTE;
+const FORGOTTEN_AFTER = HOUR;
+const KEEP_POSITIONS = 30 * DAY;
+const KEEP_STAFF_AND_OFFER_TEXTS = DAY;
+
+async function textOnCallMobile(context) {
+  const toPhone = context.config.onCallMobile;
+  if (!toPhone) return;
+  const times = { receivedBefore: isoNow(context, -TEXT_ON_CALL_AFTER), now: isoNow(context) };
+  await inTransaction(context, async (trx, afterCommit) => {
+    for (const { id } of await takeCallbacksToEscalate(trx, times)) {
+      const text = callbackText(await findSupportCall(trx, id));
+      const draft = { queue: `callback-${id}`, kind: "callback", toPhone, text, lifetimeMillis: HOUR };
+      await addToOutbox(context, { trx, afterCommit }, draft);
+    }
+  });
+}
+
+/**
+ * A claim that is never closed goes back to everyone, since its owner may have gone home. The card of a
+ * plain call is cleared. A request for a call back is only ever closed by a person.
+ */
+async function tidyForgottenCalls(context) {
+  const before = isoNow(context, -FORGOTTEN_AFTER);
+  const released = await releaseClaims(context.db, before);
+  const closed = await closeUnclaimedCalls(context.db, { receivedBefore: before, now: isoNow(context) });
+  for (const { id } of [...released, ...closed]) await announceSupportCall(context, id);
+}
+
+async function purgeCallsAndTexts(context) {
+  await eraseCallPositions(context.db, isoNow(context, -KEEP_POSITIONS));
+  await deleteMessagesWithoutJob(context.db, isoNow(context, -KEEP_STAFF_AND_OFFER_TEXTS));
+}
+
+async function watchCalls(context) {
   await textOnCallMobile(context);
   await tidyForgottenCalls(context);
 }
 
-export default { everyMillis: 5 * SECOND, run };
+export default {
+  "watch-support-calls": { everyMillis: 5 * SECOND, run: watchCalls },
+  "purge-calls-and-texts": { everyMillis: HOUR, run: purgeCallsAndTexts },
+};

@@ -3,10 +3,6 @@ import { MINUTE, toMillis } from "@recovery/common/rules/time-spans";
 
 const LATE_AFTER = MINUTE;
 
-export function supportView({ currentPhone, phone, backupPhone, rota }) {
-  return { currentPhone, phone, backupPhone, rota };
-}
-
 function callView({
   id,
   kind,

@@ -3,6 +3,10 @@ import { randomUUID } from "node:crypto";
 import { LIVE } from "@recovery/common/rules/live-events";
 import { HOUR } from "@recovery/common/rules/time-spans";
 
+import { countAttempt } from "../../auth/rate-limits.mjs";
+import { isoNow } from "../../clock.mjs";
+import { runOnce } from "../../db/idempotency.mjs";
+import { conflict, notFound, unavailable } from "../../errors.mjs";
 import { assignmentsOn } from "../jobs/assignment-queries.mjs";
 import { findActiveJob } from "../jobs/job-queries.mjs";
 import {
@@ -13,11 +17,7 @@ import {
   pageOfSupportCalls,
   updateUnclosedCallback,
 } from "./call-queries.mjs";
-import { conflict, notFound, unavailable } from "../../errors.mjs";
 import { dispatchCallView, operatorCallView } from "./call-views.mjs";
-import { isoNow } from "../../clock.mjs";
-import { runOnce } from "../../db/idempotency.mjs";
-import { countAttempt } from "../../auth/rate-limits.mjs";
 
 const CALLBACK_LIMIT = {
   max: 6,

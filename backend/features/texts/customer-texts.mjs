@@ -1,16 +1,12 @@
 import { STEP_TIME_FIELDS } from "@recovery/common/rules/job-steps";
-import { LIVE } from "@recovery/common/rules/live-events";
 import { DAY, HOUR, MINUTE, toMillis } from "@recovery/common/rules/time-spans";
 
-import { lockJob } from "../jobs/job-queries.mjs";
-import { findMessage, markMessagesResent, withdrawMessagesToOtherNumbers } from "./text-queries.mjs";
-import { inTransaction } from "../../db/transaction.mjs";
-import { notFound } from "../../errors.mjs";
-import { customerText } from "./text-wording.mjs";
 import { isoNow } from "../../clock.mjs";
-import { addToOutbox } from "./outbox.mjs";
 import { currentSupportPhone } from "../rota/rota.mjs";
+import { addToOutbox } from "./outbox.mjs";
+import { markMessagesResent, withdrawMessagesToOtherNumbers } from "./text-queries.mjs";
 import { LATE_AFTER } from "./text-sender.mjs";
+import { customerText } from "./text-wording.mjs";
 
 const BOOKING_LIFETIME = DAY;
 const UPDATE_LIFETIME = HOUR;
@@ -21,8 +17,8 @@ function isCatchingUp(context, job, kind) {
   return Boolean(tappedAt) && context.now() - toMillis(tappedAt) > MINUTE;
 }
 
-async function addForCustomer(context, transaction, job, draft) {
-  const message = { ...draft, lane: job.id, jobId: job.id, toPhone: job.customerPhone };
+export async function addForCustomer(context, transaction, job, draft) {
+  const message = { ...draft, queue: job.id, jobId: job.id, toPhone: job.customerPhone };
   await markMessagesResent(transaction.trx, message, isoNow(context));
   const lifetimeMillis = draft.kind === "booking" ? BOOKING_LIFETIME : UPDATE_LIFETIME;
   return addToOutbox(context, transaction, { ...message, lifetimeMillis });
@@ -38,17 +34,5 @@ export async function queueCustomerText(context, transaction, { job, kind, opera
     text: customerText(kind, { job, operator, trackingUrl, supportPhone }),
     overtakable: kind !== "booking",
     holdMillis: isCatchingUp(context, job, kind) ? LATE_AFTER : 0,
-  });
-}
-
-/** The same words as a new text, to the job's current number. */
-export function resendText(context, id) {
-  return inTransaction(context, async (trx, afterCommit) => {
-    const { jobId, kind, text } = (await findMessage(trx, id)) ?? {};
-    if (!jobId) throw notFound();
-    const job = await lockJob(trx, jobId);
-    const message = await addForCustomer(context, { trx, afterCommit }, job, { kind, text });
-    afterCommit(() => context.live.toStaff(LIVE.jobChanged, { id: jobId, version: job.version }));
-    return message;
   });
 }

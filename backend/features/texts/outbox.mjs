@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { describePhoneNumber } from "@recovery/common/rules/phone-numbers";
 
-import { insertMessage } from "./text-queries.mjs";
 import { isoNow } from "../../clock.mjs";
+import { insertMessage } from "./text-queries.mjs";
 import { startSending } from "./text-sender.mjs";
 
 function whyNotSent(config, toPhone) {
@@ -15,7 +15,7 @@ function whyNotSent(config, toPhone) {
 export async function addToOutbox(context, { trx, afterCommit }, draft) {
   const { overtakable = false, holdMillis = 0, lifetimeMillis, ...message } = draft;
   const reason = whyNotSent(context.config, message.toPhone);
-  if (!reason) afterCommit(() => startSending(context, message.lane));
+  if (!reason) afterCommit(() => startSending(context, message.queue));
   return insertMessage(trx, {
     ...message,
     id: randomUUID(),

@@ -4,19 +4,19 @@ import { readTogether } from "../../db/read-together.mjs";
 
 const ATTEMPTS_BEFORE_ATTENTION = 6;
 
-const waitingIn = (query, lane) => query.where("lane", "=", lane).where("status", "=", "waiting");
+const waitingIn = (query, queue) => query.where("lane", "=", queue).where("status", "=", "waiting");
 const isUnleased = (now) => (eb) => eb.or([eb("leasedUntil", "is", null), eb("leasedUntil", "<=", now)]);
 const inOrder = (query) => query.orderBy("position").orderBy("id");
 
-/** Adds a text at the back of its lane. */
-export function insertMessage(db, message) {
+/** Adds a text at the back of its queue, whose name is stored as `lane`. */
+export function insertMessage(db, { queue, ...message }) {
   const position = db
     .selectFrom("messages")
     .select((eb) => eb(eb.fn.coalesce(eb.fn.max("position"), eb.lit(0)), "+", eb.lit(1)).as("next"))
-    .where("lane", "=", message.lane);
+    .where("lane", "=", queue);
   return db
     .insertInto("messages")
-    .values({ ...message, position })
+    .values({ ...message, lane: queue, position })
     .returningAll()
     .executeTakeFirstOrThrow();
 }
@@ -28,8 +28,8 @@ export function findMessage(db, id) {
 /** `(db, jobId)`: the customer's texts, oldest first. */
 export const messagesOfJob = readTogether("lane", (db) => inOrder(db.selectFrom("messages").selectAll()));
 
-/** Lanes whose first waiting text may be tried now, longest due first. */
-export async function dueLanes(db, { now, limit }) {
+/** Queues whose first waiting text may be tried now, longest due first. */
+export async function dueQueues(db, { now, limit }) {
   const heads = await db
     .selectFrom("messages")
     .select("lane")
@@ -53,8 +53,8 @@ export async function dueLanes(db, { now, limit }) {
   return heads.map((head) => head.lane);
 }
 
-export function waitingMessages(db, lane) {
-  return inOrder(waitingIn(db.selectFrom("messages").selectAll(), lane)).execute();
+export function waitingMessages(db, queue) {
+  return inOrder(waitingIn(db.selectFrom("messages").selectAll(), queue)).execute();
 }
 
 /** Of several processes that saw the same attempt due, one gets the row. */
@@ -89,19 +89,19 @@ export function changeWaitingMessage(db, { id, attempts }, changes) {
     .execute();
 }
 
-export function withdrawMessagesToOtherNumbers(db, lane, toPhone) {
-  return waitingIn(db.updateTable("messages"), lane)
+export function withdrawMessagesToOtherNumbers(db, queue, toPhone) {
+  return waitingIn(db.updateTable("messages"), queue)
     .set({ status: "notSent", reason: "numberChanged" })
     .where("toPhone", "<>", toPhone)
     .execute();
 }
 
 /** A new text of a kind takes the earlier ones of that kind off the attention list. */
-export function markMessagesResent(db, { lane, kind }, resentAt) {
+export function markMessagesResent(db, { queue, kind }, resentAt) {
   return db
     .updateTable("messages")
     .set({ resentAt })
-    .where("lane", "=", lane)
+    .where("lane", "=", queue)
     .where("kind", "=", kind)
     .where("status", "=", "failed")
     .execute();

@@ -1,18 +1,18 @@
-// Empties the outbox. Each lane runs apart from the others, so one hung post holds up only its own job.
+// Empties the outbox. Each queue runs apart from the others, so one hung post holds up only its own job.
 import { setTimeout as delay } from "node:timers/promises";
 
 import { LIVE } from "@recovery/common/rules/live-events";
 import { SECOND, toMillis } from "@recovery/common/rules/time-spans";
 
+import { isoNow } from "../../clock.mjs";
 import { postText } from "./sms-gateway.mjs";
 import {
   changeWaitingMessage,
-  dueLanes,
+  dueQueues,
   leaseMessage,
   markMessageSent,
   waitingMessages,
 } from "./text-queries.mjs";
-import { isoNow } from "../../clock.mjs";
 
 // The first wait is short, so that even after a hang the first retry comes within 10 s.
 const FIRST_TIMEOUT = 6 * SECOND;
@@ -20,13 +20,13 @@ const LATER_TIMEOUT = 15 * SECOND;
 const LEASE_MARGIN = 5 * SECOND;
 const LONGEST_BACK_OFF = 30 * SECOND;
 const STOP_GRACE = 2 * SECOND;
-const LANES_AT_ONCE = 200;
+const QUEUES_AT_ONCE = 200;
 export const LATE_AFTER = 5 * SECOND;
 
 const senders = new WeakMap();
 
 function senderOf(context) {
-  if (!senders.has(context)) senders.set(context, { lanes: new Map(), posts: new Set(), stopped: false });
+  if (!senders.has(context)) senders.set(context, { queues: new Map(), posts: new Set(), stopped: false });
   return senders.get(context);
 }
 
@@ -58,7 +58,7 @@ async function attempt(context, head) {
   return false;
 }
 
-/** The texts at the front of a held-up lane that are no longer worth sending, and what becomes of each. */
+/** The texts at the front of a held-up queue that are no longer worth sending, and what becomes of each. */
 function spentTexts(waiting, now) {
   const [head] = waiting;
   if (toMillis(head.giveUpAt) <= now) return [[head, { status: "failed", reason: "gaveUp" }]];
@@ -67,9 +67,9 @@ function spentTexts(waiting, now) {
   return overtaken.map((message) => [message, { status: "notSent", reason: "overtaken" }]);
 }
 
-/** Deals with the front of a lane. Resolves to the text that it settled, or null when the lane must wait. */
-async function advance(context, lane) {
-  const waiting = await waitingMessages(context.db, lane);
+/** Deals with the front of a queue. Resolves to the text that it settled, or null when the queue must wait. */
+async function advance(context, queue) {
+  const waiting = await waitingMessages(context.db, queue);
   const [head] = waiting;
   const now = context.now();
   if (!head || toMillis(head.dueAt) > now || toMillis(head.leasedUntil ?? 0) > now) return null;
@@ -81,32 +81,32 @@ async function advance(context, lane) {
   return spent.length > 0 || (await attempt(context, head)) ? head : null;
 }
 
-async function drain(context, lane) {
+async function drain(context, queue) {
   while (!senderOf(context).stopped) {
-    const settled = await advance(context, lane);
+    const settled = await advance(context, queue);
     if (!settled) return;
     if (settled.jobId) context.live.toStaff(LIVE.jobChanged, { id: settled.jobId });
   }
 }
 
-/** Starts on a lane and returns at once. */
-export function startSending(context, lane) {
-  const { lanes, stopped } = senderOf(context);
-  if (stopped || lanes.has(lane) || lanes.size >= LANES_AT_ONCE) return;
-  const sending = drain(context, lane)
+/** Starts on a queue and returns at once. */
+export function startSending(context, queue) {
+  const { queues, stopped } = senderOf(context);
+  if (stopped || queues.has(queue) || queues.size >= QUEUES_AT_ONCE) return;
+  const sending = drain(context, queue)
     .catch((error) => context.log.error({ err: error }, "Sending texts failed"))
-    .finally(() => lanes.delete(lane));
-  lanes.set(lane, sending);
+    .finally(() => queues.delete(queue));
+  queues.set(queue, sending);
 }
 
 export async function startSendingDueTexts(context) {
-  const lanes = await dueLanes(context.db, { now: isoNow(context), limit: LANES_AT_ONCE });
-  for (const lane of lanes) startSending(context, lane);
+  const queues = await dueQueues(context.db, { now: isoNow(context), limit: QUEUES_AT_ONCE });
+  for (const queue of queues) startSending(context, queue);
 }
 
-/** Resolves when the lanes that are being sent have emptied or are waiting to retry. */
+/** Resolves when the queues that are being sent have emptied or are waiting to retry. */
 export function whenSendingPauses(context) {
-  return Promise.all(senderOf(context).lanes.values());
+  return Promise.all(senderOf(context).queues.values());
 }
 
 /** Gives posts in flight a moment to land. Any that is cut off is retried later under the same id. */

@@ -1,9 +1,9 @@
 import { readFile } from "node:fs/promises";
 
 import { usePageHeaders } from "../../http/page-headers.mjs";
-import { forAnyone } from "../../http/route-access.mjs";
+import { forAnyone } from "../../http/route-options.mjs";
+import { trackingPageView } from "./tracking-views.mjs";
 import { readTracking } from "./tracking.mjs";
-import { trackingPageView } from "./page-views.mjs";
 
 const PAGE = new URL("../../../dist/web/track/index.html", import.meta.url);
 

@@ -1,6 +1,6 @@
 import { customerPickupSchema } from "@recovery/common/schemas/tracking";
 
-import { forAnyone } from "../../http/route-access.mjs";
+import { forAnyone } from "../../http/route-options.mjs";
 import { movePickupAsCustomer, readTracking } from "./tracking.mjs";
 
 export default function trackingRoutes(app) {

@@ -1,6 +1,17 @@
 import { MINUTE } from "@recovery/common/rules/time-spans";
 
-import { closeLapsedLinks } from "./tracking.mjs";
+import { isoNow } from "../../clock.mjs";
+import { jobsEndedBetween } from "../jobs/job-queries.mjs";
+import { LINK_OUTLIVES_JOB } from "./tracking.mjs";
 
-// It looks back over several runs, so that a late or failed one misses no link.
-export default { everyMillis: MINUTE, run: (context) => closeLapsedLinks(context, 5 * MINUTE) };
+// Several runs long, so that a late or failed one misses no link.
+const LOOK_BACK = 5 * MINUTE;
+
+async function closeLapsedLinks(context) {
+  const span = [isoNow(context, -LINK_OUTLIVES_JOB - LOOK_BACK), isoNow(context, -LINK_OUTLIVES_JOB)];
+  for (const { id } of await jobsEndedBetween(context.db, ...span)) context.live.closeCustomer(id);
+}
+
+export default {
+  "close-tracking-links": { everyMillis: MINUTE, run: closeLapsedLinks },
+};

@@ -1,21 +1,20 @@
-import { metresBetween } from "@recovery/common/rules/distance";
+import { isSamePlace, metresBetween } from "@recovery/common/rules/distance";
 import { pickupOf } from "@recovery/common/rules/job-steps";
 import { canCustomerMovePickup, CUSTOMER_MOVE_LIMIT_METRES } from "@recovery/common/rules/positions";
 import { DAY, HOUR } from "@recovery/common/rules/time-spans";
 
-import { findJobByTrackingToken, jobsEndedBetween } from "../jobs/job-queries.mjs";
-import { findTruckOf } from "../jobs/position-queries.mjs";
-import { findOperator } from "../operators/operator-queries.mjs";
-import { conflict, notFound } from "../../errors.mjs";
-import { trackingView } from "./tracking-views.mjs";
-import { isoNow } from "../../clock.mjs";
-import { BY_CUSTOMER, changeJobAlone } from "../jobs/job-change.mjs";
-import { isSamePlace, movePickup } from "../jobs/pickups.mjs";
 import { countAttempt } from "../../auth/rate-limits.mjs";
-import { currentSupportPhone } from "../rota/rota.mjs";
+import { conflict, notFound } from "../../errors.mjs";
+import { BY_CUSTOMER, changeJobAlone } from "../jobs/job-change.mjs";
+import { findJobByTrackingToken } from "../jobs/job-queries.mjs";
+import { movePickup } from "../jobs/pickups.mjs";
+import { findTruckOf } from "../jobs/position-queries.mjs";
 import { TRACKING_TOKEN_SHAPE } from "../jobs/tracking-links.mjs";
+import { findOperator } from "../operators/operator-queries.mjs";
+import { currentSupportPhone } from "../rota/rota.mjs";
+import { trackingView } from "./tracking-views.mjs";
 
-const LINK_OUTLIVES_JOB = DAY;
+export const LINK_OUTLIVES_JOB = DAY;
 // Each move alerts the operator and lengthens the timeline, and whoever has the link can make one.
 const MOVES_PER_HOUR = 300;
 
@@ -69,10 +68,4 @@ export async function movePickupAsCustomer(context, { token, place }) {
   await countAttempt(context, { key: `pickup-move:${jobId}`, max: MOVES_PER_HOUR, windowMillis: HOUR });
   const target = { jobId, actor: BY_CUSTOMER };
   return { result: await changeJobAlone(context, target, (change) => moveOrAsk(change, place)) };
-}
-
-/** Closes the sockets of the links that have lapsed in the last `withinMillis`. */
-export async function closeLapsedLinks(context, withinMillis) {
-  const span = [isoNow(context, -LINK_OUTLIVES_JOB - withinMillis), isoNow(context, -LINK_OUTLIVES_JOB)];
-  for (const { id } of await jobsEndedBetween(context.db, ...span)) context.live.closeCustomer(id);
 }

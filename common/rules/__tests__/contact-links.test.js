@@ -38,7 +38,7 @@ describe("call and text links", () => {
     ["android", "sms:+447700900123?body=%C2%A385%20%26%20%232%20%2B%20it's%0Aok"],
     ["web", "sms:+447700900123?body=%C2%A385%20%26%20%232%20%2B%20it's%0Aok"],
   ]) {
-    it(`Field case 19: £, &, #, +, an apostrophe and a new line stay intact on ${platform}`, () => {
+    it(`keeps £, &, #, +, an apostrophe and a new line intact on ${platform}`, () => {
       const message = "£85 & #2 + it's\nok";
       assert.equal(textLink(NUMBER, message, platform), link);
       assert.equal(bodyOf(link, platform), message);

@@ -8,8 +8,6 @@ import { jobAt } from "../../../__tests__/support/job-checks.mjs";
 import { startTestGateway } from "../../../__tests__/support/test-gateway.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { waitUntil } from "../../../__tests__/support/test-socket.mjs";
-import purgeLeftovers from "../../jobs/job-tasks.mjs";
-import supportCalls from "../../support/call-tasks.mjs";
 
 const documentsOf = (url) => ({ licenceFront: url, licenceBack: url, id: url, selfie: url });
 
@@ -172,7 +170,7 @@ describeOnEachDatabase("An operator's own account", (start) => {
     const operator = await own.addOperator();
     await bodyOf(operator.post("/support/calls", { kind: "callback", ...CARDIFF }));
     own.advanceClock(10 * MINUTE);
-    await supportCalls.run(own.context);
+    await own.runTasks("watch-support-calls");
     const job = await own.addJob();
     const kindsStored = async () =>
       (await db.selectFrom("messages").select("kind").orderBy("kind").execute()).map(({ kind }) => kind);
@@ -202,7 +200,7 @@ describeOnEachDatabase("An operator's own account", (start) => {
     await bodyOf(leaving.operator.post("/me/delete", { password: leaving.operator.password }));
     await db.insertInto("liveLocations").values(heldUp).execute();
 
-    await purgeLeftovers.run(own.context);
+    await own.runTasks("purge-job-leftovers");
     assert.deepEqual(
       (await stored()).map(({ operatorId }) => operatorId),
       [staying.operator.id],

@@ -10,7 +10,6 @@ import { bodyOf, caller, runJobTo, STAFF } from "../../../../e2e/support/service
 import { idsOf } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { waitUntil } from "../../../__tests__/support/test-socket.mjs";
-import staffSockets from "../../staff/staff-tasks.mjs";
 
 describeOnEachDatabase("Dispatch and its operators", (start) => {
   let service;
@@ -183,13 +182,13 @@ describeOnEachDatabase("Dispatch and its operators", (start) => {
     await bodyOf(leaving.post("/dispatch/logout"));
     await waitUntil(() => left.disconnected);
     service.advanceClock(15 * HOUR);
-    await staffSockets.run(service.context);
+    await service.runTasks("check-staff-sockets");
     assert.equal((await leaving.get("/dispatch/me")).status, 401);
     assert.equal((await bodyOf(staying.get("/dispatch/me"))).staff.email, STAFF.email);
     assert.ok(stayed.connected);
 
     service.advanceClock(HOUR);
-    await staffSockets.run(service.context);
+    await service.runTasks("check-staff-sockets");
     assert.equal((await staying.get("/dispatch/me")).status, 401);
     await waitUntil(() => stayed.disconnected);
   });

@@ -25,7 +25,6 @@ import {
   withKey,
 } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
-import expireOffers from "../../jobs/expiry-tasks.mjs";
 
 describeOnEachDatabase("Dispatch's jobs", (start) => {
   let service;
@@ -199,7 +198,7 @@ describeOnEachDatabase("Dispatch's jobs", (start) => {
     assert.deepEqual([pages.length, idsOf(pages.flat()).sort()], [2, idsOf(jobs).sort()]);
 
     fresh.advanceClock(11 * MINUTE);
-    await expireOffers.run(fresh.context);
+    await fresh.runTasks("expire-offers");
     const applicant = await fresh.addOperator({ status: "pending" });
     const { items, counts } = await bodyOf(fresh.staff.get("/dispatch/attention"));
     assert.deepEqual(kindsOf(items), [...Array(50).fill("expired"), "pendingOperator"]);

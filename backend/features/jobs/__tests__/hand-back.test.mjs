@@ -116,7 +116,7 @@ describeOnEachDatabase("A job that ends early", (start) => {
     assert.equal((await bodyOf(operator.get(`/jobs/${job.id}`))).job.endedBy, "dispatch");
   });
 
-  it("keeps a write from an earlier spell away from the same operator's later one", async () => {
+  it("keeps a write from an earlier assignment away from the same operator's later one", async () => {
     const { operator, job, write, dispatch } = await jobAt(service, "accepted");
     const at = timeOf(service, MINUTE);
     service.advanceClock(2 * MINUTE);
@@ -130,7 +130,7 @@ describeOnEachDatabase("A job that ends early", (start) => {
     assert.equal((await service.readJob(job.id)).photos.length, 1);
   });
 
-  it("opens each of an operator's ended spells on one job, and nobody else's", async () => {
+  it("opens each of an operator's ended assignments on one job, and nobody else's", async () => {
     const { operator, job, write, dispatch } = await jobAt(service, "enRoute");
     const giveBack = () => bodyOf(dispatch("reassign", { operatorId: operator.id }));
     const first = (await bodyOf(write("problems", BREAKDOWN))).job;
@@ -140,7 +140,8 @@ describeOnEachDatabase("A job that ends early", (start) => {
     await giveBack();
 
     const open = (caller, { assignmentId }) => caller.get(`/jobs/${job.id}?assignmentId=${assignmentId}`);
-    for (const spell of [first, second]) assert.deepEqual((await bodyOf(open(operator, spell))).job, spell);
+    for (const assignment of [first, second])
+      assert.deepEqual((await bodyOf(open(operator, assignment))).job, assignment);
     assert.notEqual(first.assignmentId, second.assignmentId);
     await refused(open(await service.addOperator(), first), 404, "not_found");
   });

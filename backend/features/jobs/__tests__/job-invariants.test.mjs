@@ -8,7 +8,6 @@ import fc from "fast-check";
 import { bodyOf } from "../../../../e2e/support/service-client.mjs";
 import { idsOf, photoRecord, withKey, wrongCodeFor } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
-import expireOffers from "../expiry-tasks.mjs";
 
 const [OPERATORS, JOBS] = [3, 2];
 
@@ -33,7 +32,7 @@ const MOVES = {
   markDelivered: ({ dispatch }) => dispatch("deliver", { note: "The garage rang" }),
   async wait({ service }) {
     service.advanceClock(6 * MINUTE);
-    await expireOffers.run(service.context);
+    await service.runTasks("expire-offers");
   },
 };
 // Weighted so that most jobs get well along before something ends them.

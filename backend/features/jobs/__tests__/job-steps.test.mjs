@@ -15,7 +15,6 @@ import {
   wrongCodeFor,
 } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
-import purgeLeftovers from "../job-tasks.mjs";
 
 const paidTo = async (operator) =>
   (await bodyOf(operator.get("/earnings"))).entries.map(({ amountPence }) => amountPence);
@@ -172,11 +171,11 @@ describeOnEachDatabase("A job's steps", (start) => {
     await bodyOf(operator.post("/location", { lat: 51.5, lng: -3.2 }));
 
     service.advanceClock(DAY + MINUTE);
-    await purgeLeftovers.run(service.context);
+    await service.runTasks("purge-job-leftovers");
     assert.equal((await service.readJob(job.id)).truck, null);
     await bodyOf(write("status", { status: "enRoute" }, key));
     service.advanceClock(29 * DAY);
-    await purgeLeftovers.run(service.context);
+    await service.runTasks("purge-job-leftovers");
     await refused(write("status", { status: "enRoute" }, key), 409, "out_of_order");
   });
 });

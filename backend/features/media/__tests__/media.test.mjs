@@ -7,7 +7,6 @@ import sharp from "sharp";
 import { addPhotos, bodyOf, runJobTo } from "../../../../e2e/support/service-client.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { MAX_PHOTO_BYTES } from "../media.mjs";
-import purge from "../../accounts/account-tasks.mjs";
 
 const picture = (width, height) => sharp({ create: { width, height, channels: 3, background: "grey" } });
 
@@ -130,7 +129,7 @@ describeOnEachDatabase("Private photos", (start) => {
     ];
     async function storedAfter(days) {
       service.advanceClock(days * DAY);
-      await purge.run(service.context);
+      await service.runTasks("purge-account-data");
       return Promise.all(
         urls.map(async (url) => Boolean(await service.context.photos.get(url.split("/").at(-1)))),
       );

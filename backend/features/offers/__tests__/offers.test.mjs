@@ -14,8 +14,6 @@ import {
   timeOf,
 } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase, startTestService } from "../../../__tests__/support/test-service.mjs";
-import expireOffers from "../../jobs/expiry-tasks.mjs";
-import purgeJobLeftovers from "../../jobs/job-tasks.mjs";
 
 const homeOf = ({ homeLat, homeLng }) => ({ lat: homeLat, lng: homeLng });
 const listOf = (operator, query = "") => bodyOf(operator.get(`/jobs/open${query}`));
@@ -61,10 +59,10 @@ describeOnEachDatabase("Offers", (start) => {
     assert.equal(await nearest(), nearHome.id);
 
     const stored = () => service.context.db.selectFrom("operators").select(["lastLat", "lastLng"]).execute();
-    await purgeJobLeftovers.run(service.context);
+    await service.runTasks("purge-job-leftovers");
     assert.deepEqual(await stored(), [{ lastLat: away.lat, lastLng: away.lng }]);
     service.advanceClock(DAY);
-    await purgeJobLeftovers.run(service.context);
+    await service.runTasks("purge-job-leftovers");
     assert.deepEqual(await stored(), [{ lastLat: null, lastLng: null }]);
   });
 
@@ -177,7 +175,7 @@ describeOnEachDatabase("Offers", (start) => {
     assert.deepEqual(idsOf((await listOf(operator)).jobs), [quote.id]);
     assert.deepEqual(await bodyOf(operator.post(`/jobs/${fixed.id}/accept`)), { result: "expired" });
 
-    await Promise.all([expireOffers.run(service.context), expireOffers.run(service.context)]);
+    await Promise.all([service.runTasks("expire-offers"), service.runTasks("expire-offers")]);
     assert.deepEqual(kindsOf((await service.readJob(fixed.id)).timeline), ["created", "expired"]);
     assert.deepEqual(await attentionKindsOf(service, fixed), ["expired"]);
     service.advanceClock(20 * MINUTE);

@@ -7,7 +7,6 @@ import { HOUR, MINUTE } from "@recovery/common/rules/time-spans";
 import { bodyOf } from "../../../../e2e/support/service-client.mjs";
 import { startTestGateway } from "../../../__tests__/support/test-gateway.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
-import silentOperators from "../../operators/operator-tasks.mjs";
 import { whenSendingPauses } from "../../texts/text-sender.mjs";
 
 const mobile = (number) => `+447700900${500 + number}`;
@@ -76,11 +75,11 @@ describeOnEachDatabase("operators who have gone quiet", (start) => {
       (await bodyOf(service.staff.get(`/dispatch/operators/${id}`))).operator.online;
     service.advanceClock(11 * HOUR);
     await bodyOf(heard.get("/me"));
-    await silentOperators.run(service.context);
+    await service.runTasks("silent-operators");
     assert.equal(await isOnline(silent), true);
 
     service.advanceClock(HOUR + MINUTE);
-    await silentOperators.run(service.context);
+    await service.runTasks("silent-operators");
     assert.deepEqual([await isOnline(silent), await isOnline(heard)], [false, true]);
     assert.deepEqual(await desk.waitFor(LIVE.operatorChanged), { id: silent.id });
   });

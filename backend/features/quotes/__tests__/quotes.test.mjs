@@ -7,7 +7,6 @@ import { HOUR } from "@recovery/common/rules/time-spans";
 import { bodyOf, runJobTo } from "../../../../e2e/support/service-client.mjs";
 import { attentionKindsOf, idsOf, refused, withKey } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
-import expireOffers from "../../jobs/expiry-tasks.mjs";
 
 const PRICE = { pricePence: 15000, etaMinutes: 45 };
 const send = (operator, job, headers) => operator.post(`/jobs/${job.id}/quotes`, PRICE, headers);
@@ -99,7 +98,7 @@ describeOnEachDatabase("Quotes", (start) => {
   it("can be awarded after the offer has expired, though no new one is taken", async () => {
     const { job, quote } = await quoted();
     service.advanceClock(HOUR);
-    await expireOffers.run(service.context);
+    await service.runTasks("expire-offers");
     await refused(send(await service.addOperator(), job), 409, "conflict");
     assert.equal((await bodyOf(decide(quote, "accept"))).quote.status, "accepted");
   });

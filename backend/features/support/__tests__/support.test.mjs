@@ -16,8 +16,6 @@ import { startTestGateway } from "../../../__tests__/support/test-gateway.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { addStaff } from "../../staff/staff-accounts.mjs";
 import { whenSendingPauses } from "../../texts/text-sender.mjs";
-import purgeCallsAndTexts from "../purge-tasks.mjs";
-import watchSupportCalls from "../call-tasks.mjs";
 
 const NIGHT_LINE = "+442079460002";
 const ON_CALL_MOBILE = "+447700900777";
@@ -95,7 +93,7 @@ describeOnEachDatabase("support calls", (start) => {
 
   async function watchAfter(millis) {
     service.advanceClock(millis);
-    await Promise.all([watchSupportCalls.run(service.context), watchSupportCalls.run(service.context)]);
+    await Promise.all([service.runTasks("watch-support-calls"), service.runTasks("watch-support-calls")]);
     await whenSendingPauses(service.context);
   }
 
@@ -247,10 +245,10 @@ describeOnEachDatabase("support calls", (start) => {
       [["callback", "open"]],
     );
 
-    await purgeCallsAndTexts.run(service.context);
+    await service.runTasks("purge-calls-and-texts");
     assert.equal((await atDesk("?kind=call"))[0].lat, CARDIFF.lat);
     service.advanceClock(30 * DAY);
-    await purgeCallsAndTexts.run(service.context);
+    await service.runTasks("purge-calls-and-texts");
     assert.equal((await atDesk("?kind=call"))[0].lat, null);
   });
 });

@@ -8,8 +8,7 @@ import { bodyOf, runJobTo } from "../../../../e2e/support/service-client.mjs";
 import { startTestGateway } from "../../../__tests__/support/test-gateway.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { waitUntil } from "../../../__tests__/support/test-socket.mjs";
-import sendTexts from "../text-tasks.mjs";
-import { whenSendingPauses } from "../text-sender.mjs";
+import { startSendingDueTexts, whenSendingPauses } from "../text-sender.mjs";
 
 const OTHER_PHONE = "+447700900999";
 
@@ -27,7 +26,7 @@ describeOnEachDatabase("the customer's texts", (start) => {
   async function sendAfter(millis = 0, contexts = [service.context]) {
     await whenSendingPauses(service.context);
     service.advanceClock(millis);
-    await Promise.all(contexts.map(sendTexts.run));
+    await Promise.all(contexts.map(startSendingDueTexts));
     await Promise.all(contexts.map(whenSendingPauses));
   }
   const messagesOf = async (job) => (await service.readJob(job.id)).messages;
@@ -132,12 +131,12 @@ describeOnEachDatabase("the customer's texts", (start) => {
     const job = await service.addJob();
     await waitUntil(() => gateway.tried.length);
     const second = { ...service.context };
-    await sendTexts.run(second);
+    await startSendingDueTexts(second);
     await whenSendingPauses(second);
     assert.equal(gateway.tried.length, 1);
 
     service.advanceClock(MINUTE);
-    await sendTexts.run(second);
+    await startSendingDueTexts(second);
     await whenSendingPauses(second);
     gateway.release(500);
     await sendAfter(MINUTE);

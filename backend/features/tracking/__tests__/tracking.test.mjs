@@ -17,7 +17,6 @@ import {
 } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { waitUntil } from "../../../__tests__/support/test-socket.mjs";
-import closeTrackingLinks from "../tracking-tasks.mjs";
 
 describeOnEachDatabase("The customer's tracking", (start) => {
   let service;
@@ -124,7 +123,7 @@ describeOnEachDatabase("The customer's tracking", (start) => {
     service.advanceClock(MINUTE);
     await refused(service.anyone.get(trackingPathOf(job)), 404, "not_found");
     await refused(service.anyone.get(`/tracking/${job.id}`), 404, "not_found");
-    await closeTrackingLinks.run(service.context);
+    await service.runTasks("close-tracking-links");
     await waitUntil(() => socket.disconnected);
     await assert.rejects(service.openSocket({ trackingToken: trackingTokenOf(job) }), /unauthorised/);
   });

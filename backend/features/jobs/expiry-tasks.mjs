@@ -1,3 +1,0 @@
-import { expireOffers } from "./offer-expiry.mjs";
-
-export default { everyMillis: 500, run: expireOffers };

@@ -1,0 +1,18 @@
+import { supportSettingsSchema } from "@recovery/common/schemas/support";
+
+import { forAnyone, forStaff } from "../../http/route-options.mjs";
+import { changeSupport, readSupport } from "./rota.mjs";
+
+function supportView({ currentPhone, phone, backupPhone, rota }) {
+  return { currentPhone, phone, backupPhone, rota };
+}
+
+export default function rotaRoutes(app) {
+  const { context } = app;
+
+  app.get("/support", forAnyone(), async () => supportView(await readSupport(context)));
+
+  app.put("/dispatch/support", forStaff({ body: supportSettingsSchema }), async ({ body }) =>
+    supportView(await changeSupport(context, body)),
+  );
+}
