@@ -14,6 +14,6 @@ export function useClientConfig({ refetchInterval } = {}) {
   return {
     ...data,
     isLoaded: Boolean(data),
-    hasStreetMap: Boolean(data?.googleMapsBrowserKey || data?.mapTileUrl),
+    hasStreetMap: Boolean(data?.googleMapsBrowserKey || data?.mapTileUrl || data?.streetMap),
   };
 }
