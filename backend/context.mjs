@@ -3,6 +3,7 @@ import { openDatabase } from "./db/connection.mjs";
 import { UsageError } from "./errors.mjs";
 import { openPhotoStorage } from "./features/media/photo-storage.mjs";
 import { createPresence } from "./features/operators/presence.mjs";
+import { openStreetMap } from "./features/street-map/street-map.mjs";
 
 /** A command has no sockets; the serving processes notice its changes for themselves. */
 const NO_SOCKETS = { closeSessions() {} };
@@ -30,9 +31,10 @@ export async function openContext(
     photos: await openPhotoStorage(config),
     db: await connect(config, log),
     passwords,
+    streetMap: openStreetMap(config, log),
     async close() {
       await context.presence.close();
-      await Promise.all([context.passwords.close(), context.db.destroy()]);
+      await Promise.all([context.passwords.close(), context.streetMap.close(), context.db.destroy()]);
     },
   };
   context.presence = createPresence(context);

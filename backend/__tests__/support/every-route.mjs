@@ -54,6 +54,10 @@ export function paramsFor({ url }, records) {
     ":name": records.mediaUrl.split("/").at(-1),
     ":token": records.trackingToken,
     ":code": "CF101EP",
+    ":version": "any",
+    ":z": "14",
+    ":x": "8047",
+    ":y": "5449",
     "*": "",
   };
   return (url.match(/:\w+|\*/g) ?? []).map((param) => {

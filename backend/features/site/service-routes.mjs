@@ -10,8 +10,8 @@ async function checkHealth(context) {
   return { status: "ok" };
 }
 
-function clientConfigView(config, demo = null) {
-  return { ...pick(config, ["googleMapsBrowserKey", "mapTileUrl", "mapTileCredit"]), demo };
+function clientConfigView(config, streetMap, demo = null) {
+  return { ...pick(config, ["googleMapsBrowserKey", "mapTileUrl", "mapTileCredit"]), streetMap, demo };
 }
 
 export default function (app) {
@@ -19,6 +19,6 @@ export default function (app) {
 
   app.get("/health", forAnyone(), () => checkHealth(context));
   app.get("/client-config", forAnyone(), async () =>
-    clientConfigView(context.config, await context.demo?.()),
+    clientConfigView(context.config, await context.streetMap.about(), await context.demo?.()),
   );
 }

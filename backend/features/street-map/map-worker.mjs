@@ -1,6 +1,6 @@
 import { gzipSync } from "node:zlib";
 
-import { roadBundleAt } from "./job-roads.mjs";
+import { roadBundleAt } from "./road-bundles.mjs";
 import { openMap } from "./map-queries.mjs";
 import { namePin, roadsAt, sidesAt } from "./road-names.mjs";
 import { cutTile } from "./tiles.mjs";

@@ -44,6 +44,7 @@ describe("Pages", () => {
       googleMapsBrowserKey: "sample-key",
       mapTileUrl,
       mapTileCredit: null,
+      streetMap: null,
       demo: null,
     });
   });

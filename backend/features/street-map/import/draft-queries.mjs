@@ -1,10 +1,10 @@
 import { randomBytes } from "node:crypto";
 import { readFileSync } from "node:fs";
 
-import { UK_BOUNDS } from "@recovery/common/rules/distance";
+import { isSamePlace, UK_BOUNDS } from "@recovery/common/rules/distance";
 import Database from "better-sqlite3";
 
-import { boxOf, packLine } from "../lines.mjs";
+import { boxOf, packLine, unpackLine } from "../lines.mjs";
 import { IS_ROAD, MAP_FORMAT, WAY_COLUMNS, wayOf } from "../map-queries.mjs";
 import { LABEL_ZOOMS } from "../zooms.mjs";
 import { createSettlementFinders, settlementRadius } from "./settlements.mjs";
@@ -45,6 +45,10 @@ const ADD_LABELS = `
     union all
     select 'junction', title, lat, lng from junctions where number is not null
   ) cross join zooms using (kind)`;
+
+const THROUGH_ROADS_AT = `
+  select line from way_boxes cross join ways using (id)
+  where south <= :lat and north >= :lat and west <= :lng and east >= :lng and ${IS_ROAD} and not is_slip_road`;
 
 const COUNT = `
   select count(*) filter (where kind = 'street') as streets,
@@ -155,11 +159,17 @@ export function openDraft(file) {
   }
   db.pragma(`user_version = ${MAP_FORMAT}`);
   db.exec("begin").exec(readFileSync(new URL("schema.sql", import.meta.url), "utf8"));
+  const throughRoadsAt = db.prepare(THROUGH_ROADS_AT).pluck();
 
   return {
     db,
     ...rowAdders(db),
     waysSharing: (column) => waysSharing(db, column),
+    isOnThroughRoad: (point) =>
+      throughRoadsAt
+        .all(point)
+        .flatMap(unpackLine)
+        .some((on) => isSamePlace(on, point)),
     hasUkRoads() {
       const isInUk = "south between :south and :north and west between :west and :east";
       return Boolean(db.prepare(`select 1 from found_ways where ${IS_ROAD} and ${isInUk}`).get(UK_BOUNDS));

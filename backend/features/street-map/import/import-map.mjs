@@ -41,7 +41,7 @@ function createReporter(onProgress, signal) {
 async function removeAbandonedDrafts(dataDir) {
   for (const name of await readdir(dataDir)) {
     const file = path.join(dataDir, name);
-    const isDraft = file.startsWith(mapPath(dataDir)) && name.endsWith(".draft");
+    const isDraft = file.startsWith(mapPath(dataDir)) && name.endsWith(".part");
     if (isDraft && Date.now() - (await stat(file)).mtimeMs > HOUR) await rm(file);
   }
 }
@@ -72,7 +72,7 @@ async function fillDraft(draftPath, source, blocks, report) {
  * Answers how many `streets`, `places` and `junctions` it holds.
  */
 export async function importStreetMap(dataDir, sourcePath, { onProgress, signal } = {}) {
-  const draftPath = `${mapPath(dataDir)}.${process.pid}.draft`;
+  const draftPath = `${mapPath(dataDir)}.${process.pid}.part`;
   const source = await open(sourcePath);
   let draftFile;
   try {

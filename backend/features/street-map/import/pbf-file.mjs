@@ -15,6 +15,7 @@ const OTHER_FORMATS = [
   [/^\W*<(!doctype html|html)/i, "a web page"],
   [/^\W*<(\?xml|osm)/, "XML"],
   [/^PK/, "a zip archive"],
+  [/^.\x8b/, "a gzip archive"],
   [/^BZh/, "a bzip2 archive"],
 ];
 
@@ -32,7 +33,7 @@ async function readBytes(file, position, length) {
 async function checkFormat(file, size) {
   if (size === 0) throw new UsageError("The file is empty.");
   const opening = (await readBytes(file, 0, Math.min(size, 64))).toString("latin1");
-  if (opening.includes("OSMHeader")) return;
+  if (opening.startsWith("\0") && opening.includes("OSMHeader")) return;
   const [, format] = OTHER_FORMATS.find(([pattern]) => pattern.test(opening)) ?? [];
   throw new UsageError(`The file is ${format ? `${format}, ` : ""}not an OpenStreetMap .osm.pbf.`);
 }

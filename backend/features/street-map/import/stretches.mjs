@@ -11,38 +11,37 @@ export function readNetwork(draft, exits) {
   const roundabouts = new Map();
   const links = [];
   for (const { id, name, ref, isSlipRoad, isRoundabout, line } of draft.junctionWays()) {
-    if (!isRoundabout)
-      links.push({ id, ref, isSlipRoad, start: pointKey(line[0]), end: pointKey(line.at(-1)) });
+    if (!isRoundabout) links.push({ id, ref, isSlipRoad, start: line[0], end: line.at(-1) });
     else if (ROUNDABOUT_NAME.test(name ?? ""))
       for (const point of line) roundabouts.set(pointKey(point), name);
   }
   return {
     exits,
     roundabouts,
-    arriving: groupBy(links, ({ end }) => end),
-    leaving: groupBy(links, ({ start }) => start),
+    arriving: groupBy(links, ({ end }) => pointKey(end)),
+    leaving: groupBy(links, ({ start }) => pointKey(start)),
   };
 }
 
-/** The ids of the slip road that touches `point`, as far as its first fork. */
-function slipRoadFrom(point, linksAt, farEnd) {
-  const slipsAt = (key) => linksAt.get(key)?.filter(({ isSlipRoad }) => isSlipRoad) ?? [];
-  const found = new Set(slipsAt(pointKey(point)));
+/** The ids of the slip road that touches `point`, as far as its first fork or side road. */
+function slipRoadFrom(draft, point, linksAt, farEnd) {
+  const slipsAt = (at) => linksAt.get(pointKey(at))?.filter(({ isSlipRoad }) => isSlipRoad) ?? [];
+  const found = new Set(slipsAt(point));
   for (const link of found) {
     const onward = slipsAt(link[farEnd]);
-    if (onward.length === 1) found.add(onward[0]);
+    if (onward.length === 1 && !draft.isOnThroughRoad(link[farEnd])) found.add(onward[0]);
   }
   return [...found].map(({ id }) => id);
 }
 
-function addSlipRoads(draft, road, { exits, merges, directionAt }, network) {
-  function add(wayIds, point, junction, use) {
+function addSlipRoads(draft, road, { exits, merges, directionAt }, { arriving, leaving }) {
+  function add(point, junction, use, linksAt, farEnd) {
+    const wayIds = slipRoadFrom(draft, point, linksAt, farEnd);
     draft.addSlipRoad(wayIds, { road, direction: directionAt(point), junction, use });
   }
-  for (const { point, title } of merges)
-    add(slipRoadFrom(point, network.arriving, "start"), point, title, "entry");
+  for (const { point, title } of merges) add(point, title, "entry", arriving, "start");
   for (const exit of exits.filter(({ isRoundabout }) => !isRoundabout)) {
-    add(slipRoadFrom(exit.point, network.leaving, "end"), exit.point, junctionTitle(exit), "exit");
+    add(exit.point, junctionTitle(exit), "exit", leaving, "end");
   }
 }
 

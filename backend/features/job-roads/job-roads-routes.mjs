@@ -1,0 +1,24 @@
+import { roadPinsOf } from "@recovery/common/rules/road-bundle";
+
+import { notFound } from "../../errors.mjs";
+import { sendGzippedJson } from "../../http/gzipped-replies.mjs";
+import { forOperator, idParams } from "../../http/route-options.mjs";
+import { isWorkingOn } from "../jobs/assignments.mjs";
+import { findJob } from "../jobs/job-queries.mjs";
+
+/** The roads give away the exact pins, so they are for the operator who has the job now. */
+async function readJobRoads({ db, streetMap }, { operator, jobId }) {
+  const job = await findJob(db, jobId);
+  if (!job || !isWorkingOn(operator, job)) throw notFound();
+  const pins = roadPinsOf(job);
+  const [pickup, destination] = await Promise.all(
+    [pins.pickup, pins.destination].map((pin) => streetMap.run("roadBundleAt", pin)),
+  );
+  return { pins, pickup, destination };
+}
+
+export default function (app) {
+  app.get("/jobs/:id/roads", forOperator({ params: idParams }), async ({ operator, params }, reply) =>
+    sendGzippedJson(reply, await readJobRoads(app.context, { operator, jobId: params.id })),
+  );
+}
