@@ -2,6 +2,14 @@
 const { readdirSync } = require("node:fs");
 const path = require("node:path");
 
+// For its DevTools, React takes a stack trace for each element and times each render: a third of the run.
+Object.defineProperty(
+  require("react").__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  "recentlyCreatedOwnerStacks",
+  { get: () => Infinity, set() {} },
+);
+console.timeStamp = undefined;
+
 require("react-native-gesture-handler/jestSetup");
 
 // Before axios loads, as on a phone.

@@ -16,17 +16,19 @@ export function installTimers() {
     clearTimeout(timer);
   }
 
-  const tracking = (set) => (callback, delay, ...values) => {
-    // Anything longer is a deadline, which only real time may reach.
-    if (!(delay >= SKIP_MILLIS && delay <= POLL_MILLIS)) return set(callback, delay, ...values);
-    function fire() {
-      if (set === setTimeout) clear(timer);
-      callback(...values);
-    }
-    const timer = set(fire, delay);
-    pending.set(timer, { fire, delay, skipped: 0 });
-    return timer;
-  };
+  const tracking =
+    (set) =>
+    (callback, delay, ...values) => {
+      // Anything longer is a deadline, which only real time may reach.
+      if (!(delay >= SKIP_MILLIS && delay <= POLL_MILLIS)) return set(callback, delay, ...values);
+      function fire() {
+        if (set === setTimeout) clear(timer);
+        callback(...values);
+      }
+      const timer = set(fire, delay);
+      pending.set(timer, { fire, delay, skipped: 0 });
+      return timer;
+    };
 
   Object.assign(globalThis, {
     setTimeout: tracking(setTimeout),
