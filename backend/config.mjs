@@ -7,6 +7,7 @@ import * as z from "zod";
 
 import { UsageError } from "./errors.mjs";
 
+const FIRM_NAME_LENGTH = 60;
 const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"];
 
 function wholeNumberUpTo(max) {
@@ -15,6 +16,13 @@ function wholeNumberUpTo(max) {
 }
 
 const text = z.string();
+const firmName = text
+  .transform((typed) => typed.trim().replace(/\s+/g, " ") || null)
+  .pipe(
+    text
+      .max(FIRM_NAME_LENGTH, `Use at most ${FIRM_NAME_LENGTH} characters: it starts every text.`)
+      .nullable(),
+  );
 const webAddress = z.url({ protocol: /^https?$/, error: "Give an address starting http:// or https://." });
 const baseAddress = webAddress
   .refine((url) => !/[?#]/.test(url), "Give an address with no ? or #.")
@@ -28,20 +36,21 @@ const tileAddress = text.regex(
 export const SETTINGS = {
   HOST: [text.default("127.0.0.1"), "Address to listen on (127.0.0.1)"],
   PORT: [wholeNumberUpTo(65535).default(3001), "Port to listen on (3001)"],
-  DATA_DIR: [text.default("./data"), "SQLite file, photos and imported postcodes (./data)"],
+  DATA_DIR: [text.default("./data"), "SQLite file, photos, imported postcodes and street map (./data)"],
   DATABASE_URL: [
     text.regex(/^postgres(ql)?:\/\//, "Give an address starting postgres://."),
     "PostgreSQL instead of SQLite",
   ],
-  PUBLIC_URL: [baseAddress, "Base of tracking links (the listening address)"],
+  PUBLIC_URL: [baseAddress, "Base of tracking links (the listening address). Needed with a gateway"],
   TRUST_PROXY: [wholeNumberUpTo(10).default(0), "Number of proxies in front (0)"],
+  FIRM_NAME: [firmName, "Names your firm in texts and on pages"],
   SUPPORT_PHONE: [phoneNumber, "24-hour support number, until dispatch saves another. Needed to serve"],
   SUPPORT_BACKUP_PHONE: [phoneNumber, "Second support number"],
   STAFF_EMAIL: [email, "Creates the first staff account when there is none"],
   STAFF_PASSWORD: [newPassword, "That account's password"],
   SMS_GATEWAY_URL: [webAddress, "Texts are posted here as JSON {id, to, text}"],
   SMS_GATEWAY_TOKEN: [text, "Bearer token for the gateway"],
-  ON_CALL_MOBILE: [typedField(readUkMobile), "Texted about a call back that nobody has claimed"],
+  ON_CALL_MOBILE: [typedField(readUkMobile), "Texted about an unclaimed call back or an untaken job"],
   GOOGLE_MAPS_BROWSER_KEY: [text, "Puts Google's street map on the web pages"],
   MAP_TILE_URL: [tileAddress, "Your own map tiles, with {z}, {x} and {y}"],
   MAP_TILE_CREDIT: [text, "The credit shown on those tiles"],
@@ -49,7 +58,7 @@ export const SETTINGS = {
   S3_BUCKET: [text.regex(/^[\w.-]+$/, "Give the bucket's name alone."), "An existing private bucket"],
   S3_ACCESS_KEY_ID: [text, "The store's access key"],
   S3_SECRET_ACCESS_KEY: [text, "The store's secret key"],
-  S3_REGION: [text.default("us-east-1"), "The store's region (us-east-1)"],
+  S3_REGION: [text, "The store's region (the one in S3_ENDPOINT's name, or us-east-1)"],
   LOG_LEVEL: [
     z.enum(LOG_LEVELS, { error: `Choose one of ${LOG_LEVELS.join(", ")}.` }).default("warn"),
     "debug (a line for each request), info, warn, error or silent (warn)",
@@ -79,6 +88,9 @@ function readSettings(env, { serving }) {
   if (serving && !env.SUPPORT_PHONE) {
     faults.push("SUPPORT_PHONE: Set this to the number that operators and customers call at any hour.");
   }
+  if (serving && env.SMS_GATEWAY_URL && !env.PUBLIC_URL) {
+    faults.push("PUBLIC_URL: Set this to the address that customers can open, since they are texted links.");
+  }
   if (values.NODE_ENV === "production") {
     for (const name of PHONE_SETTINGS) {
       const fault = whyNotRealNumber(values[name]);
@@ -99,6 +111,7 @@ export function readConfig(env, { serving = true } = {}) {
     databaseUrl: settings.DATABASE_URL,
     publicUrl: settings.PUBLIC_URL,
     trustProxy: settings.TRUST_PROXY,
+    firmName: settings.FIRM_NAME,
     supportPhone: settings.SUPPORT_PHONE,
     supportBackupPhone: settings.SUPPORT_BACKUP_PHONE,
     staffEmail: settings.STAFF_EMAIL,

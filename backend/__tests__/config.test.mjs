@@ -32,6 +32,8 @@ describe("Settings", () => {
     ["PORT", { PORT: "80a" }],
     ["DATABASE_URL", { DATABASE_URL: "mysql://example.com/recovery" }],
     ["PUBLIC_URL", { PUBLIC_URL: "example.com" }],
+    ["PUBLIC_URL", { SMS_GATEWAY_URL: "https://sms.example.com/send" }],
+    ["FIRM_NAME", { FIRM_NAME: "Long ".repeat(13) }],
     ["TRUST_PROXY", { TRUST_PROXY: "true" }],
     ["SUPPORT_BACKUP_PHONE", { SUPPORT_BACKUP_PHONE: "12345" }],
     ["ON_CALL_MOBILE", { ON_CALL_MOBILE: "020 7946 0000" }],

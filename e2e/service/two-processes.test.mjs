@@ -44,6 +44,7 @@ describe("two processes on one PostgreSQL and one photo store", { skip }, () => 
     database = await createPostgresDatabase();
     const settings = {
       DATABASE_URL: database.url,
+      PUBLIC_URL: "http://recovery.example",
       SMS_GATEWAY_URL: `http://127.0.0.1:${gateway.address().port}`,
       S3_ENDPOINT: TEST_S3_ENDPOINT,
       S3_BUCKET: "photos",

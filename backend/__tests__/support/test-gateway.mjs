@@ -32,7 +32,11 @@ export async function startTestGateway() {
   await once(server.listen(0, "127.0.0.1"), "listening");
 
   return Object.assign(gateway, {
-    settings: { SMS_GATEWAY_URL: `http://127.0.0.1:${server.address().port}/send`, SMS_GATEWAY_TOKEN: TOKEN },
+    settings: {
+      SMS_GATEWAY_URL: `http://127.0.0.1:${server.address().port}/send`,
+      SMS_GATEWAY_TOKEN: TOKEN,
+      PUBLIC_URL: "http://recovery.example",
+    },
     close() {
       server.close();
       server.closeAllConnections();

@@ -11,7 +11,11 @@ async function checkHealth(context) {
 }
 
 function clientConfigView(config, streetMap, demo = null) {
-  return { ...pick(config, ["googleMapsBrowserKey", "mapTileUrl", "mapTileCredit"]), streetMap, demo };
+  return {
+    ...pick(config, ["firmName", "googleMapsBrowserKey", "mapTileUrl", "mapTileCredit"]),
+    streetMap,
+    demo,
+  };
 }
 
 export default function (app) {
