@@ -1,3 +1,7 @@
+import { hash } from "node:crypto";
+
+import compress from "@fastify/compress";
+import etag from "@fastify/etag";
 import Fastify, { LogController } from "fastify";
 
 import { installGuard } from "./auth/guard.mjs";
@@ -6,7 +10,12 @@ import { installAuditLog } from "./features/staff/audit-log.mjs";
 import { ensureFirstStaff } from "./features/staff/staff-accounts.mjs";
 import { findTrackedJobId } from "./features/tracking/tracking.mjs";
 import { replyNotFound, replyWithError } from "./http/error-replies.mjs";
-import { installRequestReading, MAX_BODY_BYTES, ZOD_COMPILERS } from "./http/request-reading.mjs";
+import {
+  installRequestReading,
+  MAX_BODY_BYTES,
+  WebSocketOnlyRequest,
+  ZOD_COMPILERS,
+} from "./http/request-reading.mjs";
 import { attachSockets } from "./live/socket-server.mjs";
 import { loadFeatureFiles } from "./loading.mjs";
 import { loggerOptions } from "./logging.mjs";
@@ -22,6 +31,7 @@ export function listeningUrl(app) {
 
 function createServer(config, { logStream }) {
   return Fastify({
+    http: { IncomingMessage: WebSocketOnlyRequest },
     logger: loggerOptions(config, logStream),
     logController: new LogController({ disableRequestLogging: true }),
     // A logger of its own for each request costs more than most requests do.
@@ -71,6 +81,8 @@ export async function buildApp(config, options = {}) {
   try {
     context.live = await attachSockets(app, { findTrackedJobId });
     installHooks(app);
+    await app.register(etag, { weak: true, hashFn: (body) => hash("sha1", body, "base64url").slice(0, 12) });
+    await app.register(compress, { encodings: ["gzip"], threshold: 512, globalDecompression: false });
     const [routeFiles] = await Promise.all([loadFeatureFiles("routes"), ensureFirstStaff(context)]);
     for (const routes of routeFiles) app.register(async (scope) => void (await routes(scope)));
     await app.ready();

@@ -1,3 +1,5 @@
+import { IncomingMessage } from "node:http";
+
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 
 import { invalid, notFound } from "../errors.mjs";
@@ -10,6 +12,20 @@ export const ZOD_COMPILERS = {
   buildValidator: () => validatorCompiler,
   buildSerializer: () => serializerCompiler,
 };
+
+/**
+ * Node hands every request that offers an upgrade to Socket.IO, which drops all but its own. With this class,
+ * one that offers HTTP/2 (`Upgrade: h2c`) is answered in HTTP/1.1.
+ */
+export class WebSocketOnlyRequest extends IncomingMessage {
+  get upgrade() {
+    return this.offersUpgrade && this.headers.upgrade?.toLowerCase() === "websocket";
+  }
+
+  set upgrade(offered) {
+    this.offersUpgrade = offered;
+  }
+}
 
 /** Bodies are JSON. An empty one, however it is labelled, is `{}`. */
 export function installRequestReading(app) {
