@@ -71,7 +71,14 @@ function build(name) {
   execFileSync("npx", command(staging), {
     cwd: path.join(root, workspace),
     // The browser build calls the server that serves it, so the phone's own settings are left out.
-    env: { ...process.env, API_URL: "", APP_RELEASE: "", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    env: {
+      ...process.env,
+      API_URL: "",
+      APP_RELEASE: "",
+      APP_BROWSER_BUILD: "1",
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+    },
     stdio: ["ignore", "ignore", "inherit"],
     shell: process.platform === "win32",
   });

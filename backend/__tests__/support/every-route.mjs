@@ -1,5 +1,8 @@
 // A working day's worth of records, and a well-formed request to each route about them.
+// A feature adds its own in `__tests__/route-samples.mjs`, which may export `stage(service, records)` for more
+// records, `params(records, url)` for path parameters by name, and `bodies(records)` by route.
 import { randomUUID } from "node:crypto";
+import { readdirSync } from "node:fs";
 
 import {
   bodyOf,
@@ -9,6 +12,15 @@ import {
   runJobTo,
   SUPPORT_PHONE,
 } from "../../../e2e/support/service-client.mjs";
+
+const FEATURES = new URL("../../features/", import.meta.url);
+const featureSamples = await Promise.all(
+  readdirSync(FEATURES, { recursive: true })
+    .filter((file) => file.endsWith("route-samples.mjs"))
+    .map((file) => import(new URL(file, FEATURES))),
+);
+const fromFeatures = (name, ...given) =>
+  Object.assign({}, ...featureSamples.map((samples) => samples[name]?.(...given)));
 
 /** Every route but the HEAD twins of GETs, each with a `name` such as "GET /me". */
 export function routesOf({ app }) {
@@ -34,7 +46,9 @@ export async function stageRecords(service) {
   const { call } = await post("/support/calls", { kind: "callback" });
   const [message] = (await service.readJob(job.id)).messages;
   const trackingToken = job.trackingUrl.split("/").at(-1);
-  return { owner, job, quote, quoteJob, mediaUrl, photo, report, call, message, trackingToken };
+  const records = { owner, job, quote, quoteJob, mediaUrl, photo, report, call, message, trackingToken };
+  for (const { stage } of featureSamples) Object.assign(records, await stage?.(service, records));
+  return records;
 }
 
 /** The values of a route's path parameters, in order. */
@@ -59,6 +73,7 @@ export function paramsFor({ url }, records) {
     ":x": "8047",
     ":y": "5449",
     "*": "",
+    ...fromFeatures("params", records, url),
   };
   return (url.match(/:\w+|\*/g) ?? []).map((param) => {
     if (values[param] === undefined) throw new Error(`Add a sample ${param} for ${url}`);
@@ -137,7 +152,7 @@ function sampleBodies({ owner, job, mediaUrl, photo }) {
 export function bodyFor(route, records) {
   const schema = route.schema?.body;
   if (!schema) return undefined;
-  const body = sampleBodies(records)[route.name];
+  const body = { ...sampleBodies(records), ...fromFeatures("bodies", records) }[route.name];
   if (!schema.safeParse(body).success) throw new Error(`Add a valid sample body for ${route.name}`);
   return body;
 }
