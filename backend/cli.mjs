@@ -37,6 +37,8 @@ const program = new Command("recovery-driver")
   .addHelpText("after", settingsHelp);
 for (const [, commands] of await loadFolder(new URL("commands/", import.meta.url))) commands.default(program);
 
+// Whatever a command writes is for its owner alone.
+process.umask(0o077);
 if (existsSync(".env")) process.loadEnvFile();
 
 try {

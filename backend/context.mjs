@@ -1,4 +1,5 @@
 import { createPasswordHasher } from "./auth/passwords.mjs";
+import { prepareDataFolder } from "./data-folder.mjs";
 import { openDatabase } from "./db/connection.mjs";
 import { UsageError } from "./errors.mjs";
 import { openPhotoStorage } from "./features/media/photo-storage.mjs";
@@ -10,8 +11,10 @@ const NO_SOCKETS = { closeSessions() {} };
 
 async function connect(config, log) {
   try {
+    prepareDataFolder(config);
     return await openDatabase(config, log);
   } catch (error) {
+    if (error instanceof UsageError) throw error;
     const setting = config.databaseUrl ? "DATABASE_URL" : "DATA_DIR";
     throw new UsageError(`${setting}: Couldn't open the database (${error.message || error.code}).`);
   }

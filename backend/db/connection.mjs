@@ -1,6 +1,14 @@
-import { CamelCasePlugin, Kysely, Migrator, PostgresAdapter } from "kysely";
+import {
+  CamelCasePlugin,
+  DefaultConnectionProvider,
+  DefaultQueryExecutor,
+  Kysely,
+  Migrator,
+  PostgresAdapter,
+} from "kysely";
 
 import { loadFolder } from "../loading.mjs";
+import { retryWhileLocked } from "./locks.mjs";
 
 export const POSTGRES_CONNECTIONS = 12;
 
@@ -13,30 +21,43 @@ class FlatCamelCasePlugin extends CamelCasePlugin {
   }
 }
 
-async function dialectFor({ databaseUrl, dataDir }, log) {
-  if (databaseUrl)
-    return (await import("./postgres.mjs")).postgresDialect(databaseUrl, { log, max: POSTGRES_CONNECTIONS });
-  return (await import("./sqlite.mjs")).sqliteDialect(dataDir);
+/** For statements outside a transaction. One inside is tried again with its whole transaction. */
+class RetryingExecutor extends DefaultQueryExecutor {
+  executeQuery(query) {
+    return retryWhileLocked(() => super.executeQuery(query));
+  }
 }
 
-/** All or nothing, and under a lock, so processes may start together. */
-async function migrate(db) {
+async function dialectFor({ databaseUrl, dataDir }, options) {
+  if (!databaseUrl) return (await import("./sqlite.mjs")).sqliteDialect(dataDir, options);
+  const { postgresDialect } = await import("./postgres.mjs");
+  return postgresDialect(databaseUrl, { ...options, max: POSTGRES_CONNECTIONS });
+}
+
+/** All or nothing, and under a lock, so processes may start together. Its connection may wait for that lock. */
+async function migrate(config, log) {
+  const dialect = await dialectFor(config, { log, forMigrations: true });
+  const db = new Kysely({ dialect, plugins: [new FlatCamelCasePlugin()] });
   const getMigrations = async () =>
     Object.fromEntries(await loadFolder(new URL("migrations/", import.meta.url)));
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  await db.destroy();
   if (error) throw error;
 }
 
-/** Connects, and brings the schema up to date. */
+/** Brings the schema up to date, and connects. */
 export async function openDatabase(config, log) {
-  const db = new Kysely({ dialect: await dialectFor(config, log), plugins: [new FlatCamelCasePlugin()] });
-  try {
-    await migrate(db);
-  } catch (error) {
-    await db.destroy();
-    throw error;
-  }
-  return db;
+  await migrate(config, log);
+  const dialect = await dialectFor(config, { log });
+  const driver = dialect.createDriver();
+  await driver.init();
+  const executor = new RetryingExecutor(
+    dialect.createQueryCompiler(),
+    dialect.createAdapter(),
+    new DefaultConnectionProvider(driver),
+    [new FlatCamelCasePlugin()],
+  );
+  return new Kysely({ config: { dialect }, dialect, driver, executor });
 }
 
 export function isPostgres(db) {

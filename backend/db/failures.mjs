@@ -1,6 +1,6 @@
 const SQLITE_OUTAGE = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
 // Connection, rollback, resource, shutdown and I/O classes; a read-only standby; an idle time-out.
-const POSTGRES_OUTAGE = /^((08|40|53|57|58)\w{3}|25006|25P03|55000)$/;
+const POSTGRES_OUTAGE = /^((08|40|53|57|58)\w{3}|25006|25P03|55000|55P03)$/;
 // The driver gives these no code.
 const POSTGRES_DISCONNECTION =
   /^(Connection terminated|timeout exceeded|Query read timeout|Client .*not queryable)/;
@@ -13,6 +13,7 @@ export function isUniqueViolation({ code }) {
   return ["23505", "SQLITE_CONSTRAINT_UNIQUE", "SQLITE_CONSTRAINT_PRIMARYKEY"].includes(code);
 }
 
-export function isDeadlock({ code }) {
-  return code === "40P01";
+/** Another writer held a lock, and nothing was written. A deadlock ends this way too. */
+export function isLockTimeout({ code }) {
+  return /^(55P03|40P01|SQLITE_BUSY.*)$/.test(code);
 }

@@ -2,6 +2,8 @@ import { PostgresDialect } from "kysely";
 import pg from "pg";
 
 const CONNECT_TIMEOUT_MILLIS = 5000;
+const LOCK_TIMEOUT_MILLIS = 100;
+const STATEMENT_TIMEOUT_MILLIS = 25000;
 const QUERY_TIMEOUT_MILLIS = 30000;
 const PROBE_AFTER_IDLE_MILLIS = 10000;
 
@@ -10,7 +12,14 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-export function openPool(databaseUrl, { log, max }) {
+// The database ends a wait itself: one abandoned by the client would keep its connection there.
+const TIME_LIMITS = {
+  lock_timeout: LOCK_TIMEOUT_MILLIS,
+  statement_timeout: STATEMENT_TIMEOUT_MILLIS,
+  query_timeout: QUERY_TIMEOUT_MILLIS,
+};
+
+export function openPool(databaseUrl, { log, max, forMigrations = false }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max,
@@ -19,7 +28,7 @@ export function openPool(databaseUrl, { log, max }) {
     // A listening connection sends nothing, so only these probes show that a failover has cut it off.
     keepAliveInitialDelayMillis: PROBE_AFTER_IDLE_MILLIS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MILLIS,
-    query_timeout: QUERY_TIMEOUT_MILLIS,
+    ...(!forMigrations && TIME_LIMITS),
     // A process that freezes mid-transaction must not hold the others' rows for ever.
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MILLIS,
   });

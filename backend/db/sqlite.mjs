@@ -1,17 +1,15 @@
-import { mkdirSync } from "node:fs";
-import path from "node:path";
+import { existsSync, statSync, writeFileSync } from "node:fs";
 
 import Database from "better-sqlite3";
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
 
+import { sqliteFile } from "../data-folder.mjs";
+
 const STATEMENTS_KEPT = 1000;
 
-export function sqliteFile(dataDir) {
-  return path.join(dataDir, "recovery.sqlite");
-}
-
-function openFile(file) {
-  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+function openFile(file, { forMigrations }) {
+  // SQLite gives its log files the database's own mode.
+  if (!existsSync(file)) writeFileSync(file, "", { flag: "a", mode: 0o600 });
   const database = new Database(file);
   database.pragma("journal_mode = WAL");
   // In WAL mode the default, NORMAL, can lose the last commits in a power cut.
@@ -19,7 +17,27 @@ function openFile(file) {
   database.pragma("foreign_keys = ON");
   // Erased contact details must not linger in the file's free space.
   database.pragma("secure_delete = FAST");
+  if (!forMigrations) database.pragma("busy_timeout = 0");
   return database;
+}
+
+/** SQLite goes on writing to a file that has been removed or replaced, and all of that is lost at the restart. */
+function watchForRemoval(file) {
+  const opened = statSync(file).ino;
+  return () => {
+    if (statSync(file, { throwIfNoEntry: false })?.ino === opened) return;
+    const message = "The database file has been removed or replaced. Restart the service.";
+    throw new Database.SqliteError(message, "SQLITE_READONLY_DBMOVED");
+  };
+}
+
+function checkedBeforeCommit(statement, { database, sql, check }) {
+  if (statement.readonly && sql !== "commit") return statement;
+  const checked = (method) => (parameters) => {
+    if (sql === "commit" || !database.inTransaction) check();
+    return statement[method](parameters);
+  };
+  return { reader: statement.reader, all: checked("all"), run: checked("run") };
 }
 
 /** Rows come back as arrays and are named here, which is much quicker than letting the addon name them. */
@@ -35,17 +53,22 @@ function prepare(database, sql) {
     return row;
   }
   statement.raw();
-  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+  return {
+    reader: true,
+    readonly: statement.readonly,
+    all: (parameters) => statement.all(parameters).map(toRow),
+  };
 }
 
 function withStatementCache(database) {
   const statements = new Map();
+  const check = watchForRemoval(database.name);
   return {
     prepare(sql) {
       if (!statements.has(sql)) {
         // A change of schema outdates the column names that statements hold.
         if (statements.size >= STATEMENTS_KEPT || /^(alter|drop) /i.test(sql)) statements.clear();
-        statements.set(sql, prepare(database, sql));
+        statements.set(sql, checkedBeforeCommit(prepare(database, sql), { database, sql, check }));
       }
       return statements.get(sql);
     },
@@ -70,8 +93,8 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-export function sqliteDialect(dataDir) {
-  const config = { database: withStatementCache(openFile(sqliteFile(dataDir))) };
+export function sqliteDialect(dataDir, options) {
+  const config = { database: withStatementCache(openFile(sqliteFile(dataDir), options)) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new WriteLockingDriver(config),
     createAdapter: () => new TransactionalAdapter(),

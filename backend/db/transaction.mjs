@@ -1,20 +1,6 @@
-import { isPostgres } from "./connection.mjs";
-import { isDeadlock } from "./failures.mjs";
-import { inWriteTurn } from "./write-turns.mjs";
-
-const MAX_TRIES = 3;
-
-async function againAfterDeadlock(write) {
-  for (let tries = 1; ; tries += 1) {
-    try {
-      return await write();
-    } catch (error) {
-      if (!isDeadlock(error) || tries === MAX_TRIES) throw error;
-    }
-  }
-}
-
-const takeTurnToWrite = (db, write) => inWriteTurn(db, () => againAfterDeadlock(write));
+import { isLockTimeout } from "./failures.mjs";
+import { retryWhileLocked } from "./locks.mjs";
+import { queueWrite } from "./write-queue.mjs";
 
 async function commit(db, work) {
   const effects = [];
@@ -23,13 +9,15 @@ async function commit(db, work) {
 }
 
 /**
- * Runs `work(trx, afterCommit)` as one transaction, again if PostgreSQL picks it to end a deadlock.
+ * Runs `work(trx, afterCommit)` as one transaction, and again if it meets a lock.
  * Inside it use only `trx`: on SQLite, `context.db` would wait for this transaction for ever.
  * The write stands even if an `afterCommit` effect fails, so such a failure is only logged.
  */
 export async function inTransaction(context, work) {
   const { db } = context;
-  const { result, effects } = await takeTurnToWrite(db, () => commit(db, work));
+  const { result, effects } = await retryWhileLocked((isRetry) =>
+    queueWrite(db, () => commit(db, work), { isRetry }),
+  );
   for (const effect of effects) {
     try {
       await effect();
@@ -41,9 +29,12 @@ export async function inTransaction(context, work) {
 }
 
 /**
- * Runs `work(db)`, whose statements are each safe to repeat and need not stand or fall together.
- * SQLite still shares one commit, which is its main cost. PostgreSQL saves a transaction's round trips.
+ * Runs `work(trx, items)` in one commit. If that meets a lock, each item is written alone, so that only the
+ * locked ones wait. Resolves after the first try, with a promise of `work`'s answer for each item.
  */
-export function asSeparateWrites({ db }, work) {
-  return takeTurnToWrite(db, () => (isPostgres(db) ? work(db) : db.transaction().execute(work)));
+export async function writeTogether(context, items, work) {
+  const { db } = context;
+  const together = queueWrite(db, () => db.transaction().execute((trx) => work(trx, items)));
+  const metLock = await together.then(() => false, isLockTimeout);
+  return items.map((item) => (metLock ? inTransaction(context, (trx) => work(trx, [item])) : together));
 }

@@ -4,8 +4,8 @@ import path from "node:path";
 import { gunzipSync, gzipSync } from "node:zlib";
 
 import { digest } from "../../auth/secrets.mjs";
-import { snapshotSqlite, sqliteFile } from "../../db/sqlite.mjs";
-import { photoFolder } from "../../features/media/disk-storage.mjs";
+import { photoFolder, sqliteFile } from "../../data-folder.mjs";
+import { snapshotSqlite } from "../../db/sqlite.mjs";
 
 export const STORED_RELEASES = path.resolve(import.meta.dirname, "../stored-releases");
 // Tracking links are in the replies, so they must not depend on the port.

@@ -5,7 +5,7 @@ import Database from "better-sqlite3";
 
 import { startTestService } from "../../__tests__/support/test-service.mjs";
 import { identify } from "../../auth/sessions.mjs";
-import { sqliteFile } from "../sqlite.mjs";
+import { sqliteFile } from "../../data-folder.mjs";
 
 it("keeps each value under its own name when a newer release's command adds a column", async (test) => {
   const { context, addOperator, stop } = await startTestService();

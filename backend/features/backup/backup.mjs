@@ -2,9 +2,9 @@ import { existsSync } from "node:fs";
 import { copyFile, mkdir, open, readdir, rename } from "node:fs/promises";
 import path from "node:path";
 
-import { isSoundSqlite, snapshotSqlite, sqliteFile } from "../../db/sqlite.mjs";
+import { sqliteFile, UNFINISHED_SUFFIX } from "../../data-folder.mjs";
+import { isSoundSqlite, snapshotSqlite } from "../../db/sqlite.mjs";
 import { UsageError } from "../../errors.mjs";
-import { UNFINISHED_SUFFIX } from "../media/disk-storage.mjs";
 
 // A backup is a data folder. Its database is put in place last, so one that has a database is whole.
 

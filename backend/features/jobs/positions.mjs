@@ -5,7 +5,7 @@ import { LIVE } from "@recovery/common/rules/live-events";
 
 import { isoNow } from "../../clock.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
-import { asSeparateWrites } from "../../db/transaction.mjs";
+import { inTransaction } from "../../db/transaction.mjs";
 import { activeJobsOf, saveLastPositions, saveLocations } from "./position-queries.mjs";
 import { truckView } from "./record-views.mjs";
 
@@ -35,7 +35,7 @@ async function storeFixes(db, fixesByOperator) {
 
 /** Stores and announces the fixes. Answers jobs by operator. */
 async function saveBatch(context, fixesByOperator) {
-  const { jobs, saved } = await asSeparateWrites(context, (db) => storeFixes(db, fixesByOperator));
+  const { jobs, saved } = await inTransaction(context, (db) => storeFixes(db, fixesByOperator));
   for (const location of saved) announceLocation(context, jobs.get(location.operatorId), location);
   return jobs;
 }

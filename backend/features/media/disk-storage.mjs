@@ -2,13 +2,8 @@ import { randomUUID } from "node:crypto";
 import { mkdir, open, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
+import { UNFINISHED_SUFFIX } from "../../data-folder.mjs";
 import { unavailable } from "../../errors.mjs";
-
-export const UNFINISHED_SUFFIX = ".part";
-
-export function photoFolder(dataDir) {
-  return path.join(dataDir, "photos");
-}
 
 /** A new name survives a power cut only once its folder is flushed. Windows can't flush a folder. */
 async function flushFolder(folder) {

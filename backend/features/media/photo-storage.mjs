@@ -1,4 +1,5 @@
-import { openDiskStorage, photoFolder } from "./disk-storage.mjs";
+import { photoFolder } from "../../data-folder.mjs";
+import { openDiskStorage } from "./disk-storage.mjs";
 
 /** `{put(name, bytes), get(name) → bytes or null, remove(name)}`. `put` resolves once the photo is durable. */
 export async function openPhotoStorage({ s3, dataDir }) {

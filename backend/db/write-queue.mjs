@@ -6,15 +6,16 @@ import fastq from "fastq";
 import { unavailable } from "../errors.mjs";
 import { isPostgres, POSTGRES_CONNECTIONS } from "./connection.mjs";
 
-const CONNECTIONS_KEPT_FOR_READS = 4;
+const CONNECTIONS_KEPT_FOR_READS = 3;
+const CONNECTIONS_FOR_RETRIES = 2;
 const LONGEST_WAIT_MILLIS = 5000;
 const WRITING_PER_TURN_MILLIS = 4;
 
-const lines = new WeakMap();
+const queues = new WeakMap();
 
 /** A transaction that waits for a locked row keeps its connection, so a burst could take them all. */
-function postgresLine() {
-  const line = fastq.promise((start) => start(), POSTGRES_CONNECTIONS - CONNECTIONS_KEPT_FOR_READS);
+function postgresQueue(connections) {
+  const queue = fastq.promise((start) => start(), connections);
   // While the database hangs, writes are refused rather than piled up.
   return (write) =>
     new Promise((resolve, reject) => {
@@ -23,7 +24,7 @@ function postgresLine() {
         isRefused = true;
         reject(unavailable(new Error("A write waited too long for its turn")));
       }, LONGEST_WAIT_MILLIS);
-      line.push(async () => {
+      queue.push(async () => {
         clearTimeout(deadline);
         if (!isRefused) await write().then(resolve, reject);
       });
@@ -31,7 +32,7 @@ function postgresLine() {
 }
 
 /** SQLite commits on the main thread, so writes let the event loop turn once they have had it for a while. */
-function sqliteLine() {
+function sqliteQueue() {
   let turn = null;
   return fastq.promise(async (write) => {
     if (turn && performance.now() - turn.startedAt > WRITING_PER_TURN_MILLIS) await turn.over;
@@ -40,7 +41,17 @@ function sqliteLine() {
   }, 1).push;
 }
 
-export function inWriteTurn(db, write) {
-  if (!lines.has(db)) lines.set(db, isPostgres(db) ? postgresLine() : sqliteLine());
-  return lines.get(db)(write);
+function createQueues(db) {
+  if (!isPostgres(db)) return { first: sqliteQueue() };
+  return {
+    first: postgresQueue(POSTGRES_CONNECTIONS - CONNECTIONS_KEPT_FOR_READS - CONNECTIONS_FOR_RETRIES),
+    retries: postgresQueue(CONNECTIONS_FOR_RETRIES),
+  };
+}
+
+/** Writes that have met a lock queue apart, so that however many there are, the rest go on. */
+export function queueWrite(db, write, { isRetry = false } = {}) {
+  if (!queues.has(db)) queues.set(db, createQueues(db));
+  const { first, retries = first } = queues.get(db);
+  return (isRetry ? retries : first)(write);
 }
