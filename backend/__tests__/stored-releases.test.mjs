@@ -5,8 +5,10 @@ import path from "node:path";
 import { after, before, describe, it } from "node:test";
 
 import { MINUTE } from "@recovery/common/rules/time-spans";
+import Database from "better-sqlite3";
 
 import { bodyOf, caller } from "../../e2e/support/service-client.mjs";
+import { sqliteFile } from "../db/sqlite.mjs";
 import { whenSendingPauses } from "../features/texts/text-sender.mjs";
 import { STORED_RELEASES, STORED_SETTINGS, takeReading, unpackRelease } from "./support/stored-release.mjs";
 import { startTestGateway } from "./support/test-gateway.mjs";
@@ -19,11 +21,11 @@ function trimmedTo(stored, value) {
   return Object.fromEntries(Object.keys(stored).map((name) => [name, trimmedTo(stored[name], value[name])]));
 }
 
-async function emptyTables(db) {
-  const empty = [];
-  for (const { name } of await db.introspection.getTables()) {
-    if (!(await db.selectFrom(name).selectAll().executeTakeFirst())) empty.push(name);
-  }
+function emptyTablesIn(dataDir) {
+  const database = new Database(sqliteFile(dataDir));
+  const names = database.prepare("select name from sqlite_master where type = 'table'").pluck().all();
+  const empty = names.filter((name) => !database.prepare(`select 1 from "${name}"`).get());
+  database.close();
   return empty;
 }
 
@@ -31,10 +33,11 @@ const versions = (await readdir(STORED_RELEASES)).sort((a, b) => a.localeCompare
 
 for (const version of versions) {
   describe(`The data that release ${version} wrote`, () => {
-    let dataDir, notes, gateway, service, time;
+    let dataDir, notes, gateway, service, time, emptyTables;
     before(async () => {
       dataDir = await mkdtemp(path.join(tmpdir(), "recovery-"));
       notes = await unpackRelease(version, dataDir);
+      emptyTables = emptyTablesIn(dataDir);
       gateway = await startTestGateway();
       time = notes.time;
       const settings = { ...STORED_SETTINGS, ...gateway.settings, DATA_DIR: dataDir };
@@ -48,7 +51,7 @@ for (const version of versions) {
     });
 
     if (version === versions.at(-1)) {
-      it("has rows in every table", async () => assert.deepEqual(await emptyTables(service.context.db), []));
+      it("has rows in every table", () => assert.deepEqual(emptyTables, []));
     }
 
     it("reads back whole, photos included, to the sessions and links that it holds", async () => {

@@ -42,6 +42,8 @@ export const JOB_STATUSES = {
   expired: { label: "Expired", tone: "warning" },
 };
 
+const FIXED_AT_ROADSIDE = "Fixed at the roadside";
+
 // Phones update late, so each of these also answers for a status that a newer server sends.
 
 const UNKNOWN_ENDING = { tone: "warning", byDispatch: "Job ended", refusal: "This job is no longer yours." };
@@ -50,17 +52,22 @@ export function statusLabel(status) {
   return JOB_STATUSES[status]?.label ?? labelOf({}, status);
 }
 
+export function jobStatusLabel({ status, fixedAtRoadside }) {
+  return fixedAtRoadside ? FIXED_AT_ROADSIDE : statusLabel(status);
+}
+
 export function statusTone(status) {
   return JOB_STATUSES[status]?.tone ?? "neutral";
 }
 
 /** How an assignment ended, as `{ title, tone, refusal }`. `refusal` answers a step that came too late. */
-export function describeEnding({ outcome, endedBy }) {
+export function describeEnding({ outcome, endedBy, fixedAtRoadside }) {
   const {
     tone,
     refusal,
     byDispatch,
     byOperator = byDispatch,
   } = JOB_STATUSES[outcome]?.ending ?? UNKNOWN_ENDING;
-  return { title: endedBy === "dispatch" ? byDispatch : byOperator, tone, refusal };
+  const title = endedBy === "dispatch" ? byDispatch : byOperator;
+  return { title: fixedAtRoadside ? FIXED_AT_ROADSIDE : title, tone, refusal };
 }

@@ -16,6 +16,7 @@ export const PHOTO_LIMITS = {
 };
 export const HANDOVER_CODE = { length: 4, attempts: 5, lockMillis: 10 * MINUTE };
 export const PROBLEM_TEXT_MAX = 500;
+export const NOTE_TEXT_MAX = 200;
 export const PROBLEM_LABELS = {
   access: "Can't get access",
   customerAbsent: "Customer absent",
@@ -47,6 +48,13 @@ export function countPhotos(photos, stage) {
   return photos.filter((photo) => photo.stage === stage).length;
 }
 
+/** The photos that count towards a stage. One taken before the vehicle was loaded can't show it delivered. */
+export function photosFor({ photos, loadedAt }, stage) {
+  const isTooEarly = ({ takenAt }) =>
+    stage === "delivery" && loadedAt && toMillis(takenAt) < toMillis(loadedAt);
+  return photos.filter((photo) => photo.stage === stage && !photo.discarded && !isTooEarly(photo));
+}
+
 /**
  * Why a step can't be taken, as `{ code, message }`, or null when it can.
  * `job.photos` are the photo records of the current assignment, uploaded or not.
@@ -58,7 +66,7 @@ export function whyStepRefused(job, { status, retroactive = false, code }) {
     return { code: "out_of_order", message };
   }
   const stage = status === "loaded" ? "load" : status === "delivered" && !code ? "delivery" : null;
-  const missing = stage ? PHOTO_LIMITS[stage].min - countPhotos(job.photos, stage) : 0;
+  const missing = stage ? PHOTO_LIMITS[stage].min - photosFor(job, stage).length : 0;
   if (missing <= 0) return null;
   return { code: "photos_required", message: `Take ${countOf(missing, `more ${stage} photo`)} first.` };
 }
@@ -84,9 +92,10 @@ export function targetOf(job) {
 }
 
 /** "noStep" or "noPosition" when dispatch should look at the job, otherwise null. */
-export function whyStalled({ status, acceptedAt, enRouteAt }, lastPositionAt, now) {
+export function whyStalled({ status, acceptedAt, enRouteAt, arriveAt }, lastPositionAt, now) {
   const since = (instant) => toMillis(now) - toMillis(instant);
-  if (status === "accepted") return since(acceptedAt) >= STALL_WITHOUT_STEP ? "noStep" : null;
+  const isDue = !arriveAt || since(arriveAt) >= 0;
+  if (status === "accepted") return isDue && since(acceptedAt) >= STALL_WITHOUT_STEP ? "noStep" : null;
   if (!isTrackedStatus(status)) return null;
   return since(lastPositionAt ?? enRouteAt) >= STALL_WITHOUT_POSITION ? "noPosition" : null;
 }

@@ -9,6 +9,8 @@ const DRAMA_OTHER =
   /^\+44(1632960|11[3-8]4960|1[2-6]14960|1914980|2079460|2896496|2920180|3069990|8081570|9098790)\d{3}$/;
 // 070 "personal" numbers look like mobiles and charge like premium lines.
 const COSTLY_TYPES = ["PREMIUM_RATE", "PERSONAL_NUMBER", "PAGER"];
+// libphonenumber counts these as premium rate, but garages and yards still use them.
+const BUSINESS_RATE = /^\+44(84[345]|870)/;
 const TEXTABLE_TYPES = ["MOBILE", "FIXED_LINE_OR_MOBILE"];
 
 export function isDramaNumber(e164) {
@@ -32,9 +34,10 @@ function whyNotDiallable(digits) {
   return "No UK number starts like that. Start a foreign number with + and its country code.";
 }
 
-/** Reads a number as people type or paste it, into E.164. */
-export function readPhoneNumber(typed) {
-  const text = tidyTyped(typed).replace(/^tel: ?/i, "");
+function readNumber(typed, { allowsBusinessRate }) {
+  const text = tidyTyped(typed)
+    .replace(/^tel: ?/i, "")
+    .replace(/o/gi, "0");
   if (!text) return { error: "Enter a phone number." };
   if (/[*#]/.test(text)) return { error: "Dialler codes (* and #) can't be used. Enter the number alone." };
   if (text.length > 40 || !/^\(?\+?[\d ().\-/]*\d\)?$/.test(text)) {
@@ -44,10 +47,21 @@ export function readPhoneNumber(typed) {
   // Eleven or more digits with no leading zero can't be a UK number short of its zero.
   const number = parseDiallable(digits) ?? (/^[1-9]\d{10,}$/.test(digits) && parseDiallable(`+${digits}`));
   if (!number) return { error: whyNotDiallable(digits) };
-  if (COSTLY_TYPES.includes(number.getType())) {
+  const isAllowed = allowsBusinessRate && BUSINESS_RATE.test(number.number);
+  if (COSTLY_TYPES.includes(number.getType()) && !isAllowed) {
     return { error: "That is a premium-rate number, which can't be used here." };
   }
   return { value: number.number };
+}
+
+/** Reads a number as people type or paste it, into E.164. */
+export function readPhoneNumber(typed) {
+  return readNumber(typed, { allowsBusinessRate: false });
+}
+
+/** The same for a garage or yard, which may have an 0845 number or the like. */
+export function readBusinessNumber(typed) {
+  return readNumber(typed, { allowsBusinessRate: true });
 }
 
 /** How a stored number is said, whether it takes texts, and whether it is abroad. */

@@ -1,8 +1,12 @@
 import * as z from "zod";
 
-import { JOB_TYPES } from "../rules/job-steps.js";
-import { formatPounds } from "../rules/money.js";
+import { SIDES } from "../rules/carriageways.js";
+import { JOB_FIELDS, TYPED_FIELDS } from "../rules/job-fields.js";
+import { JOB_TYPES, NOTE_TEXT_MAX } from "../rules/job-steps.js";
+import { formatPounds, groupThousands } from "../rules/money.js";
+import { readBusinessNumber } from "../rules/phone-numbers.js";
 import { readRegistration } from "../rules/plates.js";
+import { MAX_RADIUS_METRES } from "../rules/rough-places.js";
 import {
   choice,
   id,
@@ -20,36 +24,38 @@ import {
 } from "./fields.js";
 
 const PAY_PENCE = { min: 1, max: 1000000 };
-const MILES_ERROR = "Enter the road miles, up to 2,000.";
+const RADIUS_ERROR = `Give the radius in metres, up to ${groupThousands(MAX_RADIUS_METRES)}.`;
 
 const pay = wholeNumber(PAY_PENCE, `Enter the pay, up to ${formatPounds(PAY_PENCE.max)}.`);
 const reason = paragraph(500, "Give the reason.");
 
-const jobFields = z.object({
-  make: line(40, "Enter the make."),
-  model: line(60, "Enter the model."),
-  registration: typedField(readRegistration),
-  colour: line(30, "Enter the colour."),
-  condition: line(200, "Say what is wrong with the vehicle."),
-  keysPresent: yesOrNo,
-  passengers: wholeNumber({ min: 0, max: 3 }, "A truck takes 0 to 3 passengers."),
-  fuelLeak: yesOrNo,
-  notes: optional(paragraph(1000)),
-  pickupLat: latitude,
-  pickupLng: longitude,
-  pickupAddress: line(200, "Enter the pickup address."),
-  pickupDetail: optional(line(200)),
-  liveLane: yesOrNo.nullable().transform(Boolean).optional(),
-  destLat: latitude,
-  destLng: longitude,
-  destAddress: line(200, "Enter the destination address."),
-  destTown: line(60, "Enter the destination town."),
-  destPhone: optional(phoneNumber),
-  tripMiles: optional(z.number({ error: MILES_ERROR }).min(0, MILES_ERROR).max(2000, MILES_ERROR)),
-  earningsPence: optional(pay),
-  customerName: line(80, "Enter the customer's name."),
-  customerPhone: phoneNumber,
-});
+const upTo = (max, error) => z.number({ error }).min(0, error).max(max, error);
+
+const INPUTS = {
+  line: ({ max, error }) => line(max, error),
+  paragraph: ({ max, error }) => paragraph(max, error),
+  count: ({ max, error }) => wholeNumber({ min: 0, max }, error),
+  miles: ({ max, error }) => upTo(max, error),
+  tick: () => yesOrNo,
+  registration: () => typedField(readRegistration),
+  latitude: () => latitude,
+  longitude: () => longitude,
+  radius: () => upTo(MAX_RADIUS_METRES, RADIUS_ERROR).transform(Math.round),
+  side: () => choice(SIDES, "Choose a side, such as westbound."),
+  phone: () => phoneNumber,
+  businessPhone: () => typedField(readBusinessNumber),
+  pay: () => pay,
+};
+
+function schemaOf({ input, flag }) {
+  const field = INPUTS[input.kind](input);
+  if (!input.optional) return field;
+  return flag ? field.nullable().transform(Boolean).optional() : optional(field);
+}
+
+const jobFields = z.object(
+  Object.fromEntries(TYPED_FIELDS.map((name) => [name, schemaOf(JOB_FIELDS[name])])),
+);
 
 function withUkPlaces(schema) {
   return schema.superRefine(ukPlace("pickupLat", "pickupLng")).superRefine(ukPlace("destLat", "destLng"));
@@ -62,13 +68,56 @@ export const newJobSchema = withUkPlaces(
   message: "Enter the pay for a fixed-price job.",
 });
 
-export const jobChangeSchema = withUkPlaces(jobFields.extend({ earningsPence: pay.nullable() }).partial());
-export const cancellationSchema = z.object({ reason, dropOff: optional(line(200)) });
-export const releaseSchema = z.object({ reason });
-export const reassignmentSchema = z.object({ operatorId: id, earningsPence: optional(pay) });
-export const markDeliveredSchema = z.object({
-  note: paragraph(500, "Say how you know that it was delivered."),
+/** Every action on a job may say which `version` was on screen. */
+export const jobActionSchema = z.object({
+  version: optional(z.int({ error: "Give the job's version." }).min(0)),
 });
-export const reofferSchema = z.object({ offerExpiresAt: optional(instant), earningsPence: optional(pay) });
-export const pinDecisionSchema = z.object({ accept: yesOrNo });
-export const resolutionSchema = z.object({ note: optional(paragraph(500)) });
+
+/** A refinement for a place that may be left out, but not half given. */
+function wholeUkPlace(latField, lngField) {
+  return (body, context) => {
+    const missing = [latField, lngField].filter((field) => body[field] == null);
+    const message = "Give both the latitude and the longitude.";
+    if (missing.length === 1) context.addIssue({ code: "custom", path: missing, message });
+    ukPlace(latField, lngField)(body, context);
+  };
+}
+
+/** An action that sends another truck may say where a vehicle that has been loaded now is. */
+function sendingTruck(fields) {
+  const place = ["pickupLat", "pickupLng", "pickupAddress", "pickupTown", "pickupSide", "pickupRadiusMetres"];
+  return jobActionSchema
+    .extend(Object.fromEntries(place.map((name) => [name, optional(jobFields.shape[name])])))
+    .extend({ earningsPence: optional(pay), ...fields })
+    .superRefine(wholeUkPlace("pickupLat", "pickupLng"));
+}
+
+export const jobChangeSchema = withUkPlaces(
+  jobFields.extend({ earningsPence: pay.nullable(), ...jobActionSchema.shape }).partial(),
+);
+export const cancellationSchema = jobActionSchema.extend({ reason, dropOff: optional(line(200)) });
+export const releaseSchema = jobActionSchema.extend({ reason });
+export const reassignmentSchema = sendingTruck({ operatorId: id });
+export const reofferSchema = sendingTruck({ offerExpiresAt: optional(instant) });
+export const markDeliveredSchema = jobActionSchema.extend({
+  note: paragraph(500, "Say how you know that it was delivered."),
+  fixedAtRoadside: optional(yesOrNo),
+});
+export const pinDecisionSchema = jobActionSchema.extend({ accept: yesOrNo });
+export const vehicleLeftSchema = jobActionSchema
+  .extend({
+    place: optional(line(200)),
+    lat: optional(latitude),
+    lng: optional(longitude),
+    atPickup: optional(yesOrNo),
+  })
+  .superRefine(wholeUkPlace("lat", "lng"))
+  .refine(({ place, lat, atPickup }) => place || lat != null || atPickup, {
+    path: ["place"],
+    message: "Say where the vehicle is.",
+  });
+export const noteSchema = jobActionSchema.extend({ text: line(NOTE_TEXT_MAX, "Write the note.") });
+export const resolutionSchema = z.object({
+  note: optional(paragraph(500)),
+  answer: optional(line(NOTE_TEXT_MAX)),
+});

@@ -7,6 +7,7 @@ import {
   PROBLEM_LABELS,
   PROBLEM_TEXT_MAX,
 } from "../rules/job-steps.js";
+import { isPoorFix } from "../rules/positions.js";
 import { formatPounds } from "../rules/money.js";
 import { QUOTE_ETA_MINUTES, QUOTE_PRICE_PENCE } from "../rules/quotes.js";
 import { tidyTyped } from "../rules/typed-text.js";
@@ -30,6 +31,10 @@ export const tapTime = { at: optional(instant) };
 // A stray fix must never cost the operator the photo or report that it came with, so any place passes.
 export const tapPosition = { lat: optional(latitude), lng: optional(longitude) };
 
+// Phones report -1 for an unknown heading or accuracy.
+const unlessNegative = (number) => optional(number.transform((value) => (value < 0 ? null : value)));
+const accuracy = unlessNegative(z.number());
+
 const handoverCode = typedField((typed) => {
   const value = tidyTyped(typed).replace(/[ -]/g, "");
   const isCode = /^\d+$/.test(value) && value.length === HANDOVER_CODE.length;
@@ -41,6 +46,7 @@ export const stepSchema = z.object({
   code: optional(handoverCode),
   recipientName: optional(line(80)),
   retroactive: optional(yesOrNo),
+  fixedAtRoadside: optional(yesOrNo),
   ...tapTime,
 });
 
@@ -49,6 +55,7 @@ export const photoSchema = z.object({
   stage: choice(PHOTO_LIMITS, "Choose load, delivery or problem."),
   takenAt: instant,
   mediaUrl: optional(mediaUrl),
+  replaces: optional(id),
   ...tapPosition,
 });
 
@@ -59,9 +66,22 @@ export const problemSchema = z.object({
   text: optional(paragraph(PROBLEM_TEXT_MAX)),
   photoId: optional(id),
   handBack: yesOrNo,
+  accuracy,
   ...tapPosition,
   ...tapTime,
 });
+
+export const dropOffSchema = z.object({ place: optional(line(200)), accuracy, ...tapPosition, ...tapTime });
+
+export const pickupHereSchema = z
+  .object({ lat: latitude, lng: longitude, accuracy, ...tapTime })
+  .superRefine(ukPlace("lat", "lng"))
+  .refine((fix) => !isPoorFix(fix), {
+    path: ["accuracy"],
+    message: "Your position isn't accurate enough. Try again in the open.",
+  });
+
+export const tapSchema = z.object(tapTime);
 
 export const contactSchema = z.object({
   kind: choice(["call", "text"], "Choose call or text."),
@@ -84,14 +104,8 @@ export const fixSchema = z
   .object({
     lat: latitude,
     lng: longitude,
-    // Phones report -1 for an unknown heading or accuracy.
-    heading: optional(
-      z
-        .number()
-        .max(360)
-        .transform((degrees) => (degrees < 0 ? null : degrees)),
-    ),
-    accuracy: optional(z.number().transform((metres) => (metres < 0 ? null : metres))),
+    heading: unlessNegative(z.number().max(360)),
+    accuracy,
     ...tapTime,
   })
   .superRefine(ukPlace("lat", "lng"));

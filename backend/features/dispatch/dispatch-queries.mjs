@@ -1,8 +1,9 @@
+import { fieldsFor } from "@recovery/common/rules/job-fields";
+
 import { PAGE_SIZE, readPage } from "../../db/paging.mjs";
 
 const ROW_COLUMNS = [
-  ...["id", "reference", "type", "status", "make", "model", "registration", "customerName", "destTown"],
-  ...["pickupAddress", "pickupLat", "pickupLng", "earningsPence", "offerExpiresAt", "createdAt"],
+  ...fieldsFor("row"),
   ...["acceptedAt", "enRouteAt", "strandedTruck", "assignedOperatorId"],
 ].map((column) => `jobs.${column}`);
 

@@ -1,3 +1,4 @@
+import { showJob } from "@recovery/common/rules/job-fields";
 import { whyStalled } from "@recovery/common/rules/job-steps";
 
 import { pick } from "../../pick.mjs";
@@ -15,9 +16,7 @@ import { dispatchMessageView } from "../texts/text-views.mjs";
 /** `job` comes with its `operator` and `truck`. A vehicle handed back loaded shows where it was left. */
 export function jobRowView({ operator, truck, ...job }, now) {
   return {
-    ...pick(job, ["id", "reference", "type", "status", "make", "model", "registration", "customerName"]),
-    ...pick(job, ["pickupAddress", "pickupLat", "pickupLng", "destTown", "earningsPence"]),
-    ...pick(job, ["offerExpiresAt", "createdAt"]),
+    ...showJob(job, "row"),
     stalled: whyStalled(job, truck?.updatedAt, now),
     operator: operator && pick(operator, ["id", "name", "mobile", "truckPlate"]),
     truck: truckView(truck ?? JSON.parse(job.strandedTruck)),
@@ -30,9 +29,7 @@ export function dispatchJobView(
 ) {
   return {
     ...jobRowView(job, now),
-    ...jobFacts(job, now),
-    ...pick(job, ["assignedOperatorId", "pickupApproxLat", "pickupApproxLng", "handoverCode"]),
-    ...pick(job, ["deliveryMethod", "recipientName", "cancelReason", "dropOff"]),
+    ...jobFacts(job, "dispatch", now),
     trackingUrl,
     pendingPickup: JSON.parse(job.pendingPickup),
     needsReview,

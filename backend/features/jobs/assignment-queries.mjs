@@ -1,22 +1,17 @@
 // An assignment is one operator's time on one job, from accepting it until it leaves them.
+import { fieldsFor } from "@recovery/common/rules/job-fields";
+
 import { readPage } from "../../db/paging.mjs";
 
-const HISTORY_JOB_COLUMNS = [
-  "reference",
-  "type",
-  "make",
-  "model",
-  "registration",
-  "colour",
-  "condition",
-  "destTown",
+const TRIP_COLUMNS = [
   "destLat",
   "destLng",
   "pickupApproxLat",
   "pickupApproxLng",
   "tripMiles",
   "tripStraightLine",
-].map((column) => `jobs.${column}`);
+];
+const HISTORY_JOB_COLUMNS = [...fieldsFor("history"), ...TRIP_COLUMNS].map((column) => `jobs.${column}`);
 
 export function insertAssignment(trx, assignment) {
   return trx.insertInto("assignments").values(assignment).execute();

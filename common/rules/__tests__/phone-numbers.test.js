@@ -8,6 +8,7 @@ import {
   describePhoneNumber,
   formatPhoneNumber,
   isDramaNumber,
+  readBusinessNumber,
   readPhoneNumber,
   readUkMobile,
 } from "../phone-numbers.js";
@@ -45,7 +46,7 @@ describe("reading a phone number", () => {
     ["**21*07700900123#", /Dialler codes/],
     ["020 7946 0000 ext 12", /no words or extension/],
     ["07700 900123, 07700 900124", /one phone number/],
-    ["07700 9OO123", /in digits/],
+    ["07700 9XX123", /in digits/],
   ]) {
     it(`refuses ${JSON.stringify(typed)} with the reason`, () =>
       assert.match(readPhoneNumber(typed).error, reason));
@@ -133,5 +134,17 @@ describe("GOV.UK Notify's phone numbers", needsOutsideData, () => {
   it("refuses the invalid ones", () => {
     checkEach("invalid_uk_landlines", (typed) => readPhoneNumber(typed).error);
     checkEach("invalid_uk_mobile_phone_numbers", (typed) => readPhoneNumber(typed).error);
+  });
+});
+
+describe("Numbers that are typed oddly or cost more", () => {
+  it("reads the letter O as 0", () => {
+    assert.deepEqual(readPhoneNumber("O77oo 9OO123"), { value: "+447700900123" });
+  });
+
+  it("takes an 0845 number for a business alone, and a premium line for nobody", () => {
+    assert.deepEqual(readBusinessNumber("0845 496 0123"), { value: "+448454960123" });
+    assert.match(readPhoneNumber("0845 496 0123").error, /premium/);
+    assert.match(readBusinessNumber("0909 879 0123").error, /premium/);
   });
 });
