@@ -15,7 +15,8 @@ async function cancelLiveJobs({ staff }) {
 
 /**
  * Runs a real backend for this test file, and points the app at it. From the first test on, the result
- * holds everything that `connectToService` gives. Only one that `canCrash` gets a process of its own.
+ * holds everything that `connectToService` gives, and the service's `dataDir`, `advanceClock` and `runTasks`.
+ * One that `canCrash` gets a process of its own, and so lacks the last two.
  */
 export function withBackend({ settings = {}, canCrash = false } = {}) {
   const start = canCrash ? globalThis.startServiceProcess : globalThis.startServiceInProcess;
@@ -32,7 +33,8 @@ export function withBackend({ settings = {}, canCrash = false } = {}) {
 
   beforeAll(async () => {
     services.push(await start({ settings }));
-    Object.assign(backend, await connectToService(services[0].url));
+    const { url, dataDir, advanceClock, runTasks } = services[0];
+    Object.assign(backend, await connectToService(url), { dataDir, advanceClock, runTasks });
   });
 
   beforeEach(() => {

@@ -10,10 +10,11 @@ import { isStale } from "@recovery/common/rules/positions";
 import { checkForm } from "@recovery/common/schemas/fields";
 import { problemSchema, stepSchema } from "@recovery/common/schemas/operator-jobs";
 
-import { api, ApiError } from "@/services/api-client";
+import { ApiError } from "@/services/api-client";
 import { newId } from "@/services/ids";
 import { discardPhoto, keepPhoto } from "@/services/photo-files";
 import { usePositionStore } from "@/services/position-store";
+import { postTwiceIfSilent } from "@/services/post-twice";
 import { serverInstant, serverNow } from "@/services/server-clock";
 import { removeOffer } from "@/state/offers/offers";
 import { refreshQueriesAfterJob } from "@/state/query-client";
@@ -75,23 +76,14 @@ async function sendFirst(isNeeded) {
   if (error && getWork().writes.some(isNeeded)) throw error;
 }
 
-/** A lost reply looks like no signal, and asking again with the same key tells the two apart. */
-function postTwiceIfSilent(path, body) {
-  const options = { idempotencyKey: newId() };
-  return api.post(path, body, options).catch((error) => {
-    if (error.noSignal) return api.post(path, body, options);
-    throw error;
-  });
-}
-
-/** Resolves to "ok", "taken" or "expired". */
-export async function acceptOffer(id) {
+/** `terms` are those of the offer on screen. Resolves to "ok", "taken" or "expired". */
+export async function acceptOffer(id, terms) {
   const owner = getWorkOwner();
   noteAccepting(id);
   try {
     // Until the last job's Delivered or hand-back arrives, the server holds this operator busy.
     await sendFirst(isClosingWrite);
-    const { result, job } = await postTwiceIfSilent(`/jobs/${id}/accept`);
+    const { result, job } = await postTwiceIfSilent(`/jobs/${id}/accept`, { terms });
     outdateReads();
     removeOffer(id);
     if (!job) return result;

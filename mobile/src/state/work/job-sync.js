@@ -48,6 +48,7 @@ function alertsOfChange(before, { job, ending, notices }) {
     alerts.push({
       title: job.type === "quote" ? "Your quote was accepted" : "You have a job",
       body: `${job.make} ${job.model} to ${job.destTown}, ${formatPounds(job.earningsPence)}`,
+      rings: true,
     });
   }
   return alerts;
