@@ -3,8 +3,8 @@ import { LocateFixed, MapPin } from "lucide-react";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { useClientConfig } from "@/hooks/use-client-config";
+import { findMyPosition } from "@/services/find-my-position";
 
-import { findMyPosition } from "./find-my-position";
 import { useMovePickup } from "./use-tracking";
 
 export function PinCorrection({ token, isPending, isWithVehicle, onWithVehicle, draft, onDraftDone }) {
