@@ -1,16 +1,21 @@
+import { metresBetween } from "./distance.js";
 import { isFinished } from "./job-steps.js";
 
-const FINDING = {
-  headline: "Finding you a truck",
-  detail: "We are offering your job to recovery drivers nearby.",
+// A truck may park some way off, and its position is only good to about 100 m.
+const ARRIVED_WITHIN_METRES = 400;
+const TEXT_TRUE_WHILE = {
+  handedBack: ["open", "expired", "handedBack"],
+  late: ["accepted", "enRoute", "loaded"],
 };
 
 const UNKNOWN = { headline: "Your recovery has an update", detail: "Reload this page, or call us." };
 
 const WORDING = {
-  open: FINDING,
-  // To the customer, an offer that ran out is still being worked on.
-  expired: FINDING,
+  open: { headline: "Finding you a truck", detail: "We are offering your job to recovery drivers nearby." },
+  expired: {
+    headline: "No truck yet",
+    detail: "Sorry, no driver has your job yet. It is back with our team. Call us for news.",
+  },
   accepted: { headline: "A driver has your job", detail: "You will see the truck here once it sets off." },
   enRoute: {
     headline: "Your truck is on its way",
@@ -25,8 +30,35 @@ const WORDING = {
   },
   cancelled: { headline: "This recovery is cancelled", detail: "Call us if you still need help." },
 };
+const ARRIVED_ELSEWHERE = {
+  headline: "Your driver is looking for you",
+  detail: "The truck is not at the pickup yet. Keep your phone to hand.",
+};
+const FIXED = {
+  headline: "Fixed at the roadside",
+  detail: "Safe journey. This page closes within 24 hours.",
+};
 
-/** What the tracking page says of a job's status, and whether the handover code is still of use. */
-export function customerStatus(status) {
-  return { ...(WORDING[status] ?? UNKNOWN), isOver: isFinished({ status }) };
+function wordingFor({ status, truck, pickup, fixedAtRoadside, dropOff }) {
+  if (status === "delivered" && fixedAtRoadside) return FIXED;
+  if (status === "cancelled" && dropOff) {
+    return { ...WORDING.cancelled, detail: `Your vehicle is being left at: ${dropOff}` };
+  }
+  if (status === "arrived" && truck) {
+    const metresOutside = metresBetween(truck, pickup) - (pickup.radiusMetres ?? 0);
+    if (metresOutside > ARRIVED_WITHIN_METRES) return ARRIVED_ELSEWHERE;
+  }
+  return WORDING[status] ?? UNKNOWN;
+}
+
+/** What the tracking page says of its `view`, and whether the handover code is still of use. */
+export function customerStatus(view) {
+  const wording = wordingFor(view);
+  return { ...wording, isOver: isFinished(view), isTruckThere: wording === WORDING.arrived };
+}
+
+/** Whether a text of this kind is true of the job. Most kinds are named after the status that they tell of. */
+export function isTextTrue(kind, { status }) {
+  if (kind === "booking") return !isFinished({ status });
+  return (TEXT_TRUE_WHILE[kind] ?? [kind]).includes(status);
 }

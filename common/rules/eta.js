@@ -12,8 +12,10 @@ export const ETA_MINUTES = { min: 1, max: 720 };
 export const JOURNEY_FIT = { base: 7, scale: 3, power: 0.825 };
 
 const STATUSES_WITH_ETA = ["accepted", "enRoute", "loaded"];
+// A range's width in minutes: a share of the estimate, which is greater for a short drive.
 const WIDTH = { least: 4, shortShare: 0.65, shortMost: 13, longShare: 0.42, beforeEstimate: 0.44 };
-const GIVEN_MARGIN_MINUTES = 5;
+const AROUND_GIVEN = { least: -5, most: 5 };
+const WITHIN_SLOT = { least: 0, most: 30 };
 const GIVEN_OUTLASTS_MOVE_MILES = 1;
 const SLIP = 15 * MINUTE;
 const BETWEEN_SLIP_TEXTS = 20 * MINUTE;
@@ -64,11 +66,12 @@ export function givenEta(job, { arriveAt, at }) {
 function givenRange(job) {
   const given = storedForLeg(job, job.etaGiven);
   if (!given || milesBetween(given, targetOf(job)) > given.withinMiles) return null;
-  return rangeAfter(job, given.arriveAt, { least: -GIVEN_MARGIN_MINUTES, most: GIVEN_MARGIN_MINUTES });
+  const isQuotedSlot = given.arriveAt === toMillis(job.arriveAt);
+  return rangeAfter(job, given.arriveAt, isQuotedSlot ? WITHIN_SLOT : AROUND_GIVEN);
 }
 
 /** The range, in epoch milliseconds, by the truck's position. The one last held stands until it is well out. */
-export function rangeByDistance(job, truck, now) {
+function rangeByDistance(job, truck, now) {
   if (!truck || isStale(truck.updatedAt, now)) return null;
   const minutes = journeyMinutes(milesBetween(truck, targetOf(job)));
   const fresh = rangeAfter(job, Math.min(toMillis(truck.updatedAt), toMillis(now)), minutes);
@@ -77,6 +80,14 @@ export function rangeByDistance(job, truck, now) {
   const drift = Math.max(Math.abs(held.earliest - fresh.earliest), Math.abs(held.latest - fresh.latest));
   const isClose = drift <= Math.max(3, minutes.least / 15) * MINUTE;
   return isClose && Math.abs(widthOf(held) - widthOf(fresh)) <= 2 * MINUTE ? held : fresh;
+}
+
+/** What to store as `etaHeld`, or null to leave it as it is. */
+export function nextHeldEta(job, truck, now) {
+  const range = legOf(job) && rangeByDistance(job, truck, now);
+  if (!range) return null;
+  const firstLatest = storedForLeg(job, truck.etaHeld)?.firstLatest ?? range.latest;
+  return { leg: legOf(job), earliest: range.earliest, latest: range.latest, firstLatest };
 }
 
 /** The part of a range that is still to come, as ISO times, or null. Screens apply it to what they hold. */
@@ -96,7 +107,8 @@ export function etaOf(job, truck, now) {
 
 /** The end of the range in the customer's last text, or else of the first on their page. */
 export function toldLatest(job, truck) {
-  return storedForLeg(job, job.etaTold)?.latest ?? storedForLeg(job, truck?.etaHeld)?.firstLatest;
+  const told = storedForLeg(job, job.etaTold) ?? givenRange(job);
+  return told?.latest ?? storedForLeg(job, truck?.etaHeld)?.firstLatest;
 }
 
 function hasSlipped(job, truck, eta) {
@@ -108,6 +120,12 @@ export function isSlipTextDue(job, truck, now) {
   // Either way, so that a clock which has been put back doesn't lengthen the wait.
   const isTooSoon = Math.abs(toMillis(now) - textedAt) < BETWEEN_SLIP_TEXTS;
   return !isTooSoon && hasSlipped(job, truck, etaOf(job, truck, now));
+}
+
+/** What to store as `etaLate` when the customer is texted of a slip. */
+export function lateEta(job, truck, now) {
+  const firstLatest = storedForLeg(job, job.etaLate)?.firstLatest ?? toldLatest(job, truck);
+  return { leg: legOf(job), firstLatest, textedAt: toMillis(now) };
 }
 
 /** A job stays late after the customer has been told, until the truck arrives or makes up the time. */
@@ -130,6 +148,5 @@ export function formatEtaMiddle({ earliest, latest }) {
 
 /** The range for the operator's own figure, which the phone shows before the server has had it. */
 export function etaFromMinutes(job, { minutes, at }, now) {
-  const margins = { least: minutes - GIVEN_MARGIN_MINUTES, most: minutes + GIVEN_MARGIN_MINUTES };
-  return currentEta(rangeAfter(job, at, margins), now);
+  return currentEta(rangeAfter(job, toMillis(at) + minutes * MINUTE, AROUND_GIVEN), now);
 }

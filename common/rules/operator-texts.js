@@ -22,6 +22,10 @@ export const LATE_BY_MINUTES = [10, 20, 30];
 
 export const QUICK_MESSAGES = {
   cannotFind: { label: "Can't find you", news: "I can't find you. Please call me or text where you are." },
+  whereExactly: {
+    label: "Where exactly are you?",
+    news: "Where exactly are you? Please text a road name or landmark.",
+  },
   barrier: {
     label: "Please wait behind the barrier",
     news: "Please wait behind the barrier, well away from traffic.",

@@ -47,6 +47,13 @@ export function toGsmText(text) {
   return tidyTyped([...tidyTyped(text).normalize("NFC")].map(nearestGsm).join(""));
 }
 
+/** The same, cut after a whole word when it is longer than `most`. It leaves the full stop to the sentence. */
+export function shortened(text, most) {
+  const whole = toGsmText(text);
+  const cut = whole.length > most ? whole.slice(0, most + 1).replace(/ \S*$/, "") : whole;
+  return cut.replace(/[ ,.;]+$/, "");
+}
+
 export function fitsOneSms(text) {
   return [...text].reduce((septets, character) => septets + septetsOf(character), 0) <= ONE_SMS;
 }

@@ -1,7 +1,6 @@
 import { describeOffset } from "@recovery/common/rules/distance";
 import { pickupOf, PROBLEM_LABELS } from "@recovery/common/rules/job-steps";
 import { formatPounds } from "@recovery/common/rules/money";
-import { TEXT_KIND_LABELS } from "@recovery/common/rules/timeline";
 
 const PROFILE_FIELDS = { name: "name", truckPlate: "plate" };
 const STALLS = { noStep: "has not set off", noPosition: "is sending no position" };
@@ -18,7 +17,8 @@ const LABELS = {
   handedBack: (row) => `${jobName(row)}: handed back with the vehicle on the truck`,
   report: (row) => `${jobName(row)}: ${row.operatorName} reported "${PROBLEM_LABELS[row.category]}"`,
   pinMove: (row) => `${jobName(row)}: the customer says they are ${describeOffset(pickupOf(row), row.asked)}`,
-  failedText: ({ reference, kind }) => `${reference}: the "${TEXT_KIND_LABELS[kind]}" text has not gone`,
+  failedText: (row) => row.label,
+  textsFailing: (row) => row.label,
   retroactive: (row) => `${jobName(row)}: ${row.operatorName} marked it done after the fact`,
   deliveryRefused: (row) => `${jobName(row)}: ${row.operatorName} tapped Delivered, which was refused`,
 };

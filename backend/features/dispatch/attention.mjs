@@ -1,10 +1,8 @@
 import { whyStalled } from "@recovery/common/rules/job-steps";
-import { DAY } from "@recovery/common/rules/time-spans";
 
-import { isoNow } from "../../clock.mjs";
 import { uncheckedProfileChanges } from "../accounts/vetting-queries.mjs";
 import { pendingOperators } from "../operators/operator-queries.mjs";
-import { failedTexts } from "../texts/text-queries.mjs";
+import { failedTextRows, textsFailingRows } from "../texts/failed-texts.mjs";
 import {
   activeJobsWithLastPosition,
   assignmentsToReview,
@@ -16,9 +14,6 @@ import {
   waitingQuotes,
 } from "./attention-queries.mjs";
 import { attentionView } from "./attention-views.mjs";
-
-// Otherwise a dead number would stand for ever, and each look would read every text that has ever failed.
-const FAILED_TEXT_STANDS_FOR = 7 * DAY;
 
 function group(rows) {
   const oldestFirst = rows.toSorted((a, b) => Date.parse(a.since) - Date.parse(b.since));
@@ -44,7 +39,6 @@ const profileChange = (change) => ({
   id: `${change.operatorId}-${change.field}`,
   since: change.at,
 });
-const failedText = (text) => ({ ...text, since: text.createdAt });
 
 export async function readAttention(context) {
   const { db } = context;
@@ -57,7 +51,8 @@ export async function readAttention(context) {
     handedBack: await handedBackJobs(db),
     report: await openReports(db),
     pinMove: group((await jobsWithPendingPickup(db)).map(pinMove)),
-    failedText: group((await failedTexts(db, isoNow(context, -FAILED_TEXT_STANDS_FOR))).map(failedText)),
+    failedText: group(await failedTextRows(context)),
+    textsFailing: group(await textsFailingRows(context)),
     retroactive: await assignmentsToReview(db, "retroactive"),
     deliveryRefused: await assignmentsToReview(db, "deliveryRefused"),
   });

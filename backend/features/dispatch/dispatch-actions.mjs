@@ -1,18 +1,13 @@
-import { LIVE } from "@recovery/common/rules/live-events";
-
 import { inTransaction } from "../../db/transaction.mjs";
-import { conflict, invalid, notFound } from "../../errors.mjs";
+import { conflict, invalid } from "../../errors.mjs";
 import { markAssignmentsReviewed } from "../jobs/assignment-queries.mjs";
 import { endAssignment, lockFreeOperator, startAssignment } from "../jobs/assignments.mjs";
 import { deliver } from "../jobs/delivery.mjs";
 import { handBack, leaveJob } from "../jobs/hand-back.mjs";
 import { byStaff, changeJob, changeJobAlone, refuseIfEnded } from "../jobs/job-change.mjs";
-import { lockJob } from "../jobs/job-queries.mjs";
 import { movePickup, movePickupToStrandedVehicle } from "../jobs/pickups.mjs";
 import { offerExpiry } from "../offers/offer-rules.mjs";
 import { settleQuotes } from "../quotes/quotes.mjs";
-import { addForCustomer } from "../texts/customer-texts.mjs";
-import { findMessage } from "../texts/text-queries.mjs";
 import { readDispatchJob } from "./dispatch-jobs.mjs";
 import { setOfferedPay, setPay } from "./job-editing.mjs";
 
@@ -107,17 +102,5 @@ export function reviewJob(context, target) {
   return actOnJob(context, target, async (change) => {
     await markAssignmentsReviewed(change.trx, change.job.id);
     change.touch();
-  });
-}
-
-/** The same words as a new text, to the job's current number. */
-export function resendText(context, id) {
-  return inTransaction(context, async (trx, afterCommit) => {
-    const { jobId, kind, text } = (await findMessage(trx, id)) ?? {};
-    if (!jobId) throw notFound();
-    const job = await lockJob(trx, jobId);
-    const message = await addForCustomer(context, { trx, afterCommit }, job, { kind, text });
-    afterCommit(() => context.live.toStaff(LIVE.jobChanged, { id: jobId, version: job.version }));
-    return message;
   });
 }

@@ -14,6 +14,7 @@ import { choice, line, optional } from "@recovery/common/schemas/fields";
 import { idempotencyKeyOf } from "../../http/request-reading.mjs";
 import { forStaff, idParams, pageQuery } from "../../http/route-options.mjs";
 import { listReports, resolveReport } from "../jobs/problem-reports.mjs";
+import { dismissText, resendText } from "../texts/failed-texts.mjs";
 import { dispatchMessageView } from "../texts/text-views.mjs";
 import { readAttention } from "./attention.mjs";
 import {
@@ -23,7 +24,6 @@ import {
   reassignJob,
   releaseJob,
   reofferJob,
-  resendText,
   reviewJob,
 } from "./dispatch-actions.mjs";
 import { listJobs, readDispatchJob } from "./dispatch-jobs.mjs";
@@ -85,5 +85,8 @@ export default function dispatchJobRoutes(app) {
 
   app.post("/dispatch/messages/:id/resend", forStaff({ params: idParams }), async ({ params }) => ({
     message: dispatchMessageView(await resendText(context, params.id)),
+  }));
+  app.post("/dispatch/messages/:id/dismiss", forStaff({ params: idParams }), async ({ params }) => ({
+    message: dispatchMessageView(await dismissText(context, params.id)),
   }));
 }

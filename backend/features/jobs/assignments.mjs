@@ -51,7 +51,7 @@ export async function startAssignment(change, operator, assignmentId = randomUUI
   change.set({ status: "accepted", assignedOperatorId: operator.id, assignmentId, acceptedAt });
   if (change.actor.role === "operator") change.record("step", { status: "accepted" });
   else change.record("assigned", { operatorName: operator.name });
-  change.textCustomer("accepted", operator);
+  change.textCustomer("accepted");
 }
 
 /** `ending` has at least an `outcome`. The job's step times are copied into the operator's history. */

@@ -8,7 +8,6 @@ import { raiseOfferRevision } from "../offers/offer-queries.mjs";
 import { queueCustomerText } from "../texts/customer-texts.mjs";
 import { appendEvents } from "./event-queries.mjs";
 import { lockJob, updateJob } from "./job-queries.mjs";
-import { trackingUrlOf } from "./tracking-links.mjs";
 
 export const BY_CUSTOMER = { role: "customer", id: null, name: null };
 export const BY_SYSTEM = { role: "system", id: null, name: null };
@@ -49,8 +48,8 @@ export class JobChange {
     this.#events.push({ kind, detail, at, assignmentId, actor, actorId, actorName });
   }
 
-  textCustomer(kind, operator) {
-    this.#texts.push({ kind, operator });
+  textCustomer(kind) {
+    this.#texts.push(kind);
   }
 
   /** For a change to one of the job's records, such as a photo. */
@@ -71,10 +70,7 @@ export class JobChange {
     if (offerChanged) transaction.afterCommit(() => announceOffer(context, this.#before, this.job));
 
     await appendEvents(trx, this.job.id, this.#events);
-    const trackingUrl = trackingUrlOf(context, this.job);
-    for (const text of this.#texts) {
-      await queueCustomerText(context, transaction, { ...text, job: this.job, trackingUrl });
-    }
+    for (const kind of this.#texts) await queueCustomerText(context, transaction, { job: this.job, kind });
 
     const counters = { version: this.job.version + 1 };
     if (offerChanged) counters.offerRevision = await raiseOfferRevision(trx);

@@ -46,7 +46,7 @@ export async function takeStep(context, { operator, jobId, key, step }) {
     change.set({ status, [STEP_TIME_FIELDS[status]]: at });
     if (status === "loaded") change.set({ pendingPickup: null });
     change.record("step", { status }, { at });
-    change.textCustomer(status, operator);
+    change.textCustomer(status);
   });
   return { job: await readJobAs(context, { operator, jobId }) };
 }

@@ -9,7 +9,3 @@ export const TRACKING_TOKEN_SHAPE = new RegExp(`^[${TOKEN_CHARACTERS}]{${TOKEN_L
 export function newTrackingToken() {
   return randomText(TOKEN_CHARACTERS, TOKEN_LENGTH);
 }
-
-export function trackingUrlOf(context, job) {
-  return `${context.publicUrl()}/track/${job.trackingToken}`;
-}

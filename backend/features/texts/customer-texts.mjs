@@ -1,38 +1,50 @@
 import { STEP_TIME_FIELDS } from "@recovery/common/rules/job-steps";
-import { DAY, HOUR, MINUTE, toMillis } from "@recovery/common/rules/time-spans";
+import { DAY, HOUR, SECOND, toMillis } from "@recovery/common/rules/time-spans";
 
 import { isoNow } from "../../clock.mjs";
-import { currentSupportPhone } from "../rota/rota.mjs";
 import { addToOutbox } from "./outbox.mjs";
+import { noteWhatWasTold, wordsForCustomer } from "./present-words.mjs";
 import { markMessagesResent, withdrawMessagesToOtherNumbers } from "./text-queries.mjs";
-import { LATE_AFTER } from "./text-sender.mjs";
-import { customerText } from "./text-wording.mjs";
 
 const BOOKING_LIFETIME = DAY;
 const UPDATE_LIFETIME = HOUR;
+const STEPS_A_PHONE_QUEUES = ["enRoute", "arrived", "loaded"];
+const QUEUED_IF_OLDER = 3 * SECOND;
+const WAIT_FOR_NEXT_STEP = 8 * SECOND;
 
 /** A step tapped a while ago comes from a phone catching up, so its next step may be right behind it. */
 function isCatchingUp(context, job, kind) {
-  const tappedAt = kind !== "delivered" && job[STEP_TIME_FIELDS[kind]];
-  return Boolean(tappedAt) && context.now() - toMillis(tappedAt) > MINUTE;
+  if (!STEPS_A_PHONE_QUEUES.includes(kind)) return false;
+  const tappedAt = job[STEP_TIME_FIELDS[kind]];
+  // A tap from before the job was given is dated at its acceptance.
+  return tappedAt === job.acceptedAt || context.now() - toMillis(tappedAt) > QUEUED_IF_OLDER;
 }
 
-export async function addForCustomer(context, transaction, job, draft) {
-  const message = { ...draft, queue: job.id, jobId: job.id, toPhone: job.customerPhone };
-  await markMessagesResent(transaction.trx, message, isoNow(context));
-  const lifetimeMillis = draft.kind === "booking" ? BOOKING_LIFETIME : UPDATE_LIFETIME;
-  return addToOutbox(context, transaction, { ...message, lifetimeMillis });
-}
-
-/** `kind` is "booking", a step, "handedBack" or "cancelled". A corrected number gets "booking" again. */
-export async function queueCustomerText(context, transaction, { job, kind, operator, trackingUrl }) {
+/** Answers the new text, or null when one of this kind would be untrue. The caller holds the job's lock. */
+export async function addForCustomer(context, transaction, { job, kind, holdMillis }) {
   const { trx } = transaction;
-  if (kind === "booking") await withdrawMessagesToOtherNumbers(trx, job.id, job.customerPhone);
-  const supportPhone = kind === "cancelled" ? await currentSupportPhone({ ...context, db: trx }) : null;
-  return addForCustomer(context, transaction, job, {
-    kind,
-    text: customerText(kind, { job, operator, trackingUrl, supportPhone }),
+  const words = await wordsForCustomer(context, trx, { job, kind });
+  if (!words) return null;
+  await noteWhatWasTold(trx, words);
+  const message = { kind, text: words.text, queue: job.id, jobId: job.id, toPhone: job.customerPhone };
+  await markMessagesResent(trx, message, isoNow(context));
+  return addToOutbox(context, transaction, {
+    ...message,
+    holdMillis,
     overtakable: kind !== "booking",
-    holdMillis: isCatchingUp(context, job, kind) ? LATE_AFTER : 0,
+    lifetimeMillis: kind === "booking" ? BOOKING_LIFETIME : UPDATE_LIFETIME,
   });
+}
+
+/**
+ * `kind` is "booking", "late" or the status that the job has just taken. A corrected number gets "booking"
+ * again, and whoever has the old number and its link hears nothing more.
+ */
+export async function queueCustomerText(context, transaction, { job, kind }) {
+  if (kind === "booking" && job.version > 0) {
+    await withdrawMessagesToOtherNumbers(transaction.trx, job.id, job.customerPhone);
+    transaction.afterCommit(() => context.live.closeCustomer(job.id));
+  }
+  const holdMillis = isCatchingUp(context, job, kind) ? WAIT_FOR_NEXT_STEP : 0;
+  return addForCustomer(context, transaction, { job, kind, holdMillis });
 }

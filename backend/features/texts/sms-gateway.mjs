@@ -1,4 +1,9 @@
-/** Posts one text to the owner's gateway. Resolves to null once it is taken, otherwise to the cause. */
+// These blame the gateway's address, token, credit or load, so the same text may yet go.
+const PASSING_REFUSALS = [401, 402, 403, 404, 405, 407, 408, 423, 425, 429];
+
+const isFinal = (status) => status >= 400 && status < 500 && !PASSING_REFUSALS.includes(status);
+
+/** Posts one text to the owner's gateway. Resolves to null once it is taken, else to `{ cause, isFinal }`. */
 export async function postText({ smsGatewayUrl, smsGatewayToken }, { id, to, text }, signal) {
   try {
     const reply = await fetch(smsGatewayUrl, {
@@ -13,8 +18,8 @@ export async function postText({ smsGatewayUrl, smsGatewayToken }, { id, to, tex
       signal,
     });
     reply.body?.cancel().catch(() => {});
-    return reply.ok ? null : `HTTP ${reply.status}`;
+    return reply.ok ? null : { cause: `HTTP ${reply.status}`, isFinal: isFinal(reply.status) };
   } catch (error) {
-    return error.cause?.code ?? error.name;
+    return { cause: error.cause?.code ?? error.name, isFinal: false };
   }
 }

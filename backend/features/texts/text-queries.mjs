@@ -1,11 +1,6 @@
-import { FINISHED_STATUSES } from "@recovery/common/rules/job-steps";
-
 import { readTogether } from "../../db/read-together.mjs";
 
-const ATTEMPTS_BEFORE_ATTENTION = 6;
-
 const waitingIn = (query, queue) => query.where("lane", "=", queue).where("status", "=", "waiting");
-const isUnleased = (now) => (eb) => eb.or([eb("leasedUntil", "is", null), eb("leasedUntil", "<=", now)]);
 const inOrder = (query) => query.orderBy("position").orderBy("id");
 
 /** Adds a text at the back of its queue, whose name is stored as `lane`. */
@@ -28,14 +23,13 @@ export function findMessage(db, id) {
 /** `(db, jobId)`: the customer's texts, oldest first. */
 export const messagesOfJob = readTogether("lane", (db) => inOrder(db.selectFrom("messages").selectAll()));
 
-/** Queues whose first waiting text may be tried now, longest due first. */
-export async function dueQueues(db, { now, limit }) {
+/** Queues whose first waiting text may be tried now, longest due first. `isDue` is the same rule for one. */
+export async function dueQueues(db, { now, stillToCome, limit }) {
   const heads = await db
     .selectFrom("messages")
     .select("lane")
     .where("status", "=", "waiting")
-    .where("dueAt", "<=", now)
-    .where(isUnleased(now))
+    .where((eb) => eb(eb.fn.coalesce("leasedUntil", "dueAt"), "<=", now).or("waitingSince", ">", stillToCome))
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(
@@ -58,10 +52,10 @@ export function waitingMessages(db, queue) {
 }
 
 /** Of several processes that saw the same attempt due, one gets the row. */
-export function leaseMessage(db, { id, attempts }, leasedUntil) {
+export function leaseMessage(db, { id, attempts }, changes) {
   return db
     .updateTable("messages")
-    .set({ leasedUntil, attempts: attempts + 1 })
+    .set({ ...changes, attempts: attempts + 1 })
     .where("id", "=", id)
     .where("status", "=", "waiting")
     .where("attempts", "=", attempts)
@@ -107,6 +101,15 @@ export function markMessagesResent(db, { queue, kind }, resentAt) {
     .execute();
 }
 
+export function markMessageDismissed(db, id, dismissedAt) {
+  return db
+    .updateTable("messages")
+    .set({ dismissedAt })
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirst();
+}
+
 function laterUpdates(eb) {
   return eb
     .selectFrom("messages as later")
@@ -116,20 +119,44 @@ function laterUpdates(eb) {
     .where("later.overtakable", "=", 1);
 }
 
-/** Texts that failed, or keep failing, while the customer still needs them. */
-export function failedTexts(db, lastTriedAfter) {
+/** Texts that failed, or have had `attempts` tries, and that nothing has since dealt with or replaced. */
+export function failedTexts(db, { lastTriedAfter, attempts }) {
   return db
     .selectFrom("messages")
-    .innerJoin("jobs", "jobs.id", "messages.jobId")
-    .select(["messages.id", "messages.jobId", "messages.kind", "messages.createdAt", "jobs.reference"])
+    .leftJoin("jobs", "jobs.id", "messages.jobId")
+    .select(["messages.id", "messages.jobId", "messages.kind", "messages.toPhone", "messages.createdAt"])
+    .select(["messages.text", "jobs.reference", "jobs.status as jobStatus"])
     .where("messages.status", "in", ["failed", "waiting"])
     .where("dueAt", ">", lastTriedAfter)
-    .where((eb) => eb("messages.status", "=", "failed").or("attempts", ">=", ATTEMPTS_BEFORE_ATTENTION))
+    .where((eb) => eb("messages.status", "=", "failed").or("attempts", ">=", attempts))
     .where("resentAt", "is", null)
+    .where("dismissedAt", "is", null)
     .where((eb) => eb.or([eb("overtakable", "=", 0), eb.not(eb.exists(laterUpdates(eb)))]))
-    .where((eb) => eb("jobs.status", "not in", FINISHED_STATUSES).or("messages.kind", "=", "cancelled"))
     .orderBy("messages.createdAt")
     .execute();
+}
+
+/** How many texts the gateway has not taken after `attempts` tries, or in time, and when they were tried. */
+export function summariseUntaken(db, { lastTriedAfter, attempts }) {
+  return db
+    .selectFrom("messages")
+    .select(({ fn }) => [
+      fn.countAll().as("count"),
+      fn.min("createdAt").as("since"),
+      fn.max("waitingSince").as("lastTriedAt"),
+    ])
+    .where("status", "in", ["failed", "waiting"])
+    .where("dueAt", ">", lastTriedAfter)
+    .where("attempts", ">", 0)
+    .where((eb) => eb("reason", "=", "gaveUp").or("attempts", ">=", attempts))
+    .executeTakeFirstOrThrow();
+}
+
+export async function hasSentSince(db, { dueAfter, sentAfter }) {
+  const sent = db.selectFrom("messages").select("id").where("status", "=", "sent");
+  return Boolean(
+    await sent.where("dueAt", ">", dueAfter).where("sentAt", ">", sentAfter).limit(1).executeTakeFirst(),
+  );
 }
 
 export function deleteMessagesWithoutJob(db, createdBefore) {

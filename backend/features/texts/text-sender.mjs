@@ -5,6 +5,7 @@ import { LIVE } from "@recovery/common/rules/live-events";
 import { SECOND, toMillis } from "@recovery/common/rules/time-spans";
 
 import { isoNow } from "../../clock.mjs";
+import { noteWhatWasTold, presentWords } from "./present-words.mjs";
 import { postText } from "./sms-gateway.mjs";
 import {
   changeWaitingMessage,
@@ -20,8 +21,11 @@ const LATER_TIMEOUT = 15 * SECOND;
 const LEASE_MARGIN = 5 * SECOND;
 const LONGEST_BACK_OFF = 30 * SECOND;
 const STOP_GRACE = 2 * SECOND;
+const FEWEST_ATTEMPTS = 6;
 const QUEUES_AT_ONCE = 200;
-export const LATE_AFTER = 5 * SECOND;
+const PROMPT_WITHIN = 2 * SECOND;
+// Processes' clocks may differ by this much without one seeming to have been put back.
+const CLOCK_SLACK = 5 * SECOND;
 
 const senders = new WeakMap();
 
@@ -42,49 +46,66 @@ async function post(context, message, timeoutMillis) {
   return failure;
 }
 
-async function attempt(context, head) {
+/** Resolves to whether the text is settled, so that the next may go. */
+async function attempt(context, head, words) {
+  const { db } = context;
   const timeout = head.attempts === 0 ? FIRST_TIMEOUT : LATER_TIMEOUT;
-  const message = await leaseMessage(context.db, head, isoNow(context, timeout + LEASE_MARGIN));
+  const lease = { waitingSince: isoNow(context), leasedUntil: isoNow(context, timeout + LEASE_MARGIN) };
+  const message = await leaseMessage(db, head, { ...lease, text: words.text });
   if (!message) return false;
+  if (words.text !== head.text) await noteWhatWasTold(db, words);
 
   const failure = await post(context, message, timeout);
   if (!failure) {
-    await markMessageSent(context.db, message.id, isoNow(context));
+    await markMessageSent(db, message.id, isoNow(context));
     return true;
   }
-  context.log.warn({ messageId: message.id, attempts: message.attempts, failure }, "A text was not taken");
-  const backOff = Math.min(LONGEST_BACK_OFF, SECOND * 2 ** (message.attempts - 1));
-  await changeWaitingMessage(context.db, message, { dueAt: isoNow(context, backOff) });
-  return false;
+  const { id: messageId, attempts } = message;
+  context.log.warn({ messageId, attempts, failure: failure.cause }, "A text was not taken");
+  const backOff = Math.min(LONGEST_BACK_OFF, SECOND * 2 ** (attempts - 1));
+  const retry = { waitingSince: isoNow(context), dueAt: isoNow(context, backOff) };
+  await changeWaitingMessage(db, message, failure.isFinal ? { status: "failed", reason: "refused" } : retry);
+  return failure.isFinal;
 }
 
-/** The texts at the front of a held-up queue that are no longer worth sending, and what becomes of each. */
-function spentTexts(waiting, now) {
-  const [head] = waiting;
-  if (toMillis(head.giveUpAt) <= now) return [[head, { status: "failed", reason: "gaveUp" }]];
-  if (head.attempts === 0 && now - toMillis(head.createdAt) < LATE_AFTER) return [];
-  const overtaken = waiting.filter((message) => message.overtakable).slice(0, -1);
-  return overtaken.map((message) => [message, { status: "notSent", reason: "overtaken" }]);
+/** A wait that began in the future was timed by a clock that has since been put back, so it is over. */
+function isDue({ leasedUntil, dueAt, waitingSince }, now) {
+  return toMillis(leasedUntil ?? dueAt) <= now || toMillis(waitingSince) > now + CLOCK_SLACK;
+}
+
+/** Steps taken moments apart are each texted, as long as nothing has held their texts up. */
+function isPrompt({ jobId, attempts, createdAt, dueAt }, now) {
+  const isJustWritten = [createdAt, dueAt].every((time) => Math.abs(now - toMillis(time)) < PROMPT_WITHIN);
+  return Boolean(jobId) && attempts === 0 && isJustWritten;
+}
+
+/** A customer's text is given several tries, so that a clock which jumps forward doesn't lose it. */
+function isOutOfTime({ jobId, attempts, giveUpAt }, now) {
+  return toMillis(giveUpAt) <= now && (!jobId || attempts >= FEWEST_ATTEMPTS);
 }
 
 /** Deals with the front of a queue. Resolves to the text that it settled, or null when the queue must wait. */
-async function advance(context, queue) {
-  const waiting = await waitingMessages(context.db, queue);
-  const [head] = waiting;
+async function advance(context, queue, { wasHeldUp }) {
+  const [head, ...later] = await waitingMessages(context.db, queue);
   const now = context.now();
-  if (!head || toMillis(head.dueAt) > now || toMillis(head.leasedUntil ?? 0) > now) return null;
+  if (!head || (head.leasedUntil && !isDue(head, now))) return null;
+  const settle = (status, reason) =>
+    changeWaitingMessage(context.db, head, { status, reason }).then(() => head);
 
-  const spent = context.config.smsGatewayUrl
-    ? spentTexts(waiting, now)
-    : [[head, { status: "notSent", reason: "noGateway" }]];
-  for (const [message, outcome] of spent) await changeWaitingMessage(context.db, message, outcome);
-  return spent.length > 0 || (await attempt(context, head)) ? head : null;
+  if (!context.config.smsGatewayUrl) return settle("notSent", "noGateway");
+  const words = !wasHeldUp && isPrompt(head, now) ? head : await presentWords(context, head, later);
+  if (!words) return settle("notSent", "overtaken");
+  if (!isDue(head, now)) return null;
+  if (isOutOfTime(head, now)) return settle("failed", "gaveUp");
+  return (await attempt(context, head, words)) ? head : null;
 }
 
 async function drain(context, queue) {
+  let wasHeldUp = false;
   while (!senderOf(context).stopped) {
-    const settled = await advance(context, queue);
+    const settled = await advance(context, queue, { wasHeldUp });
     if (!settled) return;
+    wasHeldUp ||= !isPrompt(settled, context.now());
     if (settled.jobId) context.live.toStaff(LIVE.jobChanged, { id: settled.jobId });
   }
 }
@@ -100,7 +121,8 @@ export function startSending(context, queue) {
 }
 
 export async function startSendingDueTexts(context) {
-  const queues = await dueQueues(context.db, { now: isoNow(context), limit: QUEUES_AT_ONCE });
+  const times = { now: isoNow(context), stillToCome: isoNow(context, CLOCK_SLACK) };
+  const queues = await dueQueues(context.db, { ...times, limit: QUEUES_AT_ONCE });
   for (const queue of queues) startSending(context, queue);
 }
 

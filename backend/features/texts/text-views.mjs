@@ -4,5 +4,10 @@ export function operatorMessageView({ id, kind, status, reason, createdAt, sentA
 }
 
 export function dispatchMessageView(message) {
-  return { ...operatorMessageView(message), to: message.toPhone, text: message.text };
+  return {
+    ...operatorMessageView(message),
+    to: message.toPhone,
+    text: message.text,
+    dismissedAt: message.dismissedAt,
+  };
 }

@@ -26,7 +26,7 @@ export function trackingView(job, { operator, truck, supportPhone }) {
  * loaded. The markup holds none of the users' text; that travels as JSON which can't close its element.
  */
 export function trackingPageView(html, view) {
-  const { headline, isOver } = customerStatus(view.status);
+  const { headline, isOver } = customerStatus(view);
   const code = isOver ? "" : `<p>Handover code <strong>${view.handoverCode}</strong></p>`;
   const json = JSON.stringify(view).replaceAll("<", "\\u003c");
   return html.replace(

@@ -9,7 +9,7 @@ test("a status or outcome from a newer server has words and a tone", () => {
   assert.equal(statusLabel("inStorage"), "In storage");
   assert.equal(statusTone("inStorage"), "neutral");
   assert.equal(describeEnding({ outcome: "inStorage", endedBy: "operator" }).title, "Job ended");
-  assert.equal(customerStatus("inStorage").headline, "Your recovery has an update");
+  assert.equal(customerStatus({ status: "inStorage" }).headline, "Your recovery has an update");
 });
 
 test("a text of an unknown kind, status and reason still reads as a sentence", () => {

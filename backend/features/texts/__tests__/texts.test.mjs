@@ -1,45 +1,30 @@
 import assert from "node:assert/strict";
-import { afterEach, beforeEach, it } from "node:test";
+import { beforeEach, it } from "node:test";
 
 import { fitsOneSms } from "@recovery/common/rules/sms-text";
-import { DAY, MINUTE, SECOND } from "@recovery/common/rules/time-spans";
+import { MINUTE, SECOND } from "@recovery/common/rules/time-spans";
 
 import { bodyOf, runJobTo } from "../../../../e2e/support/service-client.mjs";
-import { startTestGateway } from "../../../__tests__/support/test-gateway.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { waitUntil } from "../../../__tests__/support/test-socket.mjs";
 import { startSendingDueTexts, whenSendingPauses } from "../text-sender.mjs";
+import { startTexting } from "./start-texting.mjs";
 
 const OTHER_PHONE = "+447700900999";
 
 describeOnEachDatabase("the customer's texts", (start) => {
-  let gateway, service;
-  beforeEach(async () => {
-    gateway = await startTestGateway();
-    service = await start({ settings: { ...gateway.settings, LOG_LEVEL: "error" } });
-  });
-  afterEach(async () => {
-    gateway.close();
-    await service.stop();
-  });
+  let gateway, service, sendAfter, messagesOf, outcomes;
+  beforeEach(
+    async (test) => ({ gateway, service, sendAfter, messagesOf, outcomes } = await startTexting(start, test)),
+  );
 
-  async function sendAfter(millis = 0, contexts = [service.context]) {
-    await whenSendingPauses(service.context);
-    service.advanceClock(millis);
-    await Promise.all(contexts.map(startSendingDueTexts));
-    await Promise.all(contexts.map(whenSendingPauses));
-  }
-  const messagesOf = async (job) => (await service.readJob(job.id)).messages;
-  const outcomes = async (job) =>
-    (await messagesOf(job)).map(({ kind, status, reason }) => `${kind} ${reason ?? status}`);
-  const failedTextItems = async () =>
-    (await bodyOf(service.staff.get("/dispatch/attention"))).items.filter(
-      ({ kind }) => kind === "failedText",
-    );
-
-  it("go out once each, in order, as one SMS, with the code and link only in reach of the customer", async () => {
+  it("go out once each, in order, each update as one SMS, with the code and link only in reach of the customer", async () => {
     const operator = await service.addOperator({ name: "Siân Sample" });
     const job = await service.addJob();
+    // With the clock stopped, no text counts as held up, however slow the machine.
+    const stoppedAt = service.context.now();
+    let ticks = 0;
+    service.context.now = () => stoppedAt + (ticks += 1);
     const loaded = await runJobTo(operator, job, "loaded");
     await bodyOf(operator.post(`/jobs/${job.id}/status`, { status: "delivered", code: job.handoverCode }));
     await sendAfter();
@@ -58,7 +43,7 @@ describeOnEachDatabase("the customer's texts", (start) => {
     assert.ok(booking.text.includes(job.handoverCode) && booking.text.endsWith(job.trackingUrl));
     assert.match(enRoute.text, /Sian is on the way in truck CV21 TOW/);
     assert.deepEqual(
-      gateway.tried.filter(({ text }) => !fitsOneSms(text)),
+      gateway.tried.slice(1).filter(({ text }) => !fitsOneSms(text)),
       [],
     );
     assert.deepEqual(Object.keys(loaded.messages[0]), [
@@ -162,6 +147,7 @@ describeOnEachDatabase("the customer's texts", (start) => {
     const job = await service.addJob();
     await runJobTo(operator, job, "accepted");
     await bodyOf(operator.post(`/jobs/${job.id}/problems`, { category: "breakdown", handBack: true }));
+    await sendAfter();
     await bodyOf(service.staff.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "Got it going" }));
     await sendAfter();
     assert.match(gateway.taken.at(-2).text, /finding another truck/);
@@ -190,52 +176,5 @@ describeOnEachDatabase("the customer's texts", (start) => {
 
     const [message] = (await (await start()).addJob()).messages;
     assert.deepEqual([message.status, message.reason], ["notSent", "noGateway"]);
-  });
-
-  it("reach dispatch's attention while they keep failing, and can be sent again", async () => {
-    gateway.answer = () => 500;
-    const job = await service.addJob();
-    for (let tries = 0; tries < 6; tries += 1) await sendAfter(MINUTE);
-    assert.deepEqual(
-      (await failedTextItems()).map(({ jobId }) => jobId),
-      [job.id],
-    );
-    await sendAfter(DAY);
-    assert.deepEqual(await outcomes(job), ["booking gaveUp"]);
-
-    gateway.answer = () => 200;
-    const [failed] = await messagesOf(job);
-    const { message } = await bodyOf(service.staff.post(`/dispatch/messages/${failed.id}/resend`));
-    await sendAfter();
-    assert.notEqual(message.id, failed.id);
-    assert.deepEqual(gateway.taken, [{ id: message.id, to: failed.to, text: failed.text }]);
-    assert.deepEqual(await failedTextItems(), []);
-    assert.equal((await service.staff.post("/dispatch/messages/none/resend")).status, 404);
-  });
-
-  it("leave dispatch's attention once a later step has made them out of date", async () => {
-    const operator = await service.addOperator();
-    const job = await service.addJob();
-    await sendAfter();
-    gateway.answer = () => 500;
-    await runJobTo(operator, job, "accepted");
-    await sendAfter(DAY);
-    assert.equal((await failedTextItems()).length, 1);
-
-    gateway.answer = () => 200;
-    await bodyOf(operator.post(`/jobs/${job.id}/status`, { status: "enRoute" }));
-    await sendAfter();
-    assert.deepEqual(await outcomes(job), ["booking sent", "accepted gaveUp", "enRoute sent"]);
-    assert.deepEqual(await failedTextItems(), []);
-  });
-
-  it("leave dispatch's attention a week after their last try", async () => {
-    gateway.answer = () => 500;
-    await service.addJob();
-    await sendAfter(DAY);
-    await sendAfter(5 * DAY);
-    assert.equal((await failedTextItems()).length, 1);
-    await sendAfter(2 * DAY);
-    assert.deepEqual(await failedTextItems(), []);
   });
 });

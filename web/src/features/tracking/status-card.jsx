@@ -4,7 +4,7 @@ import { JOB_STEPS } from "@recovery/common/rules/job-steps";
 import { NumberPlate } from "@/components/ui/number-plate";
 
 export function StatusCard({ view }) {
-  const { headline, detail, isOver } = customerStatus(view.status);
+  const { headline, detail, isOver } = customerStatus(view);
   const stepsDone = JOB_STEPS.indexOf(view.status) + 1;
   return (
     <section className="panel tracking-status">

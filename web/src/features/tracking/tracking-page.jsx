@@ -24,7 +24,7 @@ export function TrackingPage({ token, firstView }) {
   );
   if (!view) return <Frame>{noSignal || <h1>Loading your recovery…</h1>}</Frame>;
 
-  const { isOver } = customerStatus(view.status);
+  const { isOver } = customerStatus(view);
   const isAtRoadside = ROADSIDE_STATUSES.includes(view.status);
   return (
     <Frame phone={view.supportPhone} phoneDisplay={view.supportPhoneDisplay} isWide={!isOver}>
