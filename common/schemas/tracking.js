@@ -1,7 +1,8 @@
 import * as z from "zod";
 
+import { ETA_MINUTES } from "../rules/eta.js";
 import { POOR_ACCURACY_METRES } from "../rules/positions.js";
-import { latitude, longitude, optional, ukPlace } from "./fields.js";
+import { instant, latitude, longitude, optional, ukPlace, wholeNumber } from "./fields.js";
 
 const TOO_VAGUE = `Your phone can't place you within ${POOR_ACCURACY_METRES} m yet. Wait a moment and try again.`;
 
@@ -12,3 +13,8 @@ export const customerPickupSchema = z
     accuracy: optional(z.number().min(0).max(POOR_ACCURACY_METRES, TOO_VAGUE)),
   })
   .superRefine(ukPlace("lat", "lng"));
+
+export const etaSchema = z.object({
+  minutes: wholeNumber(ETA_MINUTES, `Enter whole minutes, from ${ETA_MINUTES.min} to ${ETA_MINUTES.max}.`),
+  at: optional(instant),
+});

@@ -119,6 +119,7 @@ function sampleBodies({ owner, job, mediaUrl, photo }) {
       at,
       ...CARDIFF,
     },
+    "POST /jobs/:id/eta": { minutes: 20, at },
     "POST /jobs/:id/contacts": { kind: "call", to: "customer", at },
     "POST /jobs/:id/quotes": { pricePence: 15000, etaMinutes: 45 },
     "POST /location": { ...CARDIFF, heading: 90, accuracy: 10, at },

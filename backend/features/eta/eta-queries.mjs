@@ -1,0 +1,24 @@
+/**
+ * A page of the jobs that have an operator, in order of operator. Each row has what an arrival time rests on,
+ * both the job's and, if `updatedAt` is set, its truck's.
+ */
+export function jobsUnderWay(db, { afterOperatorId, limit }) {
+  return db
+    .selectFrom("jobs")
+    .leftJoin("liveLocations as truck", (join) =>
+      join
+        .onRef("truck.operatorId", "=", "jobs.assignedOperatorId")
+        .onRef("truck.assignmentId", "=", "jobs.assignmentId"),
+    )
+    .selectAll("jobs")
+    .select(["truck.lat", "truck.lng", "truck.updatedAt", "truck.etaHeld"])
+    .where("jobs.assignmentId", "is not", null)
+    .where("jobs.assignedOperatorId", ">", afterOperatorId)
+    .orderBy("jobs.assignedOperatorId")
+    .limit(limit)
+    .execute();
+}
+
+export function saveEtaHeld(db, operatorId, etaHeld) {
+  return db.updateTable("liveLocations").set({ etaHeld }).where("operatorId", "=", operatorId).execute();
+}
