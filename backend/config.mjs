@@ -7,6 +7,7 @@ import * as z from "zod";
 
 import { UsageError } from "./errors.mjs";
 
+const UNNAMED_FIRM = "Vehicle Recovery";
 const FIRM_NAME_LENGTH = 60;
 const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"];
 
@@ -17,7 +18,7 @@ function wholeNumberUpTo(max) {
 
 const text = z.string();
 const firmName = text
-  .transform((typed) => typed.trim().replace(/\s+/g, " ") || null)
+  .transform((typed) => typed.trim().replace(/\s+/g, " ") || UNNAMED_FIRM)
   .pipe(
     text
       .max(FIRM_NAME_LENGTH, `Use at most ${FIRM_NAME_LENGTH} characters: it starts every text.`)
@@ -43,7 +44,7 @@ export const SETTINGS = {
   ],
   PUBLIC_URL: [baseAddress, "Base of tracking links (the listening address). Needed with a gateway"],
   TRUST_PROXY: [wholeNumberUpTo(10).default(0), "Number of proxies in front (0)"],
-  FIRM_NAME: [firmName, "Names your firm in texts and on pages"],
+  FIRM_NAME: [firmName.default(UNNAMED_FIRM), `Names your firm in texts and on pages (${UNNAMED_FIRM})`],
   SUPPORT_PHONE: [phoneNumber, "24-hour support number, until dispatch saves another. Needed to serve"],
   SUPPORT_BACKUP_PHONE: [phoneNumber, "Second support number"],
   STAFF_EMAIL: [email, "Creates the first staff account when there is none"],

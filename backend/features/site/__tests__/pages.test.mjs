@@ -41,7 +41,7 @@ describe("Pages", () => {
     assert.match(headers["content-security-policy"], /script-src [^;]*googleapis/);
     assert.ok(headers["strict-transport-security"]);
     assert.deepEqual(await bodyOf(anyone.get("/client-config")), {
-      firmName: null,
+      firmName: "Vehicle Recovery",
       googleMapsBrowserKey: "sample-key",
       mapTileUrl,
       mapTileCredit: null,
