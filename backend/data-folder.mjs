@@ -14,6 +14,9 @@ const SHARED_FOLDER = 0o1000;
 export const sqliteFile = (dataDir) => path.join(dataDir, "recovery.sqlite");
 export const photoFolder = (dataDir) => path.join(dataDir, "photos");
 
+/** A photo's place within the data folder. They are spread over subfolders, so that none grows to millions. */
+export const photoFile = (name) => `photos/${name.slice(0, 2)}/${name}`;
+
 /** A backup or a restore makes this file first, and renames it last. */
 export const unfinishedDatabase = (folder) => sqliteFile(folder) + UNFINISHED_SUFFIX;
 

@@ -122,7 +122,7 @@ describe("The command line", () => {
       path.join(damaged, "recovery.sqlite"),
       "not a database, though long enough to pass for one",
     );
-    await assertFails(run(["restore", damaged]), /damaged/);
+    await assertFails(run(["restore", damaged], { env: { DATA_DIR: `${damaged}-restored` } }), /is damaged/);
     await assertFails(run(["backup", path.join(server.dataDir, "inside")]), /outside/);
     await assertFails(
       run(["backup", "dump"], { env: { DATABASE_URL: "postgres://127.0.0.1/unused" } }),

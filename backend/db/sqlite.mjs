@@ -100,24 +100,3 @@ export function sqliteDialect(dataDir, options) {
     createAdapter: () => new TransactionalAdapter(),
   });
 }
-
-/** Writes one moment of a database that may be in use to a new file. */
-export function snapshotSqlite(file, target) {
-  const database = new Database(file, { readonly: true });
-  try {
-    database.prepare("vacuum into ?").run(target);
-  } finally {
-    database.close();
-  }
-}
-
-export function isSoundSqlite(file) {
-  const database = new Database(file, { readonly: true });
-  try {
-    return database.pragma("quick_check", { simple: true }) === "ok";
-  } catch {
-    return false;
-  } finally {
-    database.close();
-  }
-}

@@ -5,7 +5,7 @@ import { gunzipSync, gzipSync } from "node:zlib";
 
 import { digest } from "../../auth/secrets.mjs";
 import { photoFolder, sqliteFile } from "../../data-folder.mjs";
-import { snapshotSqlite } from "../../db/sqlite.mjs";
+import { snapshotSqlite } from "../../features/backup/backup-queries.mjs";
 
 export const STORED_RELEASES = path.resolve(import.meta.dirname, "../stored-releases");
 // Tracking links are in the replies, so they must not depend on the port.

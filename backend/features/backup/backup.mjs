@@ -1,12 +1,36 @@
+// A backup is a data folder with a list of checksums. In both directions the database is begun first and put in
+// place last, so a folder shows whether it was finished.
 import { existsSync } from "node:fs";
-import { copyFile, mkdir, open, readdir, rename } from "node:fs/promises";
+import { open, readdir, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 
-import { sqliteFile, UNFINISHED_SUFFIX } from "../../data-folder.mjs";
-import { isSoundSqlite, snapshotSqlite } from "../../db/sqlite.mjs";
+import pLimit from "p-limit";
+
+import { makePrivateFolder, photoFile, sqliteFile, unfinishedDatabase } from "../../data-folder.mjs";
 import { UsageError } from "../../errors.mjs";
+import { isSoundDatabase, mediaUrlsIn, snapshotSqlite } from "./backup-queries.mjs";
+import {
+  checksumOf,
+  copyWithChecksum,
+  DATABASE_NAME,
+  EMPTY_CHECKSUM,
+  LIST_NAME,
+  otherFilesIn,
+  readChecksums,
+  writeChecksums,
+} from "./checksums.mjs";
 
-// A backup is a data folder. Its database is put in place last, so one that has a database is whole.
+const COPIED_AT_ONCE = 8;
+const SNAPSHOT_TRIES = 4;
+const ERASURE_MILLIS = 200;
+const FAULTS_NAMED = 20;
+
+export function listFaults(faults) {
+  const rest = faults.length - FAULTS_NAMED;
+  const lines = [...faults.slice(0, FAULTS_NAMED), ...(rest > 0 ? [`and ${rest} more`] : [])];
+  return lines.map((line) => `  ${line}\n`).join("");
+}
 
 function refusePostgres({ databaseUrl }) {
   if (!databaseUrl) return;
@@ -15,64 +39,117 @@ function refusePostgres({ databaseUrl }) {
   );
 }
 
-async function claimEmptyFolder(folder, { outside }) {
+/** Takes an empty folder, or one that an interrupted run left. */
+async function claimFolder(folder, { outside }) {
   if (!path.relative(outside, folder).startsWith(".."))
     throw new UsageError(`Choose a folder outside ${outside}.`);
-  await mkdir(folder, { recursive: true, mode: 0o700 });
-  if ((await readdir(folder)).length)
+  const isUnfinished = existsSync(unfinishedDatabase(folder)) && !existsSync(sqliteFile(folder));
+  if (existsSync(folder) && !isUnfinished && (await readdir(folder)).length)
     throw new UsageError(`${folder} isn't empty. Choose a new or empty folder.`);
+  makePrivateFolder(folder);
+  await writeFile(unfinishedDatabase(folder), "", { mode: 0o600, flush: true });
 }
 
-async function flush(file) {
-  const handle = await open(file, "r+");
-  await handle.sync().finally(() => handle.close());
-}
-
-/** Everything but the database: photos and imported postcodes. Answers how many files it copied. */
-async function copyOtherFiles(from, to) {
-  let copied = 0;
-  for (const entry of await readdir(from, { withFileTypes: true })) {
-    const [source, target] = [path.join(from, entry.name), path.join(to, entry.name)];
-    if (source.startsWith(sqliteFile(from)) || source.endsWith(UNFINISHED_SUFFIX)) continue;
-    try {
-      if (entry.isDirectory()) {
-        await mkdir(target, { mode: 0o700 });
-        copied += await copyOtherFiles(source, target);
-      } else {
-        await copyFile(source, target);
-        await flush(target);
-        copied += 1;
-      }
-    } catch (error) {
-      // The running service may have purged it since the folder was listed.
-      if (error.code !== "ENOENT") throw error;
-    }
+/** Answers the photo files that the copy refers to. */
+async function copyDatabase(config, { from, to }) {
+  const draft = await open(unfinishedDatabase(to), "w");
+  try {
+    snapshotSqlite(sqliteFile(from), unfinishedDatabase(to));
+    await draft.sync();
+  } finally {
+    await draft.close();
   }
-  return copied;
+  return config.s3 ? [] : mediaUrlsIn(unfinishedDatabase(to)).map((url) => photoFile(path.basename(url)));
 }
 
-/** The database is read first. A photo is stored before anything refers to it, so none can be missed. */
-async function copyDataFolder(from, to) {
-  await claimEmptyFolder(to, { outside: from });
-  const draft = sqliteFile(to) + UNFINISHED_SUFFIX;
-  snapshotSqlite(sqliteFile(from), draft);
-  await flush(draft);
-  const files = await copyOtherFiles(from, to);
-  await rename(draft, sqliteFile(to));
-  return { files };
+/** Adds each file that it finds to `checksums`. */
+async function copyFiles(names, folders, checksums) {
+  await pLimit(COPIED_AT_ONCE).map(new Set(names), async (name) => {
+    const checksum = await copyWithChecksum(name, folders);
+    if (checksum) checksums.set(name, checksum);
+  });
 }
 
-export function backUp(config, folder) {
+function faultIn(name, found, listed) {
+  if (!found) return `${name} is missing`;
+  if (found === listed) return null;
+  if (found === EMPTY_CHECKSUM) return `${name} is empty`;
+  return listed ? `${name} is damaged` : null;
+}
+
+/** Answers `{files, faults}`. With faults it is still finished, so that one lost photo never stops backups. */
+export async function backUp(config, folder) {
   refusePostgres(config);
+  const folders = { from: config.dataDir, to: folder };
   if (!existsSync(sqliteFile(config.dataDir)))
     throw new UsageError(`DATA_DIR: There is no database in ${config.dataDir}.`);
-  return copyDataFolder(config.dataDir, folder);
+  if (!isSoundDatabase(sqliteFile(config.dataDir)))
+    throw new UsageError(`The database in ${config.dataDir} is damaged or empty.`);
+  await claimFolder(folder, { outside: config.dataDir });
+
+  const checksums = new Map();
+  const isLacking = (name) => faultIn(name, checksums.get(name));
+  await copyFiles(await otherFilesIn(config.dataDir), folders, checksums);
+  let photos;
+  // The running service may erase a photo just as the snapshot is taken; the next one no longer names it.
+  for (let tries = 1; ; tries += 1) {
+    photos = await copyDatabase(config, folders);
+    await copyFiles(photos.filter(isLacking), folders, checksums);
+    if (!photos.some(isLacking) || tries === SNAPSHOT_TRIES) break;
+    await sleep(ERASURE_MILLIS);
+  }
+  if (!config.s3) await dropErasedPhotos(folder, checksums, new Set(photos));
+
+  const files = checksums.size;
+  await writeChecksums(folder, checksums.set(DATABASE_NAME, await checksumOf(unfinishedDatabase(folder))));
+  await rename(unfinishedDatabase(folder), sqliteFile(folder));
+  return { files, faults: photos.map(isLacking).filter(Boolean) };
 }
 
-export function restore(config, folder) {
+/** Once restored, nothing would ever erase these again. */
+async function dropErasedPhotos(folder, checksums, photos) {
+  for (const name of checksums.keys()) {
+    if (name !== photoFile(path.basename(name)) || photos.has(name)) continue;
+    await rm(path.join(folder, name));
+    checksums.delete(name);
+  }
+}
+
+/** Answers `{files, faults}`. Unless `partial`, any fault leaves the restore unfinished. */
+export async function restore(config, folder, { partial }) {
   refusePostgres(config);
+  const folders = { from: folder, to: config.dataDir };
   if (!existsSync(sqliteFile(folder)))
     throw new UsageError(`${folder} isn't a finished backup: it has no database.`);
-  if (!isSoundSqlite(sqliteFile(folder))) throw new UsageError(`The database in ${folder} is damaged.`);
-  return copyDataFolder(folder, config.dataDir);
+  await claimFolder(config.dataDir, { outside: folder });
+
+  const list = await readChecksums(folder);
+  const listed = new Map(list);
+  const faults = list && !listed.has(DATABASE_NAME) ? [`${LIST_NAME} is cut short`] : [];
+  if (!isSoundDatabase(sqliteFile(folder)))
+    throw new UsageError(`The database in ${folder}, ${DATABASE_NAME}, is damaged or empty.`);
+  const databaseFault = faultIn(
+    DATABASE_NAME,
+    await checksumOf(sqliteFile(folder)),
+    listed.get(DATABASE_NAME),
+  );
+  if (databaseFault) faults.push(databaseFault);
+  listed.delete(DATABASE_NAME);
+
+  const checksums = new Map();
+  const photos = await copyDatabase(config, folders);
+  await copyFiles([...(await otherFilesIn(folder)), ...photos], folders, checksums);
+  for (const name of new Set([...listed.keys(), ...photos])) {
+    const fault = faultIn(name, checksums.get(name), listed.get(name));
+    if (fault) faults.push(fault);
+    if (fault && checksums.delete(name)) await rm(path.join(config.dataDir, name));
+  }
+  if (faults.length > 0 && !partial) {
+    throw new UsageError(
+      `The backup in ${folder} isn't whole:\n${listFaults(faults)}` +
+        "Restore another backup, or run this again with --partial to restore the rest.",
+    );
+  }
+  await rename(unfinishedDatabase(config.dataDir), sqliteFile(config.dataDir));
+  return { files: checksums.size, faults };
 }

@@ -1,0 +1,33 @@
+import Database from "better-sqlite3";
+
+function reading(file, read) {
+  const database = new Database(file, { readonly: true });
+  try {
+    return read(database);
+  } finally {
+    database.close();
+  }
+}
+
+/** Writes one moment of a database that may be in use to an empty file. */
+export function snapshotSqlite(file, target) {
+  reading(file, (database) => database.prepare("vacuum into ?").run(target));
+}
+
+/** SQLite itself passes an empty file, so this also looks for our tables. */
+export function isSoundDatabase(file) {
+  try {
+    return reading(
+      file,
+      (database) =>
+        database.pragma("quick_check", { simple: true }) === "ok" &&
+        database.prepare("select count(*) from kysely_migration").pluck().get() > 0,
+    );
+  } catch {
+    return false;
+  }
+}
+
+export function mediaUrlsIn(file) {
+  return reading(file, (database) => database.prepare("select url from media").pluck().all());
+}
