@@ -1,6 +1,7 @@
 import { MINUTE } from "@recovery/common/rules/time-spans";
 
 import { inTransaction } from "../db/transaction.mjs";
+import { createTurns } from "../in-turn.mjs";
 import { countAttempts, rateLimit, refundAttempts } from "./rate-limits.mjs";
 
 const GUESS_WINDOW = 15 * MINUTE;
@@ -17,16 +18,7 @@ export function guessLimits(secret, account, address) {
   ];
 }
 
-const lastInLine = new Map();
-
-/** Runs `work` once all earlier work under the same key has settled. */
-function inTurn(key, work) {
-  const turn = (lastInLine.get(key) ?? Promise.resolve()).then(work, work);
-  const leave = () => lastInLine.get(key) === turn && lastInLine.delete(key);
-  lastInLine.set(key, turn);
-  turn.then(leave, leave);
-  return turn;
-}
+const inTurn = createTurns();
 
 /**
  * Tries a password or a code. `check()` throws for a wrong one; what it answers goes to

@@ -1,6 +1,6 @@
 /** Takes one of the window's attempts in a single statement. False, with nothing written, if none is left. */
-export async function takeAttempt(db, { keyHash, max, now, resetsAt }) {
-  const lapsed = (eb) => eb("rateLimits.resetsAt", "<=", now);
+export async function takeAttempt(db, { keyHash, max, now, resetsAt, latestReset }) {
+  const lapsed = (eb) => eb("rateLimits.resetsAt", "<=", now).or("rateLimits.resetsAt", ">", latestReset);
   const ifLapsed = (eb, fresh, running) => eb.case().when(lapsed(eb)).then(fresh).else(running).end();
   const row = await db
     .insertInto("rateLimits")

@@ -6,6 +6,8 @@ import { ApiError } from "../errors.mjs";
 import { deleteRateLimit, returnAttempt, takeAttempt, windowEnd } from "./rate-limit-queries.mjs";
 import { digest } from "./secrets.mjs";
 
+const CLOCK_SKEW = 5 * SECOND;
+
 /** Counts are kept in the database, so processes share them, and under a hash of `key`, which may name a person. */
 export function rateLimit(key, max, windowMillis, message) {
   return { key, max, windowMillis, message };
@@ -16,7 +18,9 @@ export async function countAttempt(context, limit, db = context.db) {
   const { key, max, windowMillis, message = "Too many tries." } = limit;
   const keyHash = digest(key);
   const [now, resetsAt] = [isoNow(context), isoNow(context, windowMillis)];
-  if (await takeAttempt(db, { keyHash, max, now, resetsAt })) return;
+  // A window that ends later than a new one would was opened before the clock stepped back.
+  const latestReset = isoNow(context, windowMillis + CLOCK_SKEW);
+  if (await takeAttempt(db, { keyHash, max, now, resetsAt, latestReset })) return;
 
   const wait = Math.max(SECOND, toMillis((await windowEnd(db, keyHash)) ?? now) - context.now());
   const spoken = formatSpan(Math.ceil(wait / MINUTE) * MINUTE);

@@ -12,7 +12,7 @@ const passwords = createPasswordHasher(4);
 const WORK = {
   nothing: async () => {},
   password: () => passwords.hash("correct horse"),
-  photo: () => reencodePhoto(Buffer.from(ONE_PIXEL_PNG, "base64")),
+  photo: () => reencodePhoto(() => Buffer.from(ONE_PIXEL_PNG, "base64")),
 };
 
 process.on("message", (name) =>

@@ -1,9 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
 import { mkdir, open, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { UNFINISHED_SUFFIX } from "../../data-folder.mjs";
+import { photoFile, photoFolder, UNFINISHED_SUFFIX } from "../../data-folder.mjs";
 import { unavailable } from "../../errors.mjs";
+
+const PROBE_BYTES = 256 * 1024;
 
 /** A new name survives a power cut only once its folder is flushed. Windows can't flush a folder. */
 async function flushFolder(folder) {
@@ -30,10 +33,17 @@ function failAsUnavailable(error) {
   throw unavailable(error);
 }
 
-export function openDiskStorage(root) {
-  // Spread over subfolders, so that none grows to millions of files.
-  const fileOf = (name) => path.join(root, name.slice(0, 2), name);
+/** Throws unless the folder, or the one that it would be made in, takes a photo. Leaves nothing behind. */
+export async function tryWritingIn(folder) {
+  if (!existsSync(folder)) return tryWritingIn(path.dirname(folder));
+  const probe = path.join(folder, randomUUID() + UNFINISHED_SUFFIX);
+  await writeFile(probe, Buffer.alloc(PROBE_BYTES)).finally(() => rm(probe, { force: true }));
+}
+
+export function openDiskStorage(dataDir) {
+  const fileOf = (name) => path.join(dataDir, photoFile(name));
   return {
+    check: () => tryWritingIn(photoFolder(dataDir)),
     put: (name, bytes) => writeDurably(fileOf(name), bytes).catch(failAsUnavailable),
     get: (name) =>
       readFile(fileOf(name)).catch((error) => (error.code === "ENOENT" ? null : failAsUnavailable(error))),

@@ -11,14 +11,15 @@ const FORM_BYTES = 16 * 1024;
 const photoTooLarge = () => tooLarge(`A photo can be at most ${MAX_PHOTO_BYTES / 1024 / 1024} MB.`);
 const noPhoto = () => invalid({ file: "Send one photo, as the multipart field named file." });
 
-async function readUploadedFile(request) {
+async function* uploadedChunks(request) {
+  const part = await request.file().catch(() => null);
+  if (part?.fieldname !== "file") throw noPhoto();
   try {
-    const part = await request.file();
-    if (part?.fieldname === "file") return await part.toBuffer();
-  } catch (error) {
-    if (error.code === "FST_REQ_FILE_TOO_LARGE") throw photoTooLarge();
+    yield* part.file;
+  } catch {
+    if (!part.file.truncated) throw noPhoto();
   }
-  throw noPhoto();
+  if (part.file.truncated) throw photoTooLarge();
 }
 
 export default async function (app) {
@@ -30,8 +31,8 @@ export default async function (app) {
   app.post("/media", forOperator(), (request) => {
     if (request.headers["content-length"] > MAX_PHOTO_BYTES + FORM_BYTES) throw photoTooLarge();
     const { operator, ip: address } = request;
-    const readBytes = () => readUploadedFile(request);
-    return uploadPhoto(context, { operator, address, key: idempotencyKeyOf(request), readBytes });
+    const chunks = uploadedChunks(request);
+    return uploadPhoto(context, { operator, address, key: idempotencyKeyOf(request), chunks });
   });
 
   app.get("/media/:name", forOperatorOrStaff(), async ({ params, operator, staff }, reply) => {

@@ -7,11 +7,16 @@ import { countAttempts, rateLimit } from "../../auth/rate-limits.mjs";
 import { digest } from "../../auth/secrets.mjs";
 import { isoNow } from "../../clock.mjs";
 import { notFound } from "../../errors.mjs";
+import { createTurns } from "../../in-turn.mjs";
 import { wasVetted } from "../operators/operators.mjs";
 import { deleteMedia, findMedia, insertMedia } from "./media-queries.mjs";
 import { reencodePhoto } from "./photo-encoder.mjs";
+import { withSpooledUpload } from "./spooled-upload.mjs";
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+
+// An account's photos are encoded one at a time, so that a pile of them holds up nobody else's.
+const inTurn = createTurns();
 
 /** Made from the idempotency key, so that a repeated upload names the photo that the first one stored. */
 function mediaUrlFor(operatorId, key) {
@@ -19,10 +24,10 @@ function mediaUrlFor(operatorId, key) {
 }
 
 /** The file is durable before its row exists, so a `mediaUrl` never points at nothing. */
-async function storePhoto(context, { operatorId, bytes, key }) {
+async function storePhoto(context, { operatorId, readBytes, key }) {
   const url = mediaUrlFor(operatorId, key);
   if (key && (await findMedia(context.db, url))) return url;
-  await context.photos.put(basename(url), await reencodePhoto(bytes));
+  await context.photos.put(basename(url), await inTurn(operatorId, () => reencodePhoto(readBytes)));
   await insertMedia(context.db, { url, operatorId, createdAt: isoNow(context) });
   return url;
 }
@@ -36,10 +41,11 @@ function uploadLimits(operator, address) {
   ];
 }
 
-/** `readBytes()` is called only once the limits have let the upload in. */
-export async function uploadPhoto(context, { operator, address, key, readBytes }) {
+/** `chunks` are read only once the limits have let the upload in. */
+export async function uploadPhoto(context, { operator, address, key, chunks }) {
   await countAttempts(context, uploadLimits(operator, address));
-  return { mediaUrl: await storePhoto(context, { operatorId: operator.id, bytes: await readBytes(), key }) };
+  const store = (readBytes) => storePhoto(context, { operatorId: operator.id, readBytes, key });
+  return { mediaUrl: await withSpooledUpload(chunks, store) };
 }
 
 export async function readPhoto(context, { name, operator, staff }) {

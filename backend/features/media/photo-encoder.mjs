@@ -1,16 +1,21 @@
-import fastq from "fastq";
+import pLimit from "p-limit";
 
 import { ApiError, tooLarge } from "../../errors.mjs";
 import { loadOnUse } from "../../loading.mjs";
 
-const MAX_PHOTO_MEGAPIXELS = 50;
+const MAX_PHOTO_MEGAPIXELS = 65;
+const MAX_DECODED_BYTES = 210e6;
+const ORDINARY = { pixels: 17e6, decodedBytes: 40e6, fileBytes: 6e6 };
+const ROWS_DECODED_AT_ONCE = 1000;
 const STORED_EDGE_PIXELS = 2560;
 const JPEG_QUALITY = 82;
-// Each takes one of Node's four I/O threads, which file reads and writes need too.
-const ENCODED_AT_ONCE = 2;
 
 // eslint-disable-next-line no-control-regex
 const JPEG_PNG_OR_WEBP = /^(\xFF\xD8\xFF|\x89PNG\r\n\x1A\n|RIFF.{4}WEBP)/s;
+
+// Each takes one of Node's four I/O threads, which file reads and writes need too.
+const ordinaryQueue = pLimit(2);
+const largeQueue = pLimit(1);
 
 const loadSharp = loadOnUse("sharp");
 let ready;
@@ -22,34 +27,55 @@ function setUpSharp() {
   return sharp;
 }
 
-function notAnImage() {
-  return new ApiError(415, "not_an_image", "That isn't a photo that we can read. Send a JPEG, PNG or WebP.");
-}
-
 function refuseUnreadable() {
-  throw notAnImage();
+  throw new ApiError(415, "not_an_image", "That isn't a photo that we can read. Send a JPEG, PNG or WebP.");
 }
 
-const encoder = fastq.promise(
-  (image) =>
-    image
-      .rotate()
-      .resize(STORED_EDGE_PIXELS, STORED_EDGE_PIXELS, { fit: "inside", withoutEnlargement: true })
-      .flatten({ background: "white" })
-      .jpeg({ quality: JPEG_QUALITY })
-      .toBuffer(),
-  ENCODED_AT_ONCE,
-);
-
-/** An upright JPEG of the pixels alone: no position, camera details or trailing data survive. */
-export async function reencodePhoto(bytes) {
+function openImage(bytes) {
   // Checked first, so that sharp's other decoders (SVG, TIFF, HEIF) never see an upload.
-  if (!JPEG_PNG_OR_WEBP.test(bytes.toString("latin1", 0, 12))) throw notAnImage();
-  const sharp = (ready ??= setUpSharp());
-  const image = sharp(bytes, { limitInputPixels: false, failOn: "error" });
-  const { width, height } = await image.metadata().catch(refuseUnreadable);
-  if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
+  if (!JPEG_PNG_OR_WEBP.test(bytes.toString("latin1", 0, 12))) refuseUnreadable();
+  return (ready ??= setUpSharp())(bytes, { limitInputPixels: false, failOn: "error" });
+}
+
+/** About how much memory decoding takes. Interlaced and WebP pictures are held whole, and others in strips. */
+function decodedBytes({ format, width, height, channels, depth, isProgressive, chromaSubsampling }) {
+  if (format === "webp") return width * height * 4;
+  if (format === "jpeg" && isProgressive)
+    return width * height * (chromaSubsampling === "4:2:0" ? 3 : channels * 2);
+  const rows = isProgressive ? height : Math.min(height, ROWS_DECODED_AT_ONCE);
+  return width * rows * channels * (depth === "ushort" ? 2 : 1);
+}
+
+/** Refuses a picture that is too large to decode, and answers whether it is of an ordinary size. */
+async function isOrdinary(image, fileBytes) {
+  const metadata = await image.metadata().catch(refuseUnreadable);
+  const size = { pixels: metadata.width * metadata.height, decodedBytes: decodedBytes(metadata), fileBytes };
+  if (size.pixels > MAX_PHOTO_MEGAPIXELS * 1e6)
     throw tooLarge(`A photo can have at most ${MAX_PHOTO_MEGAPIXELS} megapixels.`);
-  }
-  return encoder.push(image).catch(refuseUnreadable);
+  if (size.decodedBytes > MAX_DECODED_BYTES)
+    throw tooLarge("That picture is too large in this format. Send a smaller one, or a plain JPEG.");
+  return Object.keys(ORDINARY).every((measure) => size[measure] <= ORDINARY[measure]);
+}
+
+function encode(image) {
+  return image
+    .rotate()
+    .resize(STORED_EDGE_PIXELS, STORED_EDGE_PIXELS, { fit: "inside", withoutEnlargement: true })
+    .flatten({ background: "white" })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer()
+    .catch(refuseUnreadable);
+}
+
+/**
+ * An upright JPEG of the pixels alone: no position, camera details or trailing data survive.
+ * `read()` gives the bytes, and is called only when they are needed, so that a waiting photo holds none.
+ */
+export async function reencodePhoto(read) {
+  const encoded = await ordinaryQueue(async () => {
+    const bytes = await read();
+    const image = openImage(bytes);
+    return (await isOrdinary(image, bytes.length)) ? encode(image) : null;
+  });
+  return encoded ?? largeQueue(async () => encode(openImage(await read())));
 }

@@ -1,7 +1,6 @@
-import { photoFolder } from "../../data-folder.mjs";
 import { openDiskStorage } from "./disk-storage.mjs";
 
-/** `{put(name, bytes), get(name) → bytes or null, remove(name)}`. `put` resolves once the photo is durable. */
+/** `{put(name, bytes), get(name) → bytes or null, remove(name), check()}`. `put` resolves once it is durable. */
 export async function openPhotoStorage({ s3, dataDir }) {
-  return s3 ? (await import("./s3-storage.mjs")).openS3Storage(s3) : openDiskStorage(photoFolder(dataDir));
+  return s3 ? (await import("./s3-storage.mjs")).openS3Storage(s3) : openDiskStorage(dataDir);
 }

@@ -29,6 +29,7 @@ export function openS3Storage({ endpoint, bucket, ...credentials }) {
 
   return {
     put: (name, bytes) => send("PUT", name, bytes),
+    check: () => send("PUT", "health-check", "A check").then(() => send("DELETE", "health-check")),
     get: (name) => send("GET", name),
     remove: (name) => send("DELETE", name),
   };

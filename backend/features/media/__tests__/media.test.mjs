@@ -87,6 +87,21 @@ describeOnEachDatabase("Private photos", (start) => {
     assert.deepEqual(refusal(await operator.upload(vast)), [413, "too_large"]);
   });
 
+  it("refuses a picture that would have to be decoded whole into too much memory", async () => {
+    const vast = await picture(8, 8).jpeg({ progressive: true, chromaSubsampling: "4:4:4" }).toBuffer();
+    const frameHeader = vast.indexOf(Buffer.from([0xff, 0xc2]));
+    vast.writeUInt16BE(7000, frameHeader + 5);
+    vast.writeUInt16BE(7000, frameHeader + 7);
+    assert.match((await operator.upload(vast)).body.error.message, /too large in this format/);
+  });
+
+  it("takes a phone's 50-megapixel photo", async () => {
+    const { mediaUrl } = await bodyOf(
+      operator.upload(await picture(8160, 6144).jpeg({ optimiseCoding: false }).toBuffer()),
+    );
+    assert.equal((await sharp((await download(mediaUrl, operator)).bytes).metadata()).width, 2560);
+  });
+
   it("shows a photo to its owner and staff alone", async () => {
     const { mediaUrl } = await bodyOf(operator.upload());
     const callers = [operator, service.staff, await service.addOperator(), service.anyone];
@@ -107,6 +122,10 @@ describeOnEachDatabase("Private photos", (start) => {
 
   it("limits one account's uploads without touching others at its address", async () => {
     const pending = await service.addOperator({ status: "pending", documents: false });
+    service.advanceClock(2 * HOUR);
+    await bodyOf(pending.upload());
+    // The window that this opened does not outlast the clock's stepping back.
+    service.advanceClock(-2 * HOUR);
     const replies = await Promise.all(Array.from({ length: 62 }, () => pending.upload()));
     assert.equal(replies.filter(({ status }) => status === 429).length, 2);
     assert.equal((await operator.upload()).status, 200);
