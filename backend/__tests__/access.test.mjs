@@ -13,7 +13,7 @@ import { describeOnEachDatabase } from "./support/test-service.mjs";
 // Who should get in is stated here from the API contract, not read back from the routes.
 const PUBLIC = [
   /^GET \/map\/tiles\//,
-  /^GET \/(health|client-config|support|geo\/postcode\/:code)$/,
+  /^GET \/(health(\/parts)?|client-config|support|geo\/postcode\/:code)$/,
   /^POST \/(auth\/(signup|login|reset)|dispatch\/login)$/,
   /^(GET \/tracking\/:token|POST \/tracking\/:token\/pickup)$/,
   /^GET \/((office|driver|assets|track)(\/\*)?)?$/,

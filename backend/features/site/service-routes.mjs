@@ -1,14 +1,6 @@
-import { pingDatabase } from "../../db/connection.mjs";
-import { unavailable } from "../../errors.mjs";
 import { forAnyone } from "../../http/route-options.mjs";
 import { pick } from "../../pick.mjs";
-
-async function checkHealth(context) {
-  await pingDatabase(context.db).catch((error) => {
-    throw unavailable(error);
-  });
-  return { status: "ok" };
-}
+import { checkParts, checkReady } from "./health.mjs";
 
 function clientConfigView(config, streetMap, demo = null) {
   return {
@@ -21,7 +13,11 @@ function clientConfigView(config, streetMap, demo = null) {
 export default function (app) {
   const { context } = app;
 
-  app.get("/health", forAnyone(), () => checkHealth(context));
+  app.get("/health", forAnyone(), () => checkReady(context));
+  app.get("/health/parts", forAnyone(), async (request, reply) => {
+    const health = await checkParts(context);
+    return reply.code(health.status === "ok" ? 200 : 503).send(health);
+  });
   app.get("/client-config", forAnyone(), async () =>
     clientConfigView(context.config, await context.streetMap.about(), await context.demo?.()),
   );
