@@ -1,3 +1,4 @@
+import { readdirSync } from "node:fs";
 import path from "node:path";
 
 import js from "@eslint/js";
@@ -22,6 +23,16 @@ const DEVICE_LIBRARIES = [
   "expo-task-manager",
   "socket.io-client",
 ];
+
+/** A backend feature imports only those before it, so none can form a circle. */
+const FEATURES = `
+  operators rota staff street-map places media texts pay offers locate backup
+  jobs job-roads eta quotes support tracking accounts dispatch site
+`.match(/\S+/g);
+const unplaced = readdirSync(path.join(import.meta.dirname, "backend/features")).filter(
+  (name) => !FEATURES.includes(name),
+);
+if (unplaced.length > 0) throw new Error(`Give ${unplaced} a place among FEATURES in eslint.config.mjs.`);
 
 function resolver(aliasRoot) {
   const alias = aliasRoot ? { "@": [path.join(import.meta.dirname, aliasRoot)] } : {};
@@ -53,13 +64,16 @@ function forbid(files, group, message) {
 const zones = [
   ...apart(["mobile", "backend", "web"]),
   { target: "common", from: ["mobile", "backend", "web"] },
-  ...layered("mobile/src", ["screens", "hooks", "state", "services"]),
+  ...layered("mobile/src", ["screens", "state", "hooks", "services"]),
   {
     target: "mobile/src/components",
     from: ["screens", "hooks", "state", "services"].map((f) => `mobile/src/${f}`),
   },
-  ...layered("backend", ["routes", "services", "db"]),
-  { target: "backend/routes", from: "backend/db" },
+  ...layered("backend/features", FEATURES.toReversed()),
+  { target: ["auth", "db", "http", "live"].map((folder) => `backend/${folder}`), from: "backend/features" },
+  // Within a feature: routes, then use cases, then queries.
+  { target: "backend/features/**/*", from: "backend/features/**/*-{routes,tasks}.mjs" },
+  { target: "backend/features/**/*-routes.mjs", from: ["backend/**/*-queries.mjs", "backend/db/**"] },
   ...apart(["web/src/features/tracking", "web/src/features/dispatch"]),
 ];
 
@@ -109,5 +123,9 @@ export default [
     DEVICE_LIBRARIES,
     "Use a service.",
   ),
-  forbid(["backend/{routes,services,views}/**"], ["kysely", "pg", "better-sqlite3"], "SQL stays in db/."),
+  forbid(
+    ["backend/features/**/!(*-queries).mjs"],
+    ["kysely", "pg", "better-sqlite3"],
+    "SQL stays in query files.",
+  ),
 ];
