@@ -5,7 +5,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { isSlipTextDue, lateEta, nextHeldEta } from "@recovery/common/rules/eta";
 import { SECOND } from "@recovery/common/rules/time-spans";
 
-import { asSeparateWrites } from "../../db/transaction.mjs";
+import { inTransaction } from "../../db/transaction.mjs";
 import { BY_SYSTEM, changeJobAlone } from "../jobs/job-change.mjs";
 import { findTruckOf } from "../jobs/position-queries.mjs";
 import { jobsUnderWay, saveEtaHeld } from "./eta-queries.mjs";
@@ -20,8 +20,8 @@ async function holdRanges(context, rows) {
     .map((row) => ({ row, held: nextHeldEta(row, truckOf(row), context.now()) }))
     .filter(({ row, held }) => held && JSON.stringify(held) !== row.etaHeld);
   if (moved.length === 0) return;
-  await asSeparateWrites(context, async (db) => {
-    for (const { row, held } of moved) await saveEtaHeld(db, row.assignedOperatorId, JSON.stringify(held));
+  await inTransaction(context, async (trx) => {
+    for (const { row, held } of moved) await saveEtaHeld(trx, row.assignedOperatorId, JSON.stringify(held));
   });
 }
 
