@@ -1,9 +1,9 @@
 // The sides of a dual carriageway, and what to tell an operator about the `carriageway` of a road bundle.
-import { bearingBetween, metresBetween } from "./distance.js";
-import { isStale } from "./positions.js";
+import { metresBetween } from "./distance.js";
+import { isGoodFix } from "./positions.js";
 import { angleBetween, metresAlong, nearestOnLine } from "./road-lines.js";
 
-const GOOD_FIX_METRES = 25;
+const WORST_ACCURACY_METRES = 25;
 // From the middle of a carriageway to the far edge of its hard shoulder.
 const HALF_WIDTH_METRES = 15;
 const LANE_METRES = 4;
@@ -53,29 +53,23 @@ function whereAlong({ after, before, isInsideJunction, slipRoad }) {
   return before ? `, before ${before}` : "";
 }
 
-/** `{ headline: "M4 westbound, after J27.", advice: "Join at J27 or before." }`. The advice may be null. */
+/** `{ headline: "M4 westbound, after J27.", advice: "Join at J27 or before.", isConfirmed }`. The advice may be null. */
 export function describeWayIn(carriageway) {
   if (!carriageway) return null;
   const { road, direction, isConfirmed } = carriageway;
   const where = whereToJoin(carriageway);
   if (isConfirmed) {
-    return { headline: `${road} ${direction}${whereAlong(carriageway)}.`, advice: where && `Join ${where}` };
+    return {
+      headline: `${road} ${direction}${whereAlong(carriageway)}.`,
+      advice: where && `Join ${where}`,
+      isConfirmed,
+    };
   }
   return {
     headline: `${road}, side not confirmed.`,
     advice: where ? `If ${direction}, join ${where}` : `The pin is on the ${direction} side.`,
+    isConfirmed,
   };
-}
-
-function isGoodFix(fix, now) {
-  return fix?.accuracy != null && fix.accuracy <= GOOD_FIX_METRES && !isStale(fix.at, now);
-}
-
-function headingOf(fix, previousFix, now) {
-  if (fix.heading != null && fix.heading >= 0) return fix.heading;
-  if (!isGoodFix(previousFix, now)) return null;
-  const hasMoved = metresBetween(previousFix, fix) > fix.accuracy + previousFix.accuracy + HALF_WIDTH_METRES;
-  return hasMoved ? bearingBetween(previousFix, fix) : null;
 }
 
 /** Which of the two the truck is on, or null. They are often closer than GPS can tell, and then heading decides. */
@@ -96,11 +90,11 @@ function sideDriven(sides, accuracy, heading) {
 }
 
 /** `{ kind: "opposite" | "passed", headline, advice }`, or null when all is well or the fix can't tell. */
-export function approachWarning(carriageway, { fix, previousFix, now }) {
-  if (!carriageway || !isGoodFix(fix, now)) return null;
+export function approachWarning(carriageway, fix, now) {
+  if (!carriageway || !isGoodFix(fix, now) || (fix.accuracy ?? Infinity) > WORST_ACCURACY_METRES) return null;
   const { line, oppositeLine, vehicle, direction, isConfirmed, isRough } = carriageway;
   const sides = [line, oppositeLine].filter(Boolean).map((side) => nearestOnLine(side, fix));
-  const driven = sideDriven(sides, fix.accuracy, headingOf(fix, previousFix, now));
+  const driven = sideDriven(sides, fix.accuracy, fix.heading);
   if (!driven) return null;
 
   if (driven !== sides[0]) {

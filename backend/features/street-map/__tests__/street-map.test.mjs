@@ -31,9 +31,8 @@ describe("A service with a street map", () => {
 
   async function wayInAt(pin) {
     const { carriageway } = await service.context.streetMap.run("roadBundleAt", pin);
-    return Object.values(describeWayIn(carriageway) ?? {})
-      .join(" ")
-      .trim();
+    const { headline, advice } = describeWayIn(carriageway);
+    return advice ? `${headline} ${advice}` : headline;
   }
 
   it("lists both sides of a motorway, the nearer first, and no road out at sea", async () => {

@@ -7,12 +7,12 @@ import { TruckMap } from "@/components/map/truck-map";
 const PADDING = { top: 40, right: 40, bottom: 32, left: 40 };
 
 /** An offer's pickup as the area that it lies in, with the truck when its position is known. */
-export function AreaMap({ point, fix, hasStreetMap = false, style }) {
+export function AreaMap({ point, radiusMetres, fix, hasStreetMap = false, style }) {
   const target = {
     kind: "area",
     lat: point.lat,
     lng: point.lng,
-    radiusMetres: APPROXIMATE_PIN_RADIUS_METRES,
+    radiusMetres: APPROXIMATE_PIN_RADIUS_METRES + (radiusMetres ?? 0),
   };
   return (
     <TruckMap
