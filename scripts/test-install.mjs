@@ -1,7 +1,8 @@
 // Installs the package outside the checkout, from a tarball and from a git URL (which holds only what is
 // committed), and runs the demo's browser test against each.
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
 import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -14,25 +15,35 @@ const env = Object.fromEntries(
   Object.entries(process.env).filter(([name]) => !/^npm_(config_local_prefix|package_)/.test(name)),
 );
 
-function run(cwd, command, args, settings) {
-  execFileSync(command, args, { cwd, env: { ...env, ...settings }, stdio: "inherit" });
+async function run(cwd, command, args, settings) {
+  const [code] = await once(
+    spawn(command, args, { cwd, env: { ...env, ...settings }, stdio: "inherit" }),
+    "exit",
+  );
+  assert.equal(code, 0, `${command} ${args.join(" ")} failed.`);
 }
 
-function tryInstalling(name, source) {
+async function tryInstalling(name, source) {
   console.log(`Installing from a ${name} …`);
   const folder = path.join(scratch, name.replace(" ", "-"));
   mkdirSync(folder);
   writeFileSync(path.join(folder, "package.json"), "{}");
-  run(folder, "npm", ["install", "--loglevel=error", source]);
+  await run(folder, "npm", ["install", "--loglevel=error", source]);
   assert.ok(!existsSync(path.join(folder, "node_modules/expo")), "The package must need no Expo tooling.");
   const INSTALLED_CLI = path.join(folder, "node_modules/.bin/recovery-driver");
-  run(root, "npx", ["playwright", "test", "e2e/demo-drive.spec.mjs"], { INSTALLED_CLI });
+  const results = path.join(root, "test-results", path.basename(folder));
+  await run(root, "npx", ["playwright", "test", "--output", results, "e2e/demo-drive.spec.mjs"], {
+    INSTALLED_CLI,
+  });
 }
 
 try {
-  run(root, "npm", ["pack", "--loglevel=error", "--pack-destination", scratch]);
-  tryInstalling("tarball", path.join(scratch, readdirSync(scratch)[0]));
-  tryInstalling("git URL", `git+${pathToFileURL(root)}`);
+  await run(root, "npm", ["pack", "--loglevel=error", "--pack-destination", scratch]);
+  // Together, since each spends most of its time compiling SQLite on one core.
+  await Promise.all([
+    tryInstalling("tarball", path.join(scratch, readdirSync(scratch)[0])),
+    tryInstalling("git URL", `git+${pathToFileURL(root)}`),
+  ]);
 } finally {
   rmSync(scratch, { recursive: true, force: true });
 }
