@@ -11,7 +11,7 @@ async function importPostcodes(source) {
   const { dataDir } = readConfig(process.env, { serving: false });
   if (!existsSync(source)) throw new UsageError(`There is no file or folder at ${source}.`);
   const { SingleBar } = await import("cli-progress");
-  const { importPostcodeFile } = await import("../features/places/postcode-import.mjs");
+  const { importPostcodeFile } = await import("../features/places/postcode-import/postcode-import.mjs");
   // Ctrl-C unwinds the import, so that its draft is removed.
   const interruption = new AbortController();
   process.once("SIGINT", () => interruption.abort());

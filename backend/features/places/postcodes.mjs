@@ -1,7 +1,7 @@
 import { metresBetween } from "@recovery/common/rules/distance";
 import { readPostcode } from "@recovery/common/rules/postcodes";
 
-import { bundledDistricts } from "./postcode-districts.mjs";
+import { bundledDistricts } from "./bundled/postcode-districts.mjs";
 import { findImportedPlace } from "./postcode-queries.mjs";
 
 const PRECISIONS = ["postcode", "sector", "district"];

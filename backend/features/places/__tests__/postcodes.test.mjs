@@ -9,8 +9,8 @@ import { metresBetween, milesBetween } from "@recovery/common/rules/distance";
 
 import { needsOutsideData, outsideDataPath } from "../../../../e2e/support/outside-data.mjs";
 import { districtErrors } from "../../../../scripts/postcodes/district-errors.mjs";
-import { importPostcodeFile } from "../postcode-import.mjs";
-import { readPostcodePlaces } from "../postcode-rows.mjs";
+import { importPostcodeFile } from "../postcode-import/postcode-import.mjs";
+import { readPostcodePlaces } from "../postcode-import/postcode-rows.mjs";
 import { lookUpPostcode } from "../postcodes.mjs";
 
 const PLAIN = "postcode,lat,lng\nCF10 9ZZ,51.48,-3.18\nCF10 9ZY,51.5,-3.2\nCF10 8ZZ,51.46,-3.16\n";

@@ -1,4 +1,4 @@
-import { replaceImportedPlaces } from "./postcode-queries.mjs";
+import { replaceImportedPlaces } from "../postcode-queries.mjs";
 import { readPostcodePlaces } from "./postcode-rows.mjs";
 
 /** Resolves to how many postcodes were imported, and how many rows had no position. */
