@@ -61,7 +61,7 @@ describe("the bundled districts", () => {
 
 describe("importing postcodes", () => {
   it("lets look-up fall from postcode to sector to district to the bundled table", async () => {
-    assert.deepEqual(await importFile(PLAIN), { imported: 3, unplaced: 0 });
+    assert.deepEqual(await importFile(PLAIN), { imported: 3, unplaced: 0, retired: 0 });
     const found = (postcode, lat, lng, precision) => ({ postcode, lat, lng, town: "Cardiff", precision });
     assert.deepEqual(lookUp("CF10 9ZZ"), found("CF10 9ZZ", 51.48, -3.18, "postcode"));
     assert.deepEqual(lookUp("CF10 9AA"), found("CF10 9AA", 51.49, -3.19, "sector"));
@@ -76,7 +76,11 @@ describe("importing postcodes", () => {
   });
 
   it("reads a zip in Code-Point Open's layout, and leaves out postcodes with no position", async () => {
-    assert.deepEqual(await importPostcodeFile(dataDir(), CODE_POINT_ZIP), { imported: 2, unplaced: 1 });
+    assert.deepEqual(await importPostcodeFile(dataDir(), CODE_POINT_ZIP), {
+      imported: 2,
+      unplaced: 1,
+      retired: 0,
+    });
     assert.ok(metresBetween(lookUp("NR30 9ZZ"), { lat: 52.65798, lng: 1.71605 }) < 5);
     assert.equal(lookUp("NR30 9ZY").precision, "sector");
   });
@@ -96,7 +100,7 @@ describe("importing postcodes", () => {
   };
   for (const [form, file] of Object.entries(SAVED_AS)) {
     it(`reads a file with ${form}`, async () => {
-      assert.deepEqual(await importFile(...file), { imported: 3, unplaced: 0 });
+      assert.deepEqual(await importFile(...file), { imported: 3, unplaced: 0, retired: 0 });
       assert.deepEqual([lookUp("CF10 9ZY").lat, lookUp("CF10 9ZY").lng], [51.5, -3.2]);
     });
   }

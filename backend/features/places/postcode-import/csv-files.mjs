@@ -5,11 +5,17 @@ import path from "node:path";
 import yauzl from "yauzl";
 
 const CSV_NAME = /\.csv(\.gz)?$/i;
-// Code-Point Open keeps its column list in Doc/; macOS and Excel leave hidden twins of files.
-const NOT_DATA = /(^|[\\/])(Doc[\\/]|__MACOSX[\\/]|\.|~\$)/i;
+// Code-Point Open keeps its column list in Doc/, and the ONS its code lists in Documents/.
+// macOS and Excel leave hidden twins of files.
+const NOT_DATA = /(^|[\\/])((Doc|Documents|User Guide|__MACOSX)[\\/]|\.|~\$)/i;
 export const DAMAGED_ZIP = "the zip is damaged. Download it again";
 
-const holdsData = (name) => CSV_NAME.test(name) && !NOT_DATA.test(name);
+/** The ONS Postcode Directory holds every postcode twice: in one file, and in a file for each area. */
+function dataFilesAmong(names) {
+  const tables = names.filter((name) => CSV_NAME.test(name) && !NOT_DATA.test(name));
+  const whole = tables.filter((name) => !/(^|[\\/])multi_csv[\\/]/i.test(name));
+  return whole.length > 0 ? whole : tables;
+}
 
 async function fileOnDisk(filePath, name) {
   return { name, size: (await stat(filePath)).size, open: () => createReadStream(filePath) };
@@ -21,7 +27,6 @@ async function filesInZip(zip) {
     // No checksum covers a name, and a damaged one would leave its file out unnoticed. A zip holds each twice.
     const { fileName } = await zip.readLocalFileHeaderPromise(entry);
     if (!fileName.equals(entry.fileNameRaw)) throw new Error(`${entry.fileName}: ${DAMAGED_ZIP}`);
-    if (!holdsData(entry.fileName)) continue;
     files.push({
       name: entry.fileName,
       size: entry.uncompressedSize,
@@ -29,7 +34,8 @@ async function filesInZip(zip) {
       open: () => zip.openReadStreamPromise(entry),
     });
   }
-  return files;
+  const wanted = new Set(dataFilesAmong(files.map(({ name }) => name)));
+  return files.filter(({ name }) => wanted.has(name));
 }
 
 /**
@@ -38,7 +44,7 @@ async function filesInZip(zip) {
  */
 export async function withCsvFiles(source, read) {
   if ((await stat(source)).isDirectory()) {
-    const names = (await readdir(source, { recursive: true })).filter(holdsData).sort();
+    const names = dataFilesAmong(await readdir(source, { recursive: true })).sort();
     return read(await Promise.all(names.map((name) => fileOnDisk(path.join(source, name), name))));
   }
   if (!/\.zip$/i.test(source)) return read([await fileOnDisk(source, path.basename(source))]);

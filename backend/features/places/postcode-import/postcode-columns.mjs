@@ -3,31 +3,45 @@ import { isInUk } from "@recovery/common/rules/distance";
 import { readPostcode } from "@recovery/common/rules/postcodes";
 import { tidyTyped } from "@recovery/common/rules/typed-text";
 import OsGridRef from "geodesy/osgridref.js";
+import proj4 from "proj4";
 
+// Without their digits: the ONS writes "pcd7", and "east1m" or, in older editions, "oseast1m".
 const HEADINGS = {
   postcode: ["postcode", "postcodes", "postalcode", "pcds", "pcd", "pc"],
   lat: ["lat", "latitude"],
   lng: ["lng", "lon", "long", "longitude"],
-  easting: ["easting", "eastings", "ea"],
-  northing: ["northing", "northings", "no"],
+  easting: ["easting", "eastings", "ea", "oseastm", "eastm"],
+  northing: ["northing", "northings", "no", "osnrthm", "northm"],
+  retired: ["doterm"],
+  quality: ["osgrdind", "gridind"],
 };
 const CODE_POINT_COLUMNS = { postcode: 0, easting: 2, northing: 3 };
 const PLAIN_COLUMNS = { postcode: 0, lat: 1, lng: 2 };
 const GRID_METRES = { east: 700000, north: 1300000 };
-// What the Office for National Statistics writes for a postcode with no position.
+// What the Office for National Statistics writes for a postcode with no position. Spreadsheets round it up.
 const UNKNOWN_LATITUDE = 99.999999;
+// Its mark for a postcode, usually a PO box, that is placed only at the middle of its sector.
+const SECTOR_MEAN = "6";
+// Newport's old codes and Girobank's, which have no number in their first half.
+const RETIRED_SHAPE = /^(NPT|GIR) ?\d[A-Z]{2}$/i;
+// EPSG:29903. On the British grid Northern Ireland lies wholly north of this northing, and on its own, south.
+const IRISH_GRID_NORTH_METRES = 460000;
+const irishGrid = proj4(
+  "+proj=tmerc +lat_0=53.5 +lon_0=-8 +k=1.000035 +x_0=200000 +y_0=250000 +ellps=mod_airy " +
+    "+towgs84=482.5,-130.6,564.6,-1.042,-0.214,-0.631,8.15",
+);
 // They have UK-style postcodes, south of the UK's bounding box.
 const CHANNEL_ISLANDS = /^(GY|JE)/;
 
 /** The columns that a header row names, or null when the row isn't one. */
 export function columnsOfHeader(cells) {
   const names = cells.map((cell) => cell.toLowerCase().replace(/\(.*\)|[^a-z]/g, ""));
-  const [postcode, lat, lng, easting, northing] = Object.values(HEADINGS).map((spellings) =>
+  const [postcode, lat, lng, easting, northing, retired, quality] = Object.values(HEADINGS).map((spellings) =>
     names.findIndex((name) => spellings.includes(name)),
   );
   if (postcode < 0) return null;
-  if (lat >= 0 && lng >= 0) return { postcode, lat, lng };
-  return easting >= 0 && northing >= 0 ? { postcode, easting, northing } : null;
+  if (lat >= 0 && lng >= 0) return { postcode, lat, lng, retired, quality };
+  return easting >= 0 && northing >= 0 ? { postcode, easting, northing, retired, quality } : null;
 }
 
 /** The columns of a file with no header, judged by one of its rows, or null when the row isn't data. */
@@ -60,7 +74,7 @@ function readMetres(cell, label) {
 function pointOfDegrees(cells, columns) {
   const lat = readDegrees(cells[columns.lat], "latitude");
   const lng = readDegrees(cells[columns.lng], "longitude");
-  if ((!lat && !lng) || lat === UNKNOWN_LATITUDE) return null;
+  if ((!lat && !lng) || (lat >= UNKNOWN_LATITUDE && lat <= 100)) return null;
   if (lat === null || lng === null)
     throw new Error(`the ${lat === null ? "latitude" : "longitude"} is empty`);
   return { lat, lng };
@@ -75,14 +89,24 @@ function pointOfGrid(cells, columns) {
       `easting ${easting ?? "(empty)"}, northing ${northing ?? "(empty)"} is off the National Grid`,
     );
   }
+  if (/^BT/i.test(tidyTyped(cells[columns.postcode])) && northing < IRISH_GRID_NORTH_METRES) {
+    const [lng, lat] = irishGrid.inverse([easting, northing]);
+    return { lat, lng };
+  }
   const { lat, lon } = new OsGridRef(easting, northing).toLatLon();
   return { lat, lng: lon };
+}
+
+export function isRetired(cells, columns) {
+  return (
+    /^[1-9]/.test(tidyTyped(cells[columns.retired])) || RETIRED_SHAPE.test(tidyTyped(cells[columns.postcode]))
+  );
 }
 
 /** `{ postcode, lat, lng }`, or null when the row says that the position is unknown. Throws the cause. */
 export function placeOfRow(cells, columns) {
   const point = "lat" in columns ? pointOfDegrees(cells, columns) : pointOfGrid(cells, columns);
-  if (!point) return null;
+  if (!point || cells[columns.quality] === SECTOR_MEAN) return null;
   const postcode = readPostcode(cells[columns.postcode]).value;
   if (!postcode) throw new Error(`"${tidyTyped(cells[columns.postcode])}" is not a full UK postcode`);
   if (isInUk(point) || CHANNEL_ISLANDS.test(postcode)) return { postcode, ...point };

@@ -6,7 +6,7 @@ import { parse } from "csv-parse";
 import { parse as parseAtOnce } from "csv-parse/sync";
 
 import { DAMAGED_ZIP, withCsvFiles } from "./csv-files.mjs";
-import { columnsOfData, columnsOfHeader, placeOfRow } from "./postcode-columns.mjs";
+import { columnsOfData, columnsOfHeader, isRetired, placeOfRow } from "./postcode-columns.mjs";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const OPENING_BYTES = 16384;
@@ -20,7 +20,7 @@ const CSV_OPTIONS = {
   max_record_size: OPENING_BYTES,
 };
 const NO_COLUMNS =
-  "no postcode, lat and lng columns were found. Give a CSV with that header, or the Code-Point Open download";
+  "no postcode, lat and lng columns were found. Give a CSV with that header, the ONS Postcode Directory or Code-Point Open";
 
 const linesSpanned = (cells) =>
   cells.reduce((lines, cell) => (cell.includes("\n") ? lines + cell.split("\n").length - 1 : lines), 1);
@@ -66,7 +66,7 @@ async function readOpening(file) {
   return Buffer.concat(chunks);
 }
 
-async function readFile(file, { onPlace, onUnplaced, onBytes, signal }) {
+async function readFile(file, { onPlace, onLeftOut, onBytes, signal }) {
   const { delimiter, columns, firstLine } = findLayout(await readOpening(file));
 
   // Counted here, since asking the parser for each row's line doubles the time that it takes.
@@ -76,9 +76,10 @@ async function readFile(file, { onPlace, onUnplaced, onBytes, signal }) {
     lines += linesSpanned(cells);
     if (lines < firstLine || filledCells(cells) === 0) return done();
     try {
-      const place = placeOfRow(cells, columns);
+      const isInUse = !isRetired(cells, columns);
+      const place = isInUse && placeOfRow(cells, columns);
       if (place) onPlace(place);
-      else onUnplaced?.();
+      else onLeftOut?.(isInUse ? "unplaced" : "retired");
     } catch (error) {
       // Files joined end to end repeat their header.
       if (!columnsOfHeader(cells)) return done(Object.assign(error, { lines }));
@@ -99,7 +100,7 @@ async function readFile(file, { onPlace, onUnplaced, onBytes, signal }) {
 }
 
 /**
- * Calls `onPlace({ postcode, lat, lng })` for each row of a Code-Point Open zip or folder, or of a CSV.
+ * Calls `onPlace({ postcode, lat, lng })` for each row of a CSV, or of those in a zip or folder.
  * An error, one thrown by `onPlace` included, names the file and the line.
  */
 export function readPostcodePlaces(source, { onProgress, ...listeners }) {
