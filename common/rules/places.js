@@ -21,7 +21,7 @@ function checked(place) {
   const error = whyNotUkPlace(place);
   const round = (degrees) => Number(degrees.toFixed(6));
   const rounded = { ...place, lat: round(place.lat), lng: round(place.lng) };
-  return error ? { error, outside: rounded } : { value: rounded };
+  return error ? { error } : { value: rounded };
 }
 
 /** A pin, then a postcode, then a rough place, then a refusal. */
@@ -32,8 +32,8 @@ function doubtOf({ value }) {
 
 /**
  * Reads what a caller sends into `{ lat, lng, radiusMetres, name?, warning? }`, or into `{ postcode }` for the
- * server to look up. A refusal that the server may still make something of also has the point that lies
- * `outside` the UK, or the `words` to search for, with a `shortPlusCode` if they are its town.
+ * server to look up. Beside a postcode or a refusal may be `words` to search for, with a `shortPlusCode`
+ * if they are its town.
  */
 export function readPlace(typed) {
   if (String(typed).length > MAX_PASTE_LENGTH) return { error: "That is too long. Paste only the place." };

@@ -34,7 +34,9 @@ function readPlusCode(text) {
 }
 
 function readAddress(text) {
-  const postcode = findPostcode(text)?.postcode ?? (/^J\d/i.test(text) ? null : readPostcode(text).value);
+  const inAddress = findPostcode(text);
+  if (inAddress?.rest.trim()) return { value: { postcode: inAddress.postcode }, words: inAddress.rest };
+  const postcode = inAddress?.postcode ?? (/^J\d/i.test(text) ? null : readPostcode(text).value);
   return postcode ? { value: { postcode } } : null;
 }
 

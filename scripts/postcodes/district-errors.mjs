@@ -1,7 +1,7 @@
 import { milesBetween } from "@recovery/common/rules/distance";
 
 import { readPostcodePlaces } from "../../backend/features/places/postcode-import/postcode-rows.mjs";
-import { bundledDistricts } from "../../backend/features/places/bundled/postcode-districts.mjs";
+import { bundledDistricts } from "../../backend/features/places/bundled/bundled-places.mjs";
 
 /** How far each bundled district lies from the mean of its postcodes, best first. Infinity when missing. */
 export async function districtErrors(source) {

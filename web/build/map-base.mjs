@@ -10,7 +10,7 @@ const COUNTRIES = ["United Kingdom", "Ireland", "Isle of Man"];
 
 const toLatLng = ([lng, lat]) => [Number(lat.toFixed(3)), Number(lng.toFixed(3))];
 
-function coastRings() {
+export function coastRings() {
   const world = require("world-atlas/countries-10m.json");
   return feature(world, world.objects.countries)
     .features.filter((country) => COUNTRIES.includes(country.properties.name))

@@ -3,10 +3,12 @@ import { gzipSync } from "node:zlib";
 import { roadBundleAt } from "./road-bundles.mjs";
 import { openMap } from "./map-queries.mjs";
 import { namePin, roadsAt, sidesAt } from "./road-names.mjs";
+import search from "./search/search.mjs";
 import { cutTile } from "./tiles.mjs";
 
 const TASKS = {
   about: (map) => map.about,
+  search,
   roadsAt,
   sidesAt,
   namePin,

@@ -6,6 +6,7 @@ import { HOUR } from "@recovery/common/rules/time-spans";
 
 import { UsageError } from "../../../errors.mjs";
 import { mapPath } from "../map-queries.mjs";
+import { buildSearchIndex } from "../search/search-queries.mjs";
 import { openDraft } from "./draft-queries.mjs";
 import { listBlocks } from "./pbf-file.mjs";
 import { readFeatures } from "./read-features.mjs";
@@ -60,6 +61,7 @@ async function fillDraft(draftPath, source, blocks, report) {
     await assembleRoads(draft, exits, report);
     draft.arrangePlaces();
     await report("indexing", 0.4);
+    buildSearchIndex(draft.db);
     await report("indexing", 1);
     return draft.commit();
   } finally {
