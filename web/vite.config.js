@@ -16,6 +16,8 @@ export default defineConfig({
     // The content security policy allows no fonts as data URLs.
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 800,
-    rolldownOptions: { input: ["index.html", "office/index.html", "track/index.html"].map(here) },
+    rolldownOptions: {
+      input: ["index.html", "office/index.html", "track/index.html", "locate/index.html"].map(here),
+    },
   },
 });

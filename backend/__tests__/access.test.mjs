@@ -12,6 +12,7 @@ import { describeOnEachDatabase } from "./support/test-service.mjs";
 
 // Who should get in is stated here from the API contract, not read back from the routes.
 const PUBLIC = [
+  /^(GET|POST) \/locate\//,
   /^GET \/map\/tiles\//,
   /^GET \/(health(\/parts)?|client-config|support|geo\/postcode\/:code)$/,
   /^POST \/(auth\/(signup|login|reset)|dispatch\/login)$/,

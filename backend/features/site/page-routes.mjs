@@ -26,6 +26,8 @@ export default async function (app) {
   app.get("/", forAnyone(), (request, reply) => send(reply, "web", "index.html"));
   app.get("/assets/*", forAnyone(), (request, reply) => send(reply, "web", `assets/${request.params["*"]}`));
 
+  app.get("/locate/*", forAnyone(), (request, reply) => send(reply, "web", "locate/index.html"));
+
   app.get("/office", forAnyone(), (request, reply) => reply.redirect("/office/"));
   app.get("/office/*", forAnyone(), (request, reply) => send(reply, "web", "office/index.html"));
 

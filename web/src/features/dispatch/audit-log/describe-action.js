@@ -1,4 +1,5 @@
 const SENTENCES = {
+  "POST /dispatch/locate": "Made a locate link",
   "POST /dispatch/jobs": "Created a job",
   "PATCH /dispatch/jobs/:id": "Changed a job",
   "POST /dispatch/jobs/:id/cancel": "Cancelled a job",
