@@ -28,7 +28,11 @@ export const colours = {
   mapSea: "#07101F",
   mapLand: "#101A2D",
   mapRoad: "#2C3D73",
+  mapStreet: "#46578C",
   mapMainRoad: "#4563C4",
+  mapSite: "#1D2946",
+  mapPark: "#12292C",
+  mapWater: "#0B2A47",
 };
 
 export const gradients = {

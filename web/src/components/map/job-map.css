@@ -161,11 +161,27 @@
   stroke: none;
 }
 
+.map-area {
+  color: var(--colour-good);
+  fill: currentColor;
+  fill-opacity: 0.1;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-dasharray: 6 6;
+}
+
+.map-marker-rough > svg {
+  fill: var(--colour-ground);
+  stroke: currentColor;
+  stroke-dasharray: 4 3;
+}
+
 .map-marker-pickup {
   color: var(--colour-good);
 }
 
-.map-marker-destination {
+.map-marker-destination,
+.map-area-destination {
   color: var(--colour-violet-soft);
 }
 

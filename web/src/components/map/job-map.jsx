@@ -10,9 +10,9 @@ const LeafletMap = lazyPart(async () => (await import("./leaflet-map")).LeafletM
 /**
  * The map of both web pages. It fills its parent's height, and loads after the page around it.
  *
- * `markers` are `{ id, kind, lat, lng, heading?, label, stale?, onClick? }`, where `kind` is pickup,
- * destination, truck or proposed. The map frames them, or `centre` when there are none. Over a street map,
- * `onPlace` gets the point of a click, or of the first marker after a drag.
+ * `markers` are `{ id, kind, lat, lng, radiusMetres?, heading?, label, stale?, onClick? }`, where `kind` is
+ * pickup, destination, truck or proposed. The map frames them, or `centre` when there are none.
+ * Over a street map, `onPlace` gets the point of a click, or of the first marker after a drag.
  * `arrange(markers, view)` may draw others in their place, such as a `group` with `members`.
  */
 export function JobMap({ label, ...mapProps }) {

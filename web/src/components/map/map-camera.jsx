@@ -1,4 +1,5 @@
-import { DomEvent, latLngBounds } from "leaflet";
+import { isRough } from "@recovery/common/rules/rough-places";
+import { DomEvent, latLng, latLngBounds } from "leaflet";
 import { LocateFixed } from "lucide-react";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useMap } from "react-leaflet";
@@ -24,10 +25,16 @@ export function zoomInOn(map, points) {
   map.setView(bounds.getCenter(), Math.max(fitting, map.getZoom() + 1), { animate: false });
 }
 
+function cornersOf(point) {
+  if (!isRough(point.radiusMetres)) return point;
+  const area = latLng(point).toBounds(2 * point.radiusMetres);
+  return [area.getSouthWest(), area.getNorthEast()];
+}
+
 export function framePoints(map, points, closestZoom) {
   // A low map keeps half its height for the points, or they would run together.
   const most = map.getSize().y / 4;
-  map.fitBounds(latLngBounds(points), {
+  map.fitBounds(latLngBounds(points.flatMap(cornersOf)), {
     paddingTopLeft: [PADDING.left, Math.min(PADDING.top, most)],
     paddingBottomRight: [PADDING.right, Math.min(PADDING.bottom, most)],
     maxZoom: closestZoom,
@@ -39,7 +46,7 @@ export function framePoints(map, points, closestZoom) {
 export function MapCamera({ points, centre, closestZoom, isPlacing }) {
   const map = useMap();
   const [isFollowing, setFollowing] = useState(true);
-  const pointsKey = points.map(({ lat, lng }) => `${lat},${lng}`).join(" ");
+  const pointsKey = points.map(({ lat, lng, radiusMetres }) => `${lat},${lng},${radiusMetres}`).join(" ");
 
   const frame = useEffectEvent(() => {
     if (!points.length) return;

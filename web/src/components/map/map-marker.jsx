@@ -1,6 +1,7 @@
+import { isRough } from "@recovery/common/rules/rough-places";
 import { divIcon } from "leaflet";
 import { useMemo } from "react";
-import { Marker, useMap } from "react-leaflet";
+import { Circle, Marker, useMap } from "react-leaflet";
 
 import { escapeHtml } from "./escape-html";
 import { zoomInOn } from "./map-camera";
@@ -29,13 +30,25 @@ function markupOf({ kind, heading, members, label, isLabelAbove }) {
     <span class="${members ? "unseen" : "map-marker-label"}" data-above="${Boolean(isLabelAbove)}">${escapeHtml(label)}</span>`;
 }
 
+export function RoughArea({ marker: { kind, lat, lng, radiusMetres } }) {
+  if (!isRough(radiusMetres)) return null;
+  return (
+    <Circle
+      center={[lat, lng]}
+      radius={radiusMetres}
+      className={`map-area map-area-${kind}`}
+      interactive={false}
+    />
+  );
+}
+
 export function MapMarker({ marker, onDragged }) {
   const map = useMap();
-  const { kind, lat, lng, stale, members } = marker;
+  const { kind, lat, lng, radiusMetres, stale, members } = marker;
   const onClick = marker.onClick ?? (members && (() => zoomInOn(map, members)));
   const html = markupOf(marker);
   const lift = liftOf(marker);
-  const className = `map-marker map-marker-${kind} ${stale ? "map-marker-stale" : ""}`;
+  const className = `map-marker map-marker-${kind} ${stale ? "map-marker-stale" : ""} ${isRough(radiusMetres) ? "map-marker-rough" : ""}`;
   const icon = useMemo(
     () =>
       divIcon({
