@@ -1,7 +1,6 @@
 import { roadPinsOf } from "@recovery/common/rules/road-bundle";
 
 import { notFound } from "../../errors.mjs";
-import { sendGzippedJson } from "../../http/gzipped-replies.mjs";
 import { forOperator, idParams } from "../../http/route-options.mjs";
 import { isWorkingOn } from "../jobs/assignments.mjs";
 import { findJob } from "../jobs/job-queries.mjs";
@@ -18,7 +17,7 @@ async function readJobRoads({ db, streetMap }, { operator, jobId }) {
 }
 
 export default function (app) {
-  app.get("/jobs/:id/roads", forOperator({ params: idParams }), async ({ operator, params }, reply) =>
-    sendGzippedJson(reply, await readJobRoads(app.context, { operator, jobId: params.id })),
+  app.get("/jobs/:id/roads", forOperator({ params: idParams }), ({ operator, params }) =>
+    readJobRoads(app.context, { operator, jobId: params.id }),
   );
 }

@@ -1,7 +1,9 @@
+import { promisify } from "node:util";
+import { gunzip } from "node:zlib";
+
 import * as z from "zod";
 
 import { invalid, notFound } from "../../errors.mjs";
-import { sendGzipped } from "../../http/gzipped-replies.mjs";
 import { forAnyone, forStaff, positionIn, positionQuery } from "../../http/route-options.mjs";
 import { MAX_ZOOM, MIN_ZOOM } from "./zooms.mjs";
 
@@ -29,6 +31,9 @@ export default function (app) {
     if (!bytes) throw notFound();
     // A page opened before an import gets the new map, but mustn't keep it under the old one's address.
     if (request.params.version === about.version) reply.header("cache-control", "public, max-age=604800");
-    return sendGzipped(reply, "application/vnd.mapbox-vector-tile", bytes);
+    reply.type("application/vnd.mapbox-vector-tile").header("vary", "accept-encoding");
+    if (!request.headers["accept-encoding"]?.includes("gzip")) return promisify(gunzip)(bytes);
+    reply.header("content-encoding", "gzip");
+    return bytes;
   });
 }

@@ -29,11 +29,12 @@ const JUNCTIONS = {
 async function readElements(source) {
   const file = await open(source);
   const [points, ways] = [new Map(), []];
-  const decode = (bytes) => ({ nodes: decodeNodes(bytes), ...decodeWays(bytes) });
-  for await (const [, block] of decodeBlocks(file, await listBlocks(file), decode)) {
-    for (const { id, lat, lng } of block.nodes)
-      points.set(id, { lat: lat / UNITS_PER_DEGREE, lng: lng / UNITS_PER_DEGREE });
-    ways.push(...block.ways.filter(({ tags }) => tags.get("highway")?.startsWith("motorway")));
+  const decode = (bytes) => [...decodeNodes(bytes), ...decodeWays(bytes)];
+  for await (const [, elements] of decodeBlocks(file, await listBlocks(file), decode)) {
+    for (const { id, lat, lng, nodeIds, tags } of elements) {
+      if (lat) points.set(id, { lat: lat / UNITS_PER_DEGREE, lng: lng / UNITS_PER_DEGREE });
+      else if (nodeIds && tags.get("highway")?.startsWith("motorway")) ways.push({ nodeIds, tags });
+    }
   }
   await file.close();
   return { points, ways };

@@ -1,9 +1,10 @@
-import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
+import { open, readdir, rename, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { HOUR } from "@recovery/common/rules/time-spans";
 
+import { makePrivateFolder, UNFINISHED_SUFFIX } from "../../../data-folder.mjs";
 import { UsageError } from "../../../errors.mjs";
 import { mapPath } from "../map-queries.mjs";
 import { buildSearchIndex } from "../search/search-queries.mjs";
@@ -42,7 +43,7 @@ function createReporter(onProgress, signal) {
 async function removeAbandonedDrafts(dataDir) {
   for (const name of await readdir(dataDir)) {
     const file = path.join(dataDir, name);
-    const isDraft = file.startsWith(mapPath(dataDir)) && name.endsWith(".part");
+    const isDraft = file.startsWith(mapPath(dataDir)) && name.endsWith(UNFINISHED_SUFFIX);
     if (isDraft && Date.now() - (await stat(file)).mtimeMs > HOUR) await rm(file);
   }
 }
@@ -74,12 +75,12 @@ async function fillDraft(draftPath, source, blocks, report) {
  * Answers how many `streets`, `places` and `junctions` it holds.
  */
 export async function importStreetMap(dataDir, sourcePath, { onProgress, signal } = {}) {
-  const draftPath = `${mapPath(dataDir)}.${process.pid}.part`;
+  const draftPath = `${mapPath(dataDir)}.${process.pid}${UNFINISHED_SUFFIX}`;
   const source = await open(sourcePath);
   let draftFile;
   try {
     const blocks = await listBlocks(source);
-    await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    makePrivateFolder(dataDir);
     await removeAbandonedDrafts(dataDir);
     draftFile = await open(draftPath, "w", 0o600);
     const counts = await fillDraft(draftPath, source, blocks, createReporter(onProgress, signal));

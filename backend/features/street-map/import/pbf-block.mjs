@@ -6,6 +6,8 @@ import { UNITS_PER_DEGREE } from "../lines.mjs";
 const NANODEGREES_PER_UNIT = 1e9 / UNITS_PER_DEGREE;
 const WAY_MEMBER = 1;
 
+export const SOME_NODES = {};
+
 function blockField(field, block, pbf) {
   if (field === 1) block.stringTable = pbf.readBytes();
   else if (field === 2) block.groups.push(pbf.readBytes());
@@ -71,53 +73,59 @@ function tagsOf({ keys, values }, strings) {
   return tags;
 }
 
-function readGroups(bytes, readElement) {
-  const block = new PbfReader(bytes).readFields(blockField, {
-    groups: [],
-    granularity: 100,
-    latOffset: 0,
-    lngOffset: 0,
-  });
-  block.strings = new PbfReader(block.stringTable).readFields(stringField, []);
-  for (const group of block.groups) new PbfReader(group).readFields(readElement, block);
+function* plainNode(pbf, { strings, nodeAt }) {
+  const node = pbf.readMessage(nodeField, {});
+  yield nodeAt(node.id, node.lat, node.lng, tagsOf(node, strings));
 }
 
-/** `{ id, lat, lng, tags }` for each node, in `UNITS_PER_DEGREE`. `tags` is a Map, or null. */
+function* denseNodes(pbf, { strings, nodeAt }) {
+  const { ids = [], lats, lngs, tagList = [] } = pbf.readMessage(denseField, {});
+  // Each node's keys and values alternate, and end with a zero.
+  for (let index = 0, at = 0; index < ids.length; index += 1, at += 1) {
+    const tags = at < tagList.length && tagList[at] ? new Map() : null;
+    for (; tags && tagList[at]; at += 2) tags.set(strings[tagList[at]], strings[tagList[at + 1]]);
+    yield nodeAt(ids[index], lats[index], lngs[index], tags);
+  }
+}
+
+function readWay(pbf, { strings }) {
+  const way = pbf.readMessage(wayField, { id: 0, keys: null, values: null, nodeIds: null });
+  return [{ id: way.id, nodeIds: way.nodeIds ?? [], tags: tagsOf(way, strings) }];
+}
+
+function readRelation(pbf, { strings }) {
+  const relation = pbf.readMessage(relationField, { memberIds: [], memberTypes: [] });
+  const wayIds = relation.memberIds.filter((id, index) => relation.memberTypes[index] === WAY_MEMBER);
+  return [{ wayIds, tags: tagsOf(relation, strings) }];
+}
+
+/** One at a time: a block's worth held at once would keep the garbage collector busy. */
+function* elementsOf(bytes, readers) {
+  const { stringTable, groups, granularity, latOffset, lngOffset } = new PbfReader(bytes).readFields(
+    blockField,
+    { groups: [], granularity: 100, latOffset: 0, lngOffset: 0 },
+  );
+  const units = (value, offset) => Math.round((offset + granularity * value) / NANODEGREES_PER_UNIT);
+  const block = {
+    strings: new PbfReader(stringTable).readFields(stringField, []),
+    nodeAt: (id, lat, lng, tags) => ({ id, lat: units(lat, latOffset), lng: units(lng, lngOffset), tags }),
+  };
+  for (const pbf of groups.map((group) => new PbfReader(group))) {
+    while (pbf.pos < pbf.length) {
+      const tag = pbf.readVarint();
+      const { pos } = pbf;
+      yield* readers[tag >> 3]?.(pbf, block) ?? [];
+      if (pbf.pos === pos) pbf.skip(tag);
+    }
+  }
+}
+
+/** Yields `{ id, lat, lng, tags }` for each node, in `UNITS_PER_DEGREE`. `tags` is a Map, or null. */
 export function decodeNodes(bytes) {
-  const nodes = [];
-  readGroups(bytes, (field, { strings, granularity, latOffset, lngOffset }, pbf) => {
-    const units = (value, offset) => Math.round((offset + granularity * value) / NANODEGREES_PER_UNIT);
-    const add = (id, lat, lng, tags) =>
-      nodes.push({ id, lat: units(lat, latOffset), lng: units(lng, lngOffset), tags });
-    if (field === 1) {
-      const node = pbf.readMessage(nodeField, {});
-      add(node.id, node.lat, node.lng, tagsOf(node, strings));
-    } else if (field === 2) {
-      const { ids = [], lats, lngs, tagList = [] } = pbf.readMessage(denseField, {});
-      // Each node's keys and values alternate, and end with a zero.
-      for (let index = 0, at = 0; index < ids.length; index += 1, at += 1) {
-        const tags = at < tagList.length && tagList[at] ? new Map() : null;
-        for (; tags && tagList[at]; at += 2) tags.set(strings[tagList[at]], strings[tagList[at + 1]]);
-        add(ids[index], lats[index], lngs[index], tags);
-      }
-    }
-  });
-  return nodes;
+  return elementsOf(bytes, { 1: plainNode, 2: denseNodes });
 }
 
-/** `ways` as `{ id, nodeIds, tags }` and `relations` as `{ wayIds, tags }`. Nodes are only noticed. */
+/** Yields ways as `{ id, nodeIds, tags }`, relations as `{ wayIds, tags }`, and `SOME_NODES` in place of nodes. */
 export function decodeWays(bytes) {
-  const found = { hasNodes: false, ways: [], relations: [] };
-  readGroups(bytes, (field, { strings }, pbf) => {
-    if (field === 1 || field === 2) found.hasNodes = true;
-    else if (field === 3) {
-      const way = pbf.readMessage(wayField, { id: 0, keys: null, values: null, nodeIds: null });
-      found.ways.push({ id: way.id, nodeIds: way.nodeIds ?? [], tags: tagsOf(way, strings) });
-    } else if (field === 4) {
-      const relation = pbf.readMessage(relationField, { memberIds: [], memberTypes: [] });
-      const wayIds = relation.memberIds.filter((id, index) => relation.memberTypes[index] === WAY_MEMBER);
-      found.relations.push({ wayIds, tags: tagsOf(relation, strings) });
-    }
-  });
-  return found;
+  return elementsOf(bytes, { 1: () => [SOME_NODES], 2: () => [SOME_NODES], 3: readWay, 4: readRelation });
 }

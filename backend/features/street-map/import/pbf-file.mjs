@@ -101,6 +101,14 @@ export async function listBlocks(file) {
   return blocks;
 }
 
+function* decodingEach(at, elements) {
+  try {
+    yield* elements;
+  } catch (error) {
+    throw damaged(at, error);
+  }
+}
+
 /** Yields `[block, decode(bytes)]`, while the next few blocks are inflated on other threads. */
 export async function* decodeBlocks(file, blocks, decode) {
   const reads = [];
@@ -112,6 +120,6 @@ export async function* decodeBlocks(file, blocks, decode) {
       reads.push(read);
     }
     const bytes = await reads.shift();
-    yield [block, await decoding(block.at, () => decode(bytes))];
+    yield [block, decodingEach(block.at, decode(bytes))];
   }
 }

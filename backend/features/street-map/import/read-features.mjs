@@ -2,7 +2,7 @@
 import { boxOf, middleOfBox, pointKey, radiusAbout, UNITS_PER_DEGREE } from "../lines.mjs";
 import { createNodePositions } from "./node-positions.mjs";
 import { isRoad, readAddress, readExit, readPlace, readRoad, sceneryOf } from "./osm-tags.mjs";
-import { decodeNodes, decodeWays } from "./pbf-block.mjs";
+import { decodeNodes, decodeWays, SOME_NODES } from "./pbf-block.mjs";
 import { decodeBlocks } from "./pbf-file.mjs";
 
 const OUTLINE_SAMPLES = 6;
@@ -66,47 +66,47 @@ function addNode(draft, exits, { tags, lat, lng }) {
   if (address) draft.addAddress(address, point);
 }
 
+function noteSite(sitesByWay, { tags, wayIds }) {
+  const place = ["multipolygon", "site"].includes(tags.get("type")) && readPlace(tags);
+  const site = { place, outline: [] };
+  if (place) for (const id of wayIds) sitesByWay.set(id, [...(sitesByWay.get(id) ?? []), site]);
+}
+
 /** Gives the draft the file's ways, places and addresses. Answers its exits, by `pointKey`. */
 export async function readFeatures(file, blocks, draft, report) {
   const positions = createNodePositions();
   // A site is a place mapped as several ways, as hospitals and shopping centres often are.
   const sitesByWay = new Map();
   const exits = new Map();
-  const [nodeBlocks, wayBlocks] = [[], []];
+  const [nodeBlocks, wayBlocks] = [new Set(), new Set()];
 
   async function pass(stage, chosen, decode, take) {
     let done = 0;
-    for await (const [block, found] of decodeBlocks(file, chosen, decode)) {
-      take(found, block);
+    for await (const [block, elements] of decodeBlocks(file, chosen, decode)) {
+      for (const element of elements) take(element, block);
       await report(stage, ++done / chosen.length);
     }
   }
 
   // Backwards, since relations come after the ways that they are made of.
-  await pass("survey", blocks.toReversed(), decodeWays, ({ hasNodes, ways, relations }, block) => {
-    if (hasNodes) nodeBlocks.push(block);
-    if (ways.length > 0) wayBlocks.push(block);
-    for (const { tags, wayIds } of relations) {
-      const place = ["multipolygon", "site"].includes(tags.get("type")) && readPlace(tags);
-      const site = { place, outline: [] };
-      if (place) for (const id of wayIds) sitesByWay.set(id, [...(sitesByWay.get(id) ?? []), site]);
+  await pass("survey", blocks.toReversed(), decodeWays, (element, block) => {
+    if (element === SOME_NODES) nodeBlocks.add(block);
+    else if (element.wayIds) noteSite(sitesByWay, element);
+    else {
+      wayBlocks.add(block);
+      useOf(element, sitesByWay)?.nodeIds.forEach(positions.want);
     }
-    for (const way of ways) useOf(way, sitesByWay)?.nodeIds.forEach(positions.want);
   });
   positions.seal();
 
-  await pass("nodes", nodeBlocks.reverse(), decodeNodes, (nodes) => {
-    for (const node of nodes) {
-      positions.place(node);
-      if (node.tags) addNode(draft, exits, node);
-    }
+  await pass("nodes", [...nodeBlocks].reverse(), decodeNodes, (node) => {
+    positions.place(node);
+    if (node.tags) addNode(draft, exits, node);
   });
 
-  await pass("ways", wayBlocks.reverse(), decodeWays, ({ ways }) => {
-    for (const way of ways) {
-      const use = useOf(way, sitesByWay);
-      if (use) addWay(draft, way.tags, use, use.nodeIds.map(positions.find));
-    }
+  await pass("ways", [...wayBlocks].reverse(), decodeWays, (element) => {
+    const use = element.nodeIds && useOf(element, sitesByWay);
+    if (use) addWay(draft, element.tags, use, use.nodeIds.map(positions.find));
   });
   for (const { place, outline } of new Set([...sitesByWay.values()].flat())) addArea(draft, place, outline);
   return exits;
