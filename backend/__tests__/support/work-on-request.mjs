@@ -3,6 +3,7 @@
 import "piscina";
 
 import { reencodePhoto } from "../../features/media/photo-encoder.mjs";
+import { withSpooledUpload } from "../../features/media/spooled-upload.mjs";
 import { createPasswordHasher } from "../../auth/passwords.mjs";
 
 const ONE_PIXEL_PNG =
@@ -12,7 +13,7 @@ const passwords = createPasswordHasher(4);
 const WORK = {
   nothing: async () => {},
   password: () => passwords.hash("correct horse"),
-  photo: () => reencodePhoto(() => Buffer.from(ONE_PIXEL_PNG, "base64")),
+  photo: () => withSpooledUpload(Buffer.from(ONE_PIXEL_PNG, "base64"), reencodePhoto),
 };
 
 process.on("message", (name) =>

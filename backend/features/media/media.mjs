@@ -24,10 +24,10 @@ function mediaUrlFor(operatorId, key) {
 }
 
 /** The file is durable before its row exists, so a `mediaUrl` never points at nothing. */
-async function storePhoto(context, { operatorId, readBytes, key }) {
+async function storePhoto(context, { operatorId, file, key }) {
   const url = mediaUrlFor(operatorId, key);
   if (key && (await findMedia(context.db, url))) return url;
-  await context.photos.put(basename(url), await inTurn(operatorId, () => reencodePhoto(readBytes)));
+  await context.photos.put(basename(url), await inTurn(operatorId, () => reencodePhoto(file)));
   await insertMedia(context.db, { url, operatorId, createdAt: isoNow(context) });
   return url;
 }
@@ -44,7 +44,7 @@ function uploadLimits(operator, address) {
 /** `chunks` are read only once the limits have let the upload in. */
 export async function uploadPhoto(context, { operator, address, key, chunks }) {
   await countAttempts(context, uploadLimits(operator, address));
-  const store = (readBytes) => storePhoto(context, { operatorId: operator.id, readBytes, key });
+  const store = (file) => storePhoto(context, { operatorId: operator.id, file, key });
   return { mediaUrl: await withSpooledUpload(chunks, store) };
 }
 

@@ -1,10 +1,14 @@
+import { createReadStream } from "node:fs";
+import { stat } from "node:fs/promises";
+import { buffer } from "node:stream/consumers";
+
 import pLimit from "p-limit";
 
 import { ApiError, tooLarge } from "../../errors.mjs";
 import { loadOnUse } from "../../loading.mjs";
 
 const MAX_PHOTO_MEGAPIXELS = 65;
-const MAX_DECODED_BYTES = 210e6;
+const MAX_DECODED_BYTES = 160e6;
 const ORDINARY = { pixels: 17e6, decodedBytes: 40e6, fileBytes: 6e6 };
 const ROWS_DECODED_AT_ONCE = 1000;
 const STORED_EDGE_PIXELS = 2560;
@@ -31,15 +35,16 @@ function refuseUnreadable() {
   throw new ApiError(415, "not_an_image", "That isn't a photo that we can read. Send a JPEG, PNG or WebP.");
 }
 
-function openImage(bytes) {
+async function openImage(file) {
+  const start = await buffer(createReadStream(file, { end: 11 }));
   // Checked first, so that sharp's other decoders (SVG, TIFF, HEIF) never see an upload.
-  if (!JPEG_PNG_OR_WEBP.test(bytes.toString("latin1", 0, 12))) refuseUnreadable();
-  return (ready ??= setUpSharp())(bytes, { limitInputPixels: false, failOn: "error" });
+  if (!JPEG_PNG_OR_WEBP.test(start.toString("latin1"))) refuseUnreadable();
+  return (ready ??= setUpSharp())(file, { limitInputPixels: false, failOn: "error" });
 }
 
 /** About how much memory decoding takes. Interlaced and WebP pictures are held whole, and others in strips. */
 function decodedBytes({ format, width, height, channels, depth, isProgressive, chromaSubsampling }) {
-  if (format === "webp") return width * height * 4;
+  if (format === "webp") return width * height * channels;
   if (format === "jpeg" && isProgressive)
     return width * height * (chromaSubsampling === "4:2:0" ? 3 : channels * 2);
   const rows = isProgressive ? height : Math.min(height, ROWS_DECODED_AT_ONCE);
@@ -67,15 +72,9 @@ function encode(image) {
     .catch(refuseUnreadable);
 }
 
-/**
- * An upright JPEG of the pixels alone: no position, camera details or trailing data survive.
- * `read()` gives the bytes, and is called only when they are needed, so that a waiting photo holds none.
- */
-export async function reencodePhoto(read) {
-  const encoded = await ordinaryQueue(async () => {
-    const bytes = await read();
-    const image = openImage(bytes);
-    return (await isOrdinary(image, bytes.length)) ? encode(image) : null;
-  });
-  return encoded ?? largeQueue(async () => encode(openImage(await read())));
+/** An upright JPEG of the pixels alone: no position, camera details or trailing data survive. */
+export async function reencodePhoto(file) {
+  const image = await openImage(file);
+  const queue = (await isOrdinary(image, (await stat(file)).size)) ? ordinaryQueue : largeQueue;
+  return queue(encode, image);
 }

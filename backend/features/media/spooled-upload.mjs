@@ -1,21 +1,15 @@
 import { randomUUID } from "node:crypto";
-import { open, rm } from "node:fs/promises";
+import { rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-/**
- * Keeps an upload on disk while it arrives and waits its turn, so that slow or many uploads cost no memory.
- * Runs `use(readBytes)`. The file has no name while it is open, so not even a crash leaves it behind.
- */
+/** Keeps an upload on disk while it arrives and waits for `use(file)`, so that slow or many cost no memory. */
 export async function withSpooledUpload(chunks, use) {
-  const name = path.join(tmpdir(), `recovery-upload-${randomUUID()}`);
-  const file = await open(name, "wx+", 0o600);
+  const file = path.join(tmpdir(), `recovery-upload-${randomUUID()}`);
   try {
-    await rm(name);
-    await file.writeFile(chunks);
-    const { size } = await file.stat();
-    return await use(async () => (await file.read(Buffer.alloc(size), 0, size, 0)).buffer);
+    await writeFile(file, chunks, { flag: "wx", mode: 0o600 });
+    return await use(file);
   } finally {
-    await file.close();
+    await rm(file, { force: true });
   }
 }
