@@ -18,8 +18,6 @@ const TIMED_NEWS = {
 const ENDED_NEWS = "I still have your vehicle. Please call me.";
 const NO_ANSWER_NEWS = "I tried to call you. Please call me back.";
 
-export const LATE_BY_MINUTES = [10, 20, 30];
-
 export const QUICK_MESSAGES = {
   cannotFind: { label: "Can't find you", news: "I can't find you. Please call me or text where you are." },
   whereExactly: {
@@ -60,10 +58,6 @@ export function newTimeText(parties) {
 
 export function noAnswerText(parties) {
   return signed(NO_ANSWER_NEWS, parties);
-}
-
-export function runningLateText(minutes, parties) {
-  return signed(`Sorry, I'm running about ${minutes} minutes late.`, parties);
 }
 
 export function quickText(kind, parties) {

@@ -101,7 +101,7 @@ async function whenThingsGoWrong(fixtures, look) {
   const { tap } = guide(page, look);
   await catchPhoneLinks(page);
 
-  await tap(["Quick messages"], "Running late by");
+  await tap(["Quick messages"], "Have your keys ready");
   await tap([/^Close$/, "Job menu"], "Job already done?");
   await tap([/^Support$/], "Read this out");
   await tap(["Emergency: call 999"], "Call 999?");

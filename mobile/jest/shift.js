@@ -1,5 +1,6 @@
 // An operator's work, done through the app's own actions with no screens.
-import { acceptOffer, addPhoto, takeStep } from "@/state/job/job-actions";
+import { acceptOffer, takeStep } from "@/state/job/job-actions";
+import { addPhoto } from "@/state/job/photo-actions";
 import { takeReading } from "@/state/location/tracking";
 import { photoQueue } from "@/state/queue/photo-queue";
 import { supportQueue } from "@/state/queue/support-queue";

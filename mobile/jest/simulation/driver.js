@@ -6,7 +6,6 @@ import { countPhotos, nextStep, PHOTO_LIMITS } from "@recovery/common/rules/job-
 
 import {
   acceptOffer,
-  addPhoto,
   deliverWithCode,
   deliverWithPhotos,
   dismissEnding,
@@ -14,6 +13,7 @@ import {
   reportProblem,
   takeStep,
 } from "@/state/job/job-actions";
+import { addPhoto } from "@/state/job/photo-actions";
 import { refreshAccount } from "@/state/session/session-store";
 import { getActiveJob } from "@/state/work/active-job";
 import { getWork } from "@/state/work/work-store";

@@ -14,7 +14,17 @@ import { Type } from "./type";
 const ICONS = { info: Info, good: CircleCheck, warning: TriangleAlert, danger: OctagonAlert };
 
 /** `action` takes the props of a `Button`. */
-export function Banner({ tone = "info", icon, title, message, action, onDismiss, style }) {
+export function Banner({
+  tone = "info",
+  icon,
+  title,
+  message,
+  messageLines,
+  action,
+  onDismiss,
+  disabled,
+  style,
+}) {
   const { ink, wash } = tones[tone];
   const Icon = icon ?? ICONS[tone];
   return (
@@ -31,15 +41,20 @@ export function Banner({ tone = "info", icon, title, message, action, onDismiss,
               {title}
             </Type>
           ) : null}
-          {message ? <Type variant="small">{message}</Type> : null}
+          {message ? (
+            <Type variant="small" numberOfLines={messageLines}>
+              {message}
+            </Type>
+          ) : null}
         </View>
-        {action ? <Button variant="secondary" {...action} /> : null}
+        {action ? <Button variant="secondary" {...action} {...(disabled && { disabled })} /> : null}
       </View>
       {onDismiss ? (
         <IconButton
           bare
           icon={X}
           accessibilityLabel={title ? `Dismiss: ${title}` : "Dismiss"}
+          disabled={disabled}
           onPress={onDismiss}
           style={styles.dismiss}
         />

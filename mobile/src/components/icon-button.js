@@ -8,6 +8,7 @@ export function IconButton({
   accessibilityLabel,
   bare = false,
   isOn,
+  disabled,
   colour = colours.textSoft,
   style,
   onPress,
@@ -17,6 +18,7 @@ export function IconButton({
       role={isOn === undefined ? "button" : "switch"}
       aria-checked={isOn}
       aria-label={accessibilityLabel}
+      disabled={disabled}
       onPress={onPress}
       style={({ pressed }) => [styles.button, !bare && styles.framed, pressed && pressedStyle, style]}
     >

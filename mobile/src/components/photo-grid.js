@@ -2,7 +2,7 @@ import Camera from "lucide-react-native/icons/camera";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Clock from "lucide-react-native/icons/clock";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
-import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { Image, Pressable, StyleSheet, View } from "react-native";
 
 import { Type } from "@/components/type";
@@ -12,7 +12,7 @@ const UPLOAD_STATES = {
   queued: { word: "Waiting", tone: "soft", Icon: Clock },
   uploading: { word: "Sending", tone: "info", Icon: CloudUpload },
   done: { word: "Sent", tone: "good", Icon: CircleCheck },
-  failed: { word: "Retake", tone: "danger", Icon: RotateCcw },
+  failed: { word: "Not sent", tone: "danger", Icon: TriangleAlert },
 };
 
 /** Lays out the tiles below, two to a row. */
@@ -27,7 +27,7 @@ export function PhotoTile({ source, label, uploadState, onPress }) {
   return (
     <Pressable
       role="button"
-      aria-label={hasFailed ? `Retake photo: ${label}` : `View photo: ${label}, ${word.toLowerCase()}`}
+      aria-label={`View photo: ${label}, ${word.toLowerCase()}`}
       onPress={onPress}
       style={({ pressed }) => [styles.tile, hasFailed && styles.failed, pressed && pressedStyle]}
     >

@@ -17,6 +17,9 @@ export function StateView({ loading = false, error, onRetry, ...empty }) {
     return (
       <View style={styles.view}>
         <ActivityIndicator aria-label="Loading" size="large" color={colours.cyan} />
+        <Type aria-hidden tone="soft">
+          Loading…
+        </Type>
       </View>
     );
   }

@@ -1,15 +1,15 @@
-import { PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
+import { PHOTO_LIMITS, photosFor } from "@recovery/common/rules/job-steps";
 import { useState } from "react";
 
 import { guideAt, guideFor, guidesToTake } from "@/screens/camera/photo-guides";
-import { addPhoto, retakePhoto } from "@/state/job/job-actions";
+import { addPhoto, retakePhoto } from "@/state/job/photo-actions";
 
 /**
  * One stage's photos: `grid` is the props of a `JobPhotoGrid`, and `camera` those of a `CameraScreen` while
  * it is open. The camera stays open from one required photo to the next.
  */
 export function useStagePhotos(job, stage) {
-  const photos = job.photos.filter((photo) => photo.stage === stage);
+  const photos = photosFor(job, stage);
   const { min, max } = PHOTO_LIMITS[stage];
   const [isAdding, setIsAdding] = useState(false);
   const [retakingId, setRetakingId] = useState(null);
@@ -22,7 +22,8 @@ export function useStagePhotos(job, stage) {
   }
 
   async function keep(uri) {
-    await (retaking ? retakePhoto(retaking.id, uri) : addPhoto({ stage, uri }));
+    if (retaking?.uploadState === "failed") await retakePhoto(retaking.id, uri);
+    else await addPhoto({ stage, uri, replaces: retaking?.id });
     if (retaking || photos.length + 1 >= min) close();
   }
 
@@ -35,6 +36,8 @@ export function useStagePhotos(job, stage) {
     grid: {
       photos,
       toTake: guidesToTake(stage, photos.length),
+      // Once its step is taken, a photo is part of the record.
+      canReplace: stage !== "load" || job.status !== "loaded",
       onAdd: () => setIsAdding(true),
       onRetake: ({ id }) => setRetakingId(id),
     },

@@ -7,7 +7,6 @@ import { useIsTextLarge } from "@/design/large-text";
 import { space } from "@/design/theme";
 
 import { GarageButton, LineNote } from "./contact-extras";
-import { NoAnswerStrip } from "./no-answer-strip";
 import { QuickMessages } from "./quick-messages";
 import { useContacts } from "./use-contacts";
 
@@ -18,7 +17,7 @@ import { useContacts } from "./use-contacts";
  */
 export function ContactBar({ job, lead, children }) {
   const contacts = useContacts(job);
-  const { parties, callGarage, whyNoText } = contacts;
+  const { callGarage, whyNoText } = contacts;
 
   if (useIsTextLarge()) {
     return (
@@ -33,10 +32,9 @@ export function ContactBar({ job, lead, children }) {
   }
 
   const hasUpperRow = Boolean(lead || callGarage);
-  const quickMessages = <QuickMessages parties={parties} disabledReason={whyNoText} />;
+  const quickMessages = <QuickMessages job={job} disabledReason={whyNoText} />;
   return (
     <View style={styles.bar}>
-      <NoAnswerStrip parties={parties} />
       <LineNote {...contacts} />
       {hasUpperRow ? (
         <View style={styles.row}>

@@ -3,9 +3,7 @@ import Warehouse from "lucide-react-native/icons/warehouse";
 import { SquareButton } from "@/components/square-button";
 import { Type } from "@/components/type";
 import { useIsTextLarge } from "@/design/large-text";
-import { useSessionStore } from "@/state/session/session-store";
 
-import { NoAnswerStrip } from "./no-answer-strip";
 import { QuickMessages } from "./quick-messages";
 import { useContacts } from "./use-contacts";
 
@@ -21,15 +19,9 @@ function Extras({ job, children }) {
       <LineNote {...contacts} />
       {children}
       {contacts.callGarage ? <GarageButton onPress={contacts.callGarage} /> : null}
-      <QuickMessages label="Quick messages" parties={contacts.parties} disabledReason={contacts.whyNoText} />
+      <QuickMessages label="Quick messages" job={job} disabledReason={contacts.whyNoText} />
     </>
   );
-}
-
-/** In large text "No answer?" leaves the bar too, for the top of the content, where it will be seen. */
-export function UnpinnedNoAnswer({ job }) {
-  const operator = useSessionStore((state) => state.operator);
-  return useIsTextLarge() ? <NoAnswerStrip parties={{ job, operator }} /> : null;
 }
 
 export function LineNote({ lineNote }) {

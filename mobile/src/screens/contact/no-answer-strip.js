@@ -9,13 +9,16 @@ import { dismissNoAnswer, useCallStore } from "@/state/support/call-store";
 
 import { FollowUpStrip } from "./follow-up-strip";
 
+export function useIsBackFromCustomer(job) {
+  return useCallStore(({ backFromCustomer: call }) => call?.jobId === job.id && call.status === job.status);
+}
+
 /** What to try next after a call to the customer. It goes by itself once the job moves on. */
-export function NoAnswerStrip({ parties }) {
-  const { job } = parties;
-  const lastCall = useCallStore((state) => state.backFromCustomer);
+export function NoAnswerStrip({ job }) {
+  const isBack = useIsBackFromCustomer(job);
   const callAgain = useSingleTap(() => callCustomer(job));
-  const text = useSingleTap(() => textCustomer(job, noAnswerText(parties)));
-  if (!lastCall || lastCall.jobId !== job.id || lastCall.status !== job.status) return null;
+  const text = useSingleTap(() => textCustomer(job, noAnswerText));
+  if (!isBack) return null;
 
   function reportAbsent() {
     dismissNoAnswer();

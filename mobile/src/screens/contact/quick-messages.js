@@ -1,30 +1,29 @@
-import {
-  LATE_BY_MINUTES,
-  QUICK_MESSAGES,
-  quickText,
-  runningLateText,
-} from "@recovery/common/rules/operator-texts";
+import { QUICK_MESSAGES, quickText } from "@recovery/common/rules/operator-texts";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/button";
+import { MinuteChoices } from "@/components/minute-choices";
 import { Sheet } from "@/components/sheet";
 import { SquareButton } from "@/components/square-button";
 import { Type } from "@/components/type";
 import { space, tapHeights } from "@/design/theme";
 import { DOUBLE_TAP_MILLIS, useSingleTap } from "@/hooks/use-single-tap";
-import { textCustomer } from "@/state/job/job-contacts";
+import { hasEta } from "@/state/job/job-actions";
+import { textCustomer, textNewTime } from "@/state/job/job-contacts";
 import { useCallStore } from "@/state/support/call-store";
 
-function MessageSheet({ parties, onClose }) {
+function MessageSheet({ job, onClose }) {
   const [isChosen, setChosen] = useState(false);
   // iOS presents one sheet at a time, so this one stands aside while the message is shown to copy.
   const isUnopened = useCallStore((state) => Boolean(state.unopened));
-  const send = useSingleTap((message) => {
-    textCustomer(parties.job, message);
+  const choose = useSingleTap((send) => {
+    send();
     setChosen(true);
   });
+  const sendNewTime = (minutes) => choose(() => textNewTime(job, minutes));
+  const sendQuickText = (kind) => choose(() => textCustomer(job, (parties) => quickText(kind, parties)));
 
   // Closing at once would let the second half of a double tap fall on the next-step button beneath.
   useEffect(() => {
@@ -35,30 +34,21 @@ function MessageSheet({ parties, onClose }) {
 
   return (
     <Sheet visible={!isUnopened} title="Quick messages" onClose={onClose}>
-      <View style={styles.choices}>
-        <Type variant="label" tone="soft">
-          Running late by
-        </Type>
-        <View style={styles.delays}>
-          {LATE_BY_MINUTES.map((minutes) => (
-            <Button
-              key={minutes}
-              variant="secondary"
-              label={`${minutes} min`}
-              accessibilityLabel={`Running late by ${minutes} minutes`}
-              onPress={() => send(runningLateText(minutes, parties))}
-              style={[styles.choice, styles.delay]}
-            />
-          ))}
+      {hasEta(job) ? (
+        <View style={styles.choices}>
+          <Type variant="label" tone="soft">
+            Running late. Minutes from now:
+          </Type>
+          <MinuteChoices name="Running late, there in" onChoose={sendNewTime} />
         </View>
-      </View>
+      ) : null}
       <View style={styles.choices}>
         {Object.entries(QUICK_MESSAGES).map(([kind, { label }]) => (
           <Button
             key={kind}
             variant="secondary"
             label={label}
-            onPress={() => send(quickText(kind, parties))}
+            onPress={() => sendQuickText(kind)}
             style={styles.choice}
           />
         ))}
@@ -70,7 +60,7 @@ function MessageSheet({ parties, onClose }) {
   );
 }
 
-export function QuickMessages({ label = "Quick", parties, disabledReason }) {
+export function QuickMessages({ label = "Quick", job, disabledReason }) {
   const [isOpen, setOpen] = useState(false);
   const close = useCallback(() => setOpen(false), []);
   return (
@@ -82,15 +72,13 @@ export function QuickMessages({ label = "Quick", parties, disabledReason }) {
         disabledReason={disabledReason}
         onPress={() => setOpen(true)}
       />
-      {isOpen ? <MessageSheet parties={parties} onClose={close} /> : null}
+      {isOpen ? <MessageSheet job={job} onClose={close} /> : null}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   choices: { gap: space.xs },
-  delays: { flexDirection: "row", gap: space.xs },
   choice: { minHeight: tapHeights.jobAction },
-  delay: { flex: 1 },
   hint: { textAlign: "center" },
 });

@@ -3,7 +3,6 @@ import { describePhoneNumber } from "@recovery/common/rules/phone-numbers";
 
 import { useSingleTap } from "@/hooks/use-single-tap";
 import { callCustomer, callDestination, textCustomer } from "@/state/job/job-contacts";
-import { useSessionStore } from "@/state/session/session-store";
 
 function describeLine({ customerPhone, customerPhoneTextable }) {
   const { display, international } = describePhoneNumber(customerPhone);
@@ -13,14 +12,11 @@ function describeLine({ customerPhone, customerPhoneTextable }) {
 
 /** Who can be reached about a job, and how. `callGarage` is null until there is a garage to call. */
 export function useContacts(job) {
-  const operator = useSessionStore((state) => state.operator);
-  const parties = { job, operator };
   const call = useSingleTap(() => callCustomer(job));
-  const text = useSingleTap(() => textCustomer(job, stepText(parties)));
+  const text = useSingleTap(() => textCustomer(job, stepText));
   const callGarage = useSingleTap(() => callDestination(job));
   const lineNote = describeLine(job);
   return {
-    parties,
     call,
     text,
     callGarage: job.status === "loaded" && job.destPhone ? callGarage : null,

@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Ground } from "@/components/ground";
 import { useIsTextLarge } from "@/design/large-text";
 import { colours, MAX_CONTENT_WIDTH, space } from "@/design/theme";
-import { CallOverlays } from "@/screens/contact/call-overlays";
+import { UnopenedSheet } from "@/screens/contact/unopened-sheet";
+import { SupportOffer } from "@/screens/support/support-offer";
 
 import { FrameHeader } from "./frame-header";
 import { FrameTitle, UnpinnedTitleContext } from "./frame-title";
@@ -16,6 +17,7 @@ import { Toast } from "./toast";
  * What every screen stands in. `back` is true, or a function to run instead of going back.
  * With `scroll` off, the children fill the space and bring their own padding and `useUnpinnedTitle`.
  * `ownSupportButton` is for a screen that shows the wide support button, in place of the header's.
+ * `ownNotices` is for one that ranks the signal strip and the offer of support among notices of its own.
  */
 export function ScreenFrame({
   title,
@@ -23,6 +25,7 @@ export function ScreenFrame({
   footer,
   scroll = true,
   aboveTabs = false,
+  ownNotices = false,
   children,
   ...header
 }) {
@@ -38,8 +41,9 @@ export function ScreenFrame({
     <Ground style={{ paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }}>
       <KeyboardAvoidingView role="main" behavior="padding" style={styles.column}>
         <FrameHeader {...header}>{heading}</FrameHeader>
-        <SignalStrip />
-        {isFocused ? <CallOverlays /> : null}
+        {ownNotices ? null : <SignalStrip style={styles.strip} />}
+        {isFocused && !ownNotices ? <SupportOffer style={styles.strip} /> : null}
+        {isFocused ? <UnopenedSheet /> : null}
         <View style={styles.body}>
           {scroll ? (
             <ScrollView
@@ -66,6 +70,7 @@ export const screenContent = { flexGrow: 1, gap: space.sm, padding: space.md, pa
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+  strip: { marginHorizontal: space.md, marginBottom: space.xxs },
   body: { flex: 1 },
   footer: {
     gap: space.xs,

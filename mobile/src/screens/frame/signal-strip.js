@@ -11,28 +11,33 @@ import { pressedStyle, radii, space, tapHeights, tones } from "@/design/theme";
 import { useHasSignal } from "@/services/signal";
 import { useUnsentWork } from "@/state/queue/use-queue";
 
-function describeStrip({ hasSignal, waiting, isSlow, setAsideCount }) {
-  if (!hasSignal) {
-    return { tone: "warning", Icon: CloudOff, text: waiting ? `No signal. ${waiting} waiting` : "No signal" };
+/** What there is to say about the signal and unsent work, as `text` and in `brief`; or null. */
+export function useSignalNews() {
+  const { waiting, isSlow, setAsideCount } = useUnsentWork();
+  const hasList = Boolean(waiting || setAsideCount);
+  if (!useHasSignal()) {
+    const text = waiting ? `No signal. ${waiting} waiting` : "No signal";
+    return { tone: "warning", Icon: CloudOff, text, brief: "No signal", hasList };
   }
   if (setAsideCount) {
-    return {
-      tone: "danger",
-      Icon: TriangleAlert,
-      text: `${countOf(setAsideCount, "item")} could not be sent`,
-    };
+    const text = `${countOf(setAsideCount, "item")} could not be sent`;
+    return { tone: "danger", Icon: TriangleAlert, text, brief: `${setAsideCount} not sent`, hasList };
   }
-  return isSlow ? { tone: "info", Icon: CloudUpload, text: `Sending ${waiting}` } : null;
+  return isSlow
+    ? { tone: "info", Icon: CloudUpload, text: `Sending ${waiting}`, brief: "Still sending", hasList }
+    : null;
 }
 
 /** Says when there is no signal or work is still to be sent, and leads to the list of that work. */
-export function SignalStrip() {
-  const unsent = useUnsentWork();
-  const strip = describeStrip({ hasSignal: useHasSignal(), ...unsent });
-  const isOnList = usePathname() === "/unsent";
-  if (!strip) return null;
+export function SignalStrip({ style }) {
+  return <SignalNews news={useSignalNews()} style={style} />;
+}
 
-  const { tone, Icon, text } = strip;
+export function SignalNews({ news, style }) {
+  const isOnList = usePathname() === "/unsent";
+  if (!news) return null;
+
+  const { tone, Icon, text, hasList } = news;
   const { ink, wash } = tones[tone];
   const words = (
     <>
@@ -42,14 +47,20 @@ export function SignalStrip() {
       </Type>
     </>
   );
-  if (isOnList || (!unsent.waiting && !unsent.setAsideCount)) {
-    return <View style={[styles.strip, { backgroundColor: wash }]}>{words}</View>;
+  if (isOnList || !hasList) {
+    return <View style={[styles.strip, { backgroundColor: wash }, style]}>{words}</View>;
   }
   return (
     <Pressable
       role="link"
       onPress={() => router.push("/unsent")}
-      style={({ pressed }) => [styles.strip, styles.link, { backgroundColor: wash }, pressed && pressedStyle]}
+      style={({ pressed }) => [
+        styles.strip,
+        styles.link,
+        { backgroundColor: wash },
+        pressed && pressedStyle,
+        style,
+      ]}
     >
       {words}
       <ChevronRight color={ink} size={16} />
@@ -62,8 +73,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
-    marginHorizontal: space.md,
-    marginBottom: space.xxs,
     paddingHorizontal: space.sm,
     paddingVertical: space.xxs + 2,
     borderRadius: radii.sm,

@@ -24,7 +24,7 @@ function renderJob({ item: job }) {
       onPress={() => router.push(`/history/${job.id}?assignmentId=${job.assignmentId}`)}
     >
       {job.earningsPence == null ? null : <Type variant="heading">{formatPounds(job.earningsPence)}</Type>}
-      <OutcomePill outcome={job.outcome} />
+      <OutcomePill job={job} />
     </JobRow>
   );
 }

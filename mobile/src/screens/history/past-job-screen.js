@@ -40,7 +40,7 @@ function JobRecord({ job }) {
     <>
       <Card strong title={`${job.make} ${job.model}`}>
         <DetailRow label="Outcome">
-          <OutcomePill outcome={job.outcome} />
+          <OutcomePill job={job} />
         </DetailRow>
         <DetailRow
           label="Earned"

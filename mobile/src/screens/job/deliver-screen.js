@@ -16,7 +16,8 @@ import { CameraScreen } from "@/screens/camera/camera-screen";
 import { JobPhotoGrid } from "@/screens/camera/job-photo-grid";
 import { useStagePhotos } from "@/screens/camera/use-stage-photos";
 import { ContactBar } from "@/screens/contact/contact-bar";
-import { ContactExtras, UnpinnedNoAnswer } from "@/screens/contact/contact-extras";
+import { ContactExtras } from "@/screens/contact/contact-extras";
+import { NoAnswerStrip } from "@/screens/contact/no-answer-strip";
 import { FormFailure, FormField, useSchemaForm } from "@/screens/frame/form";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
@@ -27,6 +28,7 @@ import { deliverWithPhotos } from "@/state/job/job-actions";
 import { useHandoverCode } from "@/state/job/use-handover-code";
 
 const METHODS = { code: "Code", photo: "Photo" };
+const FINISHES = { delivered: "Vehicle delivered", fixed: "Fixed at the roadside" };
 const CODE_SIZE = typeSizes.title * 1.5;
 const recipientSchema = stepSchema.pick({ recipientName: true });
 
@@ -40,13 +42,16 @@ export function DeliverScreen() {
 
 function Deliver({ job, retroactive }) {
   const hasSignal = useHasSignal();
-  const entry = useHandoverCode(job, { retroactive });
+  const [finish, setFinish] = useState("delivered");
+  const fixedAtRoadside = retroactive && finish === "fixed";
+  const details = { retroactive, fixedAtRoadside };
+  const entry = useHandoverCode(job, details);
   const { photos, grid, camera } = useStagePhotos(job, "delivery");
   const [chosen, setChosen] = useState(null);
   const form = useSchemaForm({
     schema: recipientSchema,
     defaultValues: { recipientName: "" },
-    onSubmit: ({ recipientName }) => deliverWithPhotos({ recipientName, retroactive }).then(feelSuccess),
+    onSubmit: ({ recipientName }) => deliverWithPhotos({ ...details, recipientName }).then(feelSuccess),
   });
   if (camera) return <CameraScreen {...camera} />;
 
@@ -68,19 +73,37 @@ function Deliver({ job, retroactive }) {
       title={retroactive ? "Job already done?" : "Deliver"}
       subtitle={job.registration}
       footer={
-        <ContactBar job={job}>
-          <StepButton label="Delivered" {...step} />
-        </ContactBar>
+        <>
+          {entry.isSlow ? (
+            <Banner
+              icon={CloudOff}
+              title="Still checking the code"
+              message="The signal is weak. Wait, or choose Photo."
+            />
+          ) : null}
+          <ContactBar job={job}>
+            <StepButton label={fixedAtRoadside ? "Fixed" : "Delivered"} {...step} />
+          </ContactBar>
+        </>
       }
     >
-      <UnpinnedNoAnswer job={job} />
+      <NoAnswerStrip job={job} />
       {retroactive ? (
-        <Type tone="soft">
-          This finishes the job without its other steps. You are paid as usual, and dispatch will check it.
-        </Type>
+        <ChoiceGroup
+          label="How did it end?"
+          options={FINISHES}
+          value={finish}
+          hint="This finishes the job without its other steps. You are paid as usual."
+          onChange={setFinish}
+        />
       ) : null}
       {canUseCode ? (
-        <ChoiceGroup label="Confirm delivery with" options={METHODS} value={method} onChange={setChosen} />
+        <ChoiceGroup
+          label={fixedAtRoadside ? "Confirm it with" : "Confirm delivery with"}
+          options={METHODS}
+          value={method}
+          onChange={setChosen}
+        />
       ) : (
         <WhyNoCode lockedMillis={entry.lockedMillis} />
       )}
@@ -101,14 +124,14 @@ function Deliver({ job, retroactive }) {
       ) : (
         <>
           <Type tone="soft">
-            Take {PHOTO_LIMITS.delivery.min} to {PHOTO_LIMITS.delivery.max} photos of the vehicle where you
-            have left it.
+            Take {PHOTO_LIMITS.delivery.min} to {PHOTO_LIMITS.delivery.max} photos of the vehicle{" "}
+            {fixedAtRoadside ? "as it is now" : "where you have left it"}.
           </Type>
           <JobPhotoGrid {...grid} />
           <FormField
             form={form}
             name="recipientName"
-            label="Recipient name (optional)"
+            label={fixedAtRoadside ? "Left with (optional)" : "Recipient name (optional)"}
             autoCapitalize="words"
             autoComplete="off"
           />
@@ -122,7 +145,7 @@ function Deliver({ job, retroactive }) {
 
 function WhyNoCode({ lockedMillis }) {
   if (!lockedMillis) {
-    return <Banner icon={CloudOff} title="The code needs a signal" message="Deliver with a photo instead." />;
+    return <Banner icon={CloudOff} title="The code needs a signal" message="Use a photo instead." />;
   }
   return (
     <>
@@ -130,7 +153,7 @@ function WhyNoCode({ lockedMillis }) {
         tone="danger"
         icon={Lock}
         title="Code entry is locked"
-        message={`${HANDOVER_CODE.attempts} wrong codes were entered. Deliver with a photo instead.`}
+        message={`${HANDOVER_CODE.attempts} wrong codes were entered. Use a photo instead.`}
       />
       <Type variant="small" tone="muted">
         The code can be tried again in {formatCountdown(lockedMillis)}.

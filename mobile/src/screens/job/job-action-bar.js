@@ -1,4 +1,5 @@
 import { whyStepRefused } from "@recovery/common/rules/job-steps";
+import { isRough } from "@recovery/common/rules/rough-places";
 import { router } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import Navigation from "lucide-react-native/icons/navigation";
@@ -12,6 +13,7 @@ import { ContactBar } from "@/screens/contact/contact-bar";
 import { ContactExtras } from "@/screens/contact/contact-extras";
 import { NextStep } from "@/screens/job/next-step";
 import { StepButton } from "@/screens/job/step-button";
+import { describeTarget } from "@/state/job/job-places";
 import { useNavigate } from "@/state/job/use-navigate";
 
 const LOAD_PHOTOS = { label: "Load photos", onPress: () => router.navigate("/job/load-photos") };
@@ -41,9 +43,10 @@ export function JobActionExtras({ job }) {
 
 function LeadButtons({ job }) {
   const { navigate } = useNavigate(job);
-  const navigation = { icon: Navigation, label: "Navigate", onPress: navigate };
+  const name = isRough(describeTarget(job).radiusMetres) ? "Navigate (rough)" : "Navigate";
+  const navigation = { icon: Navigation, label: "Navigate", accessibilityLabel: name, onPress: navigate };
   if (useIsTextLarge()) return <SquareButton {...navigation} />;
-  if (job.status !== "arrived") return <Button variant="secondary" size="job" {...navigation} />;
+  if (job.status !== "arrived") return <Button variant="secondary" size="job" {...navigation} label={name} />;
   // Beside the vehicle, the photos are the thing to do.
   return (
     <View style={styles.pair}>

@@ -10,32 +10,44 @@ import { AppState, StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/card";
 import { Type } from "@/components/type";
-import { colours, radii, space, textScaleFor, tones } from "@/design/theme";
-import { ContactBar } from "@/screens/contact/contact-bar";
-import { ContactExtras, UnpinnedNoAnswer } from "@/screens/contact/contact-extras";
+import { radii, space, textScaleFor, tones } from "@/design/theme";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { dismissEnding } from "@/state/job/job-actions";
-import { useQueue } from "@/state/queue/use-queue";
+import { useHasUnsentStep, useQueue } from "@/state/queue/use-queue";
 
 const SECONDS_TO_READ = 10;
 const AMOUNT_SIZE = 52;
 
 const TONE_ICONS = { good: CircleCheckBig, danger: CircleX, warning: Undo2 };
 
-/** How the job ended. With the vehicle still on the truck, it stays until the operator says that it is off. */
-export function JobEnding({ ending }) {
-  const { outcome, endedBy, endReason, vehicleOnTruck, contact } = ending;
+const LATE_DELIVERY = {
+  tone: "warning",
+  text: "Your Delivered arrived after this. Dispatch has it, and will check your pay.",
+};
+
+function handBackNews({ endedBy }, isUnsent) {
+  if (endedBy === "dispatch" || !isUnsent) {
+    return { tone: "soft", text: "It will go to another driver. There is nothing more for you to do." };
+  }
+  return {
+    tone: "warning",
+    text: "Dispatch doesn't know yet. If you have no data signal, call support so that the customer isn't left waiting.",
+  };
+}
+
+/** How the job ended. With `hasMore`, another job or a vehicle on the truck comes next, and not Home. */
+export function JobEnding({ ending, hasMore }) {
+  const { jobId, outcome, endedBy, endReason } = ending;
   const { title, tone } = describeEnding(ending);
   const Icon = TONE_ICONS[tone];
-  const leave = (
-    <StepButton label={vehicleOnTruck ? "Dropped off" : "Back to Home"} onPress={dismissEnding} />
-  );
-  const contactJob = contact && { id: ending.jobId, reference: ending.reference, ...contact };
+  const isUnsent = useHasUnsentStep(jobId);
+  const lateDelivery = useQueue().setAside.find((entry) => entry.isDelivery && entry.jobId === jobId);
+  const news = lateDelivery ? LATE_DELIVERY : outcome === "handedBack" && handBackNews(ending, isUnsent);
   return (
     <ScreenFrame
       title={`Job ${ending.reference}`}
-      footer={contactJob ? <ContactBar job={contactJob}>{leave}</ContactBar> : leave}
+      footer={<StepButton label={hasMore ? "Continue" : "Back to Home"} onPress={dismissEnding} />}
     >
       <View role="alert" style={styles.outcome}>
         <View style={[styles.halo, { backgroundColor: tones[tone].wash }]}>
@@ -44,24 +56,26 @@ export function JobEnding({ ending }) {
         <Type role="heading" aria-level={2} variant="title" style={styles.centred}>
           {title}
         </Type>
-        {outcome === "delivered" ? <Earnings pence={ending.earningsPence} /> : null}
+        {outcome === "delivered" ? (
+          <Earnings pence={ending.earningsPence} isUnsent={isUnsent && endedBy !== "dispatch"} />
+        ) : null}
         {outcome !== "delivered" && endedBy === "dispatch" && endReason ? (
           <Type tone="soft" style={styles.centred}>
             {endReason}
           </Type>
         ) : null}
-        {outcome === "handedBack" ? <HandBackNews {...ending} /> : null}
-        {vehicleOnTruck ? <DropOff dropOff={ending.dropOff} /> : null}
+        {news ? (
+          <Type tone={news.tone} style={styles.centred}>
+            {news.text}
+          </Type>
+        ) : null}
       </View>
-      {outcome === "cancelled" && !vehicleOnTruck ? <HomeCountdown /> : null}
-      {contactJob ? <UnpinnedNoAnswer job={contactJob} /> : null}
-      {contactJob ? <ContactExtras job={contactJob} /> : null}
+      {outcome === "cancelled" && !lateDelivery && !hasMore ? <HomeCountdown /> : null}
     </ScreenFrame>
   );
 }
 
-function Earnings({ pence }) {
-  const { waitingWrites } = useQueue();
+function Earnings({ pence, isUnsent }) {
   return (
     <Card strong style={styles.earnings}>
       <Type variant="label" tone="soft">
@@ -76,38 +90,7 @@ function Earnings({ pence }) {
         {formatPounds(pence)}
       </Type>
       <Type variant="small" tone="muted" style={styles.centred}>
-        {waitingWrites
-          ? "Saved on this phone, and sent as soon as there is a signal."
-          : "Added to your earnings."}
-      </Type>
-    </Card>
-  );
-}
-
-function HandBackNews({ endedBy, vehicleOnTruck }) {
-  const { waitingWrites } = useQueue();
-  const isUnsent = endedBy !== "dispatch" && waitingWrites > 0;
-  if (vehicleOnTruck && !isUnsent) return null;
-  return (
-    <Type tone={isUnsent ? "warning" : "soft"} style={styles.centred}>
-      {isUnsent
-        ? "Dispatch doesn't know yet. If you have no data signal, call support so that the customer isn't left waiting."
-        : "It will go to another driver. There is nothing more for you to do."}
-    </Type>
-  );
-}
-
-function DropOff({ dropOff }) {
-  return (
-    <Card strong style={styles.dropOff}>
-      <Type variant="label" tone="warning">
-        {dropOff ? "Leave the vehicle at" : "The vehicle is still on your truck"}
-      </Type>
-      <Type selectable variant="heading">
-        {dropOff ?? "Call support to agree where it goes."}
-      </Type>
-      <Type variant="small" tone="soft">
-        You keep the customer's number until you tap Dropped off.
+        {isUnsent ? "Saved on this phone, and sent as soon as there is a signal." : "Added to your earnings."}
       </Type>
     </Card>
   );
@@ -143,5 +126,4 @@ const styles = StyleSheet.create({
   centred: { maxWidth: "100%", textAlign: "center" },
   earnings: { alignSelf: "stretch", alignItems: "center", gap: space.xxs, marginTop: space.xs },
   amount: { fontSize: AMOUNT_SIZE, lineHeight: 60 },
-  dropOff: { alignSelf: "stretch", gap: space.xxs, borderColor: colours.warning },
 });

@@ -54,7 +54,7 @@ export function JobStepper({ job }) {
           </View>
         ))}
       </View>
-      {isTextLarge ? (
+      {isTextLarge && STEPS[done] ? (
         <Type variant="label" style={styles.name}>
           Next: {statusLabel(STEPS[done])}
         </Type>

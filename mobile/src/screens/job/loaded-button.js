@@ -1,4 +1,4 @@
-import { countPhotos, PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
+import { PHOTO_LIMITS, photosFor } from "@recovery/common/rules/job-steps";
 import { countOf } from "@recovery/common/rules/typed-text";
 
 import { StepButton } from "@/screens/job/step-button";
@@ -7,7 +7,7 @@ import { useJobWrite } from "@/state/job/use-job-write";
 
 export function LoadedButton({ job, onLoaded }) {
   const { busy, run } = useJobWrite();
-  const missing = PHOTO_LIMITS.load.min - countPhotos(job.photos, "load");
+  const missing = PHOTO_LIMITS.load.min - photosFor(job, "load").length;
 
   async function markLoaded() {
     if (await run(() => takeStep("loaded"))) onLoaded?.();

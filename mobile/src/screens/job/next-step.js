@@ -2,6 +2,7 @@ import { formatDistance, metresBetween } from "@recovery/common/rules/distance";
 import { statusLabel } from "@recovery/common/rules/job-statuses";
 import { targetOf } from "@recovery/common/rules/job-steps";
 import { proximity } from "@recovery/common/rules/positions";
+import { isInsideArea, isRough } from "@recovery/common/rules/rough-places";
 import { SECOND } from "@recovery/common/rules/time-spans";
 import { router } from "expo-router";
 import MapPinCheck from "lucide-react-native/icons/map-pin-check";
@@ -17,6 +18,7 @@ import { takeStep } from "@/state/job/job-actions";
 import { useJobWrite } from "@/state/job/use-job-write";
 import { useLocationPermission } from "@/state/location/location-permission-store";
 import { syncTracking } from "@/state/location/tracking";
+import { useApproach } from "@/state/roads/use-approach";
 
 /** The one wide button. Nothing advances by itself: being near only highlights it. */
 export function NextStep({ job }) {
@@ -52,14 +54,25 @@ export function NextStep({ job }) {
   );
 }
 
+/** Why the truck may not be with the vehicle, or null. Anywhere in a rough area will do. */
+function doubtOf(job, fix, closeness) {
+  if (closeness !== "far") return null;
+  const pin = targetOf(job);
+  if (isInsideArea(fix, { ...pin, radiusMetres: job.pickupRadiusMetres })) return null;
+  return `You seem to be ${formatDistance(metresBetween(fix, pin))} from the pin`;
+}
+
 function ArrivedButton({ job }) {
   const fix = usePositionStore((state) => state.fix);
   const closeness = proximity(fix, targetOf(job), useNow(5 * SECOND));
-  const [metresAway, setMetresAway] = useState(null);
+  const { warning } = useApproach(job);
+  const [askedBecause, ask] = useState(null);
   const { busy, run } = useJobWrite();
+  const isThere = closeness === "near" && !warning && !isRough(job.pickupRadiusMetres);
+  const doubt = warning?.headline ?? doubtOf(job, fix, closeness);
 
   function arrive() {
-    setMetresAway(null);
+    ask(null);
     return run(() => takeStep("arrived"));
   }
 
@@ -67,20 +80,20 @@ function ArrivedButton({ job }) {
     <>
       <StepButton
         label={statusLabel("arrived")}
-        accessibilityLabel={closeness === "near" ? "Arrived, you are at the pickup" : undefined}
-        icon={closeness === "near" ? MapPinCheck : undefined}
-        highlighted={closeness === "near"}
+        accessibilityLabel={isThere ? "Arrived, you are at the pickup" : undefined}
+        icon={isThere ? MapPinCheck : undefined}
+        highlighted={isThere}
         busy={busy}
-        onPress={closeness === "far" ? () => setMetresAway(metresBetween(fix, targetOf(job))) : arrive}
+        onPress={doubt ? () => ask(doubt) : arrive}
       />
       <ConfirmSheet
-        visible={metresAway !== null}
+        visible={askedBecause !== null}
         title="Are you with the vehicle?"
-        message={`You seem to be ${formatDistance(metresAway ?? 0)} from the pin. The customer will be told that you are there.`}
+        message={`${askedBecause}. The customer will be told that you are there.`}
         confirmLabel="Yes, I'm here"
         cancelLabel="Not yet"
         onConfirm={arrive}
-        onClose={() => setMetresAway(null)}
+        onClose={() => ask(null)}
       />
     </>
   );

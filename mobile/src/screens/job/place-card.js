@@ -1,6 +1,6 @@
 import { formatCoordinates } from "@recovery/common/rules/distance";
 import { gridReferenceOf } from "@recovery/common/rules/grid-reference";
-import { targetOf } from "@recovery/common/rules/job-steps";
+import { isRough } from "@recovery/common/rules/rough-places";
 import Copy from "lucide-react-native/icons/copy";
 import Repeat from "lucide-react-native/icons/repeat";
 import { Pressable, StyleSheet, View } from "react-native";
@@ -9,6 +9,7 @@ import { Card } from "@/components/card";
 import { Type } from "@/components/type";
 import { colours, pressedStyle, space, tapHeights } from "@/design/theme";
 import { copyText } from "@/services/clipboard";
+import { describeTarget } from "@/state/job/job-places";
 import { useNavigate } from "@/state/job/use-navigate";
 import { flashToast } from "@/state/toast-store";
 
@@ -16,15 +17,19 @@ export const PLACE_TITLES = { pickup: "Pickup", destination: "Destination" };
 
 /** Where the truck is heading, in each form that someone might ask for. */
 export function PlaceCard({ job }) {
-  const target = targetOf(job);
+  const target = describeTarget(job);
+  const caveat = isRough(target.radiusMetres) ? " (rough)" : "";
   const { appName, changeApp } = useNavigate(job);
   const gridReference = gridReferenceOf(target);
   return (
     <Card title={PLACE_TITLES[target.kind]} style={styles.card}>
       <View>
-        <CopyRow label="Address" value={target.address} />
-        <CopyRow label="Coordinates" value={formatCoordinates(target)} />
-        {gridReference ? <CopyRow label="Grid reference" value={gridReference} /> : null}
+        <CopyRow
+          label={target.isStale ? "Address (before the pin moved)" : "Address"}
+          value={target.address}
+        />
+        <CopyRow label={`Coordinates${caveat}`} value={formatCoordinates(target)} />
+        {gridReference ? <CopyRow label={`Grid reference${caveat}`} value={gridReference} /> : null}
         <ActionRow
           label="Navigation app"
           value={appName ?? "Not chosen yet"}

@@ -17,7 +17,8 @@ import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { StepButton } from "@/screens/job/step-button";
 import { returnToJob, useJobInHand } from "@/screens/job/use-job-in-hand";
 import { useHasSignal } from "@/services/signal";
-import { addPhoto, reportProblem, WRITE_REPORT } from "@/state/job/job-actions";
+import { reportProblem, WRITE_REPORT } from "@/state/job/job-actions";
+import { addPhoto } from "@/state/job/photo-actions";
 import { flashToast } from "@/state/toast-store";
 
 const OUTCOMES = { keep: "Keep the job", handBack: "Hand it back" };
@@ -54,7 +55,8 @@ function ReportProblem({ job, initialValues }) {
     await reportProblem({ category, text, handBack, photoId: photoIds.current[photoUri] });
     // A hand-back ends the job, and its ending takes this screen's place.
     if (handBack) return;
-    flashToast(hasSignal ? "Problem reported" : "Report saved, but not sent yet");
+    // The queue says "Problem reported" once the server has it.
+    flashToast(hasSignal ? "Sending your report…" : "Report saved, but not sent yet");
     returnToJob();
   }
 

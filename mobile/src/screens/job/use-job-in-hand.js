@@ -14,7 +14,7 @@ export function useJobInHand() {
   const isFocused = useIsFocused();
   // The imperative router isn't there yet when this is the first screen drawn.
   const { dismissTo } = useRouter();
-  const hasEnded = Boolean(ending);
+  const hasEnded = Boolean(ending) && !(job && ending.vehicleOnTruck);
   useKeepAwake(Boolean(job));
   useEffect(() => {
     if (hasEnded && isFocused) dismissTo("/job");

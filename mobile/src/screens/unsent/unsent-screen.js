@@ -1,22 +1,63 @@
 import { countOf } from "@recovery/common/rules/typed-text";
 import { formatUkTime } from "@recovery/common/rules/uk-time";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
+import { useState } from "react";
+import { Image, StyleSheet } from "react-native";
 
 import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
+import { ConfirmSheet } from "@/components/confirm-sheet";
 import { DetailRow } from "@/components/detail-row";
 import { ProgressBar } from "@/components/progress-bar";
 import { StateView } from "@/components/state-view";
 import { Type } from "@/components/type";
+import { colours, radii } from "@/design/theme";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { useHasSignal } from "@/services/signal";
+import { resendPhoto } from "@/state/job/photo-actions";
+import { useJobWrite } from "@/state/job/use-job-write";
 import { dismissSetAside, giveUpStalled, retryStalled } from "@/state/queue";
 import { useQueue } from "@/state/queue/use-queue";
 
 const SUPPORT_LABELS = { call: "Note of your support call", callback: "Call-back request" };
 
-function SetAsideEntry({ id, label, message, isStalled }) {
+function RefusedPhoto({ id, label, message, photo }) {
+  const { run } = useJobWrite();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Banner tone="danger" title={label} message={message} onDismiss={() => setIsAsking(true)} />
+      <Image alt={label} source={{ uri: photo.uri }} resizeMode="contain" style={styles.photo} />
+      <Button
+        variant="secondary"
+        label="Send again"
+        accessibilityLabel={`Send again: ${label}`}
+        onPress={() => run(() => resendPhoto(photo.id))}
+      />
+      <ConfirmSheet
+        danger
+        visible={isAsking}
+        title="Give up on this photo?"
+        message="This is the only copy. It is deleted once its job is over."
+        confirmLabel="Give it up"
+        onConfirm={() => dismissSetAside(id)}
+        onClose={() => setIsAsking(false)}
+      />
+    </>
+  );
+}
+
+function SetAsideEntry({ id, label, message, isStalled, photo }) {
+  const [isTrying, setIsTrying] = useState(false);
+
+  async function tryNow() {
+    setIsTrying(true);
+    await retryStalled(id);
+    setIsTrying(false);
+  }
+
+  if (photo) return <RefusedPhoto id={id} label={label} message={message} photo={photo} />;
   if (!isStalled)
     return <Banner tone="danger" title={label} message={message} onDismiss={() => dismissSetAside(id)} />;
   return (
@@ -25,7 +66,7 @@ function SetAsideEntry({ id, label, message, isStalled }) {
         tone="warning"
         title={label}
         message={message}
-        action={{ label: "Try now", onPress: () => retryStalled(id) }}
+        action={{ label: isTrying ? "Trying…" : "Try now", busy: isTrying, onPress: tryNow }}
       />
       <Button
         variant="quiet"
@@ -81,3 +122,7 @@ export function UnsentScreen() {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { width: "100%", aspectRatio: 4 / 3, borderRadius: radii.sm, backgroundColor: colours.ground },
+});

@@ -1,51 +1,30 @@
 // What the operator does to a job. Apart from Accept and the handover code, nothing here needs signal.
+import { handBackNeedsReport, isActiveStatus, whyStepRefused } from "@recovery/common/rules/job-steps";
 import {
-  countPhotos,
-  handBackNeedsReport,
-  isActiveStatus,
-  PHOTO_LIMITS,
-  whyStepRefused,
-} from "@recovery/common/rules/job-steps";
-import { isStale } from "@recovery/common/rules/positions";
-import { checkForm } from "@recovery/common/schemas/fields";
-import { problemSchema, stepSchema } from "@recovery/common/schemas/operator-jobs";
+  dropOffSchema,
+  pickupHereSchema,
+  problemSchema,
+  stepSchema,
+} from "@recovery/common/schemas/operator-jobs";
 
 import { ApiError } from "@/services/api-client";
-import { newId } from "@/services/ids";
-import { discardPhoto, keepPhoto } from "@/services/photo-files";
-import { usePositionStore } from "@/services/position-store";
 import { postTwiceIfSilent } from "@/services/post-twice";
-import { serverInstant, serverNow } from "@/services/server-clock";
+import { serverInstant } from "@/services/server-clock";
 import { removeOffer } from "@/state/offers/offers";
-import { refreshQueriesAfterJob } from "@/state/query-client";
 import { runQueue } from "@/state/queue";
 import { writeQueue } from "@/state/queue/write-queue";
 import { refreshAccount } from "@/state/session/session-store";
 import { getActiveJob, jobOfWork } from "@/state/work/active-job";
-import { applyNews, noteAccepting, outdateReads, tidyPhotos } from "@/state/work/job-sync";
-import { isClosingWrite, withEnding, withJob } from "@/state/work/work-changes";
-import { getWork, getWorkOwner, noteInWork, saveWork } from "@/state/work/work-store";
+import { withoutNotices, withoutPickupNotices } from "@/state/work/job-notices";
+import { applyNews, noteAccepting, outdateReads } from "@/state/work/job-sync";
+import { isClosingWrite, withEnding, withJob, withoutVehicle } from "@/state/work/work-changes";
+import { getWork, getWorkOwner, noteInWork } from "@/state/work/work-store";
 
-const JOB_ENDED = { status: 409, code: "job_ended", message: "This job has ended." };
+import { checked, requireJob, saveAndSend, tapPosition, withWrite } from "./job-writes";
+
+const NO_GOOD_FIX = "Your position isn't accurate enough. Try again in the open.";
 export const WRITE_REPORT = "Say what happened, and where the vehicle is now.";
 const REPORT_NEEDED = { status: 422, code: "invalid", message: WRITE_REPORT, fields: { text: WRITE_REPORT } };
-
-function tapPosition() {
-  const { fix } = usePositionStore.getState();
-  return fix && !isStale(fix.at, serverNow()) ? { lat: fix.lat, lng: fix.lng } : {};
-}
-
-/** Refuses now, beside the form, what the server would refuse hours later. */
-function checked(schema, values) {
-  const { data, fields } = checkForm(schema, values);
-  if (data) return data;
-  throw new ApiError({ status: 422, code: "invalid", message: Object.values(fields)[0], fields });
-}
-
-function requireJob(job) {
-  if (!job) throw new ApiError(JOB_ENDED);
-  return job;
-}
 
 function lastJobOf({ job, ending }) {
   return requireJob(job ?? (ending && { id: ending.jobId, reference: ending.reference }));
@@ -54,19 +33,6 @@ function lastJobOf({ job, ending }) {
 function requireStep(job, step) {
   const refusal = whyStepRefused(requireJob(job), step);
   if (refusal) throw new ApiError({ status: 409, ...refusal });
-}
-
-function withWrite(work, { id: jobId, reference }, kind, body) {
-  return { ...work, writes: [...work.writes, { id: newId(), kind, jobId, reference, body }] };
-}
-
-/** Resolves once the change is on disk; the sending follows. */
-async function saveAndSend(edit) {
-  const { before, after } = await saveWork(edit);
-  runQueue();
-  if (after.ending === before.ending) return;
-  refreshQueriesAfterJob();
-  await tidyPhotos(getWorkOwner());
 }
 
 /** Sends the queued writes that a direct request depends on, or throws what stopped them. */
@@ -109,18 +75,18 @@ export function takeStep(status) {
     const job = jobOfWork(work);
     if (job?.status === status) return work;
     requireStep(job, step);
-    return withWrite(work, job, "step", step);
+    return withWrite(status === "loaded" ? withoutPickupNotices(work) : work, job, "step", step);
   });
 }
 
-/** Needs signal, since only the server knows the code. */
-export async function deliverWithCode(code, { retroactive = false } = {}) {
+/** Needs signal, since only the server knows the code. A wrong one sent again under its `key` costs no more tries. */
+export async function deliverWithCode(code, { key, ...details } = {}) {
   const owner = getWorkOwner();
   const { id } = requireJob(getActiveJob());
-  const step = checked(stepSchema, { status: "delivered", code, retroactive, at: serverInstant() });
+  const step = checked(stepSchema, { status: "delivered", code, ...details, at: serverInstant() });
   try {
     await sendFirst(({ kind, jobId }) => kind === "step" && jobId === id);
-    const { job } = await postTwiceIfSilent(`/jobs/${id}/status`, step);
+    const { job } = await postTwiceIfSilent(`/jobs/${id}/status`, step, key);
     outdateReads();
     await applyNews(owner, (work) => (work.job?.id === id ? withEnding(work, job) : work));
   } catch (error) {
@@ -130,63 +96,16 @@ export async function deliverWithCode(code, { retroactive = false } = {}) {
   }
 }
 
-export async function deliverWithPhotos({ recipientName, retroactive = false } = {}) {
-  const step = checked(stepSchema, { status: "delivered", recipientName, retroactive, at: serverInstant() });
+/** `details` may hold `recipientName`, `retroactive` and `fixedAtRoadside`. */
+export async function deliverWithPhotos(details) {
+  const step = checked(stepSchema, { status: "delivered", ...details, at: serverInstant() });
   await saveAndSend((work) => {
     const job = jobOfWork(work);
     if (!job && work.ending?.outcome === "delivered") return work;
     requireStep(job, step);
-    const result = { outcome: "delivered", endedBy: "operator", earningsPence: job.earningsPence };
+    const result = { ...step, outcome: "delivered", endedBy: "operator", earningsPence: job.earningsPence };
     return withEnding(withWrite(work, job, "step", step), result);
   });
-}
-
-async function savePhoto(uri, edit) {
-  const kept = {
-    uri: await keepPhoto(uri, getWorkOwner()),
-    uploadId: newId(),
-    mediaUrl: null,
-    state: "queued",
-  };
-  try {
-    await saveAndSend((work) => edit(work, kept));
-  } catch (error) {
-    await discardPhoto(kept.uri);
-    throw error;
-  }
-}
-
-/** `uri` comes straight from the camera. Resolves to the photo's id. */
-export async function addPhoto({ stage, uri }) {
-  // The job is read now: a photo is evidence even if the job ends while it is being resized.
-  const job = requireJob(getActiveJob());
-  const record = { id: newId(), stage, takenAt: serverInstant(), ...tapPosition() };
-  await savePhoto(uri, (work, kept) => {
-    const { max } = PHOTO_LIMITS[stage];
-    if (countPhotos((jobOfWork(work) ?? job).photos, stage) >= max) {
-      throw new ApiError({
-        status: 422,
-        code: "invalid",
-        message: `A job takes at most ${max} ${stage} photos.`,
-      });
-    }
-    const photo = { id: record.id, jobId: job.id, reference: job.reference, ...kept };
-    return withWrite({ ...work, photos: [...work.photos, photo] }, job, "photo", record);
-  });
-  return record.id;
-}
-
-/** Gives new bytes to a photo that the server refused. */
-export async function retakePhoto(photoId, uri) {
-  const refused = getWork().photos.find(({ id, state }) => id === photoId && state === "failed");
-  if (!refused)
-    throw new ApiError({ status: 409, code: "conflict", message: "That photo can't be replaced." });
-  await savePhoto(uri, (work, kept) => ({
-    ...work,
-    photos: [...work.photos.filter(({ id }) => id !== photoId), { ...refused, ...kept }],
-    setAside: work.setAside.filter(({ heldPhotoId }) => heldPhotoId !== photoId),
-  }));
-  await discardPhoto(refused.uri);
 }
 
 export async function reportProblem({ category, text, photoId, handBack = false }) {
@@ -202,10 +121,42 @@ export async function reportProblem({ category, text, photoId, handBack = false 
   });
 }
 
-/** Never rejects, since the call matters more than its record. */
-export async function recordContact({ kind, to = "customer" }) {
+/** `job` is `{ id, reference }`, here and below. Never rejects, since the call matters more than its record. */
+export async function recordContact({ kind, to = "customer" }, job) {
   const contact = { kind, to, at: serverInstant() };
-  await saveAndSend((work) => withWrite(work, lastJobOf(work), "contact", contact)).catch(() => {});
+  await saveAndSend((work) => withWrite(work, job ?? lastJobOf(work), "contact", contact)).catch(() => {});
+}
+
+export function acknowledgeNote(job, noteId) {
+  return saveAndSend((work) => withWrite(work, job, "noteRead", { noteId, at: serverInstant() }));
+}
+
+/** Says that a held vehicle is off the truck: here, or at the `place` described. */
+export async function dropOffVehicle(job, place) {
+  const dropOff = checked(dropOffSchema, { place, ...tapPosition(), at: serverInstant() });
+  await saveAndSend((work) => {
+    if (!work.custody.some(({ jobId }) => jobId === job.id)) return work;
+    const ending = work.ending?.jobId === job.id ? null : work.ending;
+    return withWrite({ ...withoutVehicle(work, job.id), ending }, job, "dropOff", dropOff);
+  });
+}
+
+/** Whether the truck is on its way to either end, or about to be. */
+export const hasEta = ({ status }) => isActiveStatus(status) && status !== "arrived";
+
+/** The operator's own figure for reaching the end that they are driving to. */
+export function giveEta(minutes) {
+  const eta = { minutes, at: serverInstant() };
+  return saveAndSend((work) => withWrite(work, requireJob(work.job), "eta", eta));
+}
+
+export async function setPickupHere() {
+  const position = tapPosition();
+  if (!position) throw new ApiError({ status: 422, code: "invalid", message: NO_GOOD_FIX });
+  const pin = checked(pickupHereSchema, { ...position, at: serverInstant() });
+  await saveAndSend((work) =>
+    withWrite(withoutNotices(work, ["pinMoved"]), requireJob(work.job), "pickup", pin),
+  );
 }
 
 export async function dismissEnding() {

@@ -1,9 +1,11 @@
 import { HANDOVER_CODE } from "@recovery/common/rules/job-steps";
 import { SECOND, toMillis } from "@recovery/common/rules/time-spans";
 import { countOf } from "@recovery/common/rules/typed-text";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { useNow } from "@/hooks/use-now";
+import { newId } from "@/services/ids";
+import { useIsSlow } from "@/state/queue/use-queue";
 
 import { deliverWithCode } from "./job-actions";
 import { useJobWrite } from "./use-job-write";
@@ -14,15 +16,20 @@ function explain(error) {
 }
 
 /** The code being typed, why the last one failed, and how long entry stays locked (0 when it is open). */
-export function useHandoverCode(job, { retroactive }) {
+export function useHandoverCode(job, details) {
   const [code, setCode] = useState("");
   const [error, setError] = useState(null);
   const [refusedUntil, setRefusedUntil] = useState(null);
+  // By code. One that got no answer goes again under the same key, so that it costs one try at most.
+  const keys = useRef({});
   const now = useNow(SECOND);
 
   const { busy, run } = useJobWrite((failure) => {
     // A code that never reached the server may well be right, so it stays typed.
-    if (!failure.noSignal) setCode("");
+    if (!failure.isTemporary) {
+      setCode("");
+      keys.current = {};
+    }
     if (failure.code === "code_locked") setRefusedUntil(failure.lockedUntil);
     else setError(explain(failure));
   });
@@ -32,12 +39,16 @@ export function useHandoverCode(job, { retroactive }) {
     code,
     error,
     busy,
+    isSlow: useIsSlow(busy),
     isComplete: code.length === HANDOVER_CODE.length,
     lockedMillis: Math.max(now, ...lockEnds) - now,
     type(typed) {
       setCode(typed.replace(/\D/g, "").slice(0, HANDOVER_CODE.length));
       setError(null);
     },
-    submit: () => run(() => deliverWithCode(code, { retroactive })),
+    submit() {
+      keys.current[code] ??= newId();
+      return run(() => deliverWithCode(code, { ...details, key: keys.current[code] }));
+    },
   };
 }

@@ -28,10 +28,16 @@ export async function queueSupportCall(body) {
   supportQueue.flush();
 }
 
-/** What the server has refused, and with `isStalled` what it keeps failing on. */
+/** What the server has refused, with any `photo`, and with `isStalled` what it keeps failing on. */
 export function setAsideOf(work, restsUntil) {
   const stalled = QUEUES.flatMap((queue) => queue.entriesOf(work)).filter(({ id }) => id in restsUntil);
-  return [...stalled.map((entry) => ({ ...entry, message: STALLED, isStalled: true })), ...work.setAside];
+  return [
+    ...stalled.map((entry) => ({ ...entry, message: STALLED, isStalled: true })),
+    ...work.setAside.map((entry) => ({
+      ...entry,
+      photo: work.photos.find(({ id }) => id === entry.heldPhotoId),
+    })),
+  ];
 }
 
 export async function retryStalled(id) {

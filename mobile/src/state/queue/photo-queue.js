@@ -9,13 +9,11 @@ import { createQueue } from "./create-queue";
 
 const LOST = { status: 410, code: "photo_lost", message: "The photo is no longer on this phone." };
 
-/** Puts the server's record of a photo into the held job. */
-export function withPhotoRecord(work, jobId, record) {
+/** A photo that has been replaced meanwhile is no longer in the job, and stays out. */
+function withRecordUpdated(work, record) {
   const { job } = work;
-  if (job?.id !== jobId) return work;
-  const photos = job.photos.some(({ id }) => id === record.id)
-    ? job.photos.map((photo) => (photo.id === record.id ? record : photo))
-    : [...job.photos, record];
+  if (!job?.photos.some(({ id }) => id === record.id)) return work;
+  const photos = job.photos.map((photo) => (photo.id === record.id ? record : photo));
   return { ...work, job: { ...job, photos } };
 }
 
@@ -62,9 +60,7 @@ async function attach(photo, owner) {
     { mediaUrl },
     { idempotencyKey: `${uploadId}-attach` },
   );
-  await applyNews(owner, (work) =>
-    withPhotoRecord(withPhoto(work, photo, { state: "done" }), jobId, reply.photo),
-  );
+  await applyNews(owner, (work) => withRecordUpdated(withPhoto(work, photo, { state: "done" }), reply.photo));
 }
 
 /** Photos whose records the write queue has sent. */

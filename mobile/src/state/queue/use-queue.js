@@ -2,6 +2,7 @@ import { countOf } from "@recovery/common/rules/typed-text";
 import { useEffect, useMemo, useState } from "react";
 
 import { setAsideOf } from "@/state/queue";
+import { hasUnsentStep } from "@/state/work/work-changes";
 import { useWorkStore } from "@/state/work/work-store";
 
 import { useStallStore } from "./stalls";
@@ -23,18 +24,16 @@ export function useQueue() {
   );
 }
 
+/** Whether dispatch has yet to hear of a step or a hand-back on this job. */
+export function useHasUnsentStep(jobId) {
+  return useWorkStore(({ work }) => hasUnsentStep(work, jobId));
+}
+
 // With a good signal a tap is sent at once, and a strip that flashed up would shift the screen.
-const SLOW_AFTER_MILLIS = 3000;
+const SLOW_AFTER_MILLIS = 2000;
 
-/** `waiting` reads "2 updates and 4 photos", or is empty. `isSlow` once it has been waiting a while. */
-export function useUnsentWork() {
-  const { waitingWrites, waitingPhotos, waitingSupport, setAside } = useQueue();
-  const updates = waitingWrites + waitingSupport.length;
-  const waiting = [updates && countOf(updates, "update"), waitingPhotos && countOf(waitingPhotos, "photo")]
-    .filter(Boolean)
-    .join(" and ");
-
-  const isWaiting = Boolean(waiting);
+/** Whether `isWaiting` has been true for long enough to say so. */
+export function useIsSlow(isWaiting) {
   const [hasLingered, setHasLingered] = useState(false);
   useEffect(() => {
     if (!isWaiting) return undefined;
@@ -44,6 +43,16 @@ export function useUnsentWork() {
       setHasLingered(false);
     };
   }, [isWaiting]);
+  return isWaiting && hasLingered;
+}
 
-  return { waiting, isSlow: isWaiting && hasLingered, setAsideCount: setAside.length };
+/** `waiting` reads "2 updates and 4 photos", or is empty. `isSlow` once it has been waiting a while. */
+export function useUnsentWork() {
+  const { waitingWrites, waitingPhotos, waitingSupport, setAside } = useQueue();
+  const updates = waitingWrites + waitingSupport.length;
+  const waiting = [updates && countOf(updates, "update"), waitingPhotos && countOf(waitingPhotos, "photo")]
+    .filter(Boolean)
+    .join(" and ");
+
+  return { waiting, isSlow: useIsSlow(Boolean(waiting)), setAsideCount: setAside.length };
 }

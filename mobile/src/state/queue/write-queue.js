@@ -1,35 +1,53 @@
-// Steps, photo records, reports and contact records, in the order that they were tapped.
+// Everything that the operator does to a job, photo bytes aside, in the order that it was tapped.
 import { statusLabel } from "@recovery/common/rules/job-statuses";
 import { isActiveStatus } from "@recovery/common/rules/job-steps";
 
 import { api } from "@/services/api-client";
 import { refreshQueriesAfterJob } from "@/state/query-client";
 import { refreshAccount } from "@/state/session/session-store";
+import { flashToast } from "@/state/toast-store";
+import { withPhotoPlaced } from "@/state/work/active-job";
+import { withNotices } from "@/state/work/job-notices";
 import { applyNews, outdateReads } from "@/state/work/job-sync";
-import { isClosingWrite, withEndingCorrected, withJob, withNotices } from "@/state/work/work-changes";
+import { isClosingWrite, tappedStatus, withEndingCorrected, withJob } from "@/state/work/work-changes";
 
 import { createQueue } from "./create-queue";
-import { photoQueue, withPhotoRecord } from "./photo-queue";
+import { photoQueue } from "./photo-queue";
 
-const ROUTES = { step: "status", photo: "photos", problem: "problems", contact: "contacts" };
-const LABELS = {
-  step: ({ status }) => statusLabel(status),
-  photo: () => "Photo",
-  problem: ({ handBack }) => (handBack ? "Hand back" : "Problem report"),
-  contact: ({ kind }) => `Record of a ${kind}`,
+/** By kind of write: its route under the job, its name in a list, and what to say once it has arrived. */
+const KINDS = {
+  step: ({ status }) => ({ route: "status", label: statusLabel(status) }),
+  photo: () => ({ route: "photos", label: "Photo" }),
+  problem: ({ handBack }) =>
+    handBack
+      ? { route: "problems", label: "Hand back" }
+      : { route: "problems", label: "Problem report", receipt: "Problem reported" },
+  contact: ({ kind }) => ({ route: "contacts", label: `Record of a ${kind}` }),
+  dropOff: () => ({ route: "drop-off", label: "Dropped off", receipt: "Drop-off reported" }),
+  pickup: () => ({ route: "pickup", label: "New pin" }),
+  eta: () => ({ route: "eta", label: "Arrival time" }),
+  noteRead: ({ noteId }) => ({ route: `notes/${noteId}/acknowledge`, label: "Got it" }),
 };
+/** These mean nothing once the job has moved on, so a 409 is told and not kept. */
+const PASSING_KINDS = ["step", "pickup", "eta", "noteRead"];
 
+const describe = ({ kind, body }) => KINDS[kind](body);
 const withoutWrite = (work, write) => ({ ...work, writes: work.writes.filter(({ id }) => id !== write.id) });
 
 function withSuccess(work, write, { job, photo }) {
   const rest = withoutWrite(work, write);
-  if (photo) return withPhotoRecord(rest, write.jobId, photo);
+  if (photo && rest.job?.id === write.jobId) {
+    return {
+      ...rest,
+      job: { ...rest.job, photos: withPhotoPlaced(rest.job.photos, photo, write.body.replaces) },
+    };
+  }
   if (job?.outcome && isClosingWrite(write)) return withEndingCorrected(rest, job);
   return isActiveStatus(job?.status) && rest.job?.id === job.id ? withJob(rest, job) : rest;
 }
 
-function entryOf({ id, jobId, kind, body, reference }) {
-  return { id, jobId, label: `${LABELS[kind](body)}, job ${reference}` };
+function entryOf(write) {
+  return { id: write.id, jobId: write.jobId, label: `${describe(write).label}, job ${write.reference}` };
 }
 
 function withSetAside(work, write, message, extra) {
@@ -46,16 +64,24 @@ function withClosingRefused(work, write, { message }) {
   return { ...kept, ending, unsettled: { id: write.jobId, reference: write.reference, status: "accepted" } };
 }
 
-function withStepRefused(work, write, error) {
-  // A queued Delivered still goes: its refusal is how dispatch hears of work that may be unpaid.
+/** Later steps still go: their refusals are how dispatch hears of a loaded vehicle, or of unpaid work. */
+function withConflict(work, write, error) {
+  if (work.job?.id !== write.jobId) return work;
+  // The ending will say why. Until it comes, the step stands, as it does at the roadside.
+  if (error.code === "job_ended")
+    return { ...work, job: { ...work.job, status: tappedStatus(work.job, [write]) } };
+  const message = `"${describe(write).label}" wasn't recorded. ${error.message}`;
+  return withNotices(work, [{ id: write.id, kind: "stepRefused", message }]);
+}
+
+function withStepRefused(work, write, { message }) {
   const dependsOnIt = (later) =>
     later.kind === "step" && later.jobId === write.jobId && !isClosingWrite(later);
-  const rest = { ...work, writes: work.writes.filter((later) => !dependsOnIt(later)) };
-  if (error.status !== 409) return withSetAside(rest, write, error.message);
-  // The ending tells the operator why a job that has gone took no more steps.
-  if (error.code === "job_ended" || rest.job?.id !== write.jobId) return rest;
-  const message = `"${LABELS.step(write.body)}" wasn't recorded. ${error.message}`;
-  return withNotices(rest, [{ id: write.id, kind: "stepRefused", message }]);
+  return withSetAside(
+    { ...work, writes: work.writes.filter((later) => !dependsOnIt(later)) },
+    write,
+    message,
+  );
 }
 
 /** With no record for them to join, the bytes stay on the phone, and a report goes without its photo. */
@@ -66,12 +92,14 @@ function withPhotoRefused(work, write, { message }) {
   const photos = work.photos.map((photo) => (photo.id === photoId ? { ...photo, state: "failed" } : photo));
   return withSetAside({ ...work, photos, writes: work.writes.map(detach) }, write, message, {
     heldPhotoId: photoId,
+    record: write.body,
   });
 }
 
 function withRefusal(work, write, error) {
   const rest = withoutWrite(work, write);
   if (isClosingWrite(write)) return withClosingRefused(rest, write, error);
+  if (error.status === 409 && PASSING_KINDS.includes(write.kind)) return withConflict(rest, write, error);
   if (write.kind === "step") return withStepRefused(rest, write, error);
   if (write.kind === "photo") return withPhotoRefused(rest, write, error);
   return withSetAside(rest, write, error.message);
@@ -85,9 +113,10 @@ async function settle(write, owner, edit) {
 }
 
 async function send(write, owner) {
-  const path = `/jobs/${write.jobId}/${ROUTES[write.kind]}`;
-  const reply = await api.post(path, write.body, { idempotencyKey: write.id });
+  const { route, receipt } = describe(write);
+  const reply = await api.post(`/jobs/${write.jobId}/${route}`, write.body, { idempotencyKey: write.id });
   await settle(write, owner, (work) => withSuccess(work, write, reply));
+  if (receipt) flashToast(receipt);
 }
 
 async function refuse(write, owner, error) {
@@ -98,8 +127,10 @@ async function refuse(write, owner, error) {
 /** Sent ahead of an earlier step or photo, a step would be refused, and a hand-back would misplace the vehicle. */
 function needs(write, earlier) {
   if (write.jobId !== earlier.jobId) return false;
-  if (earlier.kind === "step") return write.kind === "step" || isClosingWrite(write);
+  if (write.kind === "dropOff") return earlier.kind === "step" || isClosingWrite(earlier);
+  if (earlier.kind === "step") return write.kind === "step" || write.kind === "eta" || isClosingWrite(write);
   if (earlier.kind !== "photo") return false;
+  if (write.body.replaces === earlier.body.id) return true;
   return earlier.body.stage === "problem" ? write.body.photoId === earlier.body.id : write.kind === "step";
 }
 

@@ -94,10 +94,10 @@ export const refreshAccount = singleFlight(async () => {
   try {
     for (let tries = 0; tries < STALE_READ_TRIES && session().phase === "signedIn"; tries += 1) {
       const isFresh = watchFreshness();
-      const { operator, activeJob } = await api.get("/me");
+      const { operator, ...work } = await api.get("/me");
       if (!isFresh()) continue;
       keepOperator(operator);
-      await reconcileJob(operator.id, activeJob, isFresh);
+      await reconcileJob(operator.id, work, isFresh);
       if (isFresh()) return true;
     }
     return false;

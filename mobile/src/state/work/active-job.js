@@ -1,4 +1,5 @@
 // The job as the operator sees it: the server's, with the queued writes laid over it.
+import { etaFromMinutes } from "@recovery/common/rules/eta";
 import { STEP_TIME_FIELDS } from "@recovery/common/rules/job-steps";
 import { useShallow } from "zustand/react/shallow";
 
@@ -24,11 +25,18 @@ function queuedEvents(job, writes) {
     });
 }
 
+/** A photo takes the place of the one that it `replaces`, since photos are named by their order. */
+export function withPhotoPlaced(photos, photo, replaces) {
+  const index = photos.findIndex(({ id }) => id === photo.id || id === replaces);
+  return index < 0 ? [...photos, photo] : photos.map((other, at) => (at === index ? photo : other));
+}
+
 function shownPhotos(job, writes, localPhotos, uploadingId) {
-  const unsent = writes
+  const photos = writes
     .filter(({ kind, body }) => kind === "photo" && !job.photos.some(({ id }) => id === body.id))
-    .map(({ body }) => ({ mediaUrl: null, uploadState: "queued", ...body }));
-  return [...job.photos, ...unsent].map((photo) => {
+    .map(({ body }) => ({ mediaUrl: null, uploadState: "queued", ...body }))
+    .reduce((placed, photo) => withPhotoPlaced(placed, photo, photo.replaces), job.photos);
+  return photos.map((photo) => {
     const local = localPhotos.find(({ id }) => id === photo.id);
     if (!local) return { ...photo, localUri: null };
     return {
@@ -39,13 +47,21 @@ function shownPhotos(job, writes, localPhotos, uploadingId) {
   });
 }
 
+/** By kind of write: the fields of the job that it changes. */
+const EFFECTS = {
+  // An arrival time is for one end of the job.
+  step: ({ status }) => (status === "enRoute" ? { status } : { status, eta: null, isEtaUnsent: false }),
+  eta: (body, job) => ({ eta: etaFromMinutes(job, body, body.at), isEtaUnsent: true }),
+  pickup: ({ lat, lng }) => ({ pickupLat: lat, pickupLng: lng, pickupRadiusMetres: null }),
+};
+
 function layOver(job, allWrites, localPhotos, uploadingId) {
   if (!job) return null;
   const writes = allWrites.filter(({ jobId }) => jobId === job.id);
   const events = queuedEvents(job, writes);
   const steps = events.filter(({ kind }) => kind === "step");
   return {
-    ...job,
+    ...writes.reduce((shown, { kind, body }) => ({ ...shown, ...EFFECTS[kind]?.(body, shown) }), job),
     ...Object.fromEntries(steps.map(({ detail, at }) => [STEP_TIME_FIELDS[detail.status], at])),
     status: tappedStatus(job, writes),
     photos: shownPhotos(job, writes, localPhotos, uploadingId),
@@ -83,10 +99,15 @@ export function subscribeToActiveJob(listener) {
 }
 
 function select(state) {
-  return { job: selectActiveJob(state), ending: state.work.ending, notices: state.work.notices };
+  const { ending: last, custody, notices } = state.work;
+  const ending = custody.find(({ jobId }) => jobId === last?.jobId) ?? last ?? custody[0] ?? null;
+  return { job: selectActiveJob(state), ending, custody, notices };
 }
 
-/** `job` has the queued writes laid over it. `ending` is how the last job ended, until it is dismissed. */
+/**
+ * `job` has the queued writes laid over it. `ending` is how the last job ended, until it is dismissed, or else
+ * one of `custody`: the endings with a `vehicleOnTruck`.
+ */
 export function useActiveJob() {
   return useWorkStore(useShallow(select));
 }
@@ -94,4 +115,11 @@ export function useActiveJob() {
 /** One plain value out of `useActiveJob()`, for what must not be redrawn on every change to the job. */
 export function useJobFact(pick) {
   return useWorkStore((state) => pick(select(state)));
+}
+
+/** Those of dispatch's notes, on a job or a held vehicle, to which the operator has yet to say "Got it". */
+export function useUnreadNotes(subject) {
+  const writes = useWorkStore((state) => state.work.writes);
+  const isRead = ({ id, acknowledgedAt }) => acknowledgedAt || writes.some(({ body }) => body.noteId === id);
+  return subject?.dispatchNotes?.filter((note) => !isRead(note)) ?? [];
 }

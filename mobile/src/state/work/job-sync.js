@@ -1,7 +1,5 @@
 // Brings what the server says about the job into the stored work, and alerts the operator to what is new.
-import { describeEnding } from "@recovery/common/rules/job-statuses";
 import { isActiveStatus } from "@recovery/common/rules/job-steps";
-import { formatPounds } from "@recovery/common/rules/money";
 import { create } from "zustand";
 
 import { api } from "@/services/api-client";
@@ -9,7 +7,8 @@ import { discardPhoto } from "@/services/photo-files";
 import { raiseAlert } from "@/services/push-channel";
 import { refreshQueriesAfterJob } from "@/state/query-client";
 
-import { withEnding, withJob } from "./work-changes";
+import { alertsOfChange, notesOf } from "./job-alerts";
+import { withCustody, withEnding, withEndingCorrected, withJob } from "./work-changes";
 import { getWork, noteInWork } from "./work-store";
 
 const TAKEN_BACK = { outcome: "handedBack", endedBy: "dispatch" };
@@ -32,28 +31,6 @@ export function noteAccepting(acceptingId) {
   useSyncStore.setState({ acceptingId });
 }
 
-function alertsOfChange(before, { job, ending, notices }) {
-  const alerts = notices
-    .filter((notice) => !before.notices.includes(notice))
-    .map(({ message }) => ({ title: message, body: "Open Recovery Driver to check the job." }));
-  if (ending !== before.ending && ending?.endedBy === "dispatch") {
-    const next = ending.vehicleOnTruck ? "Open Recovery Driver to see what to do with the vehicle." : "";
-    alerts.push({
-      title: describeEnding(ending).title,
-      body: `Job ${ending.reference} has ended. ${next}`.trim(),
-    });
-  }
-  const knownIds = [before.job?.id, before.unsettled?.id, useSyncStore.getState().acceptingId];
-  if (job?.status === "accepted" && !knownIds.includes(job.id)) {
-    alerts.push({
-      title: job.type === "quote" ? "Your quote was accepted" : "You have a job",
-      body: `${job.make} ${job.model} to ${job.destTown}, ${formatPounds(job.earningsPence)}`,
-      rings: true,
-    });
-  }
-  return alerts;
-}
-
 /** A photo stays while it is unsent, set aside, or a thumbnail of the present job. */
 export async function tidyPhotos(owner) {
   const isSpent = ({ id, state, jobId }, { job, setAside }) =>
@@ -71,8 +48,9 @@ export async function applyNews(owner, edit) {
   const { before, after } = await noteInWork(owner, edit);
   if (after === before) return;
   if (after.ending && after.ending !== before.ending) refreshQueriesAfterJob();
+  const alerts = alertsOfChange(before, after, useSyncStore.getState().acceptingId);
   // Awaited, since a background task may be suspended as soon as it returns.
-  await Promise.all([...alertsOfChange(before, after).map(raiseAlert), tidyPhotos(owner)]);
+  await Promise.all([...alerts.map(raiseAlert), tidyPhotos(owner)]);
 }
 
 async function fetchResult(jobId) {
@@ -87,18 +65,38 @@ async function fetchResult(jobId) {
   }
 }
 
-/** Takes `activeJob` from GET /me, first finding out how any other job on the phone ended. */
-export async function reconcileJob(owner, activeJob, isFresh) {
+/** Without this, dispatch's note is also sent by text. One that fails is tried again with the next poll. */
+function confirmNotesReceived() {
+  const fresh = notesOf(getWork()).filter(({ receivedAt }) => !receivedAt);
+  return Promise.allSettled(fresh.map(({ jobId, id }) => api.post(`/jobs/${jobId}/notes/${id}/received`)));
+}
+
+/** Dispatch may since have confirmed a Delivered that came too late. */
+async function checkRefusedDeliveries(owner) {
+  for (const { jobId } of getWork().setAside.filter(({ isDelivery }) => isDelivery)) {
+    const result = await fetchResult(jobId);
+    if (result?.outcome === "delivered") await applyNews(owner, (work) => withEndingCorrected(work, result));
+  }
+}
+
+/** Takes the reply to GET /me, first finding out how any other job on the phone ended. */
+export async function reconcileJob(owner, { activeJob, custody }, isFresh) {
   const heldIdOf = (work) => (work.job ?? work.unsettled)?.id;
   const heldId = heldIdOf(getWork());
   const hasGone = heldId && heldId !== activeJob?.id;
   const result = hasGone ? await fetchResult(heldId) : null;
   if (hasGone && !result) return;
 
-  await applyNews(owner, (work) => {
-    if (!isFresh() || heldIdOf(work) !== heldId) return work;
+  function withActiveJob(work) {
     if (!result) return activeJob ? withJob(work, activeJob) : work;
     const ended = withEnding(work, result);
     return activeJob ? { ...withJob(ended, activeJob), ending: ended.ending } : ended;
+  }
+
+  await applyNews(owner, (work) => {
+    if (!isFresh() || heldIdOf(work) !== heldId) return work;
+    return custody ? withCustody(withActiveJob(work), custody) : withActiveJob(work);
   });
+  await confirmNotesReceived();
+  if (!activeJob && !result) await checkRefusedDeliveries(owner);
 }

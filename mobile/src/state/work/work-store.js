@@ -8,12 +8,14 @@ import { readStored, removeStored, writeStored } from "@/services/storage";
 
 const EMPTY_WORK = {
   // Raise this, and convert in `readWork`, whenever the stored shape changes.
-  format: 1,
+  format: 2,
   /** The whole job as the server last gave it. */
   job: null,
   /** `{ id, reference, status }` of a job whose details are gone and whose fate the server has yet to tell. */
   unsettled: null,
   ending: null,
+  /** The vehicles still on the truck from jobs that have ended, oldest first. */
+  custody: [],
   notices: [],
   /** `{ id, kind, jobId, reference, body }`, oldest first. The id is the idempotency key. */
   writes: [],
@@ -41,8 +43,16 @@ export function getWorkOwner() {
   return useWorkStore.getState().operatorId;
 }
 
+/** Format 1 knew of one vehicle on the truck, as part of the last job's ending. */
+function fromFormatOne(work) {
+  const { vehicleOnTruck, contact, ...ending } = work.ending ?? {};
+  const custody = vehicleOnTruck ? [{ ...ending, ...contact, vehicleOnTruck }] : [];
+  return { ...work, format: 2, ending: work.ending && ending, custody };
+}
+
 async function readWork(operatorId) {
-  const stored = (await readStored(keyOf(operatorId))) ?? EMPTY_WORK;
+  const found = (await readStored(keyOf(operatorId))) ?? EMPTY_WORK;
+  const stored = found.format === 1 ? fromFormatOne(found) : found;
   if (stored.format !== EMPTY_WORK.format) {
     // Written by a later release. It is kept for that release rather than guessed at.
     await writeStored(`${keyOf(operatorId)}.format-${stored.format}`, stored);

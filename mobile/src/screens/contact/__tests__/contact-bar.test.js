@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { canOpenURL, openURL } from "expo-linking";
 import { Platform } from "react-native";
@@ -9,17 +9,15 @@ import { openDiallerOrComposer } from "@/services/dialler";
 
 import { setAppState } from "../../../../jest/app-state";
 import { bodyOf, runJobTo, withBackend } from "../../../../jest/backend";
+import { findButton, tap } from "../../../../jest/controls";
 import { stored } from "../../../../jest/fakes/@react-native-async-storage__async-storage";
 import { eventually, killApp, setSignal, signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";
 
 const backend = withBackend();
-const user = userEvent.setup();
 const CALL_LINK = "tel:+447700900123";
 const TEXT_LINK = { ios: "sms:+447700900123&body=", android: "sms:+447700900123?body=" }[Platform.OS];
 
-const button = (name) => screen.findByRole("button", { name });
-const tap = async (name) => user.press(await screen.findByRole("button", { name, disabled: false }));
 const openedLinks = () => openURL.mock.calls.flat();
 const lastMessage = () => decodeURIComponent(openedLinks().at(-1).replace(TEXT_LINK, ""));
 
@@ -29,7 +27,7 @@ async function openJob(step, details) {
   await runJobTo(operator, job, step);
   await signInAs(operator);
   await renderApp("/job");
-  await button("Call customer");
+  await findButton("Call customer");
   return job;
 }
 
@@ -69,7 +67,7 @@ describe("Call and Text", () => {
 
   it("open once for a double tap, and again for a later one", async () => {
     await openJob("accepted");
-    const call = await button("Call customer");
+    const call = await findButton("Call customer");
     const { now } = performance;
     const start = performance.now();
     const counts = [];
@@ -103,7 +101,7 @@ describe("Call and Text", () => {
       fontSize: typeSizes.title,
     });
     await tap("Copy number");
-    await button("Copied number");
+    await findButton("Copied number");
     await tap("Close");
     await tap("Text customer");
     await screen.findByText(lastMessage());
@@ -126,10 +124,10 @@ describe("Call and Text", () => {
     await openJob("enRoute", { customerPhone: "029 2018 0123" });
 
     expect(screen.getByText("Landline, so no texts: 029 2018 0123")).toBeOnTheScreen();
-    expect(await button("Text customer")).toBeDisabled();
-    expect(await button("Quick messages")).toBeDisabled();
+    expect(await findButton("Text customer")).toBeDisabled();
+    expect(await findButton("Quick messages")).toBeDisabled();
     await callAndComeBack("Call customer");
-    await button("Call again");
+    await findButton("Call again");
     expect(screen.queryByRole("button", { name: "Text that you called" })).toBeNull();
     expect(openedLinks()).toEqual(["tel:+442920180123"]);
   });
@@ -175,7 +173,7 @@ describe("Call and Text", () => {
 
 describe("quick messages", () => {
   it.each([
-    ["Running late by 20 minutes", "Sorry, I'm running about 20 minutes late."],
+    ["Have your keys ready", "Please have your keys ready."],
     ["Please wait behind the barrier", "Please wait behind the barrier, well away from traffic."],
   ])("open the composer with “%s”", async (name, news) => {
     const job = await openJob("enRoute");
@@ -186,7 +184,7 @@ describe("quick messages", () => {
     expect(lastMessage()).toBe(
       `Hi, it's Sian, your recovery driver. ${news} Truck CV21 TOW, job ${job.reference}.`,
     );
-    await eventually(() => expect(screen.queryByText("Running late by")).toBeNull());
+    await eventually(() => expect(screen.queryByText(name)).toBeNull());
     await expectContacts(job, [{ kind: "text" }]);
   });
 });

@@ -113,7 +113,8 @@ test("a photo that the server refuses is shown for retaking", async () => {
   intercept(/POST \/media/, answerWith(413, "too_large"), 1);
   await takePhotos("load", 4);
 
-  await tap("Retake photo: Front");
+  await tap("View photo: Front, not sent");
+  await tap("Replace photo");
   await shootAndKeep();
 
   await untilJobIs(backend, job, uploaded(4));

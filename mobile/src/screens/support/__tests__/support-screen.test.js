@@ -3,7 +3,8 @@ import { openURL } from "expo-linking";
 
 import { usePositionStore } from "@/services/position-store";
 import { serverInstant } from "@/services/server-clock";
-import { addPhoto, takeStep } from "@/state/job/job-actions";
+import { takeStep } from "@/state/job/job-actions";
+import { addPhoto } from "@/state/job/photo-actions";
 
 import { setAppState } from "../../../../jest/app-state";
 import {

@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from "@recovery/common/rules/time-spans";
 
-import { addPhoto, deliverWithPhotos, reportProblem, retakePhoto, takeStep } from "@/state/job/job-actions";
+import { deliverWithPhotos, reportProblem, takeStep } from "@/state/job/job-actions";
+import { addPhoto, retakePhoto } from "@/state/job/photo-actions";
 import { getActiveJob } from "@/state/work/active-job";
 import { getWork } from "@/state/work/work-store";
 

@@ -133,7 +133,7 @@ test("Retry-After is waited out", async () => {
   expect(requestsTo(STEP)).toHaveLength(1);
 });
 
-test("a 409 drops that step and those that depend on it, tells the operator, and lets the rest go on", async () => {
+test("a 409 drops that step, tells the operator, and lets the rest go on", async () => {
   setSignal(false);
   await takeStep("enRoute");
   await takeStep("arrived");
@@ -143,10 +143,10 @@ test("a 409 drops that step and those that depend on it, tells the operator, and
   setSignal(true);
   await untilSent();
 
-  expect(requestsTo(STEP).filter(({ status }) => status)).toMatchObject([{ status: 409 }]);
+  expect(requestsTo(STEP).filter(({ status }) => status)).toMatchObject([{ status: 409 }, { status: 409 }]);
   expect(getActiveJob().status).toBe("arrived");
   expect(getWork().notices).toMatchObject([
-    { kind: "stepRefused", message: expect.stringContaining("On my way") },
+    { kind: "stepRefused", message: expect.stringContaining("wasn't recorded") },
   ]);
   expect((await onServer()).reports).toMatchObject([{ text: "Locked gate" }]);
 });
@@ -162,7 +162,7 @@ test("a Delivered refused after a cancellation reaches dispatch, and the phone s
   await eventually(() =>
     expect(getWork().ending).toMatchObject({ outcome: "cancelled", earningsPence: null }),
   );
-  expect(getWork().ending.vehicleOnTruck).toBe(false);
+  expect(getWork().custody).toEqual([]);
   expect(getWork().setAside).toMatchObject([{ label: `Delivered, job ${job.reference}` }]);
   await flushQueue();
   const cancelled = await onServer();

@@ -55,7 +55,7 @@ test("a queue stored by the first release opens whole, and all of it reaches the
 });
 
 test.each([
-  ["a later release's", JSON.stringify({ format: 2, marker: "kept for later" })],
+  ["a later release's", JSON.stringify({ format: 3, marker: "kept for later" })],
   ["a damaged", '{"format":1,"marker":"kept for later'],
 ])("%s queue doesn't stop the app, and is not thrown away", async (_, text) => {
   await installStorage({ token: "stand-in" });

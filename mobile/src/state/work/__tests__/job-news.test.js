@@ -2,8 +2,8 @@ import { api } from "@/services/api-client";
 import {
   deliverWithCode,
   deliverWithPhotos,
-  dismissEnding,
   dismissNotice,
+  dropOffVehicle,
   recordContact,
   reportProblem,
   takeStep,
@@ -150,11 +150,11 @@ describe("the customer's details leave the phone", () => {
     await flushQueue();
     await dispatch("cancel", { reason: "Garage closed", dropOff: "Our Cardiff yard" });
     await refreshAccount();
-    expect(getWork().ending).toMatchObject({ vehicleOnTruck: true, dropOff: "Our Cardiff yard" });
+    expect(getWork().custody[0]).toMatchObject({ vehicleOnTruck: true, dropOff: "Our Cardiff yard" });
     expect(detailsOnPhone()).toEqual(["customerName", "customerPhone"]);
 
     await recordContact({ kind: "call" });
-    await dismissEnding();
+    await dropOffVehicle(job);
     await flushQueue();
     expect(detailsOnPhone()).toEqual([]);
     expect((await backend.readJob(job.id)).contacts).toHaveLength(1);
@@ -169,7 +169,7 @@ test("once loaded, a hand-back needs a written report", async () => {
 
   await reportProblem({ category: "breakdown", text: "Clutch gone", handBack: true });
   await flushQueue();
-  expect(getWork().ending).toMatchObject({
+  expect(getWork().custody[0]).toMatchObject({
     outcome: "handedBack",
     endedBy: "operator",
     vehicleOnTruck: true,
@@ -186,7 +186,7 @@ test("a hand-back that arrives after a cancellation shows the cancellation, and 
   setSignal(true);
   await flushQueue();
 
-  expect(getWork().ending).toMatchObject({
+  expect(getWork().custody[0]).toMatchObject({
     outcome: "cancelled",
     dropOff: "Our Cardiff yard",
     vehicleOnTruck: true,
