@@ -36,7 +36,7 @@ export async function openContext(
     passwords,
     streetMap: openStreetMap(config, log),
     async close() {
-      await context.presence.close();
+      await context.presence.flush();
       await Promise.all([context.passwords.close(), context.streetMap.close(), context.db.destroy()]);
     },
   };

@@ -16,8 +16,8 @@ it("never closes an offer for the last of a broadcast before opening it", async 
   const { id, token } = await service.addOperator();
   const { heard } = await service.openSocket({ token });
 
-  service.context.live.toManyOperators([...FLEET, id], LIVE.offerOpened, {});
-  service.context.live.toManyOperators([id], LIVE.offerClosed, {});
+  service.context.live.broadcast([...FLEET, id], LIVE.offerOpened, {});
+  service.context.live.broadcast([id], LIVE.offerClosed, {});
   await waitUntil(() => heard.length === 2);
   assert.deepEqual(
     heard.map(({ event }) => event),
@@ -31,7 +31,7 @@ describe("Between processes", { skip: withoutPostgres }, () => {
     const operator = await first.addOperator();
     const socket = await second.openSocket({ token: operator.token });
 
-    first.context.live.toManyOperators([...FLEET, operator.id], LIVE.offerClosed, { id: "large" });
+    first.context.live.broadcast([...FLEET, operator.id], LIVE.offerClosed, { id: "large" });
     assert.deepEqual(await socket.waitFor(LIVE.offerClosed), { id: "large" });
 
     await bodyOf(operator.post("/auth/logout"));

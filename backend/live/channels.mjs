@@ -2,7 +2,6 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 
 import fastq from "fastq";
 
-const ROOMS_TOLD_AT_ONCE = 500;
 const ROOMS_PER_TURN = 100;
 
 export const STAFF_ROOM = "staff";
@@ -12,20 +11,20 @@ export const sessionRoom = (tokenHash) => `session:${tokenHash}`;
 
 /** What can be done to this process's sockets. */
 function localActions(io, log) {
-  // Writing to thousands of sockets at once would hold up every request, so a large crowd is told in parts.
-  async function tellInParts({ rooms, event, payload }) {
-    const size = rooms.length <= ROOMS_TOLD_AT_ONCE ? ROOMS_TOLD_AT_ONCE : ROOMS_PER_TURN;
-    for (let from = 0; from < rooms.length; from += size) {
+  // Writing to thousands of sockets at once would hold up every request, so a broadcast goes in parts.
+  async function emitInParts({ rooms, event, payload }) {
+    for (let from = 0; from < rooms.length; from += ROOMS_PER_TURN) {
       if (from > 0) await nextTurn();
-      io.local.to(rooms.slice(from, from + size)).emit(event, payload);
+      io.local.to(rooms.slice(from, from + ROOMS_PER_TURN)).emit(event, payload);
     }
   }
-  // One crowd at a time, so that an offer's closing can't overtake its opening.
-  const crowds = fastq.promise(tellInParts, 1);
+  // One at a time, so that an offer's closing can't overtake its opening.
+  const broadcasts = fastq.promise(emitInParts, 1);
   return {
-    tellCrowd: (order) => crowds.push(order).catch((err) => log.error({ err }, "Couldn't send a live event")),
-    tell: ({ rooms, event, payload }) => io.local.to(rooms).emit(event, payload),
-    tellAll: ({ event, payload }) => io.local.emit(event, payload),
+    broadcast: (command) =>
+      broadcasts.push(command).catch((err) => log.error({ err }, "Couldn't send a live event")),
+    emit: ({ rooms, event, payload }) => io.local.to(rooms).emit(event, payload),
+    emitToAll: ({ event, payload }) => io.local.emit(event, payload),
     close: ({ rooms }) => io.local.in(rooms).disconnectSockets(true),
   };
 }
@@ -33,23 +32,23 @@ function localActions(io, log) {
 /** `context.live`. This process's sockets hear at once, and `relay`, if there is one, tells the others. */
 export function liveChannels(io, { relay, log }) {
   const actions = localActions(io, log);
-  const carryOut = (order) => actions[order.action](order);
-  const passOn = relay?.join(io, carryOut);
-  function give(action, rooms, event, payload) {
+  const runCommand = (command) => actions[command.action](command);
+  const passOn = relay?.join(io, runCommand);
+  function send(action, rooms, event, payload) {
     // Socket.IO takes an empty list of rooms to mean everyone.
     if (rooms?.length === 0) return;
-    const order = { action, rooms, event, payload };
-    carryOut(order);
-    passOn?.(order);
+    const command = { action, rooms, event, payload };
+    runCommand(command);
+    passOn?.(command);
   }
   return {
-    toOperators: (ids, event, payload) => give("tell", ids.map(operatorRoom), event, payload),
-    toManyOperators: (ids, event, payload) => give("tellCrowd", ids.map(operatorRoom), event, payload),
-    toStaff: (event, payload) => give("tell", [STAFF_ROOM], event, payload),
-    toCustomer: (jobId, event, payload) => give("tell", [customerRoom(jobId)], event, payload),
-    toEveryone: (event, payload) => give("tellAll", null, event, payload),
-    closeCustomer: (jobId) => give("close", [customerRoom(jobId)]),
-    closeSessions: (tokenHashes) => give("close", tokenHashes.map(sessionRoom)),
+    toOperators: (ids, event, payload) => send("emit", ids.map(operatorRoom), event, payload),
+    broadcast: (ids, event, payload) => send("broadcast", ids.map(operatorRoom), event, payload),
+    toStaff: (event, payload) => send("emit", [STAFF_ROOM], event, payload),
+    toCustomer: (jobId, event, payload) => send("emit", [customerRoom(jobId)], event, payload),
+    toEveryone: (event, payload) => send("emitToAll", null, event, payload),
+    closeCustomer: (jobId) => send("close", [customerRoom(jobId)]),
+    closeSessions: (tokenHashes) => send("close", tokenHashes.map(sessionRoom)),
     /** The sessions of one role's sockets on this process. */
     connectedSessions: (role) =>
       [...io.sockets.sockets.values()]

@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { createAdapter } from "@socket.io/postgres-adapter";
 
+import { createBatcher } from "../batcher.mjs";
 import { openPool } from "../db/postgres.mjs";
 
 const RELAYED = "relayed";
@@ -41,31 +42,22 @@ export function openSocketRelay(databaseUrl, log) {
     while (unsent.size) await Promise.allSettled(unsent).then(() => nextTurn());
   }
 
-  // Each message is a commit of its own, so those that arise while one is on its way go as the next.
-  let waiting = [];
-  let passingOn = null;
-  async function passOnWaiting(io) {
-    await nextTurn();
-    while (waiting.length > 0) {
-      io.serverSideEmit(RELAYED, waiting);
-      waiting = [];
-      await allSent();
-    }
-    passingOn = null;
-  }
+  let outgoing;
 
   return {
     adapter: createAdapter({ connect, query }),
     /** Gives `receive` what other processes pass on, and answers the function that passes something on. */
     join(io, receive) {
       io.on(RELAYED, (items) => items.forEach(receive));
-      return (item) => {
-        waiting.push(item);
-        passingOn ??= passOnWaiting(io);
-      };
+      // Each message is a commit of its own, so those that arise while one is on its way go as the next.
+      outgoing = createBatcher((items) => {
+        io.serverSideEmit(RELAYED, items);
+        return allSent();
+      });
+      return outgoing.add;
     },
     async close() {
-      await passingOn;
+      await outgoing?.flush();
       await allSent();
       releaseListener();
       await Promise.all([sending.end(), listening.end()]);

@@ -1,6 +1,5 @@
-import { groupThousands } from "./money.js";
-
 // A point is `{ lat, lng }` in WGS84 degrees.
+import { groupThousands } from "./money.js";
 
 export const METRES_PER_MILE = 1609.344;
 const METRES_PER_YARD = 0.9144;
@@ -19,8 +18,8 @@ export function isInUk({ lat, lng }) {
 export function metresBetween(from, to) {
   const north = Math.sin(((to.lat - from.lat) * RADIANS) / 2);
   const east = Math.sin(((to.lng - from.lng) * RADIANS) / 2);
-  const chord = north * north + Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * east * east;
-  return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(chord)));
+  const haversine = north * north + Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * east * east;
+  return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
 export function milesBetween(from, to) {

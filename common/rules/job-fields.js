@@ -46,7 +46,7 @@ export const JOB_FIELDS = {
 
   pickupLat: typed("Pickup latitude", LISTED, required("latitude")),
   pickupLng: typed("Pickup longitude", LISTED, required("longitude")),
-  pickupRadiusMetres: typed("Pickup area", LISTED, optional("radius")),
+  pickupRadiusMetres: typed("Pickup area", [...LISTED, "offer"], optional("radius")),
   pickupAddress: typed("Pickup address", LISTED, line(200, "Enter the pickup address.")),
   pickupTown: typed("Pickup town", [...LISTED, "offer"], optional("line", { max: 60 })),
   pickupSide: typed("Side of the road", ON_THE_JOB, optional("side")),
@@ -61,7 +61,7 @@ export const JOB_FIELDS = {
 
   destLat: typed("Destination latitude", ON_THE_JOB, required("latitude")),
   destLng: typed("Destination longitude", ON_THE_JOB, required("longitude")),
-  destRadiusMetres: typed("Destination area", LISTED, optional("radius")),
+  destRadiusMetres: typed("Destination area", [...LISTED, "offer"], optional("radius")),
   destAddress: typed("Destination address", ON_THE_JOB, line(200, "Enter the destination address.")),
   destTown: typed("Destination town", EVERYWHERE, line(60, "Enter the destination town.")),
   destPhone: typed("Destination phone", ON_THE_JOB, optional("businessPhone")),
@@ -82,6 +82,7 @@ export const JOB_FIELDS = {
   createdAt: shown(["row", "dispatch"]),
   offerExpiresAt: shown(["offer", "row", "dispatch"]),
   assignedOperatorId: shown(["dispatch"]),
+  arriveAt: shown([...LISTED, "customer"]),
   acceptedAt: shown(ON_THE_JOB),
   enRouteAt: shown(ON_THE_JOB),
   arrivedAt: shown(ON_THE_JOB),

@@ -30,11 +30,12 @@ export function milesToOffer(point, offer) {
   return roundMiles(milesBetween(point, approximatePickupOf(offer)));
 }
 
-/** The offers with their `pickupMiles` from a point, nearest first. */
-export function byDistance(offers, point) {
-  return offers
-    .map((offer) => ({ ...offer, pickupMiles: milesToOffer(point, offer) }))
-    .sort((a, b) => a.pickupMiles - b.pickupMiles);
+/**
+ * How the app asks for offers. It measures their distances itself, so that driving changes no reply, and says
+ * only roughly where it is. `heard` is the revision of the last list that reached it.
+ */
+export function offerPollQuery({ position, heard = 0, muted = false }) {
+  return { ...(position && approximatePin(position)), distances: 0, heard, ...(muted && { muted: 1 }) };
 }
 
 /** For dispatch: how many operators an offer would go to. */

@@ -12,11 +12,11 @@ export const QUOTE_STATUS_LABELS = {
 /** Why a quote was withdrawn or declined, when nobody chose that for the quote itself. */
 export const QUOTE_REASONS = {
   lapsed: "It lapsed before dispatch chose.",
-  jobChanged: "The vehicle or a place changed after it was sent.",
+  jobChanged: "The job changed after it was sent.",
   leftJob: "It won, but the job was later handed back or reassigned.",
   givenToAnother: "The job went to another operator.",
   givenDirectly: "Dispatch assigned the job at a price of its own.",
-  jobEnded: "The job was cancelled.",
+  jobEnded: "The job no longer needs a truck.",
 };
 /** For a quote that gave minutes. One that gave a slot lapses when the slot starts. */
 export const QUOTE_LIFETIME = 2 * HOUR;
@@ -24,6 +24,13 @@ const SLOT_MILLIS = 30 * MINUTE;
 
 export function minutesUntil(instant, now) {
   return Math.round((toMillis(instant) - toMillis(now)) / MINUTE);
+}
+
+/** Null when a quote may name this slot. */
+export function whyNotSlot(start, now) {
+  const minutes = (toMillis(start) - toMillis(now)) / MINUTE;
+  if (minutes < QUOTE_ETA_MINUTES.min) return `${formatUkTime(start)} is too soon now. Choose a later slot.`;
+  return minutes > QUOTE_ETA_MINUTES.max ? `Choose a slot within ${QUOTE_ETA_MINUTES.max / 60} hours.` : null;
 }
 
 /** The start of each half-hour slot that falls within the allowed arrival times. */

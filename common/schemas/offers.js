@@ -8,7 +8,7 @@ const MINUTES_MESSAGE = `Give an arrival time from ${QUOTE_ETA_MINUTES.min} to $
 
 const terms = optional(z.string({ error: "Send the offer's terms as they came." }).max(200));
 
-export const acceptSchema = z.object({ terms }).nullish();
+export const acceptSchema = z.object({ terms });
 
 export const quotePrice = wholeNumber(
   QUOTE_PRICE_PENCE,

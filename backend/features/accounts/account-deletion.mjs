@@ -5,9 +5,9 @@ import { findActiveJob } from "../jobs/job-queries.mjs";
 import { NO_LAST_POSITION } from "../jobs/position-queries.mjs";
 import { unusedMediaOf } from "../media/media-queries.mjs";
 import { eraseMedia } from "../media/media.mjs";
-import { updateOperator } from "../operators/operator-queries.mjs";
+import { settleQuotes } from "../offers/quote-settlement.mjs";
+import { NO_AREA, updateOperator } from "../operators/operator-queries.mjs";
 import { announceOperator } from "../operators/operators.mjs";
-import { settleQuotes } from "../quotes/quotes.mjs";
 import { closeCallsOf } from "../support/support-calls.mjs";
 import { deleteCredentials } from "./credential-queries.mjs";
 import { eraseOperatorTraces } from "./erasure-queries.mjs";
@@ -27,6 +27,7 @@ function erasedFields(id, deletedAt) {
     homeLat: 0,
     homeLng: 0,
     ...NO_LAST_POSITION,
+    ...NO_AREA,
     pushToken: null,
     status: "suspended",
     rejectReason: null,

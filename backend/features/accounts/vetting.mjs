@@ -1,7 +1,5 @@
 import { DOCUMENT_LABELS } from "@recovery/common/rules/accounts";
-import { milesBetween } from "@recovery/common/rules/distance";
 import { compactPlate } from "@recovery/common/rules/plates";
-import { toMillis } from "@recovery/common/rules/time-spans";
 
 import { isoNow } from "../../clock.mjs";
 import { PAGE_SIZE } from "../../db/paging.mjs";
@@ -10,18 +8,20 @@ import { conflict, notFound } from "../../errors.mjs";
 import { takeBackActiveJob, whereNextTruckGoes } from "../jobs/hand-back.mjs";
 import { findJob } from "../jobs/job-queries.mjs";
 import { activeJobsOf } from "../jobs/position-queries.mjs";
+import { settleQuotes } from "../offers/quote-settlement.mjs";
+import { candidateDistanceView, rankCandidates } from "../operators/candidates.mjs";
 import {
   approvedOperators,
   findOperator,
   findOperators,
   lockOperator,
   operatorsPage,
+  pastOperatorIdsOf,
   updateOperator,
 } from "../operators/operator-queries.mjs";
-import { candidateView, dispatchOperatorView } from "../operators/operator-views.mjs";
-import { announceOperator, homeOf } from "../operators/operators.mjs";
-import { QUIET_AFTER } from "../operators/presence.mjs";
-import { settleQuotes } from "../quotes/quotes.mjs";
+import { dispatchOperatorView } from "../operators/operator-views.mjs";
+import { announceOperator } from "../operators/operators.mjs";
+import { isQuiet } from "../operators/presence.mjs";
 import { clearProfileChanges, documentsOf, profileChangesOf } from "./vetting-queries.mjs";
 
 const DOCUMENT_KINDS = Object.keys(DOCUMENT_LABELS);
@@ -35,7 +35,7 @@ async function describeOperators(context, operators, documents) {
   ]);
   return operators.map((operator) =>
     dispatchOperatorView(operator, {
-      quiet: Boolean(operator.online) && context.now() - toMillis(operator.lastSeenAt) >= QUIET_AFTER,
+      quiet: Boolean(operator.online) && isQuiet(operator, context.now()),
       activeJobId: jobs.find((job) => job.assignedOperatorId === operator.id)?.id ?? null,
       profileChanges: changes.filter((change) => change.operatorId === operator.id),
       documents,
@@ -54,27 +54,26 @@ export async function listOperators(context, { q, ...filters }) {
   return { operators: await describeOperators(context, rows), nextCursor };
 }
 
-/** Who could be given a job: free operators first, those online before the rest, then by how near their home is. */
+/** Who could be given a job, best first. */
 export async function listCandidates(context, { jobId, q }) {
   const job = await findJob(context.db, jobId);
   if (!job) throw notFound();
-  const vehicle = await whereNextTruckGoes(context.db, job);
-  const ranked = (await approvedOperators(context.db, q && searchTerms(q)))
-    .filter(({ activeJobId }) => activeJobId !== jobId)
-    .map((operator) => ({
-      id: operator.id,
-      busy: Boolean(operator.activeJobId),
-      online: operator.online,
-      miles: milesBetween(homeOf(operator), vehicle),
-    }))
-    .sort((a, b) => a.busy - b.busy || b.online - a.online || a.miles - b.miles);
-  const milesById = new Map(ranked.slice(0, PAGE_SIZE).map(({ id, miles }) => [id, miles]));
-  const ids = [...milesById.keys()];
+  await context.presence.flush();
+  const from = { vehicle: await whereNextTruckGoes(context.db, job), now: context.now() };
+  const approved = await approvedOperators(context.db, q && searchTerms(q));
+  const pastOperatorIds = await pastOperatorIdsOf(context.db, jobId);
+  const ranked = rankCandidates(approved, { ...from, pastOperatorIds }).filter(
+    ({ activeJobId }) => activeJobId !== jobId,
+  );
+  const ids = ranked.slice(0, PAGE_SIZE).map(({ id }) => id);
   const rows = ids.length > 0 ? await findOperators(context.db, ids) : [];
   rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   const operators = await describeOperators(context, rows);
   return {
-    operators: operators.map((operator) => candidateView(operator, milesById.get(operator.id))),
+    operators: operators.map((operator, index) => ({
+      ...operator,
+      ...candidateDistanceView(rows[index], from),
+    })),
     total: ranked.length,
   };
 }

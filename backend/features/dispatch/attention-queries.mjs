@@ -66,6 +66,14 @@ export function jobsWithPendingPickup(db) {
 export function activeJobsWithLastPosition(db) {
   return joinTrucks(activeJobs(db))
     .innerJoin("operators", "operators.id", "jobs.assignedOperatorId")
-    .select([...JOB, ...OPERATOR, "jobs.status", "acceptedAt", "enRouteAt", "updatedAt as lastPositionAt"])
+    .select([
+      ...JOB,
+      ...OPERATOR,
+      "jobs.status",
+      "acceptedAt",
+      "arriveAt",
+      "enRouteAt",
+      "updatedAt as lastPositionAt",
+    ])
     .execute();
 }

@@ -7,7 +7,6 @@ import { handBack, leaveJob } from "../jobs/hand-back.mjs";
 import { byStaff, changeJob, changeJobAlone, refuseIfEnded } from "../jobs/job-change.mjs";
 import { movePickup, movePickupToStrandedVehicle } from "../jobs/pickups.mjs";
 import { offerExpiry } from "../offers/offer-rules.mjs";
-import { settleQuotes } from "../quotes/quotes.mjs";
 import { readDispatchJob } from "./dispatch-jobs.mjs";
 import { setOfferedPay, setPay } from "./job-editing.mjs";
 
@@ -19,10 +18,6 @@ async function actOnJob(context, { staff, jobId }, work) {
 function refuseUnlessActive(job) {
   refuseIfEnded(job);
   if (!job.assignmentId) throw conflict("conflict", "No operator has this job.");
-}
-
-function declineQuotes({ context, transaction, job }) {
-  return settleQuotes(context, transaction, { jobId: job.id }, "declined");
 }
 
 export function cancelJob(context, { reason, dropOff = null, ...target }) {
@@ -42,7 +37,6 @@ export function cancelJob(context, { reason, dropOff = null, ...target }) {
       pendingPickup: null,
     });
     change.textCustomer("cancelled");
-    await declineQuotes(change);
   });
 }
 
@@ -62,7 +56,6 @@ export async function reassignJob(context, { staff, jobId, operatorId, earningsP
       setPay(change, earningsPence);
       if (!change.job.earningsPence) throw invalid({ earningsPence: "Enter the pay for this operator." });
       movePickupToStrandedVehicle(change);
-      await declineQuotes(change);
       await startAssignment(change, operator);
     });
   });

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { isoNow } from "../../clock.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
 import { conflict } from "../../errors.mjs";
-import { refuseUnlessOfferedTo } from "../offers/offer-rules.mjs";
+import { refuseIfTermsChanged, refuseUnlessOfferedTo } from "../offers/offer-rules.mjs";
 import { lockOperator } from "../operators/operator-queries.mjs";
 import { assignmentsOn } from "./assignment-queries.mjs";
 import { startAssignment } from "./assignments.mjs";
@@ -21,7 +21,7 @@ class OfferGone extends Error {
   }
 }
 
-async function takeOffer(context, transaction, { operatorId, jobId }) {
+async function takeOffer(context, transaction, { operatorId, jobId, terms }) {
   const { trx } = transaction;
   const operator = await lockOperator(trx, operatorId);
   const activeJob = await findActiveJob(trx, operatorId);
@@ -36,6 +36,7 @@ async function takeOffer(context, transaction, { operatorId, jobId }) {
   const now = isoNow(context);
   const job = await claimOffer(trx, { jobId, operatorId, assignmentId, now });
   if (!job) throw new OfferGone(await findJob(trx, jobId));
+  refuseIfTermsChanged(job, terms);
 
   const before = { ...job, status: "open", assignmentId: null };
   const change = new JobChange(context, transaction, { job, before, actor: byOperator(operator) });
@@ -43,11 +44,11 @@ async function takeOffer(context, transaction, { operatorId, jobId }) {
   await change.save();
 }
 
-export async function acceptOffer(context, { operator, jobId, key }) {
+export async function acceptOffer(context, { operator, jobId, key, terms }) {
   const operatorId = operator.id;
   try {
     await runOnce(context, { ownerId: operatorId, key, action: `accept ${jobId}` }, (transaction) =>
-      takeOffer(context, transaction, { operatorId, jobId }),
+      takeOffer(context, transaction, { operatorId, jobId, terms }),
     );
   } catch (error) {
     if (error instanceof OfferGone) return { result: error.result };

@@ -3,8 +3,7 @@ import { LIVE } from "@recovery/common/rules/live-events";
 import { isoNow } from "../../clock.mjs";
 import { inTransaction } from "../../db/transaction.mjs";
 import { conflict, notFound } from "../../errors.mjs";
-import { announceOffer } from "../offers/offer-alerts.mjs";
-import { raiseOfferRevision } from "../offers/offer-queries.mjs";
+import { followJobChange } from "../offers/offer-changes.mjs";
 import { queueCustomerText } from "../texts/customer-texts.mjs";
 import { appendEvents } from "./event-queries.mjs";
 import { lockJob, updateJob } from "./job-queries.mjs";
@@ -64,16 +63,14 @@ export class JobChange {
   async save() {
     if (!this.#rowChanged && !this.#touched && this.#events.length === 0) return;
     const { context, transaction, trx } = this;
-    const offerChanged = this.#rowChanged && [this.#before?.status, this.job.status].includes("open");
     // Before the texts, whose own work after the commit must not delay an offer.
     transaction.afterCommit(() => this.#announce());
-    if (offerChanged) transaction.afterCommit(() => announceOffer(context, this.#before, this.job));
+    if (this.#rowChanged) await followJobChange(this, this.#before);
 
     await appendEvents(trx, this.job.id, this.#events);
     for (const kind of this.#texts) await queueCustomerText(context, transaction, { job: this.job, kind });
 
     const counters = { version: this.job.version + 1 };
-    if (offerChanged) counters.offerRevision = await raiseOfferRevision(trx);
     await updateJob(trx, this.job.id, { ...this.#fields, ...counters });
     this.job = { ...this.job, ...counters };
   }

@@ -1,4 +1,5 @@
 import { id, optional } from "@recovery/common/schemas/fields";
+import { acceptSchema } from "@recovery/common/schemas/offers";
 import {
   contactSchema,
   fixSchema,
@@ -48,12 +49,8 @@ export default function operatorJobRoutes(app) {
     },
   );
 
-  app.post("/jobs/:id/accept", forApproved({ params: idParams }), (request) =>
-    acceptOffer(context, {
-      operator: request.operator,
-      jobId: request.params.id,
-      key: idempotencyKeyOf(request),
-    }),
+  app.post("/jobs/:id/accept", forApproved({ params: idParams, body: acceptSchema }), (request) =>
+    acceptOffer(context, { ...writeOf(request), terms: request.body.terms }),
   );
 
   app.post("/jobs/:id/status", queuedWrite(stepSchema), (request) =>

@@ -1,9 +1,10 @@
-import { milesBetween, roundMiles } from "@recovery/common/rules/distance";
+import { milesToOffer } from "@recovery/common/rules/offers";
 
 import { isoNow } from "../../clock.mjs";
 import { notFound } from "../../errors.mjs";
 import { isOnOffer, refuseUnlessOfferedTo } from "../offers/offer-rules.mjs";
-import { approximatePickupOf, offerView } from "../offers/offer-views.mjs";
+import { offerView } from "../offers/offer-views.mjs";
+import { noteJobSeen } from "../offers/unattended-jobs.mjs";
 import { whereaboutsOf } from "../operators/operators.mjs";
 import { messagesOfJob } from "../texts/text-queries.mjs";
 import { assignmentsOn, pageOfEndedAssignments } from "./assignment-queries.mjs";
@@ -25,6 +26,7 @@ async function readWholeJob(context, job) {
     readAssignmentRecords(db, { jobId: job.id, assignmentId: job.assignmentId }),
     messagesOfJob(db, job.id),
   ]);
+  await noteJobSeen(context, job);
   return wholeJobView(job, { ...records, messages, now: isoNow(context) });
 }
 
@@ -38,7 +40,7 @@ function readOffer(context, { operator, job, position }) {
   refuseUnlessOfferedTo(operator, job, []);
   if (!isOnOffer(job, isoNow(context))) throw notFound();
   const from = position ?? whereaboutsOf(operator, context.now());
-  const pickupMiles = roundMiles(milesBetween(from, approximatePickupOf(job)));
+  const pickupMiles = milesToOffer(from, job);
   return { ...offerView(job), pickupMiles, status: job.status };
 }
 

@@ -1,17 +1,15 @@
-// Each poll weighs every open job, and trigonometry was most of its cost. So places are turned into points
-// in space once, and jobs are sifted and ordered by the straight line through the earth.
+// Each poll weighs every open job. So places are turned into points in space once, and jobs are sifted and
+// ordered by the straight line through the earth, which needs no trigonometry.
 import { milesBetween, roundMiles } from "@recovery/common/rules/distance";
 import { isWithinOfferRadius, OFFER_RADIUS_MILES, OFFERS_LISTED } from "@recovery/common/rules/offers";
 
 const EARTH_RADIUS_MILES = milesBetween({ lat: 0, lng: 0 }, { lat: 90, lng: 0 }) / (Math.PI / 2);
 // At the edge of the radius that line is about 15 m shorter than the great circle.
 const DOUBTFUL_MILES = 0.1;
-const SORT_STEPS_PER_MILE = 1000;
 const FURTHEST_BAND = 255;
 
 // Reused by every poll, since making a typed array costs more than filling it.
 const counts = new Uint32Array(FURTHEST_BAND + 1);
-let keys = new Float64Array();
 
 export function inSpace({ lat, lng }) {
   const [north, east] = [(lat * Math.PI) / 180, (lng * Math.PI) / 180];
@@ -51,16 +49,10 @@ export function nearestOffers(offers, position) {
   const from = inSpace(position);
   const chords = offers.map((offer) => chordMiles(from, offer.approximatePickup));
   const reach = reachOfList(chords);
-  // Each key packs a distance above an index, since a typed array sorts far faster than objects.
-  if (keys.length < offers.length) keys = new Float64Array(2 * offers.length);
-  let found = 0;
-  chords.forEach((miles, index) => {
-    if (miles < reach) keys[found++] = Math.floor(miles * SORT_STEPS_PER_MILE) * offers.length + index;
-  });
-  const nearest = [];
-  for (const key of keys.subarray(0, found).sort().subarray(0, OFFERS_LISTED)) {
-    const index = key % offers.length;
-    nearest.push({ offer: offers[index], miles: roundMiles(arcMiles(chords[index])) });
-  }
-  return nearest;
+  const near = [];
+  chords.forEach((chord, index) => chord < reach && near.push({ offer: offers[index], chord }));
+  return near
+    .sort((a, b) => a.chord - b.chord)
+    .slice(0, OFFERS_LISTED)
+    .map(({ offer, chord }) => ({ offer, miles: roundMiles(arcMiles(chord)) }));
 }

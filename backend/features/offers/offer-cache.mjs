@@ -3,10 +3,12 @@
 import { hash } from "node:crypto";
 
 import { pickupOf } from "@recovery/common/rules/job-steps";
+import { approximatePickupOf } from "@recovery/common/rules/offers";
 
+import { createBatcher } from "../../batcher.mjs";
 import { inSpace } from "./nearest-offers.mjs";
-import { offersSince } from "./offer-queries.mjs";
-import { approximatePickupOf, offerJsonStart } from "./offer-views.mjs";
+import { openOfferRevisions, openOffersFrom, readOfferRevision } from "./offer-queries.mjs";
+import { offerJsonStart } from "./offer-views.mjs";
 
 const caches = new WeakMap();
 
@@ -20,26 +22,32 @@ function cacheEntry(job) {
     expiresAt: Date.parse(job.offerExpiresAt),
     pastOperatorIds: job.pastOperatorIds.length > 0 ? job.pastOperatorIds : null,
     reference: job.reference,
+    offerRevision: job.offerRevision,
   };
 }
 
-async function catchUp(db, cache, revision) {
-  const changed = await offersSince(db, cache.revision);
-  const replaced = new Set(changed.map(({ reference }) => reference));
-  const kept = cache.offers.filter(({ reference }) => !replaced.has(reference));
-  const added = changed.filter(({ status }) => status === "open").map(cacheEntry);
+/** Compares every open job's revision, so it also follows a database that has been restored to an earlier state. */
+async function catchUp(db, held) {
+  const revision = await readOfferRevision(db);
+  if (revision === held.revision) return held;
+  const missing = new Map((await openOfferRevisions(db)).map((job) => [job.reference, job.offerRevision]));
+  const kept = held.offers.filter(({ reference, offerRevision }) => missing.get(reference) === offerRevision);
+  for (const { reference } of kept) missing.delete(reference);
+  const oldest = [...missing.values()].reduce((a, b) => Math.min(a, b), revision);
+  const loaded = missing.size > 0 ? await openOffersFrom(db, oldest) : [];
+  const added = loaded.filter(({ reference }) => missing.has(reference)).map(cacheEntry);
   // A fixed order, so that offers at the same distance are listed alike by every process.
-  cache.offers = [...kept, ...added].sort((a, b) => (a.reference < b.reference ? -1 : 1));
-  cache.revision = revision;
+  return { revision, offers: [...kept, ...added].sort((a, b) => (a.reference < b.reference ? -1 : 1)) };
 }
 
-/** Every job whose status is open, as of a revision of the offer counter or later. */
-export async function offersAsOf({ db }, revision) {
-  if (!caches.has(db)) caches.set(db, { revision: null, offers: [], loading: null });
-  const cache = caches.get(db);
-  while (cache.revision === null || cache.revision < revision) {
-    cache.loading ??= catchUp(db, cache, revision).finally(() => (cache.loading = null));
-    await cache.loading;
-  }
-  return cache.offers;
+function createCache(db) {
+  let held = { revision: null, offers: [] };
+  const catchUps = createBatcher(async () => (held = await catchUp(db, held)));
+  return (revision) => (revision === held.revision ? held : catchUps.add());
+}
+
+/** `{ revision, offers }`: every job whose status is open, as of a revision of the offer counter or later. */
+export function offersAsOf({ db }, revision) {
+  if (!caches.has(db)) caches.set(db, createCache(db));
+  return caches.get(db)(revision);
 }

@@ -1,50 +1,46 @@
+import { fieldsFor } from "@recovery/common/rules/job-fields";
 import { sql } from "kysely";
 
+import { skipLocked } from "../../db/locks.mjs";
 import { precompiled } from "../../db/precompiled.mjs";
+import { WHEREABOUTS } from "../operators/operator-queries.mjs";
 
+// Besides what an offer shows: what decides its range and trip, its terms, and its place in the cache.
 const OFFER_COLUMNS = [
-  "id",
-  "reference",
-  "type",
-  "status",
-  "make",
-  "model",
-  "condition",
-  "passengers",
-  "fuelLeak",
-  "pickupLat",
-  "pickupLng",
-  "pickupApproxLat",
-  "pickupApproxLng",
-  "destLat",
-  "destLng",
-  "destTown",
-  "tripMiles",
-  "tripStraightLine",
-  "earningsPence",
-  "offerExpiresAt",
+  ...fieldsFor("offer"),
+  ...["pickupLat", "pickupLng", "destLat", "destLng", "tripMiles", "tripStraightLine"],
+  ...["pastTerms", "offerRevision"],
 ].map((column) => `jobs.${column}`);
 
-/** The counter stays locked until the commit, so revisions become visible in order. */
-export async function raiseOfferRevision(trx) {
+/**
+ * The counter stays locked until the commit, so revisions become visible in order. It also keeps up with the
+ * clock, so that a database restored to an earlier state never gives a revision a second meaning.
+ */
+export async function raiseOfferRevision(trx, now) {
   const { revision } = await trx
     .updateTable("offerCounter")
-    .set((eb) => ({ revision: eb("revision", "+", 1) }))
+    .set({ revision: sql`case when revision < ${now} then ${now} else revision + 1 end` })
     .returning("revision")
     .executeTakeFirstOrThrow();
   return revision;
 }
 
-/**
- * Jobs whose offer has changed since a revision, or with none every open job.
- * Each has `pastOperatorIds`: those who have had it before.
- */
-export async function offersSince(db, revision) {
+export async function readOfferRevision(db) {
+  return (await db.selectFrom("offerCounter").select("revision").executeTakeFirstOrThrow()).revision;
+}
+
+export function openOfferRevisions(db) {
+  return db.selectFrom("jobs").select(["reference", "offerRevision"]).where("status", "=", "open").execute();
+}
+
+/** Open jobs from a revision on. Each has `pastOperatorIds`: those who have had it before. */
+export async function openOffersFrom(db, revision) {
   const rows = await db
     .selectFrom("jobs")
     .leftJoin("assignments", "assignments.jobId", "jobs.id")
     .select([...OFFER_COLUMNS, "assignments.operatorId as pastOperatorId"])
-    .where((eb) => (revision === null ? eb("jobs.status", "=", "open") : eb("offerRevision", ">", revision)))
+    .where("jobs.status", "=", "open")
+    .where("offerRevision", ">=", revision)
     .execute();
   const jobs = new Map();
   for (const { pastOperatorId, ...job } of rows) {
@@ -55,65 +51,88 @@ export async function offersSince(db, revision) {
 }
 
 export function lapsedOffers(db, { now, limit }) {
-  return db
+  const lapsed = db
     .selectFrom("jobs")
     .select("id")
     .where("status", "=", "open")
     .where("offerExpiresAt", "<=", now)
     .orderBy("offerExpiresAt")
-    .limit(limit)
-    .execute();
+    .limit(limit);
+  return skipLocked(lapsed, db).execute();
+}
+
+function onDutyWithin(db, { south, north, west, east }, jobId) {
+  const hadIt = db.selectFrom("assignments").select("operatorId").where("jobId", "=", jobId);
+  return db
+    .selectFrom("operators")
+    .where("online", "=", sql.lit(1))
+    .where("status", "=", sql.lit("approved"))
+    .where((eb) => eb.between("homeLat", south, north).and(eb.between("homeLng", west, east)))
+    .where("id", "not in", hadIt.where("endedAt", "is not", null));
 }
 
 // The zeros and the empty id only hold places for the values given below.
-const onDutyInBox = precompiled((db) =>
-  db
-    .selectFrom("operators")
-    .select(["id", "homeLat", "homeLng"])
-    .where("online", "=", sql.lit(1))
-    .where("status", "=", sql.lit("approved"))
-    .where((eb) => eb.between("homeLat", 0, 0).and(eb.between("homeLng", 0, 0)))
-    .where(
-      "id",
-      "not in",
-      db
-        .selectFrom("assignments")
-        .select("operatorId")
-        .where("jobId", "=", "")
-        .where("endedAt", "is not", null),
-    ),
+const homesInBox = precompiled((db) =>
+  onDutyWithin(db, { south: 0, north: 0, west: 0, east: 0 }, "").select(["id", "homeLat", "homeLng"]),
 );
 
 /** Online, approved operators whose home lies in a box, and who have not had the job before. */
-export function operatorsOnDutyWithin(db, { south, north, west, east }, jobId) {
-  return onDutyInBox(db, south, north, west, east, jobId);
+export function homesOnDutyWithin(db, { south, north, west, east }, jobId) {
+  return homesInBox(db, south, north, west, east, jobId);
 }
 
-/** Takes the operators who are still quiet and due a text, so that two processes never both text one. */
-export function claimOfferTexts(db, operatorIds, { now, quietSince, textedBefore }) {
-  return db
-    .updateTable("operators")
-    .set({ lastOfferTextAt: now })
-    .where("id", "in", operatorIds)
-    .where(isDueOfferText({ quietSince, textedBefore }))
-    .returning(["id", "mobile"])
+export function operatorsOnDutyWithin(db, box, jobId) {
+  const working = db.selectFrom("assignments").select("operatorId").where("endedAt", "is", null);
+  return onDutyWithin(db, box, jobId)
+    .select((eb) => ["id", ...WHEREABOUTS, "muted", "heardRevision", eb("id", "in", working).as("busy")])
     .execute();
 }
 
-export function operatorsDueOfferText(db, { quietSince, textedBefore }) {
-  return db
-    .selectFrom("operators")
-    .select("id")
-    .where(isDueOfferText({ quietSince, textedBefore }))
+/** A time after `latest`, the longest that any text waits, shows that the clock has stepped back. */
+export function jobsOwingOfferTexts(db, { now, latest, limit }) {
+  const owing = db
+    .selectFrom("jobs")
+    .selectAll()
+    .where("offerTextsDueAt", "is not", null)
+    .where((eb) => eb("offerTextsDueAt", "<=", now).or("offerTextsDueAt", ">", latest))
+    .orderBy("offerTextsDueAt")
+    .limit(limit);
+  return skipLocked(owing, db).execute();
+}
+
+/** Answers false if another process, or a change to the job, has moved them since `job` was read. */
+export async function moveOfferTexts(trx, job, fields) {
+  const { numUpdatedRows } = await trx
+    .updateTable("jobs")
+    .set(fields)
+    .where("id", "=", job.id)
+    .where("offerTextsDueAt", "=", job.offerTextsDueAt)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+export function markJobSeen(trx, { id, assignmentId }) {
+  return trx
+    .updateTable("jobs")
+    .set({ unseenSince: null })
+    .where((eb) => eb.and({ id, assignmentId }))
     .execute();
 }
 
-function isDueOfferText({ quietSince, textedBefore }) {
-  return (eb) =>
-    eb.and([
-      eb("online", "=", 1),
-      eb("status", "=", "approved"),
-      eb("lastSeenAt", "<=", quietSince),
-      eb("lastOfferTextAt", "is", null).or("lastOfferTextAt", "<=", textedBefore),
-    ]);
+export function pendingQuotesOn(db, jobId) {
+  return db
+    .selectFrom("quotes")
+    .select(["id", "terms"])
+    .where("jobId", "=", jobId)
+    .where("settledAt", "is", null)
+    .execute();
+}
+
+export function updateQuotes(trx, match, fields) {
+  return trx
+    .updateTable("quotes")
+    .set(fields)
+    .where((eb) => eb.and(match))
+    .returningAll()
+    .execute();
 }

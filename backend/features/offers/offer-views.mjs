@@ -1,28 +1,11 @@
 import { milesBetween, roundMiles } from "@recovery/common/rules/distance";
+import { showJob } from "@recovery/common/rules/job-fields";
 import { destinationOf } from "@recovery/common/rules/job-steps";
+import { approximatePickupOf } from "@recovery/common/rules/offers";
 
-import { pick, pickFlags } from "../../pick.mjs";
+import { termsIdOf } from "./offer-terms.mjs";
 
-const OFFER_FIELDS = [
-  "id",
-  "reference",
-  "type",
-  "make",
-  "model",
-  "condition",
-  "passengers",
-  "pickupApproxLat",
-  "pickupApproxLng",
-  "destTown",
-  "earningsPence",
-  "offerExpiresAt",
-];
-
-const ROOM_FOR_NUMBER = 16;
-
-export function approximatePickupOf(job) {
-  return { lat: job.pickupApproxLat, lng: job.pickupApproxLng };
-}
+const ROOM_FOR_NUMBER = 32;
 
 /** A straight line is measured from the approximate pin, so that it says nothing of the exact one. */
 export function approximateTrip(job) {
@@ -35,12 +18,19 @@ export function approximateTrip(job) {
 
 /** All that an operator may know before accepting, apart from their own distance to it. */
 export function offerView(job) {
-  return { ...pick(job, OFFER_FIELDS), ...pickFlags(job, ["fuelLeak"]), ...approximateTrip(job) };
+  return {
+    ...showJob(job, "offer"),
+    // Left out when exact, since every poll carries a hundred of these.
+    pickupRadiusMetres: job.pickupRadiusMetres ?? undefined,
+    destRadiusMetres: job.destRadiusMetres ?? undefined,
+    ...approximateTrip(job),
+    terms: termsIdOf(job),
+  };
 }
 
-/** An offer's JSON up to its last value, `pickupMiles`, which differs for each operator. */
+/** An offer's JSON, left open for `pickupMiles`, which differs for each operator. */
 export function offerJsonStart(job) {
-  return Buffer.from(`${JSON.stringify(offerView(job)).slice(0, -1)},"pickupMiles":`);
+  return Buffer.from(JSON.stringify(offerView(job)).slice(0, -1));
 }
 
 // Printing a fraction costs far more than printing two whole numbers.
@@ -55,7 +45,7 @@ function putAscii(bytes, start, text) {
 }
 
 /** Joined as bytes, so that each offer is encoded once rather than on every poll. */
-export function offerListJson({ nearest, total }) {
+export function offerListJson({ nearest, total, distances }) {
   const size = nearest.reduce(
     (sum, { offer }) => sum + offer.jsonStart.length + ROOM_FOR_NUMBER,
     2 * ROOM_FOR_NUMBER,
@@ -64,7 +54,11 @@ export function offerListJson({ nearest, total }) {
   let end = json.write('{"jobs":[');
   for (const { offer, miles } of nearest) {
     json.set(offer.jsonStart, end);
-    end = putAscii(json, end + offer.jsonStart.length, `${tenthsText(miles)}},`);
+    end = putAscii(
+      json,
+      end + offer.jsonStart.length,
+      distances ? `,"pickupMiles":${tenthsText(miles)}},` : "},",
+    );
   }
   if (nearest.length > 0) end -= 1;
   return json.subarray(0, putAscii(json, end, `],"total":${total}}`));

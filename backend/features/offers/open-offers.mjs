@@ -1,33 +1,39 @@
 import { hash } from "node:crypto";
 
-import { OFFERS_LISTED } from "@recovery/common/rules/offers";
-
 import { homeOf, whereaboutsOf } from "../operators/operators.mjs";
 import { inSpace, isInRange, nearestOffers } from "./nearest-offers.mjs";
 import { offersAsOf } from "./offer-cache.mjs";
 import { offerListJson } from "./offer-views.mjs";
 
-// Reused by every poll.
-const summary = new Float64Array(2 * OFFERS_LISTED);
+const NO_OFFERS = { revision: 0, offers: [] };
 
-function etagOf({ nearest, total }) {
+/** Without distances the order doesn't count either, so the tag stands while a truck drives past the same jobs. */
+function etagOf({ nearest, total, distances }) {
+  const summary = new Float64Array(distances ? 2 * nearest.length : nearest.length);
   nearest.forEach(({ offer, miles }, index) => {
-    summary[2 * index] = offer.fingerprint;
-    summary[2 * index + 1] = miles;
+    summary[index] = offer.fingerprint;
+    if (distances) summary[nearest.length + index] = miles;
   });
-  return `"${total}-${hash("sha1", summary.subarray(0, 2 * nearest.length), "base64url")}"`;
+  return `"${total}-${hash("sha1", distances ? summary : summary.sort(), "base64url")}"`;
 }
 
-/** The operator's offers as `{ etag, json() }`, so that an unchanged list is never put together. */
-export async function listOffers(context, { operator, offerRevision, position }) {
-  const open = operator.online ? await offersAsOf(context, offerRevision) : [];
+/**
+ * The operator's offers as `{ revision, etag, json() }`, so that an unchanged list is never put together.
+ * `heard` is the last revision that reached the phone. A caller that doesn't say is taken to get this reply.
+ */
+export async function listOffers(context, poll) {
+  const { operator, offerRevision, position, heard = Infinity, muted = false, distances = true } = poll;
+  const { revision, offers } = operator.online ? await offersAsOf(context, offerRevision) : NO_OFFERS;
+  if (operator.online)
+    context.presence.notePoll(operator, { position, muted, heard: Math.min(heard, revision) });
+
   const home = inSpace(homeOf(operator));
   const now = context.now();
-  const offered = open.filter(
+  const offered = offers.filter(
     (offer) =>
       offer.expiresAt > now && isInRange(home, offer.pickup) && !offer.pastOperatorIds?.includes(operator.id),
   );
   const from = position ?? whereaboutsOf(operator, now);
-  const list = { nearest: nearestOffers(offered, from), total: offered.length };
-  return { etag: etagOf(list), json: () => offerListJson(list) };
+  const list = { nearest: nearestOffers(offered, from), total: offered.length, distances };
+  return { revision, etag: etagOf(list), json: () => offerListJson(list) };
 }

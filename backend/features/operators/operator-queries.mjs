@@ -1,7 +1,25 @@
 import { sql } from "kysely";
 
 import { isPostgres } from "../../db/connection.mjs";
+import { skipLocked } from "../../db/locks.mjs";
 import { readPage } from "../../db/paging.mjs";
+
+/** What `areaOf` and `isQuiet` read. */
+export const WHEREABOUTS = [
+  ...["homeLat", "homeLng", "lastLat", "lastLng", "lastPositionAt"],
+  ...["areaLat", "areaLng", "areaAt", "lastSeenAt"],
+];
+
+export const NO_AREA = { areaLat: null, areaLng: null, areaAt: null };
+
+const PRESENCE_TYPES = {
+  lastSeenAt: "text",
+  heardRevision: "bigint",
+  muted: "integer",
+  areaLat: "double precision",
+  areaLng: "double precision",
+  areaAt: "text",
+};
 
 function undeleted(db) {
   return db.selectFrom("operators").where("deletedAt", "is", null);
@@ -30,13 +48,38 @@ export function lockOperator(trx, id) {
   return updateOperator(trx, id, { online: sql.ref("online") });
 }
 
-/** Passes over a row that another transaction holds, rather than wait; the next request marks it. */
-export function markSeen(trx, ids, lastSeenAt) {
-  const free = trx.selectFrom("operators").select("id").where("id", "in", ids);
+/**
+ * One statement for any number of `notes`, each an `id` with some of the presence fields. It passes over a row
+ * that another transaction holds, rather than wait; the operator's next request says the same again.
+ */
+export function savePresence(trx, notes) {
+  const json = JSON.stringify(notes);
+  const rows = isPostgres(trx) ? sql`jsonb_array_elements(${json})` : sql`json_each(${json})`;
+  const noted = (field) => sql`note.value ->> ${sql.lit(field)}`;
+  const fields = Object.entries(PRESENCE_TYPES).map(([field, type]) => [
+    field,
+    sql`coalesce(cast(${noted(field)} as ${sql.raw(type)}), ${sql.ref(field)})`,
+  ]);
+  const named = undeleted(trx)
+    .select("id")
+    .where(sql`id = any(${notes.map(({ id }) => id)})`);
   return trx
     .updateTable("operators")
-    .set({ lastSeenAt })
-    .where("id", "in", isPostgres(trx) ? free.forNoKeyUpdate().skipLocked() : ids)
+    .from(rows.as("note"))
+    .set(Object.fromEntries(fields))
+    .where("operators.id", "=", noted("id"))
+    .where("deletedAt", "is", null)
+    .$if(isPostgres(trx), (all) => all.where("operators.id", "in", skipLocked(named, trx)))
+    .execute();
+}
+
+/** An area is kept only while it is recent and its operator is online. */
+export function eraseAreas(db, before) {
+  return db
+    .updateTable("operators")
+    .set(NO_AREA)
+    .where("areaAt", "is not", null)
+    .where((eb) => eb("areaAt", "<", before).or("online", "=", 0))
     .execute();
 }
 
@@ -63,7 +106,7 @@ export function operatorsPage(db, { status, online, search, before }) {
   return readPage(query, { time: "createdAt", id: "id", before });
 }
 
-/** Every approved operator's home and whether they are online, with `activeJobId` if they have a job. */
+/** Every approved operator's whereabouts and whether they are online, with `activeJobId` if they have a job. */
 export function approvedOperators(db, search) {
   const activeJob = db
     .selectFrom("jobs")
@@ -71,11 +114,16 @@ export function approvedOperators(db, search) {
     .where("assignmentId", "is not", null)
     .whereRef("assignedOperatorId", "=", "operators.id");
   return undeleted(db)
-    .select(["id", "homeLat", "homeLng", "online", activeJob.as("activeJobId")])
+    .select(["id", ...WHEREABOUTS, "online", activeJob.as("activeJobId")])
     .where("status", "=", "approved")
     .$if(Boolean(search), (found) => found.where(matching(search)))
     .orderBy("id")
     .execute();
+}
+
+export async function pastOperatorIdsOf(db, jobId) {
+  const rows = await db.selectFrom("assignments").select("operatorId").where("jobId", "=", jobId).execute();
+  return rows.map(({ operatorId }) => operatorId);
 }
 
 export function findOperators(db, ids) {

@@ -1,8 +1,8 @@
 import { HOUR, MINUTE } from "@recovery/common/rules/time-spans";
 
 import { isoNow } from "../../clock.mjs";
-import { setSilentOperatorsOffline } from "./operator-queries.mjs";
-import { announceOperator } from "./operators.mjs";
+import { eraseAreas, setSilentOperatorsOffline } from "./operator-queries.mjs";
+import { announceOperator, POSITION_STANDS_FOR } from "./operators.mjs";
 
 const OFFLINE_AFTER = 12 * HOUR;
 
@@ -12,6 +12,11 @@ async function takeSilentOperatorsOffline(context) {
   }
 }
 
+function eraseOldAreas(context) {
+  return eraseAreas(context.db, isoNow(context, -POSITION_STANDS_FOR));
+}
+
 export default {
+  "erase-old-areas": { everyMillis: MINUTE, run: eraseOldAreas },
   "silent-operators": { everyMillis: MINUTE, run: takeSilentOperatorsOffline },
 };

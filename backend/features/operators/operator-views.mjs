@@ -1,5 +1,3 @@
-import { roundMiles } from "@recovery/common/rules/distance";
-
 import { pick, pickFlags } from "../../pick.mjs";
 
 const PROFILE = ["id", "name", "mobile", "email", "truckType", "truckPlate", "createdAt"];
@@ -26,9 +24,4 @@ export function dispatchOperatorView(operator, { quiet, activeJobId, profileChan
     })),
     documents: documents?.map((document) => pick(document, ["kind", "mediaUrl", "uploadedAt"])),
   };
-}
-
-/** A `dispatchOperatorView` of someone who could be given a job, with how far their home is from the vehicle. */
-export function candidateView(described, homeMiles) {
-  return { ...described, homeMiles: roundMiles(homeMiles) };
 }

@@ -1,3 +1,4 @@
+import { skipLocked } from "../../db/locks.mjs";
 import { readPage } from "../../db/paging.mjs";
 
 function quotes(db) {
@@ -38,13 +39,14 @@ export function pageOfQuotes(db, { operatorId, status, before }) {
   return readPage(query, { time: "quotes.createdAt", id: "quotes.id", before });
 }
 
-/** Settles the pending quotes that `match` (an `id`, a `jobId` or an `operatorId`), and answers them. */
-export function settlePendingQuotes(trx, match, { status, settledAt }) {
-  return trx
-    .updateTable("quotes")
-    .set({ status, settledAt })
-    .where((eb) => eb.and(match))
-    .where("settledAt", "is", null)
-    .returningAll()
-    .execute();
+export function lapsedQuotes(db, { now, sentBefore, limit }) {
+  const lapsed = db
+    .selectFrom("quotes")
+    .select("id")
+    .where("status", "=", "pending")
+    .where((eb) =>
+      eb("arriveAt", "<=", now).or(eb("arriveAt", "is", null).and("createdAt", "<=", sentBefore)),
+    )
+    .limit(limit);
+  return skipLocked(lapsed, db).execute();
 }

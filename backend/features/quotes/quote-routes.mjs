@@ -1,6 +1,6 @@
 import { QUOTE_STATUS_LABELS } from "@recovery/common/rules/quotes";
 import { choice, optional } from "@recovery/common/schemas/fields";
-import { quoteSchema } from "@recovery/common/schemas/operator-jobs";
+import { quoteSchema } from "@recovery/common/schemas/offers";
 
 import { idempotencyKeyOf } from "../../http/request-reading.mjs";
 import { forApproved, forStaff, idParams, pageQuery } from "../../http/route-options.mjs";
@@ -10,6 +10,15 @@ const listQuery = pageQuery.extend({
   status: optional(choice(QUOTE_STATUS_LABELS, "That isn't a quote status.")),
 });
 const writeOf = (request) => ({ operator: request.operator, key: idempotencyKeyOf(request) });
+const decisionOf = (request) => ({
+  staff: request.staff,
+  quoteId: request.params.id,
+  key: idempotencyKeyOf(request),
+});
+const forDecision = forStaff({
+  params: idParams,
+  needsNoVersion: "A quote never changes, and is withdrawn with any change to its terms.",
+});
 
 export default function quoteRoutes(app) {
   const { context } = app;
@@ -27,10 +36,8 @@ export default function quoteRoutes(app) {
   app.get("/dispatch/quotes", forStaff({ querystring: listQuery }), ({ query }) =>
     listQuotes(context, query),
   );
-  app.post("/dispatch/quotes/:id/accept", forStaff({ params: idParams }), ({ staff, params }) =>
-    awardQuote(context, { staff, quoteId: params.id }),
-  );
-  app.post("/dispatch/quotes/:id/decline", forStaff({ params: idParams }), ({ params }) =>
-    declineQuote(context, { quoteId: params.id }),
+  app.post("/dispatch/quotes/:id/accept", forDecision, (request) => awardQuote(context, decisionOf(request)));
+  app.post("/dispatch/quotes/:id/decline", forDecision, (request) =>
+    declineQuote(context, decisionOf(request)),
   );
 }

@@ -1,21 +1,32 @@
 import { randomUUID } from "node:crypto";
 
-import { LIVE } from "@recovery/common/rules/live-events";
+import { givenEta } from "@recovery/common/rules/eta";
+import { describeQuoteReason, minutesUntil, quoteLapsesAt, whyNotSlot } from "@recovery/common/rules/quotes";
+import { MINUTE } from "@recovery/common/rules/time-spans";
 
 import { isoNow } from "../../clock.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
-import { inTransaction } from "../../db/transaction.mjs";
-import { conflict, notFound } from "../../errors.mjs";
+import { conflict, invalid, notFound } from "../../errors.mjs";
 import { assignmentsOn } from "../jobs/assignment-queries.mjs";
 import { lockFreeOperator, startAssignment } from "../jobs/assignments.mjs";
 import { byStaff, changeJob } from "../jobs/job-change.mjs";
 import { lockJob } from "../jobs/job-queries.mjs";
-import { isOnOffer, refuseUnlessOfferedTo } from "../offers/offer-rules.mjs";
+import { isOnOffer, refuseIfTermsChanged, refuseUnlessOfferedTo } from "../offers/offer-rules.mjs";
+import { termsIdOf } from "../offers/offer-terms.mjs";
+import { announceQuote, settleQuotes } from "../offers/quote-settlement.mjs";
 import { lockOperator } from "../operators/operator-queries.mjs";
-import { findQuote, insertQuote, pageOfQuotes, settlePendingQuotes } from "./quote-queries.mjs";
+import { findQuote, insertQuote, pageOfQuotes } from "./quote-queries.mjs";
 import { dispatchQuoteView, operatorQuoteView } from "./quote-views.mjs";
 
-async function addQuote(context, { trx, afterCommit }, { operatorId, jobId, pricePence, etaMinutes }) {
+/** A slot keeps its minutes too, for readers that know no other way. */
+function arrivalOf({ etaMinutes, arriveAt }, now) {
+  if (!arriveAt) return { etaMinutes };
+  const refusal = whyNotSlot(arriveAt, now);
+  if (refusal) throw invalid({ arriveAt: refusal });
+  return { arriveAt, etaMinutes: minutesUntil(arriveAt, now) };
+}
+
+async function addQuote(context, { trx, afterCommit }, { operatorId, jobId, pricePence, terms, ...arrival }) {
   // Both locks are held, so that no quote stays pending after a suspension, an award or a cancellation.
   const operator = await lockOperator(trx, operatorId);
   const job = await lockJob(trx, jobId);
@@ -23,9 +34,10 @@ async function addQuote(context, { trx, afterCommit }, { operatorId, jobId, pric
   const createdAt = isoNow(context);
   if (job.type !== "quote") throw conflict("conflict", "This job has a fixed price. Accept it instead.");
   if (!isOnOffer(job, createdAt)) throw conflict("conflict", "This job is no longer taking quotes.");
+  refuseIfTermsChanged(job, terms);
 
-  const draft = { id: randomUUID(), jobId, operatorId, pricePence, etaMinutes, status: "pending", createdAt };
-  const quote = await insertQuote(trx, draft);
+  const draft = { id: randomUUID(), jobId, operatorId, pricePence, status: "pending", createdAt };
+  const quote = await insertQuote(trx, { ...draft, ...arrivalOf(arrival, createdAt), terms: termsIdOf(job) });
   if (!quote) throw conflict("conflict", "You have already quoted for this job. Withdraw that quote first.");
   afterCommit(() => announceQuote(context, quote));
   return quote.id;
@@ -37,10 +49,15 @@ async function requireQuote(db, quoteId) {
   return quote;
 }
 
+async function alreadySettled(trx, quoteId) {
+  const quote = await findQuote(trx, quoteId);
+  const sentences = [`That quote has already been ${quote.status}.`, describeQuoteReason(quote)];
+  return conflict("conflict", sentences.filter(Boolean).join(" "));
+}
+
 async function settlePending(context, transaction, quoteId, status) {
   if (await settleQuotes(context, transaction, { id: quoteId }, status)) return;
-  const quote = await findQuote(transaction.trx, quoteId);
-  throw conflict("conflict", `That quote has already been ${quote.status}.`);
+  throw await alreadySettled(transaction.trx, quoteId);
 }
 
 export async function sendQuote(context, { operator, jobId, key, quote }) {
@@ -72,39 +89,36 @@ export async function listQuotes(context, { status, before }) {
   return { quotes: rows.map(dispatchQuoteView), nextCursor };
 }
 
-/** Whatever gives a job away or ends it settles its quotes, so one still pending is on a free job. */
-export async function awardQuote(context, { staff, quoteId }) {
-  const { jobId, operatorId, pricePence } = await requireQuote(context.db, quoteId);
-  await inTransaction(context, async (trx, afterCommit) => {
-    const transaction = { trx, afterCommit };
-    const operator = await lockFreeOperator(trx, operatorId);
-    await changeJob(context, transaction, { jobId, actor: byStaff(staff) }, async (change) => {
-      await settlePending(context, transaction, quoteId, "accepted");
-      await settleQuotes(context, transaction, { jobId }, "declined");
-      change.set({ earningsPence: pricePence });
-      await startAssignment(change, operator);
-    });
+/** Saving the job's change declines its other quotes. */
+async function giveJobToQuoter(context, transaction, { quote, staff }) {
+  const { id, jobId, pricePence, arriveAt, etaMinutes } = quote;
+  if (quote.status !== "pending" || quoteLapsesAt(quote) <= isoNow(context)) {
+    await settleQuotes(context, transaction, { id }, "withdrawn", "lapsed");
+    // Answered, not thrown, so that the lapse is kept.
+    return alreadySettled(transaction.trx, id);
+  }
+  const operator = await lockFreeOperator(transaction.trx, quote.operatorId);
+  return changeJob(context, transaction, { jobId, actor: byStaff(staff) }, async (change) => {
+    await settlePending(context, transaction, id, "accepted");
+    change.set({ earningsPence: pricePence, arriveAt });
+    await startAssignment(change, operator);
+    const promise = { arriveAt: arriveAt ?? isoNow(context, etaMinutes * MINUTE), at: change.now };
+    change.set({ etaGiven: JSON.stringify(givenEta(change.job, promise)) });
   });
-  return { quote: dispatchQuoteView(await findQuote(context.db, quoteId)) };
 }
 
-export async function declineQuote(context, { quoteId }) {
-  await requireQuote(context.db, quoteId);
-  await inTransaction(context, (trx, afterCommit) =>
-    settlePending(context, { trx, afterCommit }, quoteId, "declined"),
+export async function awardQuote(context, { staff, quoteId, key }) {
+  const quote = await requireQuote(context.db, quoteId);
+  await runOnce(context, { ownerId: staff.id, key, action: `award ${quoteId}` }, (transaction) =>
+    giveJobToQuoter(context, transaction, { quote, staff }),
   );
   return { quote: dispatchQuoteView(await findQuote(context.db, quoteId)) };
 }
 
-function announceQuote({ live }, { id, jobId, operatorId, status }) {
-  live.toOperators([operatorId], LIVE.quoteChanged, { id, jobId, status });
-  live.toStaff(LIVE.quoteChanged, { id, jobId, status });
-}
-
-/** Gives a status to the pending quotes that `match`, and answers how many there were. */
-export async function settleQuotes(context, { trx, afterCommit }, match, status) {
-  const settledAt = isoNow(context);
-  const quotes = await settlePendingQuotes(trx, match, { status, settledAt });
-  afterCommit(() => quotes.forEach((quote) => announceQuote(context, quote)));
-  return quotes.length;
+export async function declineQuote(context, { staff, quoteId, key }) {
+  await requireQuote(context.db, quoteId);
+  await runOnce(context, { ownerId: staff.id, key, action: `decline ${quoteId}` }, (transaction) =>
+    settlePending(context, transaction, quoteId, "declined"),
+  );
+  return { quote: dispatchQuoteView(await findQuote(context.db, quoteId)) };
 }
