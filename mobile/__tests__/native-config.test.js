@@ -114,6 +114,12 @@ describe("a release build", () => {
   });
 });
 
+test("any production bundle for a phone is held to a release's settings", () => {
+  const production = { NODE_ENV: "production" };
+  expect(() => readBuildEnvironment(production)).toThrow(/API_URL[^]*SUPPORT_PHONE/);
+  expect(readBuildEnvironment({ ...production, APP_BROWSER_BUILD: "1" }).apiUrl).toBeUndefined();
+});
+
 test("a trial build needs no settings, and has no map key", async () => {
   const { config, infoPlist } = await introspect({});
   expect(config.extra).toMatchObject({

@@ -13,7 +13,8 @@ function releaseFaults(env, supportPhone) {
 
 /** The settings that are built into the app. Throws, naming each one that is wrong. */
 function readBuildEnvironment(env) {
-  const isRelease = env.APP_RELEASE === "1";
+  // Expo sets NODE_ENV when Gradle or Xcode bundles a release. The browser build calls whatever serves it.
+  const isRelease = env.APP_RELEASE === "1" || (env.NODE_ENV === "production" && !env.APP_BROWSER_BUILD);
   const support = readPhoneNumber(env.SUPPORT_PHONE || TRIAL_SUPPORT_PHONE);
   const faults = [
     env.API_URL && !/^https?:\/\/[^\s/]+\S*$/.test(env.API_URL) && "API_URL must be an http(s):// address.",
