@@ -5,6 +5,8 @@ export const keychain = { isLocked: false, items: new Map() };
 
 export async function getItemAsync(key) {
   if (keychain.isLocked) throw new Error("User interaction is not allowed.");
+  if (keychain.items.get(key)?.isUndecryptable)
+    throw Object.assign(new Error(`Could not decrypt the value for key '${key}'`), { code: "ERR_DECRYPT" });
   return keychain.items.get(key)?.value ?? null;
 }
 
