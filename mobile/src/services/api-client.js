@@ -1,5 +1,6 @@
 import { SECOND } from "@recovery/common/rules/time-spans";
 import axios from "axios";
+import { create } from "zustand";
 
 import { ApiError, errorOfReply, noSignalError } from "./api-error";
 import { buildSettings } from "./build-settings";
@@ -9,7 +10,11 @@ import { noteAnswer, watchForSilence } from "./signal";
 
 export { ApiError };
 
-const http = axios.create({ timeout: 12 * SECOND, validateStatus: null });
+// A job sends thousands of small requests an hour, so they carry no header that the server doesn't read.
+const http = axios.create({ timeout: 12 * SECOND, validateStatus: null, headers: { Accept: false } });
+/** The last reply to GET /me, which is polled all through a job and seldom changes. */
+const useAccountReplyStore = create(() => ({ etag: null, data: null }));
+useTokenStore.subscribe(() => useAccountReplyStore.setState({ etag: null, data: null }));
 let handleSessionEnd = () => {};
 
 /** `handler` runs when the server no longer knows the current token. */
@@ -61,9 +66,18 @@ function withBody(method) {
     (await sendRequest(method, path, { ...options, data: body ?? {} })).data;
 }
 
+async function getAccount(options) {
+  const known = useAccountReplyStore.getState();
+  const reply = await sendRequest("GET", "/me", { ...options, headers: { "If-None-Match": known.etag } });
+  if (reply.status === 304) return known.data;
+  useAccountReplyStore.setState({ etag: reply.headers.etag, data: reply.data });
+  return reply.data;
+}
+
 /** Each resolves to the reply's body, or throws an ApiError. */
 export const api = {
-  get: async (path, options) => (await sendRequest("GET", path, options)).data,
+  get: async (path, options) =>
+    path === "/me" ? getAccount(options) : (await sendRequest("GET", path, options)).data,
   post: withBody("POST"),
   patch: withBody("PATCH"),
 };
