@@ -7,7 +7,7 @@ const { privacyManifest } = require("./plugins/privacy-manifest");
 const APP_ID = "uk.recovery.driver";
 const STATUS_BAR_ICON = "./assets/notification-icon.png";
 const LOCATION_IN_USE =
-  "Your location sorts jobs by distance, and lets the customer and dispatch follow your truck during a job.";
+  "Your location sorts jobs by distance, shows dispatch which truck is nearest, and lets the customer and dispatch follow your truck during a job.";
 const LOCATION_ALWAYS =
   "During a job, the customer and dispatch can keep following your truck while you use a navigation app.";
 
@@ -73,7 +73,12 @@ module.exports = function configureApp() {
       ],
       [
         "expo-notifications",
-        { icon: STATUS_BAR_ICON, color: colours.blue, enableRemoteNotifications: false },
+        {
+          icon: STATUS_BAR_ICON,
+          color: colours.blue,
+          sounds: ["./assets/new_job.wav"],
+          enableRemoteNotifications: false,
+        },
       ],
       [
         "expo-splash-screen",

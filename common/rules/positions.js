@@ -36,16 +36,16 @@ export function isGoodFix(fix, now) {
   return Boolean(fix) && !isPoorFix(fix) && millisApart(fix.at, now) <= STALE_AFTER_MILLIS;
 }
 
-/**
- * When a fix stamped `stampedAt` was taken, as an ISO time no later than `now`. A receiver that missed a GPS
- * week rollover is out by a multiple of 1,024 weeks, and what is left over is the fix's real age.
- */
+/** Negative for the future. A receiver that missed a GPS week rollover is out by a multiple of 1,024 weeks. */
+export function fixAge(stampedAt, now) {
+  const apparentAge = toMillis(now) - toMillis(stampedAt);
+  const remainder = apparentAge - Math.round(apparentAge / GPS_ROLLOVER_MILLIS) * GPS_ROLLOVER_MILLIS;
+  return Math.abs(remainder) <= DAY ? remainder : apparentAge;
+}
+
+/** When a fix stamped `stampedAt`, or not at all, was taken, as an ISO time no later than `now`. */
 export function fixTime(stampedAt, now) {
-  const apparentAge = toMillis(now) - toMillis(stampedAt ?? now);
-  const rollovers = Math.round(apparentAge / GPS_ROLLOVER_MILLIS);
-  const remainder = apparentAge - rollovers * GPS_ROLLOVER_MILLIS;
-  const age = Math.abs(remainder) <= DAY ? remainder : apparentAge;
-  return new Date(toMillis(now) - Math.max(0, age)).toISOString();
+  return new Date(toMillis(now) - Math.max(0, fixAge(stampedAt ?? now, now))).toISOString();
 }
 
 /** Whether `fix` replaces `held`, the truck's position so far, which may be missing. */

@@ -20,6 +20,11 @@ export function isLive() {
   return Boolean(socket?.connected);
 }
 
+/** Socket.IO redials on a timer, and Android stops timers in the background. */
+export function redialNow() {
+  if (socket?.io.engine.readyState === "closed") socket.disconnect().connect();
+}
+
 /** Keeps one socket open for `token`, or none for null. Safe to call often. */
 export function keepLiveSocket(token) {
   if (socket && socket.auth.token !== token) {

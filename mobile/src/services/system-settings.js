@@ -18,7 +18,10 @@ export const WAY_TO_LOCATION_SWITCH = Platform.select({
 });
 
 /** iOS lets an app open no page but its own. */
-export function openLocationSwitch() {
+function openAndroidSettings(page) {
   if (Platform.OS !== "android") return openSystemSettings();
-  return Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS").catch(openSystemSettings);
+  return Linking.sendIntent(`android.settings.${page}`).catch(openSystemSettings);
 }
+
+export const openLocationSwitch = () => openAndroidSettings("LOCATION_SOURCE_SETTINGS");
+export const openDoNotDisturb = () => openAndroidSettings("ZEN_MODE_SETTINGS");

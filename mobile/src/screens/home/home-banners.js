@@ -6,6 +6,7 @@ import Truck from "lucide-react-native/icons/truck";
 
 import { Banner } from "@/components/banner";
 import { LocationSwitchBanner } from "@/screens/frame/location-switch-banner";
+import { openDoNotDisturb } from "@/services/system-settings";
 import { useLocationPermission } from "@/state/location/location-permission-store";
 import { useActiveJob } from "@/state/work/active-job";
 
@@ -35,18 +36,24 @@ export function LocationBanner({ online, onOpenSettings }) {
   );
 }
 
+const SILENCES = {
+  doNotDisturb: { title: "Do Not Disturb is on", message: "New jobs may not ring." },
+  soundOff: { title: "Alert sound is off", message: "New jobs won't ring." },
+};
+const ALERTS_OFF = { title: "Alerts are off", message: "Jobs show only while the app is open." };
+
 export function AlertsBanner({ push, onOpenSettings }) {
+  const openSettings = push.silencedBy === "doNotDisturb" ? openDoNotDisturb : onOpenSettings;
   const canAsk = push.status === "undetermined";
   return (
     <Banner
       tone="warning"
       icon={BellOff}
-      title="Alerts are off"
-      message="Jobs show only while the app is open."
+      {...(SILENCES[push.silencedBy] ?? ALERTS_OFF)}
       action={
         canAsk
           ? { label: "Allow", accessibilityLabel: "Allow alerts", onPress: () => push.request() }
-          : { label: "Settings", accessibilityLabel: "Settings for alerts", onPress: onOpenSettings }
+          : { label: "Settings", accessibilityLabel: "Settings for alerts", onPress: openSettings }
       }
     />
   );

@@ -23,7 +23,8 @@ export function HomeScreen() {
   const [staysAwake, setStaysAwake] = useStayAwakeOption(online);
   const { totals } = useEarnings();
   const isTextLarge = useIsTextLarge();
-  const lacksAlerts = push.status === "denied" || (online && push.status === "undetermined");
+  const lacksAlerts =
+    push.status === "denied" || (online && (push.status === "undetermined" || push.silencedBy));
 
   async function switchDuty(next) {
     const isOnline = await setOnline(next);

@@ -1,9 +1,11 @@
 import { isTrackedStatus } from "@recovery/common/rules/job-steps";
 import LocateOff from "lucide-react-native/icons/locate-off";
+import Smartphone from "lucide-react-native/icons/smartphone";
 
 import { Banner } from "@/components/banner";
 import { LocationSwitchBanner } from "@/screens/frame/location-switch-banner";
 import { useLocationPermission } from "@/state/location/location-permission-store";
+import { useIsOtherPhoneSharing } from "@/state/location/position-sender";
 
 const WARNINGS = {
   foreground: {
@@ -21,9 +23,15 @@ const WARNINGS = {
     message: "Your truck may show a mile or more out. Turn on precise location.",
   },
 };
+const OTHER_PHONE = {
+  title: "Your other phone is sharing its position",
+  message: "This one takes over when you tap the next step on it.",
+};
 
 export function LocationWarning({ job }) {
   const permission = useLocationPermission();
+  const isOtherPhoneSharing = useIsOtherPhoneSharing();
+  if (isOtherPhoneSharing) return <Banner icon={Smartphone} {...OTHER_PHONE} />;
   if (permission.foreground === "switchedOff") return <LocationSwitchBanner />;
   const needed = isTrackedStatus(job.status) ? ["foreground", "background"] : ["foreground"];
   const missing = needed.find((kind) => permission[kind] !== null && permission[kind] !== "granted");

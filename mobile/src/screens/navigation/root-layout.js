@@ -5,10 +5,12 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ChooserProvider } from "@/components/chooser";
 import { fontFiles } from "@/design/font-files";
 import { colours } from "@/design/theme";
+import { stopRinging } from "@/services/push-channel";
 import { startApp } from "@/state/app/start-app";
 import { queryClient } from "@/state/query-client";
 import { useSessionStore } from "@/state/session/session-store";
@@ -19,25 +21,36 @@ const NIGHT_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: c
 
 SplashScreen.preventAutoHideAsync();
 
+/** An open app may be beside a sleeping operator, so it takes a touch to show that a ring was heard. */
+function noteTouch() {
+  stopRinging();
+  return false;
+}
+
 export function RootLayout() {
   // Should the fonts fail to load, the system's will do.
   const [hasFonts, fontError] = useFonts(fontFiles);
   const isRestored = useSessionStore((session) => session.phase !== "loading");
   const isReady = isRestored && (hasFonts || Boolean(fontError));
 
-  useEffect(() => startApp(), []);
+  useEffect(() => {
+    startApp();
+  }, []);
   useEffect(() => {
     if (isReady) SplashScreen.hideAsync();
   }, [isReady]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={styles.root} onStartShouldSetResponderCapture={noteTouch}>
       <StatusBar style="light" />
-      <QueryClientProvider client={queryClient}>
-        <ThemeProvider value={NIGHT_THEME}>
-          <ChooserProvider>{isReady ? <RootStack /> : <></>}</ChooserProvider>
-        </ThemeProvider>
-      </QueryClientProvider>
+      {/* The router gives a browser insets of zero. */}
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider value={NIGHT_THEME}>
+            <ChooserProvider>{isReady ? <RootStack /> : <></>}</ChooserProvider>
+          </ThemeProvider>
+        </QueryClientProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

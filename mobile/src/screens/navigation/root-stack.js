@@ -1,6 +1,7 @@
 import { Stack, usePathname, useRouter } from "expo-router";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from "react";
 
+import { onNotificationTapped } from "@/services/notifications";
 import { useSessionStore } from "@/state/session/session-store";
 import { useJobFact } from "@/state/work/active-job";
 
@@ -19,6 +20,7 @@ export function RootStack() {
   const subject = useJobFact(({ job, ending }) => job?.id ?? (ending && `ended ${ending.jobId}`));
   const hasJob = isSignedIn && Boolean(subject);
   useFollowJob(hasJob ? subject : null);
+  useFollowAlerts({ hasJob, isApproved: start === "/" });
   useReturnToStart(hasJob, start);
   useReturnToStart(isRejected, start);
 
@@ -75,6 +77,20 @@ function useFollowJob(subject) {
     if (OFFER_PATH.test(path)) router.replace("/job");
     else router.push("/job");
   }, [router, subject, path]);
+}
+
+/** Opens what a tapped alert is about, if the operator may still see it. */
+function useFollowAlerts({ hasJob, isApproved }) {
+  const router = useRouter();
+  const path = usePathname();
+  const open = useEffectEvent((route) => {
+    // Leaving the camera or a report for Active job would lose what is half done.
+    const isOpen = route === path || (JOB_PATH.test(route) && JOB_PATH.test(path));
+    if (isOpen || !(JOB_PATH.test(route) ? hasJob : isApproved)) return;
+    if (route === "/") router.dismissTo(route);
+    else router.push(route);
+  });
+  useEffect(() => onNotificationTapped((route) => open(route)), []);
 }
 
 /**

@@ -5,6 +5,7 @@ import { PushChannel } from "@/services/push-channel";
 import { stopAwaitingReturns } from "@/services/return-to-app";
 import { restoreMapSettings } from "@/state/job/map-settings-store";
 import { startLocating } from "@/state/location/tracking";
+import { startRoads } from "@/state/roads/roads-store";
 import { startSupport } from "@/state/support/support-store";
 import { hideToast } from "@/state/toast-store";
 
@@ -12,15 +13,15 @@ import { startSync } from "./sync";
 
 const useRunningStore = create(() => ({ stops: null }));
 
-/** Starts everything that runs above the screens, once. Returns `stopApp`. */
+/** Starts everything that runs above the screens, once. It outlives them when the app is swiped away. */
 export function startApp() {
-  if (!useRunningStore.getState().stops) {
-    restoreMapSettings();
-    // With notifications refused, an open app can still be felt.
-    const stopBuzzing = PushChannel.onMessage(({ shown }) => shown || Vibration.vibrate());
-    useRunningStore.setState({ stops: [startSync(), startLocating(), startSupport(), stopBuzzing] });
-  }
-  return stopApp;
+  if (useRunningStore.getState().stops) return;
+  restoreMapSettings();
+  // With notifications refused, an open app can still be felt.
+  const stopBuzzing = PushChannel.onMessage(({ shown }) => shown || Vibration.vibrate());
+  useRunningStore.setState({
+    stops: [startSync(), startLocating(), startSupport(), startRoads(), stopBuzzing],
+  });
 }
 
 export function stopApp() {

@@ -1,14 +1,23 @@
 // Keeps the phone and the server in step: live events for speed, and a poll for whatever they miss.
 import { LIVE, POLL_MILLIS } from "@recovery/common/rules/live-events";
 import { focusManager } from "@tanstack/react-query";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { api } from "@/services/api-client";
-import { isLive, keepLiveSocket, LIVE_CONNECTED, LIVE_LOST, onLive } from "@/services/live-socket";
+import { isLive, keepLiveSocket, LIVE_CONNECTED, LIVE_LOST, onLive, redialNow } from "@/services/live-socket";
 import { onNetworkHint } from "@/services/network-hints";
+import { keepRinging, stopRinging } from "@/services/push-channel";
 import { useTokenStore } from "@/services/session-token";
 import { useSignalStore } from "@/services/signal";
-import { addOffer, clearOffers, pollOffers, receivesOffers, removeOffer } from "@/state/offers/offers";
+import { withdrawClosedOffers } from "@/state/offers/offer-alerts";
+import {
+  addOffer,
+  clearOffers,
+  offersQuery,
+  pollOffers,
+  receivesOffers,
+  removeOffer,
+} from "@/state/offers/offers";
 import { queryClient } from "@/state/query-client";
 import { runQueue } from "@/state/queue";
 import { readPushPermission } from "@/state/session/push-permission";
@@ -30,6 +39,33 @@ function isIdleAndLive() {
   return !job && !unsettled && isLive() && receivesOffers(useSessionStore.getState());
 }
 
+/** Nothing while a poll is on its way, since that announces its offers before they are listed. */
+function readOpenOffers() {
+  if (getWork().job || !receivesOffers(useSessionStore.getState())) return [];
+  const list = queryClient.getQueryState(offersQuery.queryKey);
+  return list?.fetchStatus === "idle" ? list.data?.jobs : undefined;
+}
+
+async function updateAlerts() {
+  if (useSessionStore.getState().phase === "loading") return;
+  await withdrawClosedOffers(readOpenOffers);
+  await keepRinging();
+}
+
+function onQueryChange({ type, query }) {
+  if (query.queryKey[0] === offersQuery.queryKey[0] && ["updated", "removed"].includes(type)) updateAlerts();
+}
+
+/**
+ * The poll, for the location task, since Android stops timers in the background. Everything is awaited,
+ * because the system may end the app as soon as the task returns.
+ */
+export async function pollInBackground({ withAccount }) {
+  redialNow();
+  const news = Promise.all([withAccount && refreshAccount(), getWork().job || pollOffers(0)]);
+  await Promise.all([runQueue(), news.then(updateAlerts)]);
+}
+
 function poll({ withAccount = true } = {}) {
   followToken();
   sendOwedSignOuts();
@@ -37,6 +73,7 @@ function poll({ withAccount = true } = {}) {
     runQueue();
     if (withAccount) refreshAccount();
     pollOffers();
+    updateAlerts();
   } else if (useSessionStore.getState().phase === "loading") {
     restoreSession();
   } else if (!useSignalStore.getState().hasSignal) {
@@ -63,6 +100,7 @@ function onJobChanged({ id, version }) {
 function onAppState(state) {
   focusManager.setFocused(state === "active");
   if (state !== "active") return;
+  stopRinging();
   readPushPermission();
   poll();
 }
@@ -75,7 +113,11 @@ export function startSync() {
     poll({ withAccount: !isIdleAndLive() || polls % POLLS_PER_IDLE_ACCOUNT_CHECK === 0 });
   }, POLL_MILLIS);
   const appState = AppState.addEventListener("change", onAppState);
+  // Android's Do Not Disturb is in the notification shade, which covers the app without pausing it.
+  const shade = Platform.OS === "android" && AppState.addEventListener("focus", readPushPermission);
   const stops = [
+    () => shade && shade.remove(),
+    queryClient.getQueryCache().subscribe(onQueryChange),
     () => clearInterval(timer),
     () => appState.remove(),
     () => keepLiveSocket(null),
@@ -92,6 +134,7 @@ export function startSync() {
     onLive(LIVE.offerOpened, ({ offer }) => addOffer(offer)),
     onLive(LIVE.offerClosed, ({ id }) => removeOffer(id)),
   ];
+  if (AppState.currentState === "active") stopRinging();
   readPushPermission();
   poll();
   return () => stops.forEach((stop) => stop());

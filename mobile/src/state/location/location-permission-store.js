@@ -1,9 +1,15 @@
+import { isInUk } from "@recovery/common/rules/distance";
+import { MINUTE, toMillis } from "@recovery/common/rules/time-spans";
 import { create } from "zustand";
 
 import { findSimulatedDrive } from "@/mock/simulated-drive";
 import { deviceLocation } from "@/services/location";
+import { usePositionStore } from "@/services/position-store";
+import { serverNow } from "@/services/server-clock";
 import { openSystemSettings } from "@/services/system-settings";
 import { flashToast } from "@/state/toast-store";
+
+const RESTORED_FIX_LASTS = 15 * MINUTE;
 
 /**
  * Each permission is "granted", "denied" or "undetermined", and null until it has been read.
@@ -22,6 +28,17 @@ export async function refreshLocationPermissions() {
   const permissions = await source.readPermissions().catch(() => ({}));
   useLocationPermissionStore.setState({ ...permissions, isSimulated: Boolean(source.isSimulated) });
   return useLocationPermissionStore.getState();
+}
+
+export function isLocationBarred({ foreground }) {
+  return foreground === "denied" || foreground === "switchedOff";
+}
+
+/** Where to measure offers from, or null for home. A parked iPhone's last fix may be hours old, and right. */
+export function recentFix() {
+  const { fix, isRestored } = usePositionStore.getState();
+  if (!fix || !isInUk(fix) || isLocationBarred(useLocationPermissionStore.getState())) return null;
+  return isRestored && serverNow() - toMillis(fix.at) > RESTORED_FIX_LASTS ? null : fix;
 }
 
 async function request(method, permission) {

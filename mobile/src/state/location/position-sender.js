@@ -10,7 +10,7 @@ import { noteJobVersion } from "@/state/job/job-actions";
 const SEND_TIMEOUT = 8 * SECOND;
 
 /** `lastDue` is the newest fix chosen for sending, and `isWaiting` is true until it has gone. */
-const useSenderStore = create(() => ({ lastDue: null, isWaiting: false, sending: null }));
+const useSenderStore = create(() => ({ lastDue: null, isWaiting: false, sending: null, isIgnored: false }));
 const { getState, setState } = useSenderStore;
 
 /** Sends a fix that is 10 s or 50 m on from the last. Only the newest ever waits, and behind no queue. */
@@ -33,6 +33,8 @@ async function sendUntilNoneWaits() {
     setState({ isWaiting: false });
     try {
       const reply = await api.post("/location", fix, { timeout: SEND_TIMEOUT });
+      // An ignored phone goes on sending, so that it takes over as soon as the server lets it.
+      setState({ isIgnored: reply.sharing === false });
       await noteJobVersion(reply.job);
     } catch (error) {
       // Otherwise a newer fix has taken this one's place, or sharing has stopped.
@@ -46,5 +48,10 @@ async function sendUntilNoneWaits() {
 }
 
 export function stopSharingPosition() {
-  setState({ lastDue: null, isWaiting: false });
+  setState({ lastDue: null, isWaiting: false, isIgnored: false });
+}
+
+/** The server follows the phone that last accepted or took a step. */
+export function useIsOtherPhoneSharing() {
+  return useSenderStore((state) => state.isIgnored);
 }

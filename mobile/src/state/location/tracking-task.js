@@ -1,6 +1,6 @@
 // Imported by the entry file before the router, since the system may start the app for this task alone.
 import { onLocation } from "@/services/location";
 
-import { takeReading } from "./tracking";
+import { takeLocationError, takeReading } from "./tracking";
 
-onLocation(takeReading);
+onLocation(takeReading, takeLocationError);

@@ -13,12 +13,13 @@ import {
   savePosition,
   usePositionStore,
 } from "@/services/position-store";
-import { checkForOffers } from "@/state/offers/offers";
-import { runQueue } from "@/state/queue";
-import { refreshAccount, restoreSession, useSessionStore } from "@/state/session/session-store";
+import { raiseAlert, readAlerts, withdrawAlerts } from "@/services/push-channel";
+import { pollInBackground } from "@/state/app/sync";
+import { restoreSession, useSessionStore } from "@/state/session/session-store";
 import { getActiveJob, subscribeToActiveJob } from "@/state/work/active-job";
 
 import {
+  isLocationBarred,
   locationSource,
   refreshLocationPermissions,
   useLocationPermissionStore,
@@ -27,6 +28,9 @@ import { sendWaitingPosition, sharePosition, stopSharingPosition } from "./posit
 
 // The task outlives the app, so what it is doing is unknown until it has been set.
 const UNKNOWN = "unknown";
+const LOCATION_ALERT = "location-off";
+
+const isLocationAlert = ({ id }) => id === LOCATION_ALERT;
 
 const useTaskStore = create(() => ({ pace: UNKNOWN, applying: Promise.resolve(), lastCheckAt: 0 }));
 
@@ -52,6 +56,8 @@ async function applyPace() {
   if (foreground === "switchedOff" && wantedPace()) return useTaskStore.setState({ pace: UNKNOWN });
   const pace = foreground === "granted" ? wantedPace() : null;
   if (pace === useTaskStore.getState().pace) return;
+  // A change that fails may have been made in part.
+  useTaskStore.setState({ pace: UNKNOWN });
   const source = await locationSource();
   await (pace ? source.follow(pace, takeReading) : source.stop());
   useTaskStore.setState({ pace });
@@ -69,23 +75,37 @@ export function syncTracking() {
 }
 
 /** Timers pause in the background, so polling rides on the location callback. */
-async function checkForNews() {
+async function checkForNews(options) {
   if (Math.abs(Date.now() - useTaskStore.getState().lastCheckAt) < POLL_MILLIS) return;
   useTaskStore.setState({ lastCheckAt: Date.now() });
   await savePosition();
-  if (AppState.currentState === "active") return;
-  if (!getActiveJob()) return checkForOffers();
-  runQueue();
-  await refreshAccount();
+  if (AppState.currentState !== "active") await pollInBackground(options);
 }
 
 /** The location task's callback. It may be all that runs, with no screen and nothing yet restored. */
 export async function takeReading(reading) {
-  if (useSessionStore.getState().phase === "loading") await restoreSession();
-  if (useLocationPermissionStore.getState().foreground === null) await refreshLocationPermissions();
+  if (useSessionStore.getState().phase === "loading") await restoreSession().then(restorePosition);
+  if (useLocationPermissionStore.getState().foreground !== "granted") {
+    await refreshLocationPermissions();
+    await withdrawAlerts(isLocationAlert);
+  }
   if (!wantedPace()) return syncTracking();
   const fix = recordReading(reading);
-  if (fix) await (mayShare() ? sharePosition(fix) : checkForNews());
+  const isShared = fix && mayShare();
+  // The reply to a position says whether the job has changed.
+  await Promise.all([isShared && sharePosition(fix), checkForNews({ withAccount: !isShared })]);
+}
+
+/** The task reports a tunnel as it does the loss of location, so the phone's settings tell them apart. */
+export async function takeLocationError() {
+  await restoreSession();
+  const isLost = isLocationBarred(await refreshLocationPermissions());
+  if (!isLost || !wantedPace() || AppState.currentState === "active") return;
+  if ((await readAlerts()).some(isLocationAlert)) return;
+  const consequence = getActiveJob()
+    ? { body: "The customer can't see your truck. Turn location back on." }
+    : { body: "New jobs may not ring. Turn location back on.", route: "/" };
+  await raiseAlert({ id: LOCATION_ALERT, title: "Location is off", ...consequence });
 }
 
 function followJob() {
@@ -101,12 +121,24 @@ function followSession({ phase }, before) {
   followJob();
 }
 
-/** The system may have stopped the task, or the permissions changed in Settings, while the app was away. */
-async function resumeTracking() {
-  await refreshLocationPermissions();
+async function restartTask() {
   await useTaskStore.getState().applying;
   useTaskStore.setState({ pace: UNKNOWN });
   followJob();
+}
+
+function followPermissions(permissions, before) {
+  if (isLocationBarred(before) && !isLocationBarred(permissions)) withdrawAlerts(isLocationAlert);
+  // "All the time" decides how Android is asked for fixes.
+  if (before.background && permissions.background !== before.background) restartTask();
+  else syncTracking();
+}
+
+/** The system may have stopped the task, or the permissions changed in Settings, while the app was away. */
+async function resumeTracking() {
+  await refreshLocationPermissions();
+  await restorePosition();
+  await restartTask();
 }
 
 /** Tracking follows the session and the job, above any screen. Returns a function that stops following. */
@@ -117,12 +149,12 @@ export function startLocating() {
   const stops = [
     useSessionStore.subscribe(followSession),
     subscribeToActiveJob(followJob),
-    useLocationPermissionStore.subscribe(syncTracking),
+    useLocationPermissionStore.subscribe(followPermissions),
     onLive(LIVE_CONNECTED, sendWaitingPosition),
     () => appState.remove(),
     () => shade && shade.remove(),
   ];
-  restorePosition().then(resumeTracking);
+  resumeTracking();
   return () => stops.forEach((stop) => stop());
 }
 

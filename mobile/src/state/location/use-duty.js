@@ -5,7 +5,7 @@ import { changeAccount } from "@/state/session/account-actions";
 import { useOperator } from "@/state/session/session-store";
 import { flashToast } from "@/state/toast-store";
 
-import { useLocationPermission } from "./location-permission-store";
+import { isLocationBarred, useLocationPermission } from "./location-permission-store";
 
 /** The Online switch. Going online needs location permission, and either way needs the server's word. */
 export function useDuty() {
@@ -31,7 +31,7 @@ export function useDuty() {
     }
   }
 
-  const isBarred = foreground === "denied" || foreground === "switchedOff";
-  const lacksLocation = foreground !== "granted" && (wasRefused || (online && isBarred));
+  const lacksLocation =
+    foreground !== "granted" && (wasRefused || (online && isLocationBarred({ foreground })));
   return { online, wanted, setOnline, lacksLocation, openSettings };
 }

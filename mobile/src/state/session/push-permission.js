@@ -1,18 +1,24 @@
 import { create } from "zustand";
 
 import { api } from "@/services/api-client";
-import { readNotificationPermission } from "@/services/notifications";
+import { readNotificationSettings } from "@/services/notifications";
 import { PushChannel } from "@/services/push-channel";
 
 import { useSessionStore } from "./session-store";
 
-/** `status` is null until it has been read, then "granted", "denied" or "undetermined". */
-export const usePushStore = create(() => ({ status: null }));
+/** As `readNotificationSettings` gives them. `status` is null until it has been read. */
+const usePushStore = create(() => ({ status: null, silencedBy: null }));
 
 export async function readPushPermission() {
-  const status = await readNotificationPermission().catch(() => "denied");
-  usePushStore.setState({ status });
-  return status;
+  const settings = await readNotificationSettings().catch(() => ({ status: "denied", silencedBy: null }));
+  usePushStore.setState(settings);
+  return settings;
+}
+
+/** Whether a new job would ring at this moment. */
+export async function canRing() {
+  const { status, silencedBy } = await readPushPermission();
+  return status === "granted" && !silencedBy;
 }
 
 /** Asks if the system still allows it. Resolves to the new status. */
@@ -22,7 +28,7 @@ export async function requestPushPermission() {
   // Alerts don't depend on the token, so one that can't be sent now waits for the next request.
   if (pushToken && operator && operator.pushToken !== pushToken)
     api.patch("/me", { pushToken }).catch(() => {});
-  return readPushPermission();
+  return (await readPushPermission()).status;
 }
 
 /** Resolves to whether the test notification was shown. */
@@ -31,8 +37,8 @@ export async function testPush() {
   return PushChannel.test();
 }
 
-/** `status` is null until known, then "granted", "denied" or "undetermined". */
 export function usePushPermission() {
   const status = usePushStore((state) => state.status);
-  return { status, request: requestPushPermission, test: testPush };
+  const silencedBy = usePushStore((state) => state.silencedBy);
+  return { status, silencedBy, request: requestPushPermission, test: testPush };
 }

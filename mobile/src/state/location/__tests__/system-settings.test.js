@@ -68,5 +68,5 @@ test("a job warns when only an approximate location is allowed", async () => {
 
 test("alerts count as off when Android blocks their channel alone", async () => {
   notificationPermission.isChannelBlocked = true;
-  expect(await readPushPermission()).toBe(isAndroid ? "denied" : "granted");
+  expect((await readPushPermission()).status).toBe(isAndroid ? "denied" : "granted");
 });

@@ -12,7 +12,12 @@ import { refreshAccount, signOut } from "@/state/session/session-store";
 import { setAppState } from "../../../../jest/app-state";
 import { bodyOf, CARDIFF, withBackend } from "../../../../jest/backend";
 import { stored } from "../../../../jest/fakes/@react-native-async-storage__async-storage";
-import { locationPermission, reportPosition, runningTasks } from "../../../../jest/fakes/expo-location";
+import {
+  directTasks,
+  locationPermission,
+  reportPosition,
+  runningTasks,
+} from "../../../../jest/fakes/expo-location";
 import { definedTasks } from "../../../../jest/fakes/expo-task-manager";
 import { allowSocket, holdReply, requestsTo } from "../../../../jest/network";
 import { coldStart, eventually, killApp, setSignal } from "../../../../jest/phone";
@@ -36,7 +41,7 @@ async function setOff() {
   return { operator, job };
 }
 
-describe("the one location task", () => {
+describe("the location task", () => {
   test("runs while online, changes pace for a job, and stops when off duty", async () => {
     const operator = await startShift(backend);
     await untilTaskIs("Online");
@@ -102,6 +107,7 @@ describe("the one location task", () => {
     await reportPosition({ ...CARDIFF, at: Date.now() - 4 * MINUTE });
     setAppState("background");
     runningTasks.clear();
+    directTasks.clear();
     await reportPosition(north(900));
 
     const { updatedAt, lat } = await truckSeenByCustomer(job);

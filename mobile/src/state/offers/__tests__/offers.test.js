@@ -108,8 +108,13 @@ describe("live events", () => {
 
     recover();
     await pollOffers(0);
-    const trigger = Platform.OS === "android" ? { channelId: "jobs" } : null;
-    const loud = { title: "New job: £85.00", sound: true, interruptionLevel: "timeSensitive", trigger };
+    const trigger = Platform.OS === "android" ? { channelId: "new-jobs" } : null;
+    const loud = {
+      title: "New job: £85.00",
+      sound: "new_job.wav",
+      interruptionLevel: "timeSensitive",
+      trigger,
+    };
     expect(shownNotifications).toMatchObject([loud, loud]);
     const channels = setNotificationChannelAsync.mock.calls.map(([, { importance }]) => importance);
     expect(new Set(channels)).toEqual(new Set(trigger ? [AndroidImportance.HIGH] : []));
