@@ -14,7 +14,7 @@ import { getWork } from "@/state/work/work-store";
 
 import { setAppState } from "../../../../jest/app-state";
 import { bodyOf, CARDIFF, milesNorthOf, runJobTo, withBackend } from "../../../../jest/backend";
-import { fillIn, findButton, tap } from "../../../../jest/controls";
+import { fillIn, tap } from "../../../../jest/controls";
 import { appWindow } from "../../../../jest/fakes/expo-keep-awake";
 import {
   directTasks,
