@@ -12,14 +12,7 @@ import { retryWhileLocked } from "./locks.mjs";
 
 export const POSTGRES_CONNECTIONS = 12;
 
-/** No value is nested, and the plugin's own search for nested ones is most of what it costs. */
-class FlatCamelCasePlugin extends CamelCasePlugin {
-  mapRow(row) {
-    const renamed = {};
-    for (const name in row) renamed[this.camelCase(name)] = row[name];
-    return renamed;
-  }
-}
+const PLUGINS = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
 
 /** For statements outside a transaction. One inside is tried again with its whole transaction. */
 class RetryingExecutor extends DefaultQueryExecutor {
@@ -37,7 +30,7 @@ async function dialectFor({ databaseUrl, dataDir }, options) {
 /** All or nothing, and under a lock, so processes may start together. Its connection may wait for that lock. */
 async function migrate(config, log) {
   const dialect = await dialectFor(config, { log, forMigrations: true });
-  const db = new Kysely({ dialect, plugins: [new FlatCamelCasePlugin()] });
+  const db = new Kysely({ dialect, plugins: PLUGINS });
   const getMigrations = async () =>
     Object.fromEntries(await loadFolder(new URL("migrations/", import.meta.url)));
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
@@ -55,7 +48,7 @@ export async function openDatabase(config, log) {
     dialect.createQueryCompiler(),
     dialect.createAdapter(),
     new DefaultConnectionProvider(driver),
-    [new FlatCamelCasePlugin()],
+    PLUGINS,
   );
   return new Kysely({ config: { dialect }, dialect, driver, executor });
 }

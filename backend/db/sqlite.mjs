@@ -2,6 +2,7 @@ import { existsSync, statSync, writeFileSync } from "node:fs";
 
 import Database from "better-sqlite3";
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
+import { LRUCache } from "lru-cache";
 
 import { sqliteFile } from "../data-folder.mjs";
 
@@ -31,7 +32,8 @@ function watchForRemoval(file) {
   };
 }
 
-function checkedBeforeCommit(statement, { database, sql, check }) {
+function checkedBeforeCommit(statement, check) {
+  const { database, source: sql } = statement;
   if (statement.readonly && sql !== "commit") return statement;
   const checked = (method) => (parameters) => {
     if (sql === "commit" || !database.inTransaction) check();
@@ -40,38 +42,14 @@ function checkedBeforeCommit(statement, { database, sql, check }) {
   return { reader: statement.reader, all: checked("all"), run: checked("run") };
 }
 
-/** Rows come back as arrays and are named here, which is much quicker than letting the addon name them. */
-function prepare(database, sql) {
-  const statement = database.prepare(sql);
-  if (!statement.reader) return statement;
-  let names = [];
-  function toRow(values) {
-    // At first, and after another process has added a column.
-    if (values.length !== names.length) names = statement.columns().map(({ name }) => name);
-    const row = {};
-    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
-    return row;
-  }
-  statement.raw();
-  return {
-    reader: true,
-    readonly: statement.readonly,
-    all: (parameters) => statement.all(parameters).map(toRow),
-  };
-}
-
 function withStatementCache(database) {
-  const statements = new Map();
   const check = watchForRemoval(database.name);
+  const statements = new LRUCache({
+    max: STATEMENTS_KEPT,
+    memoMethod: (sql) => checkedBeforeCommit(database.prepare(sql), check),
+  });
   return {
-    prepare(sql) {
-      if (!statements.has(sql)) {
-        // A change of schema outdates the column names that statements hold.
-        if (statements.size >= STATEMENTS_KEPT || /^(alter|drop) /i.test(sql)) statements.clear();
-        statements.set(sql, checkedBeforeCommit(prepare(database, sql), { database, sql, check }));
-      }
-      return statements.get(sql);
-    },
+    prepare: (sql) => statements.memo(sql),
     get inTransaction() {
       return database.inTransaction;
     },
