@@ -9,7 +9,7 @@ import { useLiveUpdates } from "../hooks/use-live-updates";
 import { attentionQuery, countBySection } from "../overview/attention";
 import { signOut } from "../queries/staff";
 import { useSessionStore } from "../state/session-store";
-import { useRingerStore } from "../support/ringer";
+import { useRingerStore } from "../alarms/ringer";
 import { useWaitingCalls } from "../support/waiting-calls";
 import { Brand } from "./brand";
 import { SECTIONS } from "./sections";

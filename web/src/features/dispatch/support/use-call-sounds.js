@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 
-import { allowSound, chime, ring, useRingerStore } from "./ringer";
+import { allowSound, chime, ring, useRingerStore } from "../alarms/ringer";
 import { isRinging } from "./waiting-calls";
 
 const RING_EVERY_MILLIS = 3000;
