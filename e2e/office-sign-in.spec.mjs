@@ -1,7 +1,8 @@
 import { DAY } from "@recovery/common/rules/time-spans";
 
+import { addStaff } from "../backend/features/staff/staff-accounts.mjs";
 import { DESKTOP } from "./support/browser.mjs";
-import { signIn } from "./support/fixtures.mjs";
+import { signIn, skipToNextPoll } from "./support/fixtures.mjs";
 import { box, button, expect, fillBoxes, sectionLink, tableRow, test } from "./support/office.mjs";
 import { caller, STAFF } from "./support/service-client.mjs";
 
@@ -23,29 +24,47 @@ test("a wrong password is refused, and the right one opens the address that was 
   await expect(page.getByRole("heading", { name: "Quotes" })).toBeVisible();
 });
 
-test("an expired session returns to sign-in and keeps a half-typed job", async ({ openDesk, server }) => {
-  const page = await openDesk("/jobs/new");
+test("an expired session returns to sign-in and keeps a half-typed job for that person alone", async ({
+  openDesk,
+  server,
+}) => {
+  const colleague = { email: "colleague@example.com", password: "second-desk-password" };
+  await addStaff(server.context, colleague);
+  const page = await openDesk("/jobs/new", { movableClock: true });
+  async function expireSession() {
+    server.advanceClock(60 * DAY);
+    await skipToNextPoll(page);
+    await expect(page.getByText("Your session has ended")).toBeVisible();
+  }
   await fillBoxes(page, { "Customer's name": "Sample Caller", "Pickup pin": "51.5279, -3.2421" });
 
-  server.advanceClock(60 * DAY);
-  await expect(page.getByText("Your session has ended")).toBeVisible();
+  await expireSession();
   await signIn(page, STAFF);
 
   await expect(box(page, "Customer's name")).toHaveValue("Sample Caller");
   await expect(box(page, "Pickup pin")).toHaveAccessibleDescription(/Pin set at 51.52790, -3.24210/);
+
+  await expireSession();
+  await signIn(page, colleague);
+  await expect(box(page, "Customer's name")).toHaveValue("");
 });
 
-test("signing out ends the session on the server and leaves no caller's details behind", async ({
+test("signing out with no connection ends the session on the server once there is one, and leaves no caller's details behind", async ({
   openDesk,
   server,
 }) => {
   const page = await openDesk("/jobs/new");
   await box(page, "Customer's name").fill("Sample Caller");
-  const signingOut = page.waitForResponse("**/dispatch/logout");
+  await page.context().setOffline(true);
   await button(page, "Sign out").click();
+  await expect(page.getByText("The service has not heard your sign-out yet")).toBeVisible();
 
+  const signingOut = page.waitForResponse("**/dispatch/logout");
+  await page.context().setOffline(false);
+  await page.reload();
   const token = (await signingOut).request().headers().authorization.replace("Bearer ", "");
   expect((await caller(server.url, token).get("/dispatch/me")).status).toBe(401);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(token);
   await signIn(page, STAFF);
   await expect(box(page, "Customer's name")).toHaveValue("");
 });
@@ -54,7 +73,7 @@ test("polling keeps the lists fresh with no socket, and a lost connection is sai
   openDesk,
   service,
 }) => {
-  const page = await openDesk();
+  const page = await openDesk("/", { movableClock: true });
   const connection = page.getByRole("banner").getByRole("status");
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
   await page.reload();
@@ -63,13 +82,16 @@ test("polling keeps the lists fresh with no socket, and a lost connection is sai
   await expect(connection).toHaveText("Updating slowly");
 
   const job = await service.addJob();
+  await skipToNextPoll(page);
   await expect(tableRow(page, job.reference)).toBeVisible();
 
   await page.context().setOffline(true);
+  await skipToNextPoll(page);
   await expect(connection).toHaveText("No connection");
   await expect(page.getByText("This may be out of date")).toBeVisible();
   await expect(tableRow(page, job.reference)).toBeVisible();
   await page.context().setOffline(false);
+  await skipToNextPoll(page);
   await expect(page.getByText("This may be out of date")).toBeHidden();
 });
 

@@ -1,18 +1,26 @@
 import { request } from "@/services/http";
 
-import { discardAllDrafts, endSession, startSession, useSessionStore } from "../state/session-store";
+import { endSession, markRevoked, startSession, useSessionStore } from "../state/session-store";
 import { readDesk } from "./desk-api";
 
 export async function signIn(credentials) {
   startSession(await request("/dispatch/login", { method: "POST", body: credentials }));
 }
 
-export async function signOut() {
-  const { token } = useSessionStore.getState();
-  discardAllDrafts();
+export function signOut() {
   endSession();
-  // The desk is locked either way; a session that the server never hears about expires by itself.
-  await request("/dispatch/logout", { method: "POST", body: {}, token }).catch(() => {});
+  revokeEndedSessions();
+}
+
+/** The desk locks at once, and this is tried again until the server has ended each session too. */
+export async function revokeEndedSessions() {
+  for (const token of useSessionStore.getState().tokensToRevoke) {
+    const hasEnded = await request("/dispatch/logout", { method: "POST", body: {}, token }).then(
+      () => true,
+      (error) => error.status === 401,
+    );
+    if (hasEnded) markRevoked(token);
+  }
 }
 
 export function auditLogQuery(filters) {

@@ -15,6 +15,7 @@ import "./sign-in-screen.css";
 
 export function SignInScreen() {
   const expired = useSessionStore((session) => session.expired);
+  const isSignOutUnsent = useSessionStore((session) => session.tokensToRevoke.length > 0);
   const { demo } = useClientConfig();
   const form = useDeskForm({
     initial: { email: "", password: "" },
@@ -30,7 +31,12 @@ export function SignInScreen() {
         <h1>Sign in</h1>
         {expired && (
           <Notice tone="warning" title="Your session has ended">
-            Sign in to carry on. A job that you were typing is kept.
+            Sign in to carry on. A job that you were typing is kept for you alone.
+          </Notice>
+        )}
+        {isSignOutUnsent && (
+          <Notice tone="warning" title="The service has not heard your sign-out yet">
+            This desk is locked. Leave this page open, and your session ends as soon as there is a connection.
           </Notice>
         )}
         <TextField label="Email" type="email" autoComplete="username" autoFocus {...form.field("email")} />

@@ -1,10 +1,15 @@
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
 
 const SIGNED_OUT = { token: null, staff: null, expired: false };
 
-/** `expired` is true when the server ended the session, rather than the member of staff. */
-export const useSessionStore = create(persist(() => SIGNED_OUT, { name: "office-session" }));
+/**
+ * `expired` is true when the server ended the session, rather than the member of staff.
+ * `tokensToRevoke` are of sessions that have ended here, until the server has heard so.
+ */
+export const useSessionStore = create(
+  persist(() => ({ ...SIGNED_OUT, tokensToRevoke: [] }), { name: "office-session" }),
+);
 
 // Signing in or out in one tab does the same in the others.
 window.addEventListener("storage", () => useSessionStore.persist.rehydrate());
@@ -14,27 +19,19 @@ export function startSession({ token, staff }) {
 }
 
 export function endSession() {
-  useSessionStore.setState(SIGNED_OUT);
+  useSessionStore.setState(({ token, tokensToRevoke }) => ({
+    ...SIGNED_OUT,
+    tokensToRevoke: [...tokensToRevoke, token],
+  }));
+}
+
+export function markRevoked(token) {
+  useSessionStore.setState(({ tokensToRevoke }) => ({
+    tokensToRevoke: tokensToRevoke.filter((other) => other !== token),
+  }));
 }
 
 /** A late refusal of an earlier token must not end the session that replaced it. */
 export function expireSession(token) {
   if (useSessionStore.getState().token === token) useSessionStore.setState({ ...SIGNED_OUT, expired: true });
-}
-
-/** What has been typed into each long form. It outlives a reload and an expired session, but not the tab. */
-const draftStore = create(
-  persist(() => ({}), { name: "office-drafts", storage: createJSONStorage(() => sessionStorage) }),
-);
-
-export function readDraft(key) {
-  return draftStore.getState()[key];
-}
-
-export function saveDraft(key, changes) {
-  draftStore.setState({ [key]: changes });
-}
-
-export function discardAllDrafts() {
-  draftStore.setState({}, true);
 }
