@@ -12,14 +12,14 @@ import { useClientConfig } from "@/hooks/use-client-config";
 const DEMO_REFRESH_MILLIS = 2000;
 
 export function FrontPage() {
-  const { demo } = useClientConfig({
+  const { demo, firmName } = useClientConfig({
     refetchInterval: ({ state }) => Boolean(state.data?.demo) && DEMO_REFRESH_MILLIS,
   });
   return (
     <main className="front">
       <header>
         {demo && <Pill tone="warning">Demo: every person and job is a sample</Pill>}
-        <h1>Vehicle Recovery Driver</h1>
+        <h1>{firmName || "Vehicle Recovery Driver"}</h1>
         <p className="soft">
           {demo
             ? "Open the three views side by side. Go online, accept a job and deliver it, and the other two follow."

@@ -17,7 +17,9 @@
 
 .desk-brand-name {
   display: grid;
+  min-width: 0;
   line-height: 1.25;
+  overflow-wrap: anywhere;
 }
 
 .desk-brand-name strong {
