@@ -40,9 +40,10 @@ async function fillTheDesk(service) {
   };
 }
 
+/** As a link does, since loading the whole app again costs more than the checks. */
 async function visit(page, address, text) {
-  await page.goto(new URL(`/office${address}`, page.url()).href);
-  await expect(page.getByText(text).first()).toBeVisible();
+  await page.evaluate((path) => history.pushState(null, "", path), `/office${address}`);
+  await expect(page.locator(".desk-panes").getByText(text).first()).toBeVisible();
 }
 
 /** Opens each dialog that the screen offers, once to a name. */

@@ -52,7 +52,7 @@ test("a loaded hand-back shows its report, which is resolved with a note", async
   await expect(region(page, "Needs attention")).toContainText(/Handed back loaded.*Problem report/);
   await sectionLink(page, "Reports").click();
   await expect(tableRow(page, job.reference)).toContainText(/Truck breakdown.*The clutch has gone/);
-  await page.getByRole("link", { name: job.reference }).click();
+  await page.getByRole("link", { name: job.reference, exact: true }).click();
   await expect(region(page, "Problem reports")).toContainText("51.48160, -3.17910");
   await button(jobDrawer(page, job), "Resolve").click();
   await answerDialog(page, { "What was done": "Sent a second truck" }, "Mark as resolved");

@@ -10,6 +10,7 @@ import {
   button,
   expect,
   jobDrawer,
+  listenForTones,
   modal,
   region,
   sectionLink,
@@ -52,26 +53,34 @@ test("the list, the map and the drawer follow a job as it runs", async ({ openDe
   await expect(drawer).toBeVisible();
 });
 
-test("an expired job stands out, and is offered again at higher pay", async ({
+test("an expired job rings the desk, and is offered again at higher pay", async ({
   openDesk,
   server,
   service,
 }) => {
   const job = await service.addJob();
   const page = await openDesk();
+  await page.getByRole("heading", { name: "Overview" }).click();
+  const countTones = await listenForTones(page);
   server.advanceClock(11 * MINUTE);
+  await expect(page).toHaveTitle(/^\(1\) Expired offer/);
+  await expect.poll(countTones).toBeGreaterThan(0);
 
   await expect(tableRow(page, job.reference)).toHaveAttribute("data-tone", "warning");
   await expect(sectionLink(page, "Jobs")).toHaveAccessibleName(/Jobs 1 waiting/);
   await region(page, "Needs attention")
     .getByRole("link", { name: /Expired offer/ })
     .click();
+  await expect(page).toHaveTitle(/^Overview/);
   await button(page, "Offer again").click();
   await answerDialog(page, { "Operator's pay": "95", "Expires in": "2 hours" }, "Offer it");
   await expect(tableRow(page, job.reference)).toContainText(/Expires in (1:5\d|2:00):.*£95.00/);
   await expect(region(page, "Needs attention")).toContainText("All clear");
 
   await button(page, "Raise the pay").click();
+  await box(page, "Operator's pay").fill("20");
+  await button(page, "Set the pay").dblclick();
+  await expect(modal(page)).toContainText("That lowers the pay from £95.00 to £20.00.");
   await answerDialog(page, { "Operator's pay": "£120.50" }, "Set the pay");
   expect(await service.readJob(job.id)).toMatchObject({ status: "open", earningsPence: 12050 });
 });

@@ -8,6 +8,7 @@ import {
   button,
   expect,
   fillBoxes,
+  listenForTones,
   region,
   sectionLink,
   tableRow,
@@ -19,25 +20,12 @@ const COLLEAGUE = { email: "colleague@example.com", password: "second-desk-passw
 
 const card = (page, name) => region(page, "Support calls").getByRole("article", { name });
 
-/** Answers a function that counts the tones which the page has started since. */
-async function listenForTones(page) {
-  await page.evaluate(() => {
-    const { start } = OscillatorNode.prototype;
-    window.tonesStarted = 0;
-    OscillatorNode.prototype.start = function (...when) {
-      window.tonesStarted += 1;
-      return start.apply(this, when);
-    };
-  });
-  return () => page.evaluate(() => window.tonesStarted);
-}
-
 test("a call rings, and its card is drawn from the live event alone", async ({ openDesk, service }) => {
   const operator = await service.addOperator();
   const job = await service.addJob();
   await runJobTo(operator, job, "enRoute");
   const page = await openDesk("/jobs/new");
-  await box(page, "Make").fill("Ford");
+  await box(page, "Make").pressSequentially("Ford");
   const countTones = await listenForTones(page);
   await page.route("**/dispatch/support/calls?*", (route) => route.abort());
 

@@ -53,6 +53,19 @@ export async function answerDialog(page, values, submitLabel) {
   await expect(modal(page)).toHaveCount(0);
 }
 
+/** Answers a function that counts the tones which the page has started since. */
+export async function listenForTones(page) {
+  await page.evaluate(() => {
+    const { start } = OscillatorNode.prototype;
+    window.tonesStarted = 0;
+    OscillatorNode.prototype.start = function (...when) {
+      window.tonesStarted += 1;
+      return start.apply(this, when);
+    };
+  });
+  return () => page.evaluate(() => window.tonesStarted);
+}
+
 export function trackingPath({ trackingUrl }) {
   return `/tracking/${trackingUrl.split("/").at(-1)}`;
 }

@@ -24,6 +24,9 @@ function findLayoutFaults() {
     if (spills(pane)) faults.push(`${pane.className || pane.tagName} scrolls sideways`);
   }
 
+  // Otherwise what has only just moved would count as hidden.
+  for (const element of document.querySelectorAll("[data-settling]"))
+    element.removeAttribute("data-settling");
   const focused = document.activeElement;
   const front = document.querySelector("dialog[open]") ?? document.body;
   for (const control of front.querySelectorAll("a[href], button:enabled, input:enabled, textarea, summary")) {

@@ -142,3 +142,12 @@ textarea {
     transition: none !important;
   }
 }
+
+/* What has only just moved, and a row that keeps its place for a moment after it has gone. */
+[data-settling] {
+  pointer-events: none;
+}
+
+:is(tr, li)[inert] {
+  opacity: 0.45;
+}

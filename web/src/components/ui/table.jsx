@@ -1,5 +1,7 @@
 import { ChevronLeft, ChevronRight } from "lucide-react";
 
+import { useSteadyRows } from "@/hooks/use-steady-rows";
+
 import { Button } from "./button";
 import "./table.css";
 
@@ -8,10 +10,11 @@ import "./table.css";
  * A `width` in per cent keeps a column still as rows come and go.
  * `toneOf(row)` makes a row stand out, and the row with `selectedId` is marked as the open one.
  */
-export function Table({ label, columns, rows, toneOf, selectedId }) {
+export function Table({ label, columns, rows: latestRows, toneOf, selectedId }) {
+  const { rows, listProps, rowProps } = useSteadyRows(latestRows);
   const placing = ({ minor, end }) => ({ "data-minor": minor, "data-end": end });
   return (
-    <div className="table-frame">
+    <div className="table-frame" {...listProps}>
       <table aria-label={label}>
         <thead>
           <tr>
@@ -23,8 +26,13 @@ export function Table({ label, columns, rows, toneOf, selectedId }) {
           </tr>
         </thead>
         <tbody>
-          {rows.map((row) => (
-            <tr key={row.id} data-tone={toneOf?.(row)} aria-current={row.id === selectedId || undefined}>
+          {rows.map((row, index) => (
+            <tr
+              key={row.id}
+              data-tone={toneOf?.(row)}
+              aria-current={row.id === selectedId || undefined}
+              {...rowProps(row, index)}
+            >
               {columns.map((column) => (
                 <td key={column.heading} {...placing(column)}>
                   {column.cell(row)}

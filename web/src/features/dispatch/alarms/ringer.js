@@ -1,8 +1,11 @@
+import { useEffect } from "react";
 import { create } from "zustand";
 
 // A UK ring: two bursts of 400 and 450 Hz together.
 const RING = { pitches: [400, 450], bursts: [0, 0.6], seconds: 0.4 };
 const CHIME = { pitches: [880], bursts: [0, 0.25], seconds: 0.15 };
+const ALARM = { pitches: [660, 990], bursts: [0, 0.3, 0.6], seconds: 0.2 };
+const REPEAT_MILLIS = 3000;
 const VOLUME = 0.12;
 const FADE_SECONDS = 0.02;
 
@@ -38,8 +41,22 @@ function play({ pitches, bursts, seconds }) {
   }
 }
 
-export function ring() {
-  play(RING);
+function useRepeatedSound(sound, isOn) {
+  const canSound = useRingerStore((ringer) => ringer.canSound);
+  useEffect(() => {
+    if (!isOn || !canSound) return;
+    play(sound);
+    const timer = setInterval(play, REPEAT_MILLIS, sound);
+    return () => clearInterval(timer);
+  }, [sound, isOn, canSound]);
+}
+
+export function useRing(isOn) {
+  useRepeatedSound(RING, isOn);
+}
+
+export function useAlarmSound(isOn) {
+  useRepeatedSound(ALARM, isOn);
 }
 
 export function chime() {

@@ -1,10 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { Copy } from "lucide-react";
-import { useState } from "react";
 import { Link } from "wouter";
 
 import { Button } from "@/components/ui/button";
 
+import { openDialog } from "./dialog-host";
 import { flashToast } from "./toast";
 
 /** A one-press change. It is busy while `action` runs, then says `done`, or why it was refused. */
@@ -17,15 +17,9 @@ export function ActionButton({ action, done, ...buttonProps }) {
   return <Button busy={isPending} onClick={() => mutate()} {...buttonProps} />;
 }
 
-/** A button that opens `dialog(close)`. */
+/** A button that opens `dialog(close)`, as things stand when it is pressed. */
 export function DialogButton({ dialog, ...buttonProps }) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button aria-haspopup="dialog" onClick={() => setIsOpen(true)} {...buttonProps} />
-      {isOpen && dialog(() => setIsOpen(false))}
-    </>
-  );
+  return <Button aria-haspopup="dialog" onClick={() => openDialog(dialog)} {...buttonProps} />;
 }
 
 export function LinkButton({ href, ...buttonProps }) {

@@ -12,7 +12,8 @@ export function PagedTable({ queryFor, filters, rowsKey, empty, ...tableProps })
   const { open } = useDrawer();
   return (
     <div className="stack">
-      <QueryResult query={query}>
+      {/* Another page or filter is another list, with no rows left over from this one. */}
+      <QueryResult key={JSON.stringify([filters, paging.page])} query={query}>
         {({ [rowsKey]: rows }) =>
           rows.length > 0 ? <Table rows={rows} selectedId={open?.id} {...tableProps} /> : empty
         }

@@ -5,21 +5,25 @@ import { flashToast } from "../components/toast";
 import { FormRefusal } from "./fields";
 import { useDeskForm } from "./use-desk-form";
 
-/** A short form in a dialog. `children(form)` draws its fields, and `done` is said once it has been sent. */
+/**
+ * A short form in a dialog. `children(form)` draws its fields, and `done` is said once it has been sent.
+ * `whyNot` says why it can no longer be sent.
+ */
 export function FormDialog({
   title,
   lead,
   submitLabel,
   variant = "primary",
   done,
+  whyNot,
   onClose,
   children,
   ...formProps
 }) {
   const form = useDeskForm({
     ...formProps,
-    onSubmit: async (data) => {
-      await formProps.onSubmit(data);
+    onSubmit: async (data, changedData) => {
+      await formProps.onSubmit(data, changedData);
       flashToast(done);
       onClose();
     },
@@ -31,9 +35,10 @@ export function FormDialog({
         {lead && <p className="soft">{lead}</p>}
         {children(form)}
         <FormRefusal form={form} />
+        {whyNot && <p className="soft">{whyNot}</p>}
         <div className="cluster" data-align="end">
           <Button onClick={onClose}>Go back</Button>
-          <Button type="submit" variant={variant} busy={form.busy}>
+          <Button type="submit" variant={variant} busy={form.busy} disabled={Boolean(whyNot)}>
             {submitLabel}
           </Button>
         </div>

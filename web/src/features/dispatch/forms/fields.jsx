@@ -38,10 +38,31 @@ export function ReasonField({ form, hasOperator = true }) {
   return <TextField label="Reason" multiline rows={2} hint={hint} {...form.field("reason")} />;
 }
 
-/** Why the server turned a form down, unless that already stands beside one of its fields. */
-export function FormRefusal({ form: { refusal, values } }) {
-  if (!refusal) return null;
+/** Why a form has not gone: a figure to check, or the server's refusal. */
+export function FormRefusal({ form: { questions, refusal, values } }) {
+  return (
+    <>
+      {refusal && <Refusal refusal={refusal} values={values} />}
+      {questions.length > 0 && (
+        <Notice tone="warning" title="Is that right?">
+          {questions.join(" ")} If it is right, press the button again.
+        </Notice>
+      )}
+    </>
+  );
+}
+
+function Refusal({ refusal, values }) {
+  if (refusal.code === "changed") {
+    return (
+      <Notice tone="danger" title="Not done: this has changed since you began">
+        {(refusal.changes ?? [refusal.message]).map((change, index) => (
+          <p key={index}>{change}</p>
+        ))}
+      </Notice>
+    );
+  }
   const fields = Object.entries(refusal.fields ?? {});
-  if (fields.some(([path]) => path.split(".")[0] in values)) return null;
-  return <Notice tone="danger">{fields[0]?.[1] ?? refusal.message}</Notice>;
+  const standsBesideField = fields.some(([path]) => path.split(".")[0] in values);
+  return !standsBesideField && <Notice tone="danger">{fields[0]?.[1] ?? refusal.message}</Notice>;
 }

@@ -10,7 +10,8 @@ import {
   UserRoundCheck,
 } from "lucide-react";
 
-import { DialogButton, LinkButton } from "../components/buttons";
+import { LinkButton } from "../components/buttons";
+import { JobDialogButton } from "./job-dialog-button";
 import {
   CancelDialog,
   MarkDeliveredDialog,
@@ -41,15 +42,8 @@ const ACTIONS = [
 export function JobActions({ job }) {
   return (
     <div className="job-actions" role="group" aria-label="Job actions">
-      {ACTIONS.filter(({ when }) => when(job)).map(({ label, icon, variant, Dialog }) => (
-        <DialogButton
-          key={label}
-          icon={icon}
-          variant={variant}
-          dialog={(close) => <Dialog job={job} onClose={close} />}
-        >
-          {label}
-        </DialogButton>
+      {ACTIONS.map((action) => (
+        <JobDialogButton key={action.label} job={job} {...action} />
       ))}
       {isUnfinished(job) && (
         <LinkButton href={`/jobs/${job.id}/edit`} icon={Pencil}>
@@ -59,15 +53,14 @@ export function JobActions({ job }) {
       <LinkButton href={`/jobs/${job.id}/record`} icon={Printer}>
         Print record
       </LinkButton>
-      {isUnfinished(job) && (
-        <DialogButton
-          icon={CircleX}
-          variant="danger"
-          dialog={(close) => <CancelDialog job={job} onClose={close} />}
-        >
-          Cancel job
-        </DialogButton>
-      )}
+      <JobDialogButton
+        job={job}
+        label="Cancel job"
+        icon={CircleX}
+        variant="danger"
+        Dialog={CancelDialog}
+        when={isUnfinished}
+      />
     </div>
   );
 }

@@ -49,7 +49,7 @@ export function JobAlerts({ job }) {
 
 function PinMove({ job }) {
   const { pendingPickup } = job;
-  const decide = (accept) => () => actOnJob(job.id, "pickup-move", { accept });
+  const decide = (accept) => () => actOnJob(job, "pickup-move", { accept });
   return (
     <Notice tone="warning" title="The customer asks to move the pickup">
       <div className="stack">
@@ -88,7 +88,7 @@ function Review({ job }) {
       tone="warning"
       title={wasRefused ? "A Delivered tap was refused" : "Marked done after the fact"}
       action={
-        <ActionButton action={() => actOnJob(job.id, "review")} done="Marked as checked">
+        <ActionButton action={() => actOnJob(job, "review")} done="Marked as checked">
           Mark as checked
         </ActionButton>
       }

@@ -14,6 +14,7 @@ import { serverNow } from "@/services/http";
 import { FormDialog } from "../forms/dialogs";
 import { ExpiryField, PayField, ReasonField } from "../forms/fields";
 import { checkTyped, expiryReader, poundsAsTyped, readOptionalPounds } from "../forms/typed-values";
+import { doubtPay } from "../forms/unlikely-figures";
 import { actOnJob, changeJob } from "../queries/jobs";
 import { describePay } from "./job-status";
 
@@ -29,7 +30,7 @@ function whoIsTold({ customerPhoneTextable, messages, operator }) {
   return `${operator ? `${operator.name} will be told. ` : ""}The customer gets no text, so ring them.`;
 }
 
-export function CancelDialog({ job, onClose }) {
+export function CancelDialog({ job, ...dialogProps }) {
   const isLoaded = job.status === "loaded";
   return (
     <FormDialog
@@ -40,8 +41,8 @@ export function CancelDialog({ job, onClose }) {
       done={`Job ${job.reference} cancelled`}
       initial={{ reason: "", dropOff: "" }}
       check={(values) => checkForm(isLoaded ? loadedCancellationSchema : cancellationSchema, values)}
-      onSubmit={(body) => actOnJob(job.id, "cancel", body)}
-      onClose={onClose}
+      onSubmit={(body) => actOnJob(job, "cancel", body)}
+      {...dialogProps}
     >
       {(form) => (
         <>
@@ -59,7 +60,7 @@ export function CancelDialog({ job, onClose }) {
   );
 }
 
-export function TakeBackDialog({ job, onClose }) {
+export function TakeBackDialog({ job, ...dialogProps }) {
   const next =
     job.status === "loaded" ? "waits for you to find another truck" : "is offered to everyone else";
   return (
@@ -71,15 +72,15 @@ export function TakeBackDialog({ job, onClose }) {
       done={`Job ${job.reference} taken back`}
       initial={{ reason: "" }}
       check={(values) => checkForm(releaseSchema, values)}
-      onSubmit={(body) => actOnJob(job.id, "release", body)}
-      onClose={onClose}
+      onSubmit={(body) => actOnJob(job, "release", body)}
+      {...dialogProps}
     >
       {(form) => <ReasonField form={form} />}
     </FormDialog>
   );
 }
 
-export function MarkDeliveredDialog({ job, onClose }) {
+export function MarkDeliveredDialog({ job, ...dialogProps }) {
   return (
     <FormDialog
       title={`Mark job ${job.reference} delivered`}
@@ -88,8 +89,8 @@ export function MarkDeliveredDialog({ job, onClose }) {
       done={`Job ${job.reference} delivered`}
       initial={{ note: "" }}
       check={(values) => checkForm(markDeliveredSchema, values)}
-      onSubmit={(body) => actOnJob(job.id, "deliver", body)}
-      onClose={onClose}
+      onSubmit={(body) => actOnJob(job, "deliver", body)}
+      {...dialogProps}
     >
       {(form) => (
         <TextField label="How you know that it was delivered" multiline rows={2} {...form.field("note")} />
@@ -98,7 +99,7 @@ export function MarkDeliveredDialog({ job, onClose }) {
   );
 }
 
-export function RaisePayDialog({ job, onClose }) {
+export function RaisePayDialog({ job, ...dialogProps }) {
   return (
     <FormDialog
       title={`Raise the pay for ${job.reference}`}
@@ -107,15 +108,16 @@ export function RaisePayDialog({ job, onClose }) {
       done="Pay changed"
       initial={{ earningsPence: "" }}
       check={(values) => checkTyped(jobChangeSchema, values, { earningsPence: readPounds })}
+      doubts={({ earningsPence }) => [doubtPay(earningsPence, job.earningsPence)]}
       onSubmit={(body) => changeJob(job.id, body)}
-      onClose={onClose}
+      {...dialogProps}
     >
       {(form) => <PayField form={form} />}
     </FormDialog>
   );
 }
 
-export function OfferAgainDialog({ job, onClose }) {
+export function OfferAgainDialog({ job, ...dialogProps }) {
   const readers = () => ({ earningsPence: readOptionalPounds, offerExpiresAt: expiryReader(serverNow()) });
   const isFixed = job.type === "fixed";
   return (
@@ -126,8 +128,9 @@ export function OfferAgainDialog({ job, onClose }) {
       done={`Job ${job.reference} is on offer`}
       initial={{ earningsPence: isFixed ? poundsAsTyped(job.earningsPence) : "", offerExpiresAt: "" }}
       check={(values) => checkTyped(reofferSchema, values, readers())}
-      onSubmit={(body) => actOnJob(job.id, "reoffer", body)}
-      onClose={onClose}
+      doubts={({ earningsPence }) => [doubtPay(earningsPence, job.earningsPence)]}
+      onSubmit={(body) => actOnJob(job, "reoffer", body)}
+      {...dialogProps}
     >
       {(form) => (
         <>

@@ -14,6 +14,7 @@ import { QueryResult } from "../components/query-result";
 import { FormDialog } from "../forms/dialogs";
 import { PayField } from "../forms/fields";
 import { checkTyped, poundsAsTyped } from "../forms/typed-values";
+import { doubtPay } from "../forms/unlikely-figures";
 import { Presence } from "../operators/operator-status";
 import { actOnJob } from "../queries/jobs";
 import { candidatesQuery } from "../queries/operators";
@@ -24,7 +25,7 @@ const READERS = {
   earningsPence: readPounds,
 };
 
-export function ReassignDialog({ job, onClose }) {
+export function ReassignDialog({ job, ...dialogProps }) {
   return (
     <FormDialog
       title={`Give job ${job.reference} to an operator`}
@@ -33,8 +34,9 @@ export function ReassignDialog({ job, onClose }) {
       done={`Job ${job.reference} given to the operator`}
       initial={{ operatorId: "", earningsPence: poundsAsTyped(job.earningsPence) }}
       check={(values) => checkTyped(reassignmentSchema, values, READERS)}
-      onSubmit={(body) => actOnJob(job.id, "reassign", body)}
-      onClose={onClose}
+      doubts={({ earningsPence }) => [doubtPay(earningsPence, job.earningsPence)]}
+      onSubmit={(body) => actOnJob(job, "reassign", body)}
+      {...dialogProps}
     >
       {(form) => (
         <>

@@ -10,6 +10,15 @@
   min-height: 0;
 }
 
+.alarm-strip {
+  padding: var(--space-xs) var(--space-sm);
+  border-bottom: 1px solid var(--colour-edge);
+}
+
+.alarm-strip .notice {
+  padding-block: var(--space-xs);
+}
+
 .desk-panes {
   display: grid;
   flex: 1;

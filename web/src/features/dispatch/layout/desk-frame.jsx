@@ -1,5 +1,9 @@
 import { useLocation } from "wouter";
 
+import { useSettlingRef } from "@/hooks/use-steady-rows";
+
+import { AlarmStrip } from "../alarms/alarm-strip";
+import { DialogHost } from "../components/dialog-host";
 import { Toaster } from "../components/toast";
 import { useDrawer } from "../hooks/use-drawer";
 import { JobDrawer } from "../jobs/job-drawer";
@@ -14,6 +18,7 @@ const DRAWERS = { job: JobDrawer, operator: OperatorDrawer, call: CallDrawer };
 export function DeskFrame({ children }) {
   const [path] = useLocation();
   const { open, close } = useDrawer();
+  const panes = useSettlingRef();
   const OpenDrawer = DRAWERS[open?.kind];
 
   return (
@@ -24,13 +29,15 @@ export function DeskFrame({ children }) {
       <Sidebar />
       <main className="desk-main">
         <CallsStrip />
-        <div className="desk-panes" data-drawer={Boolean(open)}>
+        <AlarmStrip />
+        <div ref={panes} className="desk-panes" data-drawer={Boolean(open)}>
           {/* The key starts each screen at its top. */}
           <div key={path} id="screen" className="desk-screen" tabIndex={0} role="group" aria-label="Content">
             {children}
           </div>
           {OpenDrawer && <OpenDrawer key={open.id} id={open.id} onClose={close} />}
         </div>
+        <DialogHost />
         <Toaster />
       </main>
     </div>

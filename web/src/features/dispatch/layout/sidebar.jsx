@@ -43,7 +43,7 @@ export function Sidebar() {
       {!canSound && (
         <p className="desk-nav-silent">
           <VolumeX size={16} aria-hidden />
-          Click anywhere, so that calls can ring
+          Click anywhere, so that calls and jobs can ring
         </p>
       )}
       <div className="desk-nav-foot">

@@ -4,9 +4,13 @@ import { CircleCheck } from "lucide-react";
 import { NothingHere } from "@/components/ui/nothing-here";
 import { TwoLines } from "@/components/ui/table";
 
+import { silenceAlarms } from "../alarms/job-alarms";
+import { ActionButton } from "../components/buttons";
 import { DrawerLink } from "../components/links";
 import { QueryResult } from "../components/query-result";
+import { SteadyList } from "../components/steady-list";
 import { Elapsed } from "../components/times";
+import { dismissText } from "../queries/jobs";
 import { attentionQuery, describeAttention, sortByUrgency } from "./attention";
 
 export function AttentionPanel() {
@@ -28,21 +32,23 @@ function AttentionList({ items, counts }) {
     );
   }
   const unlisted = Object.values(counts).reduce((sum, count) => sum + count, 0) - items.length;
+  const rows = sortByUrgency(items).map((item) => ({ id: `${item.kind}-${item.id}`, item }));
   return (
-    <ul className="attention bare-list">
-      {sortByUrgency(items).map((item) => (
-        <AttentionItem key={`${item.kind}-${item.id}`} item={item} />
-      ))}
-      {unlisted > 0 && <li className="muted">{unlisted} more will show as these are cleared.</li>}
-    </ul>
+    <div className="attention">
+      <SteadyList items={rows} className="attention-list">
+        {({ item }) => <AttentionItem item={item} />}
+      </SteadyList>
+      {unlisted > 0 && <p className="muted">{unlisted} more will show as these are cleared.</p>}
+    </div>
   );
 }
 
-function AttentionItem({ item: { kind, label, since, jobId, operatorId } }) {
+function AttentionItem({ item }) {
+  const { id, kind, label, since } = item;
   const { title, icon: Icon, tone } = describeAttention(kind);
   return (
-    <li data-tone={tone}>
-      <DrawerLink kind={jobId ? "job" : "operator"} id={jobId ?? operatorId}>
+    <>
+      <Subject item={item} className="attention-item" data-tone={tone}>
         <span className="attention-icon">
           <Icon size={18} aria-hidden />
         </span>
@@ -52,7 +58,18 @@ function AttentionItem({ item: { kind, label, since, jobId, operatorId } }) {
         <span className="muted unbroken">
           <Elapsed since={since} />
         </span>
-      </DrawerLink>
-    </li>
+      </Subject>
+      {kind === "failedText" && (
+        <ActionButton aria-label={`Clear ${label}`} action={() => dismissText(id)} done="Cleared">
+          Clear
+        </ActionButton>
+      )}
+    </>
   );
+}
+
+/** Opens the item's job or operator. A text to the firm's own staff has neither. */
+function Subject({ item: { jobId, operatorId }, ...props }) {
+  if (jobId) return <DrawerLink kind="job" id={jobId} onClick={() => silenceAlarms(jobId)} {...props} />;
+  return operatorId ? <DrawerLink kind="operator" id={operatorId} {...props} /> : <div {...props} />;
 }

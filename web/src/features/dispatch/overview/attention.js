@@ -3,12 +3,17 @@ import {
   BadgePoundSterling,
   CircleAlert,
   CircleX,
+  Clock,
   Flag,
   History,
   Hourglass,
   MapPin,
+  MapPinOff,
   MessageSquareX,
+  Radius,
   TimerOff,
+  TriangleAlert,
+  Truck,
   Undo2,
   UserRoundCheck,
   UserRoundPen,
@@ -16,18 +21,31 @@ import {
 
 import { readDesk } from "../queries/desk-api";
 
-export const attentionQuery = { queryKey: ["attention"], queryFn: () => readDesk("/attention") };
+export const attentionQuery = {
+  queryKey: ["attention"],
+  queryFn: () => readDesk("/attention"),
+  // A hidden tab must ring too.
+  refetchIntervalInBackground: true,
+};
+
+const ALARM = { tone: "danger", section: "/jobs", rings: true };
 
 /** Most urgent first: a customer at the roadside comes before paperwork. `section` is where it is counted. */
 const ATTENTION_KINDS = {
-  handedBack: { title: "Handed back loaded", icon: Undo2, tone: "danger", section: "/jobs" },
+  liveLane: { ...ALARM, title: "Live lane, no truck", icon: TriangleAlert },
+  emptyPickup: { ...ALARM, title: "Truck sent to an empty pickup", icon: MapPinOff },
+  handedBack: { ...ALARM, title: "Handed back loaded", icon: Undo2 },
+  custody: { ...ALARM, title: "Vehicle still on a truck", icon: Truck },
   stalled: { title: "Stalled job", icon: Hourglass, tone: "danger", section: "/jobs" },
-  pinMove: { title: "Far pin move", icon: MapPin, tone: "danger", section: "/jobs" },
-  expired: { title: "Expired offer", icon: TimerOff, tone: "warning", section: "/jobs" },
+  pinMove: { ...ALARM, title: "Far pin move", icon: MapPin },
+  textsFailing: { title: "Texts are not going", icon: MessageSquareX, tone: "danger" },
+  expired: { ...ALARM, title: "Expired offer", icon: TimerOff, tone: "warning" },
+  deliveryRefused: { ...ALARM, title: "Delivered was refused", icon: CircleX, tone: "warning" },
+  roughPickup: { title: "Rough pickup", icon: Radius, tone: "warning", section: "/jobs" },
+  late: { title: "Running late", icon: Clock, tone: "warning", section: "/jobs" },
   quote: { title: "Quote to decide", icon: BadgePoundSterling, tone: "warning", section: "/quotes" },
   report: { title: "Problem report", icon: Flag, tone: "warning", section: "/reports" },
   failedText: { title: "Failed text", icon: MessageSquareX, tone: "warning", section: "/jobs" },
-  deliveryRefused: { title: "Delivered was refused", icon: CircleX, tone: "info", section: "/jobs" },
   retroactive: { title: "Done after the fact", icon: History, tone: "info", section: "/jobs" },
   pendingOperator: { title: "Operator to check", icon: UserRoundCheck, tone: "info", section: "/operators" },
   profileChange: { title: "Changed name or plate", icon: UserRoundPen, tone: "info", section: "/operators" },

@@ -62,13 +62,22 @@
   background: var(--colour-card);
 }
 
-.attention li {
+.attention-list li {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: flex-end;
   border-bottom: 1px solid var(--colour-edge);
 }
 
-.attention a,
-.attention li.muted {
+.attention > p,
+.attention .press {
+  margin: var(--space-xs) var(--space-sm);
+}
+
+.attention-item {
   display: grid;
+  flex: 1 1 16rem;
   grid-template-columns: auto minmax(0, 1fr) auto;
   align-items: center;
   gap: var(--space-sm);

@@ -37,15 +37,27 @@ function refreshScreen() {
   return queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.isLeftToPolling });
 }
 
+/** `crypto.randomUUID` is missing from a page served over plain HTTP. */
+export function randomKey() {
+  return crypto.getRandomValues(new Uint32Array(4)).join("-");
+}
+
+// The last write, if it got no answer. Sent again under the same key, it gets its first answer.
+let unanswered = null;
+
 /** Settles once the screen shows the result. A refusal refreshes too, since it means that the screen was behind. */
 export async function writeDesk(path, body = {}, { method = "POST", headers } = {}) {
+  const write = JSON.stringify([method, path, body]);
+  const key = unanswered?.write === write ? unanswered.key : randomKey();
+  unanswered = null;
   try {
     const reply = await withStaffToken((token) =>
-      request(`/dispatch${path}`, { method, body, token, headers }),
+      request(`/dispatch${path}`, { method, body, token, headers: { "Idempotency-Key": key, ...headers } }),
     );
     await refreshScreen();
     return reply;
   } catch (error) {
+    if (error.status === 0 || error.status >= 500) unanswered = { write, key };
     refreshScreen();
     throw error;
   }

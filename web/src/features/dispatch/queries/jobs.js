@@ -1,6 +1,7 @@
 import { isActiveStatus } from "@recovery/common/rules/job-steps";
 import { useQuery } from "@tanstack/react-query";
 
+import { silenceAlarms } from "../alarms/job-alarms";
 import { queryClient, readDesk, writeDesk } from "./desk-api";
 
 // Each position written into a query starts its own timer again, so on a busy night it would never poll.
@@ -57,13 +58,19 @@ export async function changeJob(id, fields) {
   return (await writeDesk(`/jobs/${id}`, fields, { method: "PATCH" })).job;
 }
 
-/** `action` is the route's last part: cancel, release, reassign, deliver, reoffer, pickup-move or review. */
-export function actOnJob(id, action, body) {
-  return writeDesk(`/jobs/${id}/${action}`, body);
+/** `job` is as it stands on screen, and `action` is the last part of the route, such as `cancel`. */
+export async function actOnJob({ id, version }, action, body) {
+  await writeDesk(`/jobs/${id}/${action}`, { version, ...body });
+  // Nobody needs waking for what they have just done themselves.
+  silenceAlarms(id);
 }
 
 export function resendText(id) {
   return writeDesk(`/messages/${id}/resend`);
+}
+
+export function dismissText(id) {
+  return writeDesk(`/messages/${id}/dismiss`);
 }
 
 /** Positions come too often to refetch for, so they are written straight into the jobs on screen. */

@@ -1,28 +1,29 @@
 import { TRUCK_TYPE_LABELS } from "@recovery/common/rules/accounts";
 import { formatPounds } from "@recovery/common/rules/money";
-import { QUOTE_STATUS_LABELS } from "@recovery/common/rules/quotes";
-import { formatSpan, MINUTE } from "@recovery/common/rules/time-spans";
+import { describeArrival, describeQuoteReason, QUOTE_STATUS_LABELS } from "@recovery/common/rules/quotes";
 import { labelOf } from "@recovery/common/rules/typed-text";
 
 import { Pill } from "@/components/ui/pill";
 import { TwoLines } from "@/components/ui/table";
+import { serverNow } from "@/services/http";
 
 import { ActionButton } from "../components/buttons";
 import { DrawerLink } from "../components/links";
+import { SteadyList } from "../components/steady-list";
 import { acceptQuote, declineQuote } from "../queries/jobs";
 
 export function JobQuotes({ quotes }) {
   if (quotes.length === 0) return <p className="muted">No operator has quoted.</p>;
   return (
-    <ul className="stack bare-list">
-      {quotes.map((quote) => (
-        <li key={quote.id} className="panel cluster" data-align="apart">
+    <SteadyList items={quotes}>
+      {(quote) => (
+        <div className="panel cluster" data-align="apart">
           <QuoteOperator quote={quote} />
           <QuoteTerms quote={quote} />
           <QuoteDecision quote={quote} />
-        </li>
-      ))}
-    </ul>
+        </div>
+      )}
+    </SteadyList>
   );
 }
 
@@ -38,17 +39,20 @@ export function QuoteOperator({ quote: { operatorId, operator } }) {
 
 export function QuoteTerms({ quote }) {
   return (
-    <TwoLines detail={`there in ${formatSpan(quote.etaMinutes * MINUTE)}`}>
+    <TwoLines detail={`there ${describeArrival(quote, serverNow())}`}>
       <strong>{formatPounds(quote.pricePence)}</strong>
     </TwoLines>
   );
 }
 
 /** Accept and Decline while the quote is pending, and its outcome afterwards. */
-export function QuoteDecision({ quote: { id, status, operator, job, pricePence } }) {
+export function QuoteDecision({ quote }) {
+  const { id, status, operator, job, pricePence } = quote;
   if (status !== "pending") {
     return (
-      <Pill tone={status === "accepted" ? "good" : "neutral"}>{labelOf(QUOTE_STATUS_LABELS, status)}</Pill>
+      <TwoLines detail={describeQuoteReason(quote)}>
+        <Pill tone={status === "accepted" ? "good" : "neutral"}>{labelOf(QUOTE_STATUS_LABELS, status)}</Pill>
+      </TwoLines>
     );
   }
   const subject = `${operator.name}'s quote of ${formatPounds(pricePence)}`;

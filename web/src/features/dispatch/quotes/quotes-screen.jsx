@@ -26,7 +26,7 @@ const COLUMNS = [
   { heading: "Quote", cell: (quote) => <QuoteTerms quote={quote} /> },
   { heading: "Operator", cell: (quote) => <QuoteOperator quote={quote} /> },
   { heading: "Sent", minor: true, cell: (quote) => <Age of={quote.createdAt} /> },
-  { heading: "Decision", end: true, cell: (quote) => <QuoteDecision quote={quote} /> },
+  { heading: "Decision", width: "28%", end: true, cell: (quote) => <QuoteDecision quote={quote} /> },
 ];
 
 export function QuotesScreen() {

@@ -9,6 +9,7 @@ import { TwoLines } from "@/components/ui/table";
 
 import { DialogButton } from "../components/buttons";
 import { PhotoGrid, PrivatePhoto } from "../components/private-photo";
+import { SteadyList } from "../components/steady-list";
 import { ClockTime } from "../components/times";
 import { FormDialog } from "../forms/dialogs";
 import { describePoint } from "../jobs/job-places";
@@ -16,9 +17,9 @@ import { resolveReport } from "../queries/jobs";
 
 export function JobReports({ reports }) {
   return (
-    <ul className="stack bare-list">
-      {reports.map((report) => (
-        <li key={report.id} className="panel stack">
+    <SteadyList items={reports}>
+      {(report) => (
+        <div className="panel stack">
           <ReportProblem report={report} />
           {report.photoId && (
             <PhotoGrid>
@@ -32,9 +33,9 @@ export function JobReports({ reports }) {
             </div>
             <ReportResolution report={report} />
           </div>
-        </li>
-      ))}
-    </ul>
+        </div>
+      )}
+    </SteadyList>
   );
 }
 

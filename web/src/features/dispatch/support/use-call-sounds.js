@@ -1,14 +1,11 @@
 import { useEffect, useRef } from "react";
 
-import { allowSound, chime, ring, useRingerStore } from "../alarms/ringer";
+import { allowSound, chime, useRing } from "../alarms/ringer";
 import { isRinging } from "./waiting-calls";
-
-const RING_EVERY_MILLIS = 3000;
 
 /** Rings until a live call is claimed, and chimes once for each call back. */
 export function useCallSounds(calls, now) {
-  const canSound = useRingerStore((ringer) => ringer.canSound);
-  const shouldRing = calls.some((call) => isRinging(call, now));
+  useRing(calls.some((call) => isRinging(call, now)));
   const chimedIds = useRef(new Set());
 
   useEffect(() => {
@@ -18,13 +15,6 @@ export function useCallSounds(calls, now) {
       window.addEventListener(type, allowSound, { signal: listening.signal });
     return () => listening.abort();
   }, []);
-
-  useEffect(() => {
-    if (!shouldRing || !canSound) return;
-    ring();
-    const timer = setInterval(ring, RING_EVERY_MILLIS);
-    return () => clearInterval(timer);
-  }, [shouldRing, canSound]);
 
   useEffect(() => {
     const unheard = calls.filter(

@@ -1,0 +1,56 @@
+// Staff act only on what they have seen, whatever changes under them.
+import { box, button, expect, modal, tableRow, test } from "./support/office.mjs";
+import { bodyOf } from "./support/service-client.mjs";
+
+test("a click meant for one quote never lands on another that has taken its place", async ({
+  openDesk,
+  service,
+}) => {
+  const jobs = [await service.addJob({ type: "quote" }), await service.addJob({ type: "quote" })];
+  async function quoteFor(job, pricePence) {
+    const operator = await service.addOperator();
+    await bodyOf(operator.post(`/jobs/${job.id}/quotes`, { pricePence, etaMinutes: 45 }));
+  }
+  await quoteFor(jobs[1], 90000);
+  await quoteFor(jobs[0], 10000);
+  const page = await openDesk("/quotes", { movableClock: true });
+  const accepts = [];
+  page.on("request", (request) => request.url().endsWith("/accept") && accepts.push(request.url()));
+  const wanted = button(page, /^Accept.*£100.00/);
+  const clickAgain = () => page.mouse.down().then(() => page.mouse.up());
+  // The page's clock moves only by hand, so every click comes hard on the heels of the change.
+  const tickUntil = (check) =>
+    expect.poll(() => page.clock.runFor(20).then(check), { intervals: [50] }).toBe(true);
+  await wanted.hover();
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await quoteFor(jobs[0], 65000);
+  await tickUntil(() => tableRow(page, "£650.00").isVisible());
+  await clickAgain();
+  await page.clock.runFor(1000);
+  expect(accepts).toEqual([]);
+
+  await wanted.click();
+  await tickUntil(() => page.getByText(/given to/).isVisible());
+  await clickAgain();
+  await page.clock.resume();
+  await expect(tableRow(page, "£100.00")).toHaveCount(0);
+  expect(accepts).toHaveLength(1);
+  expect(await service.readJob(jobs[0].id)).toMatchObject({ earningsPence: 10000 });
+  expect(await service.readJob(jobs[1].id)).toMatchObject({ status: "open" });
+});
+
+test("Reject stays Reject when a colleague approves meanwhile, and keeps its reason", async ({
+  openDesk,
+  service,
+}) => {
+  const operator = await service.addOperator({ status: "pending" });
+  const page = await openDesk(`/operators?operator=${operator.id}`);
+  await button(page, "Reject").click();
+  await box(page, "Reason").fill("The licence is blurred");
+
+  await bodyOf(service.staff.post(`/dispatch/operators/${operator.id}/status`, { status: "approved" }));
+  await expect(page.getByRole("group", { name: "Operator actions" })).toContainText("Suspend");
+  await expect(button(modal(page), "Reject them")).toBeVisible();
+  await expect(box(page, "Reason")).toHaveValue("The licence is blurred");
+});
