@@ -86,6 +86,7 @@ describeOnEachDatabase("Every route and live channel, as every kind of caller", 
       const held = {
         ...records,
         trackingToken: role === "customer" ? records.trackingToken : "A".repeat(22),
+        locateToken: "a".repeat(24),
       };
       for (const route of routesInSafeOrder()) {
         if (role === "customer" && route.url.startsWith("/tracking/")) continue;

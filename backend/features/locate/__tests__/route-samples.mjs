@@ -1,9 +1,12 @@
 import { bodyOf, CARDIFF } from "../../../../e2e/support/service-client.mjs";
 
-export const stage = (service) => bodyOf(service.staff.post("/dispatch/locate", {}));
+export async function stage(service) {
+  const { locate } = await bodyOf(service.staff.post("/dispatch/locate", {}));
+  return { locateId: locate.id, locateToken: locate.url.split("/").at(-1) };
+}
 
-export function params({ locate }, url) {
-  return url.includes("/locate/") ? { ":id": locate.id, ":token": locate.url.split("/").at(-1) } : {};
+export function params({ locateId, locateToken }, url) {
+  return url.includes("/locate/") ? { ":id": locateId, ":token": locateToken } : {};
 }
 
 export const bodies = () => ({
