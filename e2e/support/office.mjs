@@ -34,12 +34,18 @@ export function region(scope, name) {
   return scope.getByRole("region", { name, exact: true });
 }
 
+const isPlaceBox = (label) => label.endsWith(" pin");
+
 export function box(scope, label) {
-  return scope.getByRole("textbox", { name: label });
+  return scope.getByRole(isPlaceBox(label) ? "combobox" : "textbox", { name: label });
 }
 
+/** Places go first, and are waited for, since each fills in its own address and town. */
 export async function fillBoxes(scope, values) {
-  for (const [label, value] of Object.entries(values)) await box(scope, label).fill(value);
+  for (const label of Object.keys(values).sort((a, b) => isPlaceBox(b) - isPlaceBox(a))) {
+    await box(scope, label).fill(values[label]);
+    if (isPlaceBox(label)) await expect(box(scope, label)).not.toHaveAccessibleDescription("Searching…");
+  }
 }
 
 export function modal(page) {
@@ -64,6 +70,11 @@ export async function listenForTones(page) {
     };
   });
   return () => page.evaluate(() => window.tonesStarted);
+}
+
+export async function createdJob(page, service) {
+  await page.waitForURL(/\?job=/);
+  return service.readJob(new URL(page.url()).searchParams.get("job"));
 }
 
 export function trackingPath({ trackingUrl }) {

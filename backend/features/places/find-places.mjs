@@ -1,6 +1,7 @@
 // Anything that a dispatcher types or pastes, as places to book.
 import { describeOffset, formatCoordinates, metresBetween } from "@recovery/common/rules/distance";
 import { readPlace } from "@recovery/common/rules/places";
+import { readPostcode } from "@recovery/common/rules/postcodes";
 import { isInsideArea, isRough } from "@recovery/common/rules/rough-places";
 import { tidyTyped } from "@recovery/common/rules/typed-text";
 import { pointOfPlusCode } from "@recovery/common/rules/written-places";
@@ -57,7 +58,7 @@ async function findInPostcodeArea(context, area, { written, words }) {
     .filter((place) => !place.unmatched && !place.isSettlement && place.radiusMetres < radiusMetres)
     .filter((place) => isInsideArea({ ...place, accuracy: place.radiusMetres + ON_ROAD_METRES }, area))
     .map((place) => ({ ...place, address }));
-  return { places: [...closer, whole], isCertain: closer.length === 0 && !isRough(radiusMetres) };
+  return { places: [...closer, whole], isCertain: closer.length === 0 && !readPostcode(written).error };
 }
 
 async function findInWords(context, words, near) {

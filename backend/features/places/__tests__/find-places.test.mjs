@@ -33,7 +33,10 @@ describe("GET /dispatch/places, with no street map", () => {
         places: [place],
         certain,
       } = await search(typed);
-      assert.deepEqual([place.town, isRough(place.radiusMetres), certain], [town, true, false]);
+      assert.deepEqual(
+        [place.town, isRough(place.radiusMetres), certain],
+        [town, true, typed.endsWith("1AA")],
+      );
     });
   }
 

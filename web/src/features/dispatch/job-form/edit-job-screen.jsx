@@ -11,10 +11,10 @@ import { QueryResult } from "../components/query-result";
 import { flashToast } from "../components/toast";
 import { useDeskForm } from "../forms/use-desk-form";
 import { Screen } from "../layout/screen";
+import { PIN_FIELDS } from "../place-box/job-ends";
 import { changeJob, jobQuery } from "../queries/jobs";
 import { JobForm } from "./job-form";
 import { checkJobChange, valuesOfJob } from "./job-values";
-import { PIN_FIELDS } from "./use-place";
 
 export function EditJobScreen({ params: { id } }) {
   const query = useQuery(jobQuery(id));
@@ -54,7 +54,6 @@ function JobEditor({ job }) {
   return (
     <JobForm
       form={form}
-      initial={initial}
       warning={<PickupClash job={job} form={form} />}
       buttons={
         <>

@@ -8,19 +8,6 @@
   grid-column: 1 / -1;
 }
 
-.job-form-part .job-map {
-  border-radius: var(--radius-sm);
-}
-
-.job-form-ways {
-  margin: var(--space-xxs) 0;
-  padding-left: var(--space-lg);
-}
-
-.job-form-ways b {
-  white-space: nowrap;
-}
-
 .job-form-bar {
   position: sticky;
   bottom: 0;
@@ -37,10 +24,6 @@
 }
 
 @container (width >= 54rem) {
-  .job-form-part:has(.job-map) {
-    grid-template-columns: minmax(0, 4fr) minmax(0, 3fr);
-  }
-
   .job-form-shortcut {
     display: block;
   }

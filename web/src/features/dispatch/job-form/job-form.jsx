@@ -1,8 +1,7 @@
 import { ChoiceField, FieldGrid, TextField } from "@/components/ui/field";
 
 import { FormRefusal, PhoneField } from "../forms/fields";
-import { PlaceField, PlaceMap } from "./place-field";
-import { usePlace } from "./use-place";
+import { DestinationFields, PickupFields } from "../place-box/job-ends";
 import "./job-form.css";
 
 const PASSENGERS = [0, 1, 2, 3].map((count) => ({ value: count, label: String(count) }));
@@ -30,10 +29,7 @@ function moveOnEnter(event) {
 }
 
 /** The questions, in the order that a call goes: who, where, what, and where to. */
-export function JobForm({ form, initial, warning, buttons, children }) {
-  const pickup = usePlace(form, initial, "pickup");
-  const destination = usePlace(form, initial, "destination");
-
+export function JobForm({ form, canLocate, warning, buttons, children }) {
   return (
     <form className="stack" noValidate onSubmit={form.submit} onKeyDown={moveOnEnter}>
       <FormPart title="Caller">
@@ -44,15 +40,15 @@ export function JobForm({ form, initial, warning, buttons, children }) {
           {...form.field("customerPhone")}
         />
       </FormPart>
-      <FormPart title="Pickup" map={<PlaceMap place={pickup} />}>
-        <PlaceField label="Pickup pin" place={pickup} />
-        <TextField label="Pickup address" span="full" {...form.field("pickupAddress")} />
-        <TextField
-          label="Exactly where (optional)"
-          hint="Direction, marker post or level."
-          {...form.field("pickupDetail")}
-        />
-        <ChoiceField label="In a live lane" options={HAZARD} {...form.field("liveLane")} />
+      <FormPart title="Pickup">
+        <PickupFields form={form} canLocate={canLocate}>
+          <TextField
+            label="Exactly where (optional)"
+            hint="Direction, marker post or level."
+            {...form.field("pickupDetail")}
+          />
+          <ChoiceField label="In a live lane" options={HAZARD} {...form.field("liveLane")} />
+        </PickupFields>
       </FormPart>
       <FormPart title="Vehicle">
         <TextField label="Registration" autoCapitalize="characters" {...form.field("registration")} />
@@ -71,17 +67,16 @@ export function JobForm({ form, initial, warning, buttons, children }) {
           {...form.field("notes")}
         />
       </FormPart>
-      <FormPart title="Destination" map={<PlaceMap place={destination} />}>
-        <PlaceField label="Destination pin" place={destination} />
-        <TextField label="Destination address" {...form.field("destAddress")} />
-        <TextField label="Destination town" {...form.field("destTown")} />
-        <PhoneField label="Garage or yard phone (optional)" {...form.field("destPhone")} />
-        <TextField
-          label="Road miles (optional)"
-          inputMode="decimal"
-          hint="Otherwise the straight line is shown."
-          {...form.field("tripMiles")}
-        />
+      <FormPart title="Destination">
+        <DestinationFields form={form}>
+          <PhoneField label="Garage or yard phone (optional)" {...form.field("destPhone")} />
+          <TextField
+            label="Road miles (optional)"
+            inputMode="decimal"
+            hint="Otherwise the straight line is shown."
+            {...form.field("tripMiles")}
+          />
+        </DestinationFields>
       </FormPart>
       {children}
       <div className="job-form-bar stack">
@@ -96,12 +91,11 @@ export function JobForm({ form, initial, warning, buttons, children }) {
   );
 }
 
-export function FormPart({ title, map, children }) {
+export function FormPart({ title, children }) {
   return (
     <section className="job-form-part panel" aria-label={title}>
       <h2>{title}</h2>
       <FieldGrid>{children}</FieldGrid>
-      {map}
     </section>
   );
 }

@@ -6,11 +6,11 @@ import { checkTyped, expiryReader, readMiles } from "../forms/typed-values";
 
 const TEXT_FIELDS = [
   ["customerName", "registration", "make", "model", "colour", "condition", "notes"],
-  ["pickupAddress", "pickupDetail", "destAddress", "destTown"],
+  ["pickupAddress", "pickupTown", "pickupDetail", "destAddress", "destTown"],
 ].flat();
 const PICKED_FIELDS = [
   ["type", "keysPresent", "passengers", "fuelLeak", "liveLane"],
-  ["pickupLat", "pickupLng", "destLat", "destLng"],
+  ["pickupLat", "pickupLng", "pickupRadiusMetres", "pickupSide", "destLat", "destLng", "destRadiusMetres"],
 ].flat();
 
 const pinReader = (error) => (lat) => (lat == null ? { error } : { value: lat });
@@ -20,7 +20,7 @@ const READERS = {
   tripMiles: readMiles,
 };
 
-/** A job as its form holds it. `pickupSource` and `destSource` are what was typed or pasted to set each pin. */
+/** A job as its form holds it. `pickupSource` and `destSource` belong to the place boxes. */
 export function valuesOfJob(job) {
   return {
     ...Object.fromEntries(TEXT_FIELDS.map((name) => [name, job[name] ?? ""])),
@@ -37,6 +37,7 @@ export const BLANK_JOB = {
   ...valuesOfJob({ type: "fixed", keysPresent: true, passengers: 0, fuelLeak: false, liveLane: false }),
   earningsPence: "",
   offerExpiresAt: "",
+  locateLink: "",
 };
 
 export function checkNewJob(values, now) {
@@ -53,6 +54,8 @@ export function checkJobChange(values) {
 
 /** Whether a job holds what these checked fields ask for. */
 export function isBookedAs(job, fields) {
-  const gist = (booking) => JSON.stringify([valuesOfJob(booking), booking.earningsPence ?? null]);
+  // The server may fill in the town, and drop a side that the road lacks.
+  const gist = ({ pickupTown, pickupSide, ...booking }) =>
+    JSON.stringify([valuesOfJob(booking), booking.earningsPence ?? null]);
   return gist(job) === gist(fields);
 }

@@ -55,7 +55,7 @@ export function NewJobScreen() {
     <Screen title="New job" lead="What you type is kept if you look at something else.">
       <JobForm
         form={form}
-        initial={BLANK_JOB}
+        canLocate
         buttons={
           <>
             {form.isChanged && <DialogButton dialog={confirmClearing}>Clear</DialogButton>}
