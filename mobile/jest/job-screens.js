@@ -1,7 +1,7 @@
 // Puts a job on the phone's screen, for tests of the job screens.
 import { screen } from "@testing-library/react-native";
 
-import { runJobTo } from "./backend";
+import { bodyOf, runJobTo } from "./backend";
 import { tap } from "./controls";
 import { runningTasks } from "./fakes/expo-location";
 import { eventually, signInAs } from "./phone";
@@ -18,7 +18,7 @@ export async function openJobAt(backend, status, overrides) {
   await signInAs(operator);
   await renderApp("/job");
   await screen.findByText("Active job");
-  return { operator, job };
+  return { operator, job, desk: deskFor(backend, job) };
 }
 
 export function untilTracking() {
@@ -32,4 +32,12 @@ export async function shootAndKeep() {
 
 export function untilJobIs(backend, { id }, fields) {
   return eventually(async () => expect(await backend.readJob(id)).toMatchObject(fields));
+}
+
+/** What dispatch can do to a job: `desk.post("cancel", body)` and `desk.edit(fields)`. */
+export function deskFor({ staff }, { id }) {
+  return {
+    post: (action, body) => bodyOf(staff.post(`/dispatch/jobs/${id}/${action}`, body)),
+    edit: (fields) => bodyOf(staff.patch(`/dispatch/jobs/${id}`, fields)),
+  };
 }

@@ -10,8 +10,6 @@ Object.defineProperty(
 );
 console.timeStamp = undefined;
 
-require("react-native-gesture-handler/jestSetup");
-
 // Before axios loads, as on a phone.
 globalThis.FormData = require("react-native/Libraries/Network/FormData").default;
 
@@ -27,8 +25,6 @@ const { installAppState } = require("./app-state");
 const { installNetwork } = require("./network");
 const { installTimers } = require("./timers");
 
-// Loaded now, since the router's test tools would put their own in its place.
-require("expo-linking");
 installAppState();
 installNetwork();
 installTimers();

@@ -4,7 +4,7 @@ import { POLL_MILLIS } from "@recovery/common/rules/live-events";
 
 import { isAwaitingReply } from "./network";
 
-const SKIP_MILLIS = 200;
+export const SKIP_MILLIS = 200;
 /** By timer: `{ fire, delay, skipped }`. */
 const pending = new Map();
 
