@@ -146,6 +146,8 @@ function JobDetails({ job, notice, otherWork }) {
   );
 }
 
+const markUnsent = (row) => (row.event?.queued ? { ...row, note: "Not sent yet" } : row);
+
 const JobCards = memo(function JobCards({ job, withStepper }) {
   return (
     <>
@@ -157,7 +159,7 @@ const JobCards = memo(function JobCards({ job, withStepper }) {
       <TripCard job={job} />
       <Card title="Timeline">
         {withStepper ? <JobStepper job={job} /> : null}
-        <Timeline rows={timelineRows(job)} />
+        <Timeline rows={timelineRows(job).map(markUnsent)} />
       </Card>
     </>
   );

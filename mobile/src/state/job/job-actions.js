@@ -47,8 +47,8 @@ export async function acceptOffer(id, terms) {
   const owner = getWorkOwner();
   noteAccepting(id);
   try {
-    // Until the last job's Delivered or hand-back arrives, the server holds this operator busy.
-    await sendFirst(isClosingWrite);
+    // Until the last job's Delivered, hand-back or drop-off arrives, the server holds this operator busy.
+    await sendFirst((write) => isClosingWrite(write) || write.kind === "dropOff");
     const { result, job } = await postTwiceIfSilent(`/jobs/${id}/accept`, { terms });
     outdateReads();
     removeOffer(id);
