@@ -7,8 +7,8 @@ import { after, before, describe, it } from "node:test";
 import { MINUTE } from "@recovery/common/rules/time-spans";
 import Database from "better-sqlite3";
 
-import { bodyOf, caller } from "../../e2e/support/service-client.mjs";
-import { sqliteFile } from "../db/sqlite.mjs";
+import { bodyOf, caller, CARDIFF } from "../../e2e/support/service-client.mjs";
+import { sqliteFile } from "../data-folder.mjs";
 import { whenSendingPauses } from "../features/texts/text-sender.mjs";
 import { STORED_RELEASES, STORED_SETTINGS, takeReading, unpackRelease } from "./support/stored-release.mjs";
 import { startTestGateway } from "./support/test-gateway.mjs";
@@ -40,7 +40,7 @@ for (const version of versions) {
       emptyTables = emptyTablesIn(dataDir);
       gateway = await startTestGateway();
       time = notes.time;
-      const settings = { ...STORED_SETTINGS, ...gateway.settings, DATA_DIR: dataDir };
+      const settings = { ...gateway.settings, ...STORED_SETTINGS, DATA_DIR: dataDir };
       service = await startTestService({ settings, now: () => time });
     });
     after(async () => {
@@ -60,6 +60,20 @@ for (const version of versions) {
         const now = await takeReading(service.url, reading);
         assert.deepEqual({ [reading.route]: trimmedTo(answer, now) }, { [reading.route]: answer });
       }
+    });
+
+    it("knows whose truck each loaded vehicle is on, and finds old jobs by part of a name", async () => {
+      const { jobs } = await bodyOf(service.staff.get("/dispatch/jobs?q=custom"));
+      const held = (await Promise.all(jobs.map(({ id }) => service.readJob(id)))).filter(
+        (job) => job.custody,
+      );
+      assert.deepEqual(
+        held.map(({ status, custody }) => [status, custody.operator.name, custody.lat]),
+        [
+          ["loaded", "Siân Sample", CARDIFF.lat],
+          ["handedBack", "Sample Colleague", CARDIFF.lat],
+        ],
+      );
     });
 
     it("sends the texts that were waiting, under their own ids", async () => {

@@ -17,6 +17,7 @@ export const PHOTO_LIMITS = {
 export const HANDOVER_CODE = { length: 4, attempts: 5, lockMillis: 10 * MINUTE };
 export const PROBLEM_TEXT_MAX = 500;
 export const NOTE_TEXT_MAX = 200;
+export const NOTE_TEXTED_AFTER = MINUTE;
 export const PROBLEM_LABELS = {
   access: "Can't get access",
   customerAbsent: "Customer absent",

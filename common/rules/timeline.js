@@ -21,6 +21,8 @@ export const TEXT_KIND_LABELS = {
   cancelled: "Cancelled",
   late: "Running late",
   offer: "Job offer",
+  assigned: "Job given",
+  untaken: "Job not taken",
   note: "Note from dispatch",
   callback: "Call back waiting",
 };
@@ -38,7 +40,6 @@ const MOVERS = {
   customer: "The customer",
   dispatch: "Dispatch",
   operator: "The operator",
-  system: "Dispatch",
 };
 const withReason = (sentence, reason) => (reason ? `${sentence}: ${reason}` : sentence);
 // An operator who has left the job is no longer given the two points.

@@ -49,6 +49,13 @@ export function ukPeriodStarts(now) {
   };
 }
 
+/** When a UK date, `YYYY-MM-DD`, begins and when the next one does, as ISO times. */
+export function ukDayBounds(date) {
+  const midnight = (days) =>
+    new Date(instantOf(new UTCDateMini(Date.parse(date) + days * DAY))).toISOString();
+  return { start: midnight(0), end: midnight(1) };
+}
+
 /** "14:05" */
 export function formatUkTime(instant) {
   return lightFormat(ukClock(instant), "HH:mm");

@@ -56,6 +56,9 @@ export const mediaUrl = z
 export const latitude = z.number({ error: "Give a latitude." }).min(-90).max(90);
 export const longitude = z.number({ error: "Give a longitude." }).min(-180).max(180);
 
+const DATE_ERROR = "Give the date as YYYY-MM-DD, such as 2027-01-06.";
+export const calendarDate = z.iso.date({ error: DATE_ERROR }).refine((date) => date < "9999", DATE_ERROR);
+
 const ISO_TIME = { offset: true, error: "Give the time in ISO 8601, such as 2027-01-06T03:00:00Z." };
 
 /** Seconds may be left out. Always stored in UTC with milliseconds, so that times sort as text. */

@@ -28,7 +28,7 @@ const DISPATCH_LISTS = [
 const clock = { time: Date.now(), tickMillis: 5 };
 const gateway = await startTestGateway();
 const service = await startTestService({
-  settings: { ...STORED_SETTINGS, ...gateway.settings },
+  settings: { ...gateway.settings, ...STORED_SETTINGS },
   now: () => (clock.time += clock.tickMillis),
 });
 const { anyone, staff, context } = service;

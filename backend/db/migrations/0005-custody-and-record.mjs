@@ -12,7 +12,7 @@ const TEXT_COLUMNS = {
     ...["booked", "changedIn", "pickupRetyped", "droppedOff", "deliveryClaim", "resumes"],
   ],
   // `loadedFrom` is JSON, and so is `resumes`: the earlier assignments whose taps and photos still count.
-  assignments: ["operatorName", "truckPlate", "truckType", "recipientName", "loadedFrom", "resumes"],
+  assignments: ["operatorName", "truckPlate", "truckType", "loadedFrom", "resumes"],
   jobPhotos: ["discarded", "inPlaceOf"],
 };
 const FLAG_COLUMNS = {

@@ -1,7 +1,7 @@
 import { endSessions } from "../../auth/sessions.mjs";
 import { isoNow } from "../../clock.mjs";
 import { conflict, invalid } from "../../errors.mjs";
-import { findActiveJob } from "../jobs/job-queries.mjs";
+import { findActiveJob, vehiclesHeldBy } from "../jobs/job-queries.mjs";
 import { NO_LAST_POSITION } from "../jobs/position-queries.mjs";
 import { unusedMediaOf } from "../media/media-queries.mjs";
 import { eraseMedia } from "../media/media.mjs";
@@ -42,6 +42,8 @@ export function deleteAccount(context, { email, password, address }) {
   return withPassword(context, { email, password, address, refusal }, async ({ id, authId }, transaction) => {
     const { trx, afterCommit } = transaction;
     if (await findActiveJob(trx, id)) throw conflict("busy", "Finish or hand back your job first.");
+    if ((await vehiclesHeldBy(trx, id)).length > 0)
+      throw conflict("busy", "A customer's vehicle is still on your truck. Drop it off first.");
 
     await settleQuotes(context, transaction, { operatorId: id }, "withdrawn");
     await updateOperator(trx, id, erasedFields(id, isoNow(context)));

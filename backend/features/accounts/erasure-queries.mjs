@@ -10,6 +10,8 @@ export async function eraseOperatorTraces(trx, operatorId) {
     .where("operatorId", "=", operatorId);
   await trx.deleteFrom("messages").where("lane", "in", callbackQueues).execute();
   await trx.deleteFrom("messages").where("lane", "=", `operator-${operatorId}`).execute();
+  const noteTexts = trx.selectFrom("dispatchNotes").select("messageId").where("operatorId", "=", operatorId);
+  await trx.deleteFrom("messages").where("id", "in", noteTexts).execute();
   await trx
     .updateTable("supportCalls")
     .set({ lat: null, lng: null })

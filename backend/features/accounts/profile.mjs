@@ -5,7 +5,7 @@ import { countAttempt, rateLimit } from "../../auth/rate-limits.mjs";
 import { isoNow } from "../../clock.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
 import { forbidden, invalid, unauthorised } from "../../errors.mjs";
-import { findActiveJobView } from "../jobs/operator-jobs.mjs";
+import { findActiveJobView, readHeldVehicles } from "../jobs/operator-jobs.mjs";
 import { findOperator, lockOperator, updateOperator } from "../operators/operator-queries.mjs";
 import { operatorView } from "../operators/operator-views.mjs";
 import { announceOperator, wasVetted } from "../operators/operators.mjs";
@@ -28,7 +28,11 @@ export async function locateHome(context, homePostcode) {
 }
 
 export async function readAccount(context, { operator }) {
-  return { operator: operatorView(operator), activeJob: await findActiveJobView(context, operator.id) };
+  const [activeJob, custody] = await Promise.all([
+    findActiveJobView(context, operator.id),
+    readHeldVehicles(context, operator.id),
+  ]);
+  return { operator: operatorView(operator), activeJob, custody };
 }
 
 /** Runs `work(operator, trx)` once for each key, with the operator's row held, and answers the account as it now is. */

@@ -5,8 +5,9 @@ import { isoNow } from "../../clock.mjs";
 import { PAGE_SIZE } from "../../db/paging.mjs";
 import { inTransaction } from "../../db/transaction.mjs";
 import { conflict, notFound } from "../../errors.mjs";
+import { vehicleSummaryView } from "../jobs/custody-views.mjs";
 import { takeBackActiveJob, whereNextTruckGoes } from "../jobs/hand-back.mjs";
-import { findJob } from "../jobs/job-queries.mjs";
+import { findJob, vehiclesHeldBy } from "../jobs/job-queries.mjs";
 import { activeJobsOf } from "../jobs/position-queries.mjs";
 import { settleQuotes } from "../offers/quote-settlement.mjs";
 import { candidateDistanceView, rankCandidates } from "../operators/candidates.mjs";
@@ -29,15 +30,17 @@ const DOCUMENT_KINDS = Object.keys(DOCUMENT_LABELS);
 async function describeOperators(context, operators, documents) {
   if (!operators.length) return [];
   const ids = operators.map(({ id }) => id);
-  const [jobs, changes] = await Promise.all([
+  const [jobs, changes, vehicles] = await Promise.all([
     activeJobsOf(context.db, ids),
     profileChangesOf(context.db, ids),
+    Promise.all(ids.map((id) => vehiclesHeldBy(context.db, id))),
   ]);
-  return operators.map((operator) =>
+  return operators.map((operator, index) =>
     dispatchOperatorView(operator, {
       quiet: Boolean(operator.online) && isQuiet(operator, context.now()),
       activeJobId: jobs.find((job) => job.assignedOperatorId === operator.id)?.id ?? null,
       profileChanges: changes.filter((change) => change.operatorId === operator.id),
+      vehiclesHeld: vehicles[index].map(vehicleSummaryView),
       documents,
     }),
   );

@@ -1,5 +1,4 @@
-import { activeJobs } from "../jobs/job-queries.mjs";
-import { joinTrucks } from "./dispatch-queries.mjs";
+import { quotesWaiting } from "./dispatch-queries.mjs";
 
 export const LISTED_OF_A_KIND = 50;
 
@@ -15,7 +14,7 @@ async function longestWaiting(query, since, columns) {
   return { rows, count };
 }
 
-const JOB = ["jobs.id as jobId", "jobs.reference", "jobs.make", "jobs.model"];
+const JOB = ["jobs.id as jobId", "jobs.reference", "jobs.make", "jobs.model", "jobs.liveLane"];
 const OPERATOR = ["operators.id as operatorId", "operators.name as operatorName"];
 
 function withJobAndOperator(db, table) {
@@ -26,11 +25,34 @@ function withJobAndOperator(db, table) {
 }
 
 export function expiredJobs(db) {
-  return longestWaiting(db.selectFrom("jobs").where("status", "=", "expired"), "offerExpiresAt", JOB);
+  return longestWaiting(db.selectFrom("jobs").where("status", "=", "expired"), "offerExpiresAt", [
+    ...JOB,
+    quotesWaiting,
+  ]);
+}
+
+export function untakenLiveLaneJobs(db, openSince) {
+  const untaken = db
+    .selectFrom("jobs")
+    .where("status", "=", "open")
+    .where("liveLane", "=", 1)
+    .where("statusSince", "<=", openSince);
+  return longestWaiting(untaken, "statusSince", [...JOB, quotesWaiting]);
 }
 
 export function handedBackJobs(db) {
-  return longestWaiting(db.selectFrom("jobs").where("status", "=", "handedBack"), "statusSince", JOB);
+  const columns = [...JOB, "custodyOperatorId", "deliveryClaim"];
+  return longestWaiting(db.selectFrom("jobs").where("status", "=", "handedBack"), "statusSince", columns);
+}
+
+/** Vehicles on a truck whose operator no longer runs the job, apart from those listed as handed back. */
+export function heldVehicles(db) {
+  const held = db
+    .selectFrom("jobs")
+    .innerJoin("assignments", "assignments.id", "jobs.custodyAssignmentId")
+    .where("custodyOperatorId", "is not", null)
+    .where("jobs.status", "not in", ["loaded", "handedBack"]);
+  return longestWaiting(held, "assignments.endedAt", [...JOB, "jobs.status", "operatorId", "operatorName"]);
 }
 
 export function waitingQuotes(db) {
@@ -60,20 +82,5 @@ export function jobsWithPendingPickup(db) {
     .selectFrom("jobs")
     .select([...JOB, "pickupLat", "pickupLng", "pendingPickup"])
     .where("pendingPickup", "is not", null)
-    .execute();
-}
-
-export function activeJobsWithLastPosition(db) {
-  return joinTrucks(activeJobs(db))
-    .innerJoin("operators", "operators.id", "jobs.assignedOperatorId")
-    .select([
-      ...JOB,
-      ...OPERATOR,
-      "jobs.status",
-      "acceptedAt",
-      "arriveAt",
-      "enRouteAt",
-      "updatedAt as lastPositionAt",
-    ])
     .execute();
 }

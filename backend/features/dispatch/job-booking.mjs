@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { HANDOVER_CODE, pickupOf } from "@recovery/common/rules/job-steps";
+import { searchKeyOf } from "@recovery/common/rules/job-search";
+import { destinationOf, HANDOVER_CODE, pickupOf } from "@recovery/common/rules/job-steps";
 import { compactPlate } from "@recovery/common/rules/plates";
 
 import { randomText } from "../../auth/secrets.mjs";
@@ -8,7 +9,7 @@ import { isoNow } from "../../clock.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
 import { byStaff, JobChange } from "../jobs/job-change.mjs";
 import { insertJob } from "../jobs/job-queries.mjs";
-import { confirmedFields, pickupFields, tripFields } from "../jobs/pickups.mjs";
+import { confirmedFields, namePickup, pickupFields, tripFields } from "../jobs/pickups.mjs";
 import { newTrackingToken } from "../jobs/tracking-links.mjs";
 import { offerExpiry } from "../offers/offer-rules.mjs";
 import { readDispatchJob } from "./dispatch-jobs.mjs";
@@ -26,7 +27,22 @@ export function toJobColumns(fields) {
   return Object.fromEntries(columns);
 }
 
-function newJob(context, booking) {
+export function newHandoverCode(previous) {
+  const code = randomText("0123456789", HANDOVER_CODE.length);
+  return code === previous ? newHandoverCode(previous) : code;
+}
+
+export async function destinationRoad(context, job) {
+  return (await context.streetMap.namePin({ ...destinationOf(job), radiusMetres: job.destRadiusMetres }))
+    .road;
+}
+
+async function newJob(context, booking) {
+  const pickup = { ...pickupOf(booking), radiusMetres: booking.pickupRadiusMetres, town: booking.pickupTown };
+  const [pin, destRoad] = await Promise.all([
+    namePickup(context, booking, pickup),
+    destinationRoad(context, booking),
+  ]);
   const createdAt = isoNow(context);
   return {
     liveLane: 0,
@@ -34,12 +50,15 @@ function newJob(context, booking) {
     ...pickupFields(pickupOf(booking)),
     ...confirmedFields(pickupOf(booking)),
     ...tripFields(booking, booking.tripMiles),
+    pickupTown: pin.nearestTown,
+    pickupRoad: pin.road,
+    destRoad,
+    searchKey: searchKeyOf(booking),
     id: randomUUID(),
     status: "open",
     earningsPence: booking.type === "quote" ? null : booking.earningsPence,
     handoverCode: randomText("0123456789", HANDOVER_CODE.length),
     trackingToken: newTrackingToken(),
-    offerExpiresAt: offerExpiry(context, booking),
     createdAt,
     statusSince: createdAt,
   };
@@ -51,8 +70,12 @@ async function insertWithFreeReference(trx, job) {
 }
 
 export async function bookJob(context, { staff, key, booking }) {
+  const draft = await newJob(context, booking);
   const jobId = await runOnce(context, { ownerId: staff.id, key, action: "booking" }, async (transaction) => {
-    const job = await insertWithFreeReference(transaction.trx, newJob(context, booking));
+    const job = await insertWithFreeReference(transaction.trx, {
+      ...draft,
+      offerExpiresAt: offerExpiry(context, booking),
+    });
     const change = new JobChange(context, transaction, { job, before: null, actor: byStaff(staff) });
     change.record("created");
     change.textCustomer("booking");

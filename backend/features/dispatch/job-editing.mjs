@@ -1,20 +1,38 @@
+import { directionIn } from "@recovery/common/rules/carriageways";
 import { isSamePlace } from "@recovery/common/rules/distance";
-import { pickupOf } from "@recovery/common/rules/job-steps";
+import { JOB_FIELDS, TYPED_FIELDS } from "@recovery/common/rules/job-fields";
+import { destinationOf, pickupOf } from "@recovery/common/rules/job-steps";
 import { jobChangeSchema } from "@recovery/common/schemas/dispatch-jobs";
 import { checkForm } from "@recovery/common/schemas/fields";
 
-import { conflict, invalid } from "../../errors.mjs";
-import { byStaff, changeJobAlone, refuseIfEnded } from "../jobs/job-change.mjs";
-import { movePickup, remeasureTrip, tripFields } from "../jobs/pickups.mjs";
-import { readDispatchJob } from "./dispatch-jobs.mjs";
-import { toJobColumns } from "./job-booking.mjs";
+import { conflict, invalid, notFound } from "../../errors.mjs";
+import { pick } from "../../pick.mjs";
+import { refuseIfEnded } from "../jobs/job-change.mjs";
+import { findJob } from "../jobs/job-queries.mjs";
+import {
+  isElsewhere,
+  movePickup,
+  namePickup,
+  noteRetyped,
+  remeasureTrip,
+  setPickupSide,
+  tripFields,
+} from "../jobs/pickups.mjs";
+import { newTrackingToken } from "../jobs/tracking-links.mjs";
+import { actOnJob } from "./job-actions.mjs";
+import { destinationRoad, newHandoverCode, toJobColumns } from "./job-booking.mjs";
 
 const COORDINATES = ["pickupLat", "pickupLng", "destLat", "destLng"];
+const PICKUP_FIELDS = TYPED_FIELDS.filter((name) => name.startsWith("pickup") || name === "liveLane");
+const DESTINATION_PIN = ["destLat", "destLng", "destRadiusMetres"];
+// Each of these has an event of its own.
+const RECORDED_APART = ["pickupLat", "pickupLng", "customerPhone", "earningsPence"];
+const DETAILS = TYPED_FIELDS.filter((name) => !RECORDED_APART.includes(name));
 
 export function setPay(change, earningsPence) {
   if (!earningsPence || earningsPence === change.job.earningsPence) return;
+  change.record("payChanged", { earningsPence, from: change.job.earningsPence });
   change.set({ earningsPence });
-  change.record("payChanged", { earningsPence });
 }
 
 /** The pay that an offer shows. Once an operator has agreed to it, it stands. */
@@ -33,20 +51,27 @@ function differences(job, fields) {
   return Object.fromEntries(Object.entries(toJobColumns(fields)).filter(differs));
 }
 
-function editDetails(change, details) {
-  if (Object.keys(details).length === 0) return;
-  const before = change.job;
-  change.set(details);
-  if ("pickupDetail" in details) change.set({ pickupDetailStale: 0 });
-  if ("tripMiles" in details) change.set(tripFields(change.job, details.tripMiles));
-  else remeasureTrip(change, before);
-  change.record("detailsChanged");
+export function typedPickupOf(fields) {
+  const {
+    pickupRadiusMetres: radiusMetres,
+    pickupSide: side,
+    pickupAddress: address,
+    pickupTown: town,
+  } = fields;
+  return { ...pickupOf(fields), radiusMetres, side, address, town };
 }
 
+/** Whoever had the wrong number has the link and the code, so both are replaced. */
 function correctPhone(change, customerPhone) {
-  if (!customerPhone || customerPhone === change.job.customerPhone) return;
-  change.set({ customerPhone });
-  change.record("phoneChanged");
+  const { job } = change;
+  if (!customerPhone || customerPhone === job.customerPhone) return;
+  change.set({
+    customerPhone,
+    trackingToken: newTrackingToken(),
+    handoverCode: newHandoverCode(job.handoverCode),
+  });
+  change.set({ pendingPickup: null, wrongCodes: 0, codeLockedUntil: null });
+  change.record("phoneChanged", { from: job.customerPhone, to: customerPhone });
   change.textCustomer("booking");
 }
 
@@ -58,16 +83,93 @@ function editedPlaces(job, edits) {
   return data;
 }
 
-export async function editJob(context, { staff, jobId, edits }) {
-  const { pickupLat, pickupLng, customerPhone, earningsPence, ...details } = edits;
-  await changeJobAlone(context, { jobId, actor: byStaff(staff) }, (change) => {
-    refuseIfEnded(change.job);
-    const changedDetails = differences(change.job, details);
-    const pickup = pickupOf(editedPlaces(change.job, { ...details, pickupLat, pickupLng }));
-    setOfferedPay(change, earningsPence);
-    if (!isSamePlace(pickup, pickupOf(change.job))) movePickup(change, pickup);
-    editDetails(change, changedDetails);
-    correctPhone(change, customerPhone);
+/** A direction newly written in "Exactly where" overrules the side that was chosen before. */
+function editedSide(job, edits) {
+  if (edits.pickupSide !== undefined) return edits.pickupSide;
+  const written = edits.pickupDetail !== job.pickupDetail && directionIn(edits.pickupDetail);
+  return job.pickupSide && written ? written : job.pickupSide;
+}
+
+/** Done before the transaction, since the street map answers from another thread. */
+async function nameEditedPlaces(context, edits) {
+  const job = await findJob(context.db, edits.jobId);
+  if (!job) throw notFound();
+  const edited = { ...job, ...edits, ...editedPlaces(job, edits) };
+  const isSent = (name) => name in edits;
+  // A pin that moves is exact unless a radius comes with it.
+  const radiusOf = (endOf, name) => (isSamePlace(endOf(job), endOf(edited)) ? edited : edits)[name];
+  const pickup = {
+    ...typedPickupOf(edits),
+    ...pickupOf(edited),
+    radiusMetres: radiusOf(pickupOf, "pickupRadiusMetres"),
+    side: editedSide(job, edits),
+  };
+  const destination = { ...edited, destRadiusMetres: radiusOf(destinationOf, "destRadiusMetres") };
+  return {
+    pin: PICKUP_FIELDS.some(isSent) && (await namePickup(context, edited, pickup)),
+    destRoad: DESTINATION_PIN.some(isSent) ? await destinationRoad(context, destination) : undefined,
+  };
+}
+
+function editPickup(change, { to, pin, changed }) {
+  // Whoever edits the pickup has the live-lane tick in front of them, so it stands as they leave it.
+  noteRetyped(
+    change,
+    PICKUP_FIELDS.filter((name) => name in changed || name === "liveLane"),
+  );
+  if (isSamePlace(to, pickupOf(change.job))) setPickupSide(change, pin);
+  else movePickup(change, { ...pin, ...to });
+}
+
+function editDestination(change, { to, destRoad, edits }) {
+  const { job } = change;
+  change.set({ destRoad });
+  if (isSamePlace(to, destinationOf(job))) return;
+  change.set({ destRadiusMetres: edits.destRadiusMetres ?? null });
+  const isFar = isElsewhere(to, { ...destinationOf(job), radiusMetres: job.destRadiusMetres });
+  if (isFar && destRoad && !edits.destAddress) change.set({ destAddress: destRoad });
+}
+
+function editDetails(change, details) {
+  if (Object.keys(details).length === 0) return;
+  const before = change.job;
+  change.set(details);
+  if ("pickupAddress" in details) change.set({ pickupAddressStale: 0 });
+  if ("pickupDetail" in details) change.set({ pickupDetailStale: 0 });
+  if ("tripMiles" in details) change.set(tripFields(change.job, details.tripMiles));
+  else remeasureTrip(change, before);
+}
+
+function recordEdits(change, before, edits) {
+  const valueIn = (job, field) => (JOB_FIELDS[field].flag ? Boolean(job[field]) : job[field]);
+  const changes = DETAILS.filter((field) => field in edits)
+    .map((field) => ({ field, from: valueIn(before, field), to: valueIn(change.job, field) }))
+    .filter(({ from, to }) => from !== to);
+  if (changes.length > 0) change.record("detailsChanged", { changes });
+}
+
+/** An edit rests on the fields that it sends, and words about a place also on its pin. */
+function fieldsRestedOn(edits) {
+  const sent = TYPED_FIELDS.filter((name) => name in edits);
+  const pins = COORDINATES.filter((name) => `${name.slice(0, -3)}Address` in edits);
+  return [...sent, ...pins, "endedAt"];
+}
+
+export async function editJob(context, edits) {
+  const { pin, destRoad } = await nameEditedPlaces(context, edits);
+  return actOnJob(context, { ...edits, restsOn: fieldsRestedOn(edits) }, (change) => {
+    const before = change.job;
+    refuseIfEnded(before);
+    const changed = differences(before, pick(edits, DETAILS));
+    const places = editedPlaces(before, edits);
+    setOfferedPay(change, edits.earningsPence);
+    const isPickupEdited =
+      !isSamePlace(pickupOf(places), pickupOf(before)) || PICKUP_FIELDS.some((name) => name in changed);
+    if (isPickupEdited) editPickup(change, { to: pickupOf(places), pin, changed });
+    if (DESTINATION_PIN.some((name) => name in changed))
+      editDestination(change, { to: destinationOf(places), destRoad, edits });
+    editDetails(change, changed);
+    recordEdits(change, before, changed);
+    correctPhone(change, edits.customerPhone);
   });
-  return readDispatchJob(context, jobId);
 }

@@ -21,7 +21,7 @@ class OfferGone extends Error {
   }
 }
 
-async function takeOffer(context, transaction, { operatorId, jobId, terms }) {
+async function takeOffer(context, transaction, { operatorId, session, jobId, terms }) {
   const { trx } = transaction;
   const operator = await lockOperator(trx, operatorId);
   const activeJob = await findActiveJob(trx, operatorId);
@@ -41,14 +41,15 @@ async function takeOffer(context, transaction, { operatorId, jobId, terms }) {
   const before = { ...job, status: "open", assignmentId: null };
   const change = new JobChange(context, transaction, { job, before, actor: byOperator(operator) });
   await startAssignment(change, operator, assignmentId);
+  change.set({ sharingSession: session });
   await change.save();
 }
 
-export async function acceptOffer(context, { operator, jobId, key, terms }) {
+export async function acceptOffer(context, { operator, session, jobId, key, terms }) {
   const operatorId = operator.id;
   try {
     await runOnce(context, { ownerId: operatorId, key, action: `accept ${jobId}` }, (transaction) =>
-      takeOffer(context, transaction, { operatorId, jobId, terms }),
+      takeOffer(context, transaction, { operatorId, session, jobId, terms }),
     );
   } catch (error) {
     if (error instanceof OfferGone) return { result: error.result };

@@ -21,6 +21,22 @@ export function updateAssignment(trx, id, fields) {
   return trx.updateTable("assignments").set(fields).where("id", "=", id).execute();
 }
 
+export function findAssignment(db, id) {
+  return db.selectFrom("assignments").selectAll().where("id", "=", id).executeTakeFirst();
+}
+
+/** Oldest first, each with its operator's present `mobile`. */
+export function assignmentsOfJob(db, jobId) {
+  return db
+    .selectFrom("assignments")
+    .innerJoin("operators", "operators.id", "assignments.operatorId")
+    .selectAll("assignments")
+    .select("operators.mobile")
+    .where("jobId", "=", jobId)
+    .orderBy("acceptedAt")
+    .execute();
+}
+
 function withTheirJobs(db) {
   return db
     .selectFrom("assignments")
@@ -44,11 +60,6 @@ export function pageOfEndedAssignments(db, { operatorId, before }) {
     .where("assignments.operatorId", "=", operatorId)
     .where("assignments.endedAt", "is not", null);
   return readPage(query, { time: "assignments.endedAt", id: "assignments.id", before });
-}
-
-export async function hasAssignmentToReview(db, jobId) {
-  const query = db.selectFrom("assignments").select("id").where("jobId", "=", jobId);
-  return Boolean(await query.where("reviewReason", "is not", null).executeTakeFirst());
 }
 
 export function markAssignmentsReviewed(trx, jobId) {

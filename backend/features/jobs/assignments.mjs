@@ -5,17 +5,25 @@ import { STEP_TIME_FIELDS } from "@recovery/common/rules/job-steps";
 
 import { runOnce } from "../../db/idempotency.mjs";
 import { conflict, forbidden, notFound } from "../../errors.mjs";
+import { pick } from "../../pick.mjs";
 import { lockOperator } from "../operators/operator-queries.mjs";
-import { assignmentsOn, insertAssignment, updateAssignment } from "./assignment-queries.mjs";
+import {
+  assignmentsOfJob,
+  assignmentsOn,
+  insertAssignment,
+  updateAssignment,
+} from "./assignment-queries.mjs";
 import { byOperator, changeJob } from "./job-change.mjs";
 import { findActiveJob } from "./job-queries.mjs";
+import { lapseNotes } from "./note-queries.mjs";
 
-const STEP_TIMES = Object.values(STEP_TIME_FIELDS);
+export const STEP_TIMES = Object.values(STEP_TIME_FIELDS);
 
 /** What one operator's assignment leaves on a job, and the next must not inherit. */
 export const NOBODY_ASSIGNED = {
   assignedOperatorId: null,
   previousPickup: null,
+  resumes: null,
   wrongCodes: 0,
   codeLockedUntil: null,
   ...Object.fromEntries(STEP_TIMES.map((field) => [field, null])),
@@ -45,21 +53,53 @@ export async function lockFreeOperator(trx, operatorId) {
   return operator;
 }
 
+const resumedIdsOf = ({ resumes }) => JSON.parse(resumes) ?? [];
+
+/** The assignment, and the earlier ones whose taps and photos still count in it. */
+export function assignmentIdsOf({ assignmentId, resumes }) {
+  return [...resumedIdsOf({ resumes }), assignmentId];
+}
+
+/** The operator's earlier assignment that a new one goes on from, since they may never have stopped working. */
+async function assignmentToResume({ trx, job }, operator) {
+  const all = await assignmentsOfJob(trx, job.id);
+  if (job.custodyOperatorId === operator.id) return all.find(({ id }) => id === job.custodyAssignmentId);
+  const last = all.findLast(({ operatorId }) => operatorId === operator.id);
+  if (last?.endedBy !== "dispatch") return undefined;
+  return all.some(({ loadedAt }) => loadedAt >= last.acceptedAt) || last.loadedAt ? undefined : last;
+}
+
+/** An operator who already has the vehicle on their truck is given the job as loaded. */
 export async function startAssignment(change, operator, assignmentId = randomUUID()) {
-  const { trx, job, now: acceptedAt } = change;
-  await insertAssignment(trx, { id: assignmentId, jobId: job.id, operatorId: operator.id, acceptedAt });
-  change.set({ status: "accepted", assignedOperatorId: operator.id, assignmentId, acceptedAt });
-  if (change.actor.role === "operator") change.record("step", { status: "accepted" });
-  else change.record("assigned", { operatorName: operator.name });
-  change.textCustomer("accepted");
+  const { trx, job, actor, now: acceptedAt } = change;
+  const asLoaded = job.custodyOperatorId === operator.id;
+  if (job.pickupEmpty && !asLoaded)
+    throw conflict("conflict", "The vehicle is no longer at this job's pickup.");
+
+  // Nobody can accept a job that they have had before, so only dispatch resumes one.
+  const earlier = actor.role === "operator" ? undefined : await assignmentToResume(change, operator);
+  const resumes = earlier ? JSON.stringify([...resumedIdsOf(earlier), earlier.id]) : null;
+  const { id: operatorId, name: operatorName, truckPlate, truckType } = operator;
+  const truck = { operatorId, operatorName, truckPlate, truckType };
+  await insertAssignment(trx, { id: assignmentId, jobId: job.id, ...truck, acceptedAt, resumes });
+
+  change.set({ status: "accepted", assignedOperatorId: operatorId, assignmentId, acceptedAt, resumes });
+  if (asLoaded) {
+    change.set({ ...pick(earlier, STEP_TIMES), status: "loaded", custodyAssignmentId: assignmentId });
+    change.set({ pickupEmpty: 1, strandedTruck: null, deliveryClaim: null, pendingPickup: null });
+  }
+  if (actor.role === "operator") change.record("step", { status: "accepted" });
+  else change.record("assigned", { operatorName, asLoaded });
+  change.textCustomer(change.job.status);
 }
 
 /** `ending` has at least an `outcome`. The job's step times are copied into the operator's history. */
 export async function endAssignment(change, ending) {
   const { trx, job, actor, now } = change;
-  const stepTimes = Object.fromEntries(STEP_TIMES.map((field) => [field, job[field]]));
+  if (job.hasNotes) await lapseNotes(trx, { jobId: job.id, assignmentId: job.assignmentId, lapsedAt: now });
   await updateAssignment(trx, job.assignmentId, {
-    ...stepTimes,
+    ...pick(job, ["enRouteAt", "arrivedAt", "loadedAt", "deliveredAt"]),
+    agreedPence: job.earningsPence,
     endedBy: actor.role,
     endedAt: now,
     ...ending,
@@ -73,9 +113,17 @@ function assignmentAt([latest, ...earlier], at) {
   return earlier.find(({ acceptedAt, endedAt }) => acceptedAt <= at && at <= endedAt) ?? latest;
 }
 
+function describeTap(assignments, at, now) {
+  const then = assignmentAt(assignments, at);
+  const assignment = assignments.find((each) => resumedIdsOf(each).includes(then.id)) ?? then;
+  const resumed = assignments.filter(({ id }) => resumedIdsOf(assignment).includes(id));
+  const [, tappedAt] = [(resumed.at(-1) ?? assignment).acceptedAt, at ?? now, now].sort();
+  return { assignment, resumed, at: tappedAt };
+}
+
 /**
  * Runs an operator's write on a job that is or was theirs, once for each idempotency key. `work` gets the
- * change, the assignment that the write belongs to, and the tap time, bounded by acceptance and by receipt.
+ * change and the tap: its `assignment`, any that it `resumed`, and `at`, bounded by acceptance and receipt.
  */
 export function writeToOwnJob(context, { operator, jobId, key, action, at }, work) {
   const request = { ownerId: operator.id, key, action: `${action} ${jobId}` };
@@ -83,9 +131,7 @@ export function writeToOwnJob(context, { operator, jobId, key, action, at }, wor
     changeJob(context, transaction, { jobId, actor: byOperator(operator) }, async (change) => {
       const assignments = await assignmentsOn(change.trx, { jobId, operatorId: operator.id });
       if (assignments.length === 0) throw notTheirs(operator);
-      const assignment = assignmentAt(assignments, at);
-      const [, tappedAt] = [assignment.acceptedAt, at ?? change.now, change.now].sort();
-      return work(change, { assignment, at: tappedAt });
+      return work(change, describeTap(assignments, at, change.now));
     }),
   );
 }

@@ -21,9 +21,9 @@ const eventsOfJob = readTogether("jobId", (db) =>
   db.selectFrom("jobEvents").selectAll().orderBy("at").orderBy("id"),
 );
 
-/** A job's events, oldest first; with `assignmentId`, only those of that assignment. */
-export async function eventsOf(db, { jobId, assignmentId }) {
+/** A job's events, oldest first; with `assignmentIds`, only those of these assignments. */
+export async function eventsOf(db, { jobId, assignmentIds }) {
   return (await eventsOfJob(db, jobId))
-    .filter((event) => !assignmentId || event.assignmentId === assignmentId)
+    .filter((event) => !assignmentIds || assignmentIds.includes(event.assignmentId))
     .map((event) => ({ ...event, detail: JSON.parse(event.detail) }));
 }

@@ -4,8 +4,11 @@ import { isoNow } from "../../clock.mjs";
 import { inTransaction } from "../../db/transaction.mjs";
 import { conflict, notFound } from "../../errors.mjs";
 import { followJobChange } from "../offers/offer-changes.mjs";
+import { announceOperator } from "../operators/operators.mjs";
 import { queueCustomerText } from "../texts/customer-texts.mjs";
+import { isHeldOffJob } from "./custody.mjs";
 import { appendEvents } from "./event-queries.mjs";
+import { bookkeepingFor } from "./job-bookkeeping.mjs";
 import { lockJob, updateJob } from "./job-queries.mjs";
 
 export const BY_CUSTOMER = { role: "customer", id: null, name: null };
@@ -44,7 +47,8 @@ export class JobChange {
   /** Adds to the timeline, by default that of the current assignment. */
   record(kind, detail = {}, { at = this.now, assignmentId = this.job.assignmentId } = {}) {
     const { role: actor, id: actorId, name: actorName } = this.actor;
-    this.#events.push({ kind, detail, at, assignmentId, actor, actorId, actorName });
+    const version = this.job.version + 1;
+    this.#events.push({ kind, detail, at, assignmentId, version, actor, actorId, actorName });
   }
 
   textCustomer(kind) {
@@ -70,17 +74,20 @@ export class JobChange {
     await appendEvents(trx, this.job.id, this.#events);
     for (const kind of this.#texts) await queueCustomerText(context, transaction, { job: this.job, kind });
 
-    const counters = { version: this.job.version + 1 };
-    await updateJob(trx, this.job.id, { ...this.#fields, ...counters });
-    this.job = { ...this.job, ...counters };
+    const version = this.job.version + 1;
+    const kept = this.#before && this.#rowChanged && bookkeepingFor(this.#before, this.job, version);
+    await updateJob(trx, this.job.id, { ...kept, ...this.#fields, version });
+    this.job = { ...this.job, version };
   }
 
   #announce() {
     const { live } = this.context;
     const { id, version } = this.job;
-    const working = [this.#before, this.job].filter((job) => job?.assignmentId);
-    const operatorIds = [...new Set(working.map((job) => job.assignedOperatorId))];
-    live.toOperators(operatorIds, LIVE.jobChanged, { id, version });
+    const states = [this.#before, this.job].filter(Boolean);
+    const working = states.filter((job) => job.assignmentId).map((job) => job.assignedOperatorId);
+    const holding = new Set(states.filter(isHeldOffJob).map((job) => job.custodyOperatorId));
+    live.toOperators([...new Set([...working, ...holding])], LIVE.jobChanged, { id, version });
+    for (const operatorId of holding) announceOperator(this.context, operatorId);
     live.toStaff(LIVE.jobChanged, { id, version });
     if (this.#rowChanged) live.toCustomer(id, LIVE.jobChanged, {});
   }

@@ -1,11 +1,17 @@
 // Photos are evidence, so they are taken even after the job has ended for their operator.
-import { countPhotos, PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
+import { PHOTO_LIMITS, photosFor } from "@recovery/common/rules/job-steps";
 
 import { conflict, invalid, notFound } from "../../errors.mjs";
 import { ownsMedia } from "../media/media-queries.mjs";
-import { writeToOwnJob } from "./assignments.mjs";
+import { assignmentIdsOf, writeToOwnJob } from "./assignments.mjs";
 import { findJob } from "./job-queries.mjs";
-import { findPhoto, insertPhoto, photosOf, setPhotoMedia } from "./photo-queries.mjs";
+import {
+  findPhoto,
+  insertPhoto,
+  markPhotoReplaced,
+  photosThatCount,
+  setPhotoMedia,
+} from "./photo-queries.mjs";
 import { photoView } from "./record-views.mjs";
 
 export function isOwnPhoto({ job, actor }, photo) {
@@ -24,14 +30,31 @@ async function attachMedia(change, photo, mediaUrl) {
   change.touch();
 }
 
-async function recordPhoto(change, assignment, photo) {
-  const owner = { jobId: assignment.jobId, assignmentId: assignment.id };
+/** Once its step has been taken, a photo is evidence and stays. */
+function canReplace(job, assignment, stage) {
+  const { loadedAt, deliveredAt } = assignment.outcome ? assignment : job;
+  return stage === "load" ? !loadedAt : stage === "delivery" && !deliveredAt;
+}
+
+async function recordPhoto(change, assignment, { replaces, ...photo }) {
+  const { id: assignmentId, jobId, operatorId, resumes } = assignment;
+  const photos = await photosThatCount(change.trx, {
+    jobId,
+    assignmentIds: assignmentIdsOf({ assignmentId, resumes }),
+  });
+  const ofStage = photosFor({ photos }, photo.stage);
+  const replaced =
+    canReplace(change.job, assignment, photo.stage) && ofStage.find(({ id }) => id === replaces);
   const { max } = PHOTO_LIMITS[photo.stage];
-  if (countPhotos(await photosOf(change.trx, owner), photo.stage) >= max) {
+  if (replaced) {
+    await markPhotoReplaced(change.trx, replaced.id);
+    change.record("photoReplaced", {}, { at: photo.takenAt, assignmentId });
+  } else if (ofStage.length >= max) {
     throw invalid({ stage: `A job takes at most ${max} ${photo.stage} photos.` });
   }
   if (photo.mediaUrl) await refuseUnlessOwnMedia(change, photo.mediaUrl);
-  const added = await insertPhoto(change.trx, { ...photo, ...owner, operatorId: assignment.operatorId });
+  const inPlaceOf = replaced ? (replaced.inPlaceOf ?? replaced.id) : null;
+  const added = await insertPhoto(change.trx, { ...photo, jobId, assignmentId, operatorId, inPlaceOf });
   if (!added) throw invalid({ id: "Another photo has that id." });
   change.touch();
 }

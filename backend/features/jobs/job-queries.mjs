@@ -19,6 +19,15 @@ export async function findActiveJob(db, operatorId) {
   return (await activeJobRows(db, operatorId))[0];
 }
 
+const jobsInCustody = readTogether("custodyOperatorId", (db) =>
+  db.selectFrom("jobs").selectAll().where("custodyOperatorId", "is not", null),
+);
+
+/** The jobs whose vehicles are on an operator's truck, running or not, oldest first. */
+export async function vehiclesHeldBy(db, operatorId) {
+  return (await jobsInCustody(db, operatorId)).toSorted((a, b) => a.createdAt.localeCompare(b.createdAt));
+}
+
 /** Answers nothing when the reference is already taken. */
 export function insertJob(trx, job) {
   return trx

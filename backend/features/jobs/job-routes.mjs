@@ -2,11 +2,14 @@ import { id, optional } from "@recovery/common/schemas/fields";
 import { acceptSchema } from "@recovery/common/schemas/offers";
 import {
   contactSchema,
+  dropOffSchema,
   fixSchema,
   photoBytesSchema,
   photoSchema,
+  pickupHereSchema,
   problemSchema,
   stepSchema,
+  tapSchema,
 } from "@recovery/common/schemas/operator-jobs";
 
 import { idempotencyKeyOf } from "../../http/request-reading.mjs";
@@ -19,19 +22,23 @@ import {
   positionQuery,
 } from "../../http/route-options.mjs";
 import { acceptOffer } from "./accept-offer.mjs";
+import { markNote } from "./dispatch-notes.mjs";
+import { dropOff } from "./drop-offs.mjs";
 import { addPhoto, completePhoto } from "./job-photos.mjs";
-import { recordContact, takeStep } from "./job-steps.mjs";
+import { recordContact, setPickupHere, takeStep } from "./job-steps.mjs";
 import { listHistory, readJobAs, readPastAssignment } from "./operator-jobs.mjs";
 import { recordPosition } from "./positions.mjs";
 import { reportProblem } from "./problem-reports.mjs";
 
+const noteParams = idParams.extend({ noteId: id });
 const jobQuery = positionQuery.extend({ assignmentId: optional(id) });
 
 // Open in every account status, so that the queue of an operator suspended mid-job still reaches dispatch.
 const queuedWrite = (body, params = idParams) => forOperator({ params, body });
 
 function writeOf(request) {
-  return { operator: request.operator, jobId: request.params.id, key: idempotencyKeyOf(request) };
+  const { operator, tokenHash: session, params } = request;
+  return { operator, session, jobId: params.id, key: idempotencyKeyOf(request) };
 }
 
 export default function operatorJobRoutes(app) {
@@ -71,6 +78,22 @@ export default function operatorJobRoutes(app) {
   app.post("/jobs/:id/contacts", queuedWrite(contactSchema), (request) =>
     recordContact(context, { ...writeOf(request), contact: request.body }),
   );
+  app.post("/jobs/:id/pickup", queuedWrite(pickupHereSchema), (request) =>
+    setPickupHere(context, { ...writeOf(request), fix: request.body }),
+  );
+  app.post("/jobs/:id/drop-off", queuedWrite(dropOffSchema), (request) =>
+    dropOff(context, { ...writeOf(request), tap: request.body }),
+  );
+  for (const [name, acknowledged] of Object.entries({ received: false, acknowledge: true })) {
+    app.post(`/jobs/:id/notes/:noteId/${name}`, queuedWrite(tapSchema, noteParams), (request) =>
+      markNote(context, {
+        ...writeOf(request),
+        ...request.body,
+        noteId: request.params.noteId,
+        acknowledged,
+      }),
+    );
+  }
 
   app.post("/location", forApproved({ body: fixSchema }), (request) =>
     recordPosition(context, { ...writeOf(request), fix: request.body }),

@@ -1,53 +1,101 @@
-import { STEP_TIME_FIELDS, whyStepRefused } from "@recovery/common/rules/job-steps";
+import { JOB_STEPS, STEP_TIME_FIELDS, whyStepRefused } from "@recovery/common/rules/job-steps";
 
-import { ApiError } from "../../errors.mjs";
-import { updateAssignment } from "./assignment-queries.mjs";
-import { assignmentEnded, writeToOwnJob } from "./assignments.mjs";
-import { deliver, tryHandoverCode } from "./delivery.mjs";
+import { ApiError, conflict } from "../../errors.mjs";
+import { assignmentEnded, assignmentIdsOf, notTheirs, writeToOwnJob } from "./assignments.mjs";
+import { noteLoadingPlace, takeCustody } from "./custody.mjs";
+import { deliver, deliveryMethodOf, tryHandoverCode } from "./delivery.mjs";
+import { findJob } from "./job-queries.mjs";
 import { readJobAs } from "./operator-jobs.mjs";
-import { photosOf } from "./photo-queries.mjs";
+import { discardEarlyDeliveryPhotos, photosThatCount } from "./photo-queries.mjs";
+import { movePickup, namePickup } from "./pickups.mjs";
+import { keepEarlyDelivery, keepLateStep } from "./refused-steps.mjs";
 
-async function whyRefused({ trx, job }, assignment, step) {
-  if (assignment.outcome) return assignmentEnded(assignment);
-  const photos = await photosOf(trx, { jobId: job.id, assignmentId: assignment.id });
-  const refusal = whyStepRefused({ ...job, photos }, step);
+/** A phone that never heard of the job being taken back and given again goes on from the step it had reached. */
+function stepsAlreadyTaken(job, resumed, status) {
+  const fields = {};
+  for (const step of JOB_STEPS.slice(JOB_STEPS.indexOf(job.status) + 1, JOB_STEPS.indexOf(status))) {
+    const timeField = STEP_TIME_FIELDS[step];
+    const earlier = resumed.find((assignment) => assignment[timeField]);
+    if (!earlier) break;
+    Object.assign(fields, { status: step, [timeField]: earlier[timeField] });
+  }
+  return fields;
+}
+
+async function whyRefused(trx, job, step) {
+  const photos = await photosThatCount(trx, { jobId: job.id, assignmentIds: assignmentIdsOf(job) });
+  const refusal = whyStepRefused({ status: job.status, photos }, step);
   return refusal && new ApiError(refusal.code === "out_of_order" ? 409 : 422, refusal.code, refusal.message);
 }
 
-/** The phone drops a step that gets a 409, and a dropped Delivered may be unpaid work. */
-async function flagRefusedDelivery(change, assignment, at) {
-  if (assignment.outcome === "delivered" || assignment.reviewReason) return;
-  await updateAssignment(change.trx, assignment.id, {
-    reviewReason: "deliveryRefused",
-    reviewSince: change.now,
-  });
-  change.record("deliveryRefused", {}, { at, assignmentId: assignment.id });
-}
-
-async function takeDeliveredStep(change, { code, retroactive, recipientName }, at) {
-  const codeError = code && tryHandoverCode(change, code);
+async function takeDeliveredStep(change, step, { at, key }) {
+  const { code, retroactive, recipientName, fixedAtRoadside } = step;
+  const codeError = code && tryHandoverCode(change, { code, key });
   if (codeError) return codeError;
-  const deliveryMethod = retroactive ? "retroactive" : code ? "code" : "photo";
-  await deliver(change, { at, deliveryMethod, recipientName, needsReview: retroactive });
+  const needsReview = retroactive && !fixedAtRoadside;
+  await deliver(change, {
+    at,
+    deliveryMethod: deliveryMethodOf(step),
+    recipientName,
+    fixedAtRoadside,
+    needsReview,
+  });
 }
 
-export async function takeStep(context, { operator, jobId, key, step }) {
+async function load(change, assignment) {
+  await noteLoadingPlace(change, assignment);
+  await discardEarlyDeliveryPhotos(change.trx, {
+    jobId: change.job.id,
+    assignmentIds: assignmentIdsOf(change.job),
+  });
+  takeCustody(change, assignment);
+}
+
+export async function takeStep(context, { operator, session, jobId, key, step }) {
   const { status } = step;
   const write = { operator, jobId, key, action: status, at: step.at };
-  // Refusals are returned, not thrown, so that wrong codes and refused deliveries stay on record.
-  await writeToOwnJob(context, write, async (change, { assignment, at }) => {
-    const refusal = await whyRefused(change, assignment, step);
+  // Refusals are returned, not thrown, so that wrong codes and refused steps stay on record.
+  await writeToOwnJob(context, write, async (change, tap) => {
+    const { assignment, resumed, at } = tap;
+    if (assignment.outcome) {
+      await keepLateStep(change, tap, step);
+      return assignmentEnded(assignment);
+    }
+    const taken = stepsAlreadyTaken(change.job, resumed, status);
+    const refusal = await whyRefused(change.trx, { ...change.job, ...taken }, step);
     if (refusal) {
-      if (status === "delivered" && refusal.status === 409) await flagRefusedDelivery(change, assignment, at);
+      if (status === "delivered" && refusal.status === 409) await keepEarlyDelivery(change, tap, step);
       return refusal;
     }
-    if (status === "delivered") return takeDeliveredStep(change, step, at);
+    change.set({ ...taken, sharingSession: session });
+    if (status === "delivered") return takeDeliveredStep(change, step, { at, key });
 
     change.set({ status, [STEP_TIME_FIELDS[status]]: at });
-    if (status === "loaded") change.set({ pendingPickup: null });
     change.record("step", { status }, { at });
     change.textCustomer(status);
+    if (status === "loaded") await load(change, assignment);
   });
+  return { job: await readJobAs(context, { operator, jobId }) };
+}
+
+/** The operator has found the vehicle somewhere else, and sets the pin to where they stand. */
+export async function setPickupHere(context, { operator, jobId, key, fix }) {
+  const job = await findJob(context.db, jobId);
+  if (!job) throw notTheirs(operator);
+  const pin = await namePickup(context, job, { lat: fix.lat, lng: fix.lng });
+  await writeToOwnJob(
+    context,
+    { operator, jobId, key, action: "pickup", at: fix.at },
+    (change, { assignment, at }) => {
+      if (assignment.outcome) throw assignmentEnded(assignment);
+      if (change.job.status === "loaded") throw conflict("conflict", "The vehicle has already been loaded.");
+      const lastMove = JSON.parse(change.job.previousPickup);
+      if (lastMove?.movedBy === "dispatch" && lastMove.movedAt > at) {
+        throw conflict("conflict", "Dispatch has moved the pickup since.");
+      }
+      movePickup(change, pin);
+    },
+  );
   return { job: await readJobAs(context, { operator, jobId }) };
 }
 

@@ -28,7 +28,9 @@ function expire(change) {
 async function expireOffers(context) {
   const now = isoNow(context);
   for (const { id } of await lapsedOffers(context.db, { now, limit: EXPIRED_PER_RUN })) {
-    await changeJobAlone(context, { jobId: id, actor: BY_SYSTEM }, expire);
+    await changeJobAlone(context, { jobId: id, actor: BY_SYSTEM }, expire).catch((err) =>
+      context.log.error({ err }, "Couldn't expire an offer"),
+    );
     // SQLite answers without ever yielding, so a long run would hold up every request.
     await nextTurn();
   }

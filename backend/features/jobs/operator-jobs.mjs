@@ -7,32 +7,58 @@ import { offerView } from "../offers/offer-views.mjs";
 import { noteJobSeen } from "../offers/unattended-jobs.mjs";
 import { whereaboutsOf } from "../operators/operators.mjs";
 import { messagesOfJob } from "../texts/text-queries.mjs";
-import { assignmentsOn, pageOfEndedAssignments } from "./assignment-queries.mjs";
-import { isWorkingOn, notTheirs } from "./assignments.mjs";
+import {
+  assignmentsOfJob,
+  assignmentsOn,
+  findAssignment,
+  pageOfEndedAssignments,
+} from "./assignment-queries.mjs";
+import { assignmentIdsOf, isWorkingOn, notTheirs } from "./assignments.mjs";
+import { heldVehicleView } from "./custody-views.mjs";
+import { isHeldOffJob } from "./custody.mjs";
 import { eventsOf } from "./event-queries.mjs";
-import { findActiveJob, findJob } from "./job-queries.mjs";
+import { findActiveJob, findJob, vehiclesHeldBy } from "./job-queries.mjs";
 import { historyDetailView, historyView, wholeJobView } from "./job-views.mjs";
-import { photosOf } from "./photo-queries.mjs";
+import { notesOf } from "./note-queries.mjs";
+import { photosThatCount } from "./photo-queries.mjs";
+import { findTruckOf } from "./position-queries.mjs";
 
-async function readAssignmentRecords(db, assignment) {
-  const [photos, events] = await Promise.all([photosOf(db, assignment), eventsOf(db, assignment)]);
+async function readAssignmentRecords(db, { jobId, ...assignment }) {
+  const scope = { jobId, assignmentIds: assignmentIdsOf(assignment) };
+  const [photos, events] = await Promise.all([photosThatCount(db, scope), eventsOf(db, scope)]);
   return { photos, events };
 }
 
 /** For the operator who has the job now, and nobody else. */
 async function readWholeJob(context, job) {
   const { db } = context;
-  const [records, messages] = await Promise.all([
-    readAssignmentRecords(db, { jobId: job.id, assignmentId: job.assignmentId }),
+  const [records, messages, truck, notes, holder] = await Promise.all([
+    readAssignmentRecords(db, { jobId: job.id, assignmentId: job.assignmentId, resumes: job.resumes }),
     messagesOfJob(db, job.id),
+    findTruckOf(db, job),
+    notesOf(db, job).then((all) => all.filter((note) => note.operatorId === job.assignedOperatorId)),
+    isHeldOffJob(job) ? findAssignment(db, job.custodyAssignmentId) : null,
   ]);
   await noteJobSeen(context, job);
-  return wholeJobView(job, { ...records, messages, now: isoNow(context) });
+  return wholeJobView(job, { ...records, messages, truck, notes, holder, now: isoNow(context) });
 }
 
 export async function findActiveJobView(context, operatorId) {
   const job = await findActiveJob(context.db, operatorId);
   return job ? readWholeJob(context, job) : null;
+}
+
+/** The vehicles on an operator's truck from jobs that they no longer run. */
+export async function readHeldVehicles({ db }, operatorId) {
+  const jobs = (await vehiclesHeldBy(db, operatorId)).filter(isHeldOffJob);
+  return Promise.all(
+    jobs.map(async (job) =>
+      heldVehicleView(job, {
+        assignments: await assignmentsOfJob(db, job.id),
+        notes: await notesOf(db, job),
+      }),
+    ),
+  );
 }
 
 function readOffer(context, { operator, job, position }) {
@@ -49,7 +75,11 @@ async function findPastAssignment({ db }, { operator, jobId, assignmentId }) {
   const assignments = await assignmentsOn(db, { jobId, operatorId: operator.id });
   const ended = assignments.find(({ id, endedAt }) => endedAt && (!assignmentId || id === assignmentId));
   return (
-    ended && historyDetailView(ended, await readAssignmentRecords(db, { jobId, assignmentId: ended.id }))
+    ended &&
+    historyDetailView(
+      ended,
+      await readAssignmentRecords(db, { jobId, assignmentId: ended.id, resumes: ended.resumes }),
+    )
   );
 }
 

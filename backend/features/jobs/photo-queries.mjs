@@ -18,19 +18,28 @@ export function setPhotoMedia(trx, id, mediaUrl) {
   return trx.updateTable("jobPhotos").set({ mediaUrl }).where("id", "=", id).execute();
 }
 
-const photosOfJob = readTogether("jobId", (db) =>
-  db
-    .selectFrom("jobPhotos")
-    .innerJoin("operators", "operators.id", "jobPhotos.operatorId")
-    .selectAll("jobPhotos")
-    .select("operators.name as operatorName")
-    .orderBy("takenAt")
-    .orderBy("jobPhotos.id"),
+export function markPhotoReplaced(trx, id) {
+  return trx.updateTable("jobPhotos").set({ discarded: "replaced" }).where("id", "=", id).execute();
+}
+
+/** Run at Loaded, so that it goes by the order of the taps and not by the phone's clock. */
+export function discardEarlyDeliveryPhotos(trx, { jobId, assignmentIds }) {
+  return trx
+    .updateTable("jobPhotos")
+    .set({ discarded: "beforeLoading" })
+    .where((eb) => eb.and({ jobId, stage: "delivery", discarded: null }))
+    .where("assignmentId", "in", assignmentIds)
+    .execute();
+}
+
+/** `(db, jobId)`: all of a job's photos, oldest first. */
+export const photosOfJob = readTogether("jobId", (db) =>
+  db.selectFrom("jobPhotos").selectAll().orderBy("takenAt").orderBy("id"),
 );
 
-/** A job's photos, oldest first; with `assignmentId`, only those of that assignment. */
-export async function photosOf(db, { jobId, assignmentId }) {
-  return (await photosOfJob(db, jobId)).filter(
-    (photo) => !assignmentId || photo.assignmentId === assignmentId,
-  );
+/** Oldest first, except that a replacement stands where the photo that it replaced did. */
+export async function photosThatCount(db, { jobId, assignmentIds }) {
+  const photos = (await photosOfJob(db, jobId)).filter((photo) => assignmentIds.includes(photo.assignmentId));
+  const placeOf = (photo) => photos.findIndex(({ id }) => id === (photo.inPlaceOf ?? photo.id));
+  return photos.filter((photo) => !photo.discarded).sort((a, b) => placeOf(a) - placeOf(b));
 }

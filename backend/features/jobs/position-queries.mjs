@@ -1,8 +1,9 @@
 import { sql } from "kysely";
 
+import { readTogether } from "../../db/read-together.mjs";
 import { activeJobs } from "./job-queries.mjs";
 
-const REPLACED = ["jobId", "assignmentId", "lat", "lng", "heading", "updatedAt"];
+const REPLACED = ["jobId", "assignmentId", "lat", "lng", "heading", "accuracy", "updatedAt"];
 
 export function activeJobsOf(db, operatorIds) {
   return activeJobs(db)
@@ -11,8 +12,56 @@ export function activeJobsOf(db, operatorIds) {
     .execute();
 }
 
-/** Keeps one row for each operator, and answers the rows that were not older than the one stored. */
-export function saveLocations(db, locations) {
+export function joinTrucks(query) {
+  return query.leftJoin("liveLocations", (join) =>
+    join
+      .onRef("liveLocations.operatorId", "=", "jobs.assignedOperatorId")
+      .onRef("liveLocations.assignmentId", "=", "jobs.assignmentId"),
+  );
+}
+
+/** Null when that phone has signed out, or belongs to another operator. */
+function withSharingSession(query, operatorColumn) {
+  return query
+    .leftJoin("sessions", (join) =>
+      join
+        .onRef("sessions.tokenHash", "=", "jobs.sharingSession")
+        .onRef("sessions.operatorId", "=", operatorColumn),
+    )
+    .select("sessions.tokenHash as sharingSession");
+}
+
+/** Each with the time and accuracy of its truck's stored position. */
+export function activeJobsWithTrucks(db, operatorIds) {
+  return withSharingSession(joinTrucks(activeJobs(db)), "jobs.assignedOperatorId")
+    .select(["jobs.id", "jobs.version", "jobs.status", "jobs.assignmentId", "jobs.assignedOperatorId"])
+    .select(["liveLocations.updatedAt", "liveLocations.accuracy"])
+    .where("jobs.assignedOperatorId", "in", operatorIds)
+    .execute();
+}
+
+/** The jobs that these operators no longer run, but whose vehicles they have. */
+export function heldVehiclesOf(db, operatorIds) {
+  const held = db.selectFrom("jobs").innerJoin("assignments", "assignments.id", "jobs.custodyAssignmentId");
+  return withSharingSession(held, "jobs.custodyOperatorId")
+    .select(["jobs.id", "custodyOperatorId", "custodyAssignmentId", "strandedTruck", "assignments.loadedAt"])
+    .where("custodyOperatorId", "is not", null)
+    .where("custodyOperatorId", "in", operatorIds)
+    .where("assignments.endedAt", "is not", null)
+    .execute();
+}
+
+/** Like any position, it leaves the job's version alone. */
+export function saveVehiclePlace(trx, { id, custodyAssignmentId }, fields) {
+  return trx
+    .updateTable("jobs")
+    .set(fields)
+    .where((eb) => eb.and({ id, custodyAssignmentId }))
+    .execute();
+}
+
+/** One row for each operator. Another process may have stored a newer fix since the caller looked. */
+export function saveLocations(db, now, locations) {
   return db
     .insertInto("liveLocations")
     .values(locations)
@@ -21,26 +70,22 @@ export function saveLocations(db, locations) {
         .column("operatorId")
         .doUpdateSet((eb) => Object.fromEntries(REPLACED.map((name) => [name, eb.ref(`excluded.${name}`)])))
         .where((eb) =>
-          eb("liveLocations.updatedAt", "<=", eb.ref("excluded.updatedAt")).or(
-            "liveLocations.assignmentId",
-            "<>",
-            eb.ref("excluded.assignmentId"),
-          ),
+          eb.or([
+            eb("liveLocations.updatedAt", "<=", eb.ref("excluded.updatedAt")),
+            eb("liveLocations.updatedAt", ">", now),
+            eb("liveLocations.assignmentId", "<>", eb.ref("excluded.assignmentId")),
+          ]),
         ),
     )
-    .returningAll()
     .execute();
 }
+
+const locationsOfOperator = readTogether("operatorId", (db) => db.selectFrom("liveLocations").selectAll());
 
 /** The last position sent during the job's current assignment. */
 export async function findTruckOf(db, { assignedOperatorId, assignmentId }) {
   if (!assignmentId) return undefined;
-  return db
-    .selectFrom("liveLocations")
-    .selectAll()
-    .where("operatorId", "=", assignedOperatorId)
-    .where("assignmentId", "=", assignmentId)
-    .executeTakeFirst();
+  return (await locationsOfOperator(db, assignedOperatorId)).find((row) => row.assignmentId === assignmentId);
 }
 
 export function deleteLocationsBefore(db, instant) {
@@ -63,8 +108,8 @@ export const NO_LAST_POSITION = { lastLat: null, lastLng: null, lastPositionAt: 
 
 const asReal = (number) => sql`cast(${number} as double precision)`;
 
-/** One statement for the whole batch. An older fix never replaces a newer one. */
-export function saveLastPositions(db, fixes) {
+/** One statement for the whole batch. An older fix replaces only one dated by a clock that was ahead. */
+export function saveLastPositions(db, now, fixes) {
   const rows = fixes.map(
     ({ operatorId, lat, lng, updatedAt }) =>
       sql`(${operatorId}, ${asReal(lat)}, ${asReal(lng)}, ${updatedAt})`,
@@ -73,7 +118,8 @@ export function saveLastPositions(db, fixes) {
     with fixes (operator_id, lat, lng, fixed_at) as (values ${sql.join(rows)})
     update operators set last_lat = lat, last_lng = lng, last_position_at = fixed_at
     from fixes
-    where id = operator_id and deleted_at is null and coalesce(last_position_at, fixed_at) <= fixed_at
+    where id = operator_id and deleted_at is null
+      and (coalesce(last_position_at, fixed_at) <= fixed_at or last_position_at > ${now})
   `.execute(db);
 }
 

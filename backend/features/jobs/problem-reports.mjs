@@ -2,11 +2,15 @@ import { randomUUID } from "node:crypto";
 
 import { handBackNeedsReport, PROBLEM_LABELS } from "@recovery/common/rules/job-steps";
 
-import { invalid, notFound } from "../../errors.mjs";
+import { conflict, invalid, notFound } from "../../errors.mjs";
+import { assignmentsOn } from "./assignment-queries.mjs";
 import { assignmentEnded, writeToOwnJob } from "./assignments.mjs";
+import { isHeldOffJob, tappedPlace, vehiclePlaceFields, vehiclePlaceOf } from "./custody.mjs";
+import { sendNote } from "./dispatch-notes.mjs";
 import { handBack } from "./hand-back.mjs";
 import { byStaff, changeJobAlone } from "./job-change.mjs";
 import { isOwnPhoto } from "./job-photos.mjs";
+import { notesOf } from "./note-queries.mjs";
 import { readJobAs } from "./operator-jobs.mjs";
 import { findPhoto } from "./photo-queries.mjs";
 import { dispatchReportView, operatorReportView } from "./record-views.mjs";
@@ -19,11 +23,19 @@ async function usablePhotoId(change, photoId) {
   return photo ? photo.id : null;
 }
 
+/** A report from the truck that has the vehicle says where it is, also once the job has left that truck. */
+function followHeldVehicle(change, assignment, place) {
+  const { job } = change;
+  if (!place || !isHeldOffJob(job) || job.custodyAssignmentId !== assignment.id) return;
+  if (!(vehiclePlaceOf(job)?.updatedAt > place.updatedAt)) change.set(vehiclePlaceFields(place));
+}
+
 async function fileReport(change, { assignment, at }, problem) {
   const { category, text = null, lat, lng } = problem;
   // One that dispatch overtook is still kept as a report, since the operator couldn't have known.
   if (problem.handBack && assignment.endedBy === "operator") throw assignmentEnded(assignment);
-  const leaving = problem.handBack && !assignment.outcome;
+  const isOvertaken = assignment.outcome || (assignment.resumes && at < assignment.acceptedAt);
+  const leaving = problem.handBack && !isOvertaken;
   if (leaving && !text && handBackNeedsReport(change.job.status)) {
     throw invalid({ text: "The vehicle is on your truck. Say what happened and where it is." });
   }
@@ -41,7 +53,9 @@ async function fileReport(change, { assignment, at }, problem) {
   };
   await insertReport(change.trx, report);
   change.record("problem", { category, text }, { at, assignmentId: assignment.id });
-  if (leaving) await handBack(change, { reason: PROBLEM_LABELS[category], position, at });
+  const place = tappedPlace(problem, at);
+  if (leaving) await handBack(change, { reason: PROBLEM_LABELS[category], place, at });
+  else followHeldVehicle(change, assignment, place);
   return report.id;
 }
 
@@ -59,12 +73,25 @@ export async function listReports(context, { status, before }) {
   return { reports: rows.map(dispatchReportView), nextCursor };
 }
 
-export async function resolveReport(context, { staff, reportId, note = null }) {
+async function refuseUnlessAlreadyAnswered({ trx, job }, { reportId, answer }) {
+  if ((await notesOf(trx, job)).some((note) => note.reportId === reportId && note.text === answer)) return;
+  throw conflict("conflict", "This report has already been resolved, so your answer wasn't sent.");
+}
+
+/** `note` is for staff alone. `answer` goes to the operator, with the first resolution only. */
+export async function resolveReport(context, { staff, reportId, note = null, answer }) {
   const report = await findReport(context.db, reportId);
   if (!report) throw notFound();
   await changeJobAlone(context, { jobId: report.jobId, actor: byStaff(staff) }, async (change) => {
-    await markReportResolved(change.trx, reportId, { resolvedAt: change.now, resolutionNote: note });
+    const isFirst = await markReportResolved(change.trx, reportId, {
+      resolvedAt: change.now,
+      resolutionNote: note,
+    });
     change.touch();
+    if (!answer) return;
+    if (!isFirst) return refuseUnlessAlreadyAnswered(change, { reportId, answer });
+    const [{ id: assignmentId, operatorId }] = await assignmentsOn(change.trx, report);
+    await sendNote(change, { assignmentId, operatorId, text: answer, reportId });
   });
   return { report: dispatchReportView(await findReport(context.db, reportId)) };
 }

@@ -1,9 +1,18 @@
+import { NOTE_TEXTED_AFTER } from "@recovery/common/rules/job-steps";
+import { toMillis } from "@recovery/common/rules/time-spans";
+
 import { pick, pickFlags } from "../../pick.mjs";
 
 /** The kinds of event that an operator sees, and the parts of their detail that outlast the job. */
 const LASTING_DETAIL = {
-  assigned: ["operatorName"],
-  step: ["status", "deliveryMethod"],
+  assigned: ["operatorName", "asLoaded"],
+  step: ["status", "deliveryMethod", "fixedAtRoadside"],
+  stepRefused: ["status"],
+  droppedOff: [],
+  photoReplaced: [],
+  etaGiven: ["arriveAt"],
+  noteSent: [],
+  noteAcknowledged: [],
   deliveryRefused: [],
   codeLocked: [],
   problem: ["category", "text"],
@@ -15,7 +24,12 @@ const LASTING_DETAIL = {
   detailsChanged: [],
   pinMoved: [],
 };
-const DETAIL_WHILE_ACTIVE = { ...LASTING_DETAIL, pinMoved: ["from", "to"] };
+const DETAIL_WHILE_ACTIVE = {
+  ...LASTING_DETAIL,
+  pinMoved: ["from", "to"],
+  detailsChanged: ["changes"],
+  noteSent: ["text"],
+};
 
 const eventView = (event) => pick(event, ["id", "kind", "at", "actor"]);
 
@@ -43,8 +57,26 @@ export function photoView(photo, { withPlace }) {
   };
 }
 
-export function dispatchPhotoView(photo) {
-  return { ...photoView(photo, { withPlace: true }), ...pick(photo, ["operatorId", "operatorName"]) };
+export function dispatchPhotoView(photo, assignments) {
+  const { operatorName } = assignments.find(({ id }) => id === photo.assignmentId) ?? {};
+  return {
+    ...photoView(photo, { withPlace: true }),
+    ...pick(photo, ["operatorId", "discarded"]),
+    operatorName,
+  };
+}
+
+export function noteView(note) {
+  return pick(note, ["id", "text", "at", "reportId", "receivedAt", "acknowledgedAt"]);
+}
+
+export function dispatchNoteView(note, now) {
+  const wentByText = toMillis(note.receivedAt ?? now) - toMillis(note.at) >= NOTE_TEXTED_AFTER;
+  return {
+    ...noteView(note),
+    ...pick(note, ["sentBy", "operatorId"]),
+    textStatus: wentByText ? note.textStatus : null,
+  };
 }
 
 export function operatorReportView(report) {

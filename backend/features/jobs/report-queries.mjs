@@ -30,12 +30,13 @@ export function pageOfReports(db, { status, before }) {
   return readPage(query, { time: "problemReports.createdAt", id: "problemReports.id", before });
 }
 
-/** The first resolution stands. */
+/** The first resolution stands, and any other answers nothing. */
 export function markReportResolved(trx, id, { resolvedAt, resolutionNote }) {
   return trx
     .updateTable("problemReports")
     .set({ resolvedAt, resolutionNote })
     .where("id", "=", id)
     .where("resolvedAt", "is", null)
-    .execute();
+    .returning("id")
+    .executeTakeFirst();
 }

@@ -10,12 +10,16 @@ export function operatorView(operator) {
   };
 }
 
-export function dispatchOperatorView(operator, { quiet, activeJobId, profileChanges, documents }) {
+export function dispatchOperatorView(
+  operator,
+  { quiet, activeJobId, vehiclesHeld, profileChanges, documents },
+) {
   return {
     ...operatorView(operator),
     lastSeenAt: operator.lastSeenAt,
     quiet,
     activeJobId,
+    vehiclesHeld,
     profileChanges: profileChanges.map(({ field, fromValue, toValue, at }) => ({
       field,
       from: fromValue,

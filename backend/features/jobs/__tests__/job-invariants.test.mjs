@@ -5,9 +5,10 @@ import { isActiveStatus, JOB_STEPS, nextStep, STEP_TIME_FIELDS } from "@recovery
 import { MINUTE } from "@recovery/common/rules/time-spans";
 import fc from "fast-check";
 
-import { bodyOf } from "../../../../e2e/support/service-client.mjs";
+import { bodyOf, CARDIFF } from "../../../../e2e/support/service-client.mjs";
 import { idsOf, photoRecord, withKey, wrongCodeFor } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
+import { LAY_BY } from "../../../__tests__/support/vehicle-checks.mjs";
 
 const [OPERATORS, JOBS] = [3, 2];
 
@@ -24,7 +25,12 @@ const MOVES = {
     write("status", { status: "delivered", retroactive: true, code: wrongCodeFor(job) }),
   alreadyDone: ({ write, job }) =>
     write("status", { status: "delivered", retroactive: true, code: job.handoverCode }),
-  handBack: ({ write }) => write("problems", { category: "breakdown", text: "Clutch gone", handBack: true }),
+  lateLoaded: ({ write }) => write("status", { status: "loaded" }),
+  lateDelivered: ({ write }) => write("status", { status: "delivered" }),
+  dropOff: ({ write }) => write("drop-off", CARDIFF),
+  confirmDelivery: ({ dispatch }) => dispatch("confirm-delivery"),
+  handBack: ({ write }) =>
+    write("problems", { category: "breakdown", text: "Clutch gone", handBack: true, ...LAY_BY }),
   cancel: ({ dispatch }) => dispatch("cancel", { reason: "Started", dropOff: "Our yard" }),
   release: ({ dispatch }) => dispatch("release", { reason: "No answer" }),
   reassign: ({ dispatch, operator }) => dispatch("reassign", { operatorId: operator.id }),
@@ -36,7 +42,16 @@ const MOVES = {
   },
 };
 // Weighted so that most jobs get well along before something ends them.
-const WEIGHTS = { accept: 6, nextStep: 20, handBack: 3, reassign: 3, reoffer: 2, release: 2 };
+const WEIGHTS = {
+  accept: 6,
+  nextStep: 20,
+  handBack: 3,
+  reassign: 3,
+  reoffer: 2,
+  release: 3,
+  lateLoaded: 3,
+  dropOff: 2,
+};
 
 const move = fc.record({
   name: fc.oneof(
@@ -54,8 +69,15 @@ function assertJobHolds(job) {
   if (job.status !== "cancelled") assert.equal(Boolean(job.assignedOperatorId), working, job.status);
   if (isActiveStatus(job.status)) {
     const stamped = JOB_STEPS.filter((step) => job[STEP_TIME_FIELDS[step]]);
-    assert.deepEqual(stamped, JOB_STEPS.slice(0, JOB_STEPS.indexOf(job.status) + 1));
+    // Given back as loaded, a job has only the steps that its phone sent.
+    const isResumed = job.timeline.some(({ detail }) => detail.asLoaded);
+    if (!isResumed) assert.deepEqual(stamped, JOB_STEPS.slice(0, JOB_STEPS.indexOf(job.status) + 1));
   }
+  if (job.assignments.some(({ loadedAt }) => loadedAt)) {
+    assert.ok(job.status === "delivered" || job.custody || job.droppedOff || job.deliveryClaim);
+  }
+  if (job.status === "loaded") assert.equal(job.custody.operator.id, job.assignedOperatorId);
+  if (job.status === "open") assert.equal(job.pickupEmpty, false);
   for (const ending of ["delivered", "cancelled"]) {
     assert.equal(job.messages.filter(({ kind }) => kind === ending).length, Number(job.status === ending));
   }
@@ -71,6 +93,10 @@ async function assertOperatorHolds(operator, jobs) {
     idsOf(theirs.filter(({ status }) => isActiveStatus(status))),
     me.activeJob ? [me.activeJob.id] : [],
   );
+  const held = jobs.filter(
+    ({ custody, status }) => custody?.operator.id === operator.id && status !== "loaded",
+  );
+  assert.deepEqual(me.custody.map(({ jobId }) => jobId).sort(), idsOf(held).sort());
   assert.deepEqual(earnings.entries.map(({ jobId }) => jobId).sort(), delivered);
   assert.deepEqual(idsOf(history.jobs.filter(({ outcome }) => outcome === "delivered")).sort(), delivered);
   const offered = jobs.filter(({ id, status }) => status === "open" && !idsOf(history.jobs).includes(id));
@@ -83,7 +109,7 @@ async function assertOperatorHolds(operator, jobs) {
 }
 
 describeOnEachDatabase("Any run of steps, hand-backs and cancellations", (start) => {
-  it("keeps one operator to a job, one job to an operator, and one earning to a delivery", async () => {
+  it("keeps one operator to a job, one job to an operator, one earning to a delivery, and track of each vehicle", async () => {
     const service = await start();
     const statusesReached = new Set();
 
