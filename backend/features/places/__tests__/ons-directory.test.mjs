@@ -31,6 +31,7 @@ describe("Importing the ONS Postcode Directory", () => {
     "the Irish Grid, under the older headings":
       "pcd,oseast1m,osnrth1m\nBT1 9ZZ,333830,0374010\nNPT 9ZZ,331000,0188000",
     "the Irish Grid, under the newer headings": "pcd7,east1m,north1m\nBT1 9ZZ,333830,374010",
+    "the Irish Grid, with exponents": "pcds,east1m,north1m\nBT1 9ZZ,3.33830E+05,3.74010E+05",
     "the British grid": "postcode,easting,northing\nBT1 9ZZ,146230,529460",
   })) {
     it(`places Belfast from ${grid}`, async () => {

@@ -21,7 +21,7 @@ const GRID_METRES = { east: 700000, north: 1300000 };
 // What the Office for National Statistics writes for a postcode with no position. Spreadsheets round it up.
 const UNKNOWN_LATITUDE = 99.999999;
 // Its mark for a postcode, usually a PO box, that is placed only at the middle of its sector.
-const SECTOR_MEAN = "6";
+const SECTOR_MEAN = 6;
 // Newport's old codes and Girobank's, which have no number in their first half.
 const RETIRED_SHAPE = /^(NPT|GIR) ?\d[A-Z]{2}$/i;
 // EPSG:29903. On the British grid Northern Ireland lies wholly north of this northing, and on its own, south.
@@ -66,8 +66,9 @@ function readDegrees(cell, label) {
   return text === null ? null : Number(text.replace(",", "."));
 }
 
+/** An exponent passes only with all its figures, since "3.34E+05" is hundreds of metres out. */
 function readMetres(cell, label) {
-  const text = readNumber(cell, label, /^(\d+|\d{1,3}([, ]\d{3})+)(\.\d{1,2})?$/);
+  const text = readNumber(cell, label, /^(\d+|\d{1,3}([, ]\d{3})+)(\.\d{1,2})?$|^\d\.\d{5,}e\+?0?[456]$/i);
   return text === null ? null : Number(text.replace(/[, ]/g, ""));
 }
 
@@ -106,7 +107,7 @@ export function isRetired(cells, columns) {
 /** `{ postcode, lat, lng }`, or null when the row says that the position is unknown. Throws the cause. */
 export function placeOfRow(cells, columns) {
   const point = "lat" in columns ? pointOfDegrees(cells, columns) : pointOfGrid(cells, columns);
-  if (!point || cells[columns.quality] === SECTOR_MEAN) return null;
+  if (!point || Number(cells[columns.quality]) === SECTOR_MEAN) return null;
   const postcode = readPostcode(cells[columns.postcode]).value;
   if (!postcode) throw new Error(`"${tidyTyped(cells[columns.postcode])}" is not a full UK postcode`);
   if (isInUk(point) || CHANNEL_ISLANDS.test(postcode)) return { postcode, ...point };
