@@ -25,6 +25,7 @@ const NEAR_DESK_METRES = 20000;
 const SAME_TOWN_METRES = 8000;
 const MOST_LANDMARKS = 6;
 const LANDMARKS_WITHIN_COST = 1;
+const WORTH_TRYING_WITHIN_COST = 0.4;
 const EXACT_FIT = 0.3;
 const SURE_FIT = 0.95;
 
@@ -95,6 +96,14 @@ export function createReader(queries, { towns, near }) {
     );
   });
 
+  // Readings that leave out different words ask the same again.
+  const lookedUp = remembered(() => new Map());
+  function placesAround(terms, landmark, reach) {
+    const [known, key] = [lookedUp(terms), landmark.id ?? landmark];
+    if (!known.has(key)) known.set(key, queries.placesAround(terms, landmark, reach));
+    return known.get(key);
+  }
+
   function beside(terms, landmarks, splitCost = 0) {
     // "In Cardiff" never means Cardiff Road.
     const meant = landmarks.some(isNamedTown)
@@ -106,7 +115,7 @@ export function createReader(queries, { towns, near }) {
       .slice(0, MOST_LANDMARKS)
       .flatMap(({ place: landmark, fit: landmarkFit, cost: landmarkCost }) => {
         const reach = landmark.radiusMetres + reachOf(landmark);
-        return queries.placesAround(required(terms), landmark, reach).flatMap((place) => {
+        return placesAround(required(terms), landmark, reach).flatMap((place) => {
           const away = Math.max(
             0,
             metresBetween(place, landmark) - (isRoad(place) && !isOffMap(landmark) ? place.radiusMetres : 0),
@@ -126,16 +135,20 @@ export function createReader(queries, { towns, near }) {
 
   const whole = remembered((terms) => {
     const readings = [...asOneName(terms)];
-    for (let at = 1; at < terms.length; at += 1) {
+    function trySplit(subject, findLandmarks, splitCost) {
+      // Looks nothing up for a reading that can't come near the best so far.
+      const room = Math.min(...readings.map(({ cost }) => cost)) + WORTH_TRYING_WITHIN_COST - splitCost;
+      const [likeliest] = asOneName(subject);
+      if (!likeliest || likeliest.cost > room) return;
+      const landmarks = findLandmarks().filter(({ fit }) => likeliest.cost + fit <= room);
+      readings.push(...beside(subject, landmarks, splitCost));
+    }
+    for (let at = terms.length - 1; at > 0; at -= 1) {
       const [first, second] = [terms.slice(0, at), terms.slice(at)];
-      if (!mayStartName(second) || asOneName(first).length === 0) continue;
-      const isBeaten = (splitCost) => readings.filter(({ fit }) => fit < splitCost).length >= MOST_LANDMARKS;
-      const splitCost = second[0].link ? COSTS.linkedSplit : COSTS.split;
-      if (!isBeaten(splitCost)) readings.push(...beside(first, whole(second), splitCost));
-      const mayBeReversed = (second[0].link ?? ",") === ",";
-      if (mayBeReversed && !isBeaten(COSTS.landmarkFirst) && asOneName(second).length > 0) {
-        readings.push(...beside(second, asOneName(first), COSTS.landmarkFirst));
-      }
+      const { link } = second[0];
+      if (!mayStartName(second)) continue;
+      trySplit(first, () => whole(second), link ? COSTS.linkedSplit : COSTS.split);
+      if (!link || link === ",") trySplit(second, () => asOneName(first), COSTS.landmarkFirst);
     }
     return cheapestFirst(readings);
   });
@@ -177,8 +190,8 @@ export function createReader(queries, { towns, near }) {
     /** Best first. A reading that makes nothing of some words has them as `ignored`. */
     read(terms) {
       // Few of a shop's or a pub's car parks have its name on the map.
-      const site =
-        terms.at(-2)?.word === "car" && terms.at(-1).word === "park" ? whole(terms.slice(0, -2)) : [];
+      const isCarPark = terms.at(-2)?.word === "car" && terms.at(-1).word === "park";
+      const site = isCarPark && !(whole(terms)[0]?.fit <= EXACT_FIT) ? whole(terms.slice(0, -2)) : [];
       let readings = cheapestFirst([
         ...whole(terms),
         ...site

@@ -1,5 +1,5 @@
-// One full-text index holds each place's words, the lengths of its names and the grid cells that it lies in.
-// The last two are tokens that start with an underscore, which no word does.
+// One full-text index holds each place's words, the grid cells that it lies in ("_5663f4425"), and its names'
+// words again with the length of the name ("_2_high"), which finds High Street among all that mention it.
 import { boxAround, unpackLine } from "../lines.mjs";
 import { describingWords, isRoad, namesOf, rankOf } from "./place-kinds.mjs";
 
@@ -58,8 +58,8 @@ export function buildSearchIndex(db) {
     const box = isRoad({ kind })
       ? boxAround({ lat, lng }, Math.min(radiusMetres, LONGEST_INDEXED_METRES))
       : { south: lat, north: lat, west: lng, east: lng };
-    const lengths = names.map(({ length }) => `_${length}`);
-    return words.concat(lengths, cellsOver(box, "fine"), cellsOver(box, "coarse")).join(" ");
+    const inNames = names.map((name) => name.map((word) => `_${name.length}_${word}`));
+    return words.concat(...inNames, cellsOver(box, "fine"), cellsOver(box, "coarse")).join(" ");
   });
   db.exec(PREPARE).exec(FILL);
   const addWord = db.prepare("insert into search_words values (?, ?)");
@@ -71,10 +71,13 @@ const anyOf = (options) => `(${options.join(" OR ")})`;
 const allOf = (options) => `(${options.join(" AND ")})`;
 
 /** Each term has `spellings`, and a spelling has the `words` that a place needs. They are letters and digits only. */
-function matchOf(terms) {
-  const tokensOf = ({ words, isPrefix }) => allOf(words.map((word) => `"${word}"${isPrefix ? "*" : ""}`));
+function matchOf(terms, mark = "") {
+  const tokensOf = ({ words, isPrefix }) =>
+    allOf(words.map((word) => `"${mark}${word}"${isPrefix ? "*" : ""}`));
   return allOf(terms.map(({ spellings }) => anyOf(spellings.map(tokensOf))));
 }
+
+const wholeNameMatchOf = (terms) => matchOf(terms, `_${terms.length}_`);
 
 export function prepareSearch(db) {
   const matching = (most) => `
@@ -121,7 +124,7 @@ export function prepareSearch(db) {
       const match = matchOf(terms);
       const found = anywhere.all({ match });
       if (found.length < MOST_ANYWHERE) return found;
-      return [...found, ...anywhere.all({ match: allOf([match, `_${terms.length}`]) })];
+      return [...found, ...anywhere.all({ match: wholeNameMatchOf(terms) })];
     },
     /** The nearest places with all the terms and, where there are many, the likeliest. */
     placesAround(terms, { lat, lng }, metres) {
@@ -135,7 +138,7 @@ export function prepareSearch(db) {
       return [
         ...found,
         ...anywhere.all({ match }),
-        ...nearby.all({ match: allOf([match, `_${terms.length}`]), lat, lng }),
+        ...nearby.all({ match: allOf([anyOf(cells), wholeNameMatchOf(terms)]), lat, lng }),
       ];
     },
     nearestHouse: ({ name, lat, lng }, number) => house.get({ name, lat, lng, number }),

@@ -4,7 +4,7 @@ import { distance } from "fastest-levenshtein";
 import { stem, wordsOfCaller } from "./place-words.mjs";
 
 const ABBREVIATIONS = new Map(
-  `st street saint, str street, rd road, ave avenue, av avenue, dr drive doctor, drv drive, ln lane, la lane,
+  `st saint street, str street, rd road, ave avenue, av avenue, dr drive doctor, drv drive, ln lane, la lane,
   cl close, cres crescent, cr crescent, ct court, crt court, pl place, sq square, ter terrace, terr terrace,
   tce terrace, gdn garden, gr grove, gro grove, grn green, pk park, pde parade, wy way, blvd boulevard, mt mount,
   gt great, lt little, upr upper, lwr lower, n north, nth north, s south, sth south, e east, w west,
