@@ -60,14 +60,14 @@ function rangeAfter(job, start, { least, most }) {
 export function givenEta(job, { arriveAt, at }) {
   const { lat, lng } = targetOf(job);
   const withinMiles = GIVEN_OUTLASTS_MOVE_MILES + roughMiles(job);
-  return { leg: legOf(job), arriveAt: toMillis(arriveAt), at: toMillis(at), lat, lng, withinMiles };
+  const isSlot = toMillis(arriveAt) === toMillis(job.arriveAt);
+  return { leg: legOf(job), isSlot, arriveAt: toMillis(arriveAt), at: toMillis(at), lat, lng, withinMiles };
 }
 
 function givenRange(job) {
   const given = storedForLeg(job, job.etaGiven);
   if (!given || milesBetween(given, targetOf(job)) > given.withinMiles) return null;
-  const isQuotedSlot = given.arriveAt === toMillis(job.arriveAt);
-  return rangeAfter(job, given.arriveAt, isQuotedSlot ? WITHIN_SLOT : AROUND_GIVEN);
+  return rangeAfter(job, given.arriveAt, given.isSlot ? WITHIN_SLOT : AROUND_GIVEN);
 }
 
 /** The range, in epoch milliseconds, by the truck's position. The one last held stands until it is well out. */

@@ -1,3 +1,8 @@
+const JOB_COLUMNS = [
+  ...["id", "status", "assignedOperatorId", "assignmentId", "etaGiven", "etaTold", "etaLate"],
+  ...["pickupLat", "pickupLng", "pickupRadiusMetres", "destLat", "destLng", "destRadiusMetres"],
+].map((column) => `jobs.${column}`);
+
 /**
  * A page of the jobs that have an operator, in order of operator. Each row has what an arrival time rests on,
  * both the job's and, if `updatedAt` is set, its truck's.
@@ -10,7 +15,7 @@ export function jobsUnderWay(db, { afterOperatorId, limit }) {
         .onRef("truck.operatorId", "=", "jobs.assignedOperatorId")
         .onRef("truck.assignmentId", "=", "jobs.assignmentId"),
     )
-    .selectAll("jobs")
+    .select(JOB_COLUMNS)
     .select(["truck.lat", "truck.lng", "truck.updatedAt", "truck.etaHeld"])
     .where("jobs.assignmentId", "is not", null)
     .where("jobs.assignedOperatorId", ">", afterOperatorId)
