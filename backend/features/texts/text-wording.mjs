@@ -1,6 +1,4 @@
-import { formatMiles } from "@recovery/common/rules/distance";
 import { formatEta } from "@recovery/common/rules/eta";
-import { formatPounds } from "@recovery/common/rules/money";
 import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
 import { canCustomerMovePickup } from "@recovery/common/rules/positions";
 import { isRough } from "@recovery/common/rules/rough-places";
@@ -68,15 +66,6 @@ export function customerText(config, kind, facts) {
   );
   const withReference = `${text} Ref ${job.reference}.`;
   return text.endsWith(".") && fitsOneSms(withReference) ? withReference : text;
-}
-
-/** No more than the offer's card shows. */
-export function offerText(job, pickupMiles) {
-  const pay = job.type === "quote" ? "quote wanted" : formatPounds(job.earningsPence);
-  return toGsmText(
-    `New recovery job: ${job.make} ${job.model}, ${formatMiles(pickupMiles)} from home, ` +
-      `to ${job.destTown}, ${pay}. Open the app to see it.`,
-  );
 }
 
 export function callbackText({ name, mobile, truckPlate }) {

@@ -89,9 +89,15 @@ describeOnEachDatabase("the customer's texts", (start) => {
     assert.deepEqual(await outcomes(stuck), ["booking sent", "accepted overtaken", "enRoute sent"]);
   });
 
-  it("give up on a post that is never answered, and try it again", async () => {
+  it("give up on a post that is never answered, and try it again", async (test) => {
     gateway.answer = () => (gateway.tried.length === 1 ? "hang" : 200);
+    const timers = test.mock.method(globalThis, "setTimeout");
     const job = await service.addJob();
+    await waitUntil(() => gateway.tried.length);
+    const [timeOut] = timers.mock.calls
+      .map((call) => call.arguments)
+      .find(([, millis]) => millis === 6 * SECOND);
+    timeOut();
     await sendAfter(SECOND);
     assert.deepEqual(await outcomes(job), ["booking sent"]);
     assert.deepEqual(gateway.tried[1], gateway.tried[0]);
