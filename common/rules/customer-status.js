@@ -1,5 +1,6 @@
 import { metresBetween } from "./distance.js";
 import { isFinished } from "./job-steps.js";
+import { isStale } from "./positions.js";
 
 // A truck may park some way off, and its position is only good to about 100 m.
 const ARRIVED_WITHIN_METRES = 400;
@@ -32,29 +33,35 @@ const WORDING = {
 };
 const ARRIVED_ELSEWHERE = {
   headline: "Your driver is looking for you",
-  detail: "The truck is not at the pickup yet. Keep your phone to hand.",
+  detail: "The truck is away from the pin. If you can't see it, keep your phone to hand.",
 };
 const FIXED = {
   headline: "Fixed at the roadside",
   detail: "Safe journey. This page closes within 24 hours.",
 };
 
-function wordingFor({ status, truck, pickup, fixedAtRoadside, dropOff }) {
+function hasArrivedElsewhere({ status, truck, pickup }) {
+  return status === "arrived" && Boolean(truck) && metresBetween(truck, pickup) > ARRIVED_WITHIN_METRES;
+}
+
+/** An old position from on the way says nothing of a truck that has arrived, so it isn't drawn. */
+export function truckToShow(view, now) {
+  return hasArrivedElsewhere(view) && isStale(view.truck.updatedAt, now) ? null : view.truck;
+}
+
+function wordingFor(view, now) {
+  const { status, fixedAtRoadside, dropOff } = view;
   if (status === "delivered" && fixedAtRoadside) return FIXED;
   if (status === "cancelled" && dropOff) {
     return { ...WORDING.cancelled, detail: `Your vehicle is being left at: ${dropOff}` };
   }
-  if (status === "arrived" && truck) {
-    const metresOutside = metresBetween(truck, pickup) - (pickup.radiusMetres ?? 0);
-    if (metresOutside > ARRIVED_WITHIN_METRES) return ARRIVED_ELSEWHERE;
-  }
+  if (hasArrivedElsewhere(view) && truckToShow(view, now)) return ARRIVED_ELSEWHERE;
   return WORDING[status] ?? UNKNOWN;
 }
 
 /** What the tracking page says of its `view`, and whether the handover code is still of use. */
-export function customerStatus(view) {
-  const wording = wordingFor(view);
-  return { ...wording, isOver: isFinished(view), isTruckThere: wording === WORDING.arrived };
+export function customerStatus(view, now) {
+  return { ...wordingFor(view, now), isOver: isFinished(view) };
 }
 
 /** Whether a text of this kind is true of the job. Most kinds are named after the status that they tell of. */

@@ -46,7 +46,7 @@ export const JOB_FIELDS = {
 
   pickupLat: typed("Pickup latitude", LISTED, required("latitude")),
   pickupLng: typed("Pickup longitude", LISTED, required("longitude")),
-  pickupRadiusMetres: typed("Pickup area", [...LISTED, "offer"], optional("radius")),
+  pickupRadiusMetres: typed("Pickup area", [...LISTED, "offer", "customer"], optional("radius")),
   pickupAddress: typed("Pickup address", LISTED, line(200, "Enter the pickup address.")),
   pickupTown: typed("Pickup town", [...LISTED, "offer"], optional("line", { max: 60 })),
   pickupSide: typed("Side of the road", ON_THE_JOB, optional("side")),
@@ -61,7 +61,7 @@ export const JOB_FIELDS = {
 
   destLat: typed("Destination latitude", ON_THE_JOB, required("latitude")),
   destLng: typed("Destination longitude", ON_THE_JOB, required("longitude")),
-  destRadiusMetres: typed("Destination area", [...LISTED, "offer"], optional("radius")),
+  destRadiusMetres: typed("Destination area", [...LISTED, "offer", "customer"], optional("radius")),
   destAddress: typed("Destination address", ON_THE_JOB, line(200, "Enter the destination address.")),
   destTown: typed("Destination town", EVERYWHERE, line(60, "Enter the destination town.")),
   destPhone: typed("Destination phone", ON_THE_JOB, optional("businessPhone")),
@@ -92,7 +92,7 @@ export const JOB_FIELDS = {
   recipientName: shown(["dispatch"]),
   fixedAtRoadside: flag(["row", "dispatch", "customer"]),
   cancelReason: shown(["dispatch"]),
-  dropOff: shown(["dispatch"]),
+  dropOff: shown(["dispatch", "customer"]),
 };
 
 const namesWhere = (test) => Object.keys(JOB_FIELDS).filter((name) => test(JOB_FIELDS[name]));

@@ -18,6 +18,8 @@ export default async function trackingPageRoutes(app) {
       readFile(PAGE, "utf8"),
       readTracking(app.context, token).catch(() => null),
     ]);
-    return reply.type("text/html; charset=utf-8").send(view ? trackingPageView(html, view) : html);
+    return reply
+      .type("text/html; charset=utf-8")
+      .send(view ? trackingPageView(html, view, app.context.now()) : html);
   });
 }

@@ -1,19 +1,37 @@
+import { confirmedSide } from "@recovery/common/rules/carriageways";
 import { customerStatus } from "@recovery/common/rules/customer-status";
+import { etaOf } from "@recovery/common/rules/eta";
+import { showJob } from "@recovery/common/rules/job-fields";
 import { destinationOf, isTrackedStatus, pickupOf } from "@recovery/common/rules/job-steps";
 import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
 import { firstName } from "@recovery/common/rules/typed-text";
 
 import { pick } from "../../pick.mjs";
+import { isPickupDeserted, vehiclePlaceOf } from "../jobs/custody.mjs";
 import { truckView } from "../jobs/record-views.mjs";
 
-export function trackingView(job, { operator, truck, supportPhone }) {
+/** Once it has left the pickup and no truck is taking it on. `place` is null when nobody knows it. */
+function strandedVehicleView(job) {
+  if (!isPickupDeserted(job)) return null;
+  const place = vehiclePlaceOf(job);
   return {
-    ...pick(job, ["status", "reference", "handoverCode"]),
+    onTruck: Boolean(job.custodyOperatorId),
+    place: place && pick(place, ["lat", "lng", "updatedAt"]),
+  };
+}
+
+export function trackingView(job, { operator, truck, supportPhone, firmName, now }) {
+  return {
+    ...showJob(job, "customer"),
+    firmName,
+    eta: etaOf(job, truck, now),
     pickup: pickupOf(job),
+    pickupSide: confirmedSide(job),
     destination: { ...destinationOf(job), town: job.destTown },
     vehicle: pick(job, ["make", "model"]),
-    liveLane: Boolean(job.liveLane),
+    strandedVehicle: strandedVehicleView(job),
     pickupMovePending: Boolean(job.pendingPickup),
+    pickupMoveDeclined: Boolean(job.pickupKeptAt),
     operator: operator ? { firstName: firstName(operator.name), truckPlate: operator.truckPlate } : null,
     truck: isTrackedStatus(job.status) ? truckView(truck) : null,
     supportPhone,
@@ -25,8 +43,8 @@ export function trackingView(job, { operator, truck, supportPhone }) {
  * The built page with the status and code already in it, readable on a poor signal before any script has
  * loaded. The markup holds none of the users' text; that travels as JSON which can't close its element.
  */
-export function trackingPageView(html, view) {
-  const { headline, isOver } = customerStatus(view);
+export function trackingPageView(html, view, now) {
+  const { headline, isOver } = customerStatus(view, now);
   const code = isOver ? "" : `<p>Handover code <strong>${view.handoverCode}</strong></p>`;
   const json = JSON.stringify(view).replaceAll("<", "\\u003c");
   return html.replace(

@@ -5,31 +5,64 @@ import { Notice } from "@/components/ui/notice";
 import { useClientConfig } from "@/hooks/use-client-config";
 import { findMyPosition } from "@/services/find-my-position";
 
-import { useMovePickup } from "./use-tracking";
+// Browsers give no position to a page served over plain HTTP.
+const canShare = window.isSecureContext;
 
-export function PinCorrection({ token, isPending, isWithVehicle, onWithVehicle, draft, onDraftDone }) {
+/** What came of the customer's last try at moving the pin. `move` is from `useMovePickup`, here and below. */
+export function MoveOutcome({ view, move }) {
+  if (move.error)
+    return <Notice tone="danger">{Object.values(move.error.fields ?? {})[0] ?? move.error.message}</Notice>;
+  if (view.pickupMovePending) {
+    return (
+      <Notice title="Our team is checking the new place">
+        The pin stays where it is until they confirm it.
+      </Notice>
+    );
+  }
+  if (view.pickupMoveDeclined)
+    return <Notice tone="warning">We kept the original place. Call us if it is wrong.</Notice>;
+  return (
+    move.data === "moved" && (
+      <Notice tone="good" title="Pickup moved">
+        Your driver will come to the new pin.
+      </Notice>
+    )
+  );
+}
+
+export function PositionRequest({ move }) {
+  return (
+    <section className="panel tracking-column tracking-question" data-tone="warning">
+      <h2>Where exactly is the vehicle?</h2>
+      <p className="soft">
+        We only have a rough place.{" "}
+        {canShare
+          ? "Share your position only if you are with the vehicle. If not, call us."
+          : "Call us to say where it is."}
+      </p>
+      {canShare && (
+        <Button
+          variant="primary"
+          icon={LocateFixed}
+          busy={move.isPending}
+          onClick={() => move.mutate(findMyPosition)}
+        >
+          Share my position
+        </Button>
+      )}
+    </section>
+  );
+}
+
+export function PinCorrection({ move, isPickupRough, isWithVehicle, onWithVehicle, draft, onDraftDone }) {
   const { hasStreetMap } = useClientConfig();
-  const move = useMovePickup(token);
   const send = (findPoint) => move.mutate(findPoint, { onSuccess: onDraftDone });
-  // Browsers give no position to a page served over plain HTTP.
-  const canShare = window.isSecureContext;
+  // A rough pickup's position is asked for at the top of the page, which leaves only the map to offer.
+  if (isPickupRough && !hasStreetMap) return null;
 
   return (
     <section className="panel tracking-column">
       <h2>Is the pin in the right place?</h2>
-      {move.error && (
-        <Notice tone="danger">{Object.values(move.error.fields ?? {})[0] ?? move.error.message}</Notice>
-      )}
-      {move.data === "moved" && !draft && (
-        <Notice tone="good" title="Pickup moved">
-          Your driver will come to the new pin.
-        </Notice>
-      )}
-      {isPending && (
-        <Notice title="Our team is checking the new place">
-          The pin stays where it is until they confirm it.
-        </Notice>
-      )}
       {!canShare && !hasStreetMap ? (
         <p className="soft">If it isn't, call us and we will move it.</p>
       ) : !isWithVehicle ? (
@@ -45,7 +78,7 @@ export function PinCorrection({ token, isPending, isWithVehicle, onWithVehicle, 
           </Button>
           <Button onClick={onDraftDone}>Leave it as it was</Button>
         </div>
-      ) : !canShare ? (
+      ) : !canShare || isPickupRough ? (
         <p className="soft">Drag the pin on the map. Stay somewhere safe while you do.</p>
       ) : (
         <>

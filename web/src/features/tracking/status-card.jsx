@@ -1,10 +1,14 @@
 import { customerStatus } from "@recovery/common/rules/customer-status";
+import { currentEta, formatEta } from "@recovery/common/rules/eta";
 import { JOB_STEPS } from "@recovery/common/rules/job-steps";
 
 import { NumberPlate } from "@/components/ui/number-plate";
+import { useNow } from "@/hooks/use-now";
 
 export function StatusCard({ view }) {
-  const { headline, detail, isOver } = customerStatus(view);
+  const now = useNow();
+  const { headline, detail, isOver } = customerStatus(view, now);
+  const eta = currentEta(view.eta, now);
   const stepsDone = JOB_STEPS.indexOf(view.status) + 1;
   return (
     <section className="panel tracking-status">
@@ -13,7 +17,14 @@ export function StatusCard({ view }) {
           {view.vehicle.make} {view.vehicle.model} · Reference {view.reference}
         </p>
         <h1>{headline}</h1>
-        <p className="soft">{detail}</p>
+        {eta ? (
+          <p className="tracking-eta">
+            {view.status === "loaded" ? `Due in ${view.destination.town}` : "Due with you"}{" "}
+            <strong>{formatEta(eta)}</strong>
+          </p>
+        ) : (
+          <p className="soft">{detail}</p>
+        )}
       </div>
       {view.status !== "cancelled" && (
         <div

@@ -1,15 +1,21 @@
 import "./tracking.css";
 
-import { customerStatus } from "@recovery/common/rules/customer-status";
+import { isFinished } from "@recovery/common/rules/job-steps";
+import { canCustomerMovePickup } from "@recovery/common/rules/positions";
+import { isRough } from "@recovery/common/rules/rough-places";
 import { Phone } from "lucide-react";
+import { useState } from "react";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { useClientConfig } from "@/hooks/use-client-config";
 
 import { PickupAndTruck } from "./pickup-and-truck";
+import { MoveOutcome, PositionRequest } from "./pin-correction";
 import { LiveLaneWarning, SafetyAdvice } from "./safety-advice";
+import { SideQuestion } from "./side-question";
 import { HandoverCode, StatusCard } from "./status-card";
-import { isLinkDead, useSupportPhone, useTracking } from "./use-tracking";
+import { isLinkDead, useMovePickup, useSupportPhone, useTracking } from "./use-tracking";
 
 const ROADSIDE_STATUSES = ["open", "expired", "accepted", "enRoute", "arrived", "handedBack"];
 
@@ -24,17 +30,39 @@ export function TrackingPage({ token, firstView }) {
   );
   if (!view) return <Frame>{noSignal || <h1>Loading your recovery…</h1>}</Frame>;
 
-  const { isOver } = customerStatus(view);
-  const isAtRoadside = ROADSIDE_STATUSES.includes(view.status);
+  return <Recovery token={token} view={view} noSignal={noSignal} />;
+}
+
+function Recovery({ token, view, noSignal }) {
+  const move = useMovePickup(token);
+  const isOver = isFinished(view);
+  const isAtRoadside = ROADSIDE_STATUSES.includes(view.status) && !view.strandedVehicle;
+  const canMove = isAtRoadside && canCustomerMovePickup(view.status);
+  const isPositionNeeded = canMove && isRough(view.pickupRadiusMetres);
+  // The thanks stand where the question stood.
+  const [wasPositionNeeded] = useState(isPositionNeeded);
+  const asksFirst = isPositionNeeded || (canMove && wasPositionNeeded);
   return (
-    <Frame phone={view.supportPhone} phoneDisplay={view.supportPhoneDisplay} isWide={!isOver}>
+    <Frame
+      firmName={view.firmName}
+      phone={view.supportPhone}
+      phoneDisplay={view.supportPhoneDisplay}
+      isWide={!isOver}
+    >
       <div className="tracking-column">
         {noSignal}
         {isAtRoadside && view.liveLane && <LiveLaneWarning />}
+        {asksFirst && <MoveOutcome view={view} move={move} />}
+        {isPositionNeeded && !view.pickupMovePending && <PositionRequest move={move} />}
         <StatusCard view={view} />
         {!isOver && <HandoverCode code={view.handoverCode} />}
+        {canMove && !isPositionNeeded && <SideQuestion token={token} view={view} />}
       </div>
-      {!isOver && <PickupAndTruck token={token} view={view} />}
+      {!isOver && (
+        <PickupAndTruck view={view} move={canMove ? move : null}>
+          {canMove && !asksFirst && <MoveOutcome view={view} move={move} />}
+        </PickupAndTruck>
+      )}
       {isAtRoadside && <SafetyAdvice />}
     </Frame>
   );
@@ -42,24 +70,24 @@ export function TrackingPage({ token, firstView }) {
 
 function EndedLink() {
   return (
-    <Frame phone={useSupportPhone()}>
+    <Frame firmName={useClientConfig().firmName} phone={useSupportPhone()}>
       <section className="panel tracking-column">
         <h1>This link doesn't work</h1>
         <p className="soft">
-          Links close 24 hours after a recovery ends. If yours is still going, open the link in our latest
-          text, or call us.
+          Look for a newer text from us and open the link in that, or ring us. A link closes when we send a
+          new one, and 24 hours after a recovery ends.
         </p>
       </section>
     </Frame>
   );
 }
 
-function Frame({ phone, phoneDisplay, isWide = false, children }) {
+function Frame({ firmName = "Your recovery", phone, phoneDisplay, isWide = false, children }) {
   return (
     <div className="tracking" data-wide={isWide}>
       <header className="tracking-header">
         <div>
-          <strong>Vehicle Recovery</strong>
+          <strong>{firmName}</strong>
           <p className="muted">{phoneDisplay ? `24 hours: ${phoneDisplay}` : "Open 24 hours"}</p>
         </div>
         {phone && (

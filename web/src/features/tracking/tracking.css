@@ -13,6 +13,10 @@
   padding: var(--space-xs) var(--space-xxs);
 }
 
+.tracking-header > div {
+  flex: 1 1 9rem;
+}
+
 .tracking-header strong {
   font-size: var(--type-heading);
   font-weight: 800;
@@ -35,6 +39,19 @@
 .tracking h1 {
   margin-block: 2px;
   font-size: clamp(1.25rem, 6.6vw, var(--type-title));
+}
+
+.tracking-eta strong {
+  color: var(--colour-cyan);
+  font-size: var(--type-heading);
+  font-variant-numeric: tabular-nums;
+  font-weight: 800;
+  line-height: 1.1;
+}
+
+.tracking-question[data-tone] {
+  gap: var(--space-xs);
+  border-color: var(--tone);
 }
 
 .tracking-emergency {

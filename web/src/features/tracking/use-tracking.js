@@ -77,3 +77,21 @@ export function useMovePickup(token) {
 export function useSupportPhone() {
   return useQuery({ queryKey: ["support"], queryFn: () => request("/support") }).data?.currentPhone;
 }
+
+/** The two sides of the dual carriageway that the pin is on, or none, and a way to confirm one. */
+export function useSides(token, { pickup, pickupSide }) {
+  const queryClient = useQueryClient();
+  const { data } = useQuery({
+    queryKey: ["sides", pickup],
+    queryFn: () => request(`/tracking/${token}/sides`),
+    enabled: !pickupSide,
+    staleTime: Infinity,
+    retry: true,
+  });
+  const confirm = useMutation({
+    networkMode: "always",
+    mutationFn: (side) => request(`/tracking/${token}/side`, { method: "POST", body: { side } }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey }),
+  });
+  return { sides: data?.sides ?? [], confirm };
+}

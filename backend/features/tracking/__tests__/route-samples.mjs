@@ -1,0 +1,1 @@
+export const bodies = () => ({ "POST /tracking/:token/side": { side: "westbound" } });
