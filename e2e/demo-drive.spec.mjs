@@ -1,7 +1,11 @@
 import { button, expect, test } from "./support/fixtures.mjs";
 import { openJobAt, takePhotos } from "./support/job-screens.mjs";
 
-const A_WHOLE_DRIVE = { timeout: 120_000 };
+/** The simulated truck moves once a second, by the page's clock. */
+function driveUntil(page, locator) {
+  const drive = () => page.clock.fastForward(1000).then(() => locator.isVisible());
+  return expect.poll(drive, { intervals: [0], timeout: 120_000 }).toBe(true);
+}
 
 function removeCamera() {
   navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException("No camera", "NotFoundError"));
@@ -13,8 +17,7 @@ test.describe("in the demo", () => {
   test("someone with no location and no camera goes online, and drives a job to delivery", async ({
     openWindow,
   }) => {
-    test.slow();
-    const page = await openWindow("/driver/", { permissions: [] });
+    const page = await openWindow("/driver/", { permissions: [], movableClock: true });
     await page.evaluate(removeCamera);
     await button(page, /\(approved\)/)
       .first()
@@ -27,13 +30,14 @@ test.describe("in the demo", () => {
     await expect(page.getByText("Simulated drive")).toBeVisible();
 
     await button(page, "On my way").click();
-    await button(page, "Arrived, you are at the pickup").click(A_WHOLE_DRIVE);
+    await driveUntil(page, button(page, "Arrived, you are at the pickup"));
+    await button(page, "Arrived, you are at the pickup").click();
     await button(page, "Load photos").click();
     await button(page, "Add photo: Front").click();
     await takePhotos(page, 4, "Use a sample photo");
     await button(page, "Loaded").click();
     await expect(page.getByText("Straight line to destination")).toBeVisible();
-    await expect(page.getByText(/^\d+ yd (north|south|east|west)/)).toBeVisible(A_WHOLE_DRIVE);
+    await driveUntil(page, page.getByText(/^\d+ yd (north|south|east|west)/));
 
     await button(page, "Delivered").click();
     await page.getByRole("radio", { name: "Photo" }).click();

@@ -19,17 +19,16 @@ test("a real service's front page links the app and the back office, and shows n
 test.describe("in the demo", () => {
   test.use({ command: "demo" });
 
-  test("the front page works on every screen", async ({ openWindow }) => {
+  test("the front page works on every screen, and leads into the back office and the customer's page", async ({
+    openWindow,
+  }) => {
     for (const [screen, options] of Object.entries(SCREENS)) {
       const page = await openWindow("/", options);
       await expect(page.getByText("Sample sign-ins")).toBeVisible();
       await checkPage(page, screen);
+      await page.close();
     }
-  });
 
-  test("the front page leads a newcomer into the back office and the customer's page", async ({
-    openWindow,
-  }) => {
     const page = await openWindow("/");
     await expect(page.getByText("Demo: every person and job is a sample")).toBeVisible();
     await expect(page.getByRole("definition").last()).toHaveText("sample-password");
