@@ -3,9 +3,21 @@ import { createJSONStorage, persist } from "zustand/middleware";
 
 import { useSessionStore } from "./session-store";
 
+/** A draft stored by 0.2.0 holds each place box's bare text, which can't be read now. Its pins are kept. */
+function withoutPlaceText(drafts) {
+  return Object.fromEntries(
+    Object.entries(drafts).map(([key, { pickupSource, destSource, foundTown, ...draft }]) => [key, draft]),
+  );
+}
+
 /** What has been typed into each long form, and the `staffId` of whoever typed it. It goes with the tab. */
 const draftStore = create(
-  persist(() => ({}), { name: "office-drafts", storage: createJSONStorage(() => sessionStorage) }),
+  persist(() => ({}), {
+    name: "office-drafts",
+    storage: createJSONStorage(() => sessionStorage),
+    version: 1,
+    migrate: withoutPlaceText,
+  }),
 );
 
 /** Drafts hold a caller's details, so they outlive an expired session only for the person who typed them. */
