@@ -8,12 +8,10 @@ import { request } from "@/services/http";
 import { withStaffToken } from "../queries/desk-api";
 import "./private-photo.css";
 
-export const PHOTOS_KEY = ["photos"];
-
 /** Photos are private, so an image tag can't fetch them by itself. They never change once stored. */
 export function photoQuery(mediaUrl) {
   return {
-    queryKey: [...PHOTOS_KEY, mediaUrl],
+    queryKey: ["photos", mediaUrl],
     queryFn: () => withStaffToken((token) => request(mediaUrl, { token, as: "blob" })),
     staleTime: "static",
     refetchInterval: false,

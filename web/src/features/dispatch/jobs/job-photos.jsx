@@ -6,6 +6,7 @@ import { PhotoGrid, PrivatePhoto } from "../components/private-photo";
 import { ClockTime } from "../components/times";
 
 const STAGE_LABELS = { load: "Load", delivery: "Delivery", problem: "Problem" };
+const DISCARDS = { replaced: "replaced", beforeLoading: "taken before loading" };
 
 /** `asEvidence` captions each photo with its full date, its place and who took it. */
 export function JobPhotos({ photos, asEvidence = false }) {
@@ -18,7 +19,12 @@ export function JobPhotos({ photos, asEvidence = false }) {
           key={photo.id}
           mediaUrl={photo.mediaUrl}
           label={`${labelOf(STAGE_LABELS, photo.stage)} photo ${numberOf(photo)}`}
-          caption={asEvidence ? <Evidence photo={photo} /> : <ClockTime at={photo.takenAt} />}
+          caption={
+            <>
+              {asEvidence ? <Evidence photo={photo} /> : <ClockTime at={photo.takenAt} />}
+              {photo.discarded && <span>Not proof: {labelOf(DISCARDS, photo.discarded)}</span>}
+            </>
+          }
         />
       ))}
     </PhotoGrid>

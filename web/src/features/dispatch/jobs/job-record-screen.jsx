@@ -1,9 +1,8 @@
-import { statusLabel } from "@recovery/common/rules/job-statuses";
+import { jobStatusLabel } from "@recovery/common/rules/job-statuses";
 import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
-import { timelineRows } from "@recovery/common/rules/timeline";
 import { countOf } from "@recovery/common/rules/typed-text";
 import { formatUkDateTime } from "@recovery/common/rules/uk-time";
-import { useIsFetching, useQuery } from "@tanstack/react-query";
+import { useQueries, useQuery } from "@tanstack/react-query";
 import { Printer } from "lucide-react";
 
 import { Button } from "@/components/ui/button";
@@ -11,59 +10,86 @@ import { Fact, FactList } from "@/components/ui/fact-list";
 import { serverNow } from "@/services/http";
 
 import { LinkButton } from "../components/buttons";
-import { PHOTOS_KEY } from "../components/private-photo";
+import { photoQuery } from "../components/private-photo";
 import { QueryResult } from "../components/query-result";
 import { Screen } from "../layout/screen";
 import { jobQuery } from "../queries/jobs";
 import { JourneyFacts, VehicleFacts } from "./job-facts";
 import { JobPhotos } from "./job-photos";
+import { describePoint } from "./job-places";
+import { recordRows } from "./record-rows";
 import "./job-record.css";
 
 export function JobRecordScreen({ params: { id } }) {
   const query = useQuery(jobQuery(id));
-  const isLoading = useIsFetching({ queryKey: PHOTOS_KEY }) > 0 || query.isPending;
+  const mediaUrls = new Set(query.data?.photos.map(({ mediaUrl }) => mediaUrl).filter(Boolean));
+  const photos = useQueries({ queries: [...mediaUrls].map(photoQuery) });
+  const isLoading = query.isPending || photos.some((photo) => photo.isFetching);
+  const unloaded = photos.filter((photo) => !photo.isSuccess).length;
+  const hasGaps = unloaded > 0 && !isLoading;
   return (
     <Screen
       title="Job record"
-      lead="For a damage claim. It leaves out the handover code, the tracking link and the pay."
+      lead="For a damage claim. It leaves out the handover code, the tracking link, the pay and staff's notes."
       actions={
         <>
           <LinkButton href={`/jobs?job=${id}`}>Back to the job</LinkButton>
-          <Button variant="primary" icon={Printer} busy={isLoading} onClick={() => window.print()}>
-            Print
+          <Button
+            variant={hasGaps ? "secondary" : "primary"}
+            icon={Printer}
+            busy={isLoading}
+            disabled={!query.data}
+            onClick={() => window.print()}
+          >
+            {hasGaps ? "Print it incomplete" : "Print"}
           </Button>
         </>
       }
     >
-      <QueryResult query={query}>{(job) => <JobRecord job={job} />}</QueryResult>
+      <QueryResult query={query}>{(job) => <JobRecord job={job} unloaded={unloaded} />}</QueryResult>
     </Screen>
   );
 }
 
-function JobRecord({ job }) {
-  const rows = timelineRows(job).filter(({ event }) => event?.kind !== "payChanged");
+function JobRecord({ job, unloaded }) {
+  const { booked, droppedOff } = job;
   return (
     <article className="job-record" aria-label={`Record of job ${job.reference}`}>
       <div>
         <h2>Vehicle recovery record {job.reference}</h2>
         <p className="muted">As it stood on {formatUkDateTime(serverNow())}. All times are UK time.</p>
+        {unloaded > 0 && <strong>Incomplete copy: {countOf(unloaded, "photo")} not loaded.</strong>}
       </div>
       <FactList>
         <Fact label="Vehicle">
-          {job.make} {job.model}
+          {booked.make} {booked.model}
         </Fact>
-        <Fact label="Registration">{job.registration}</Fact>
-        <Fact label="Status">{statusLabel(job.status)}</Fact>
+        <Fact label="Registration">
+          {booked.registration}
+          {job.registration !== booked.registration && `, corrected to ${job.registration}`}
+        </Fact>
+        <Fact label="Status">{jobStatusLabel(job)}</Fact>
         <Fact label="Booked">{formatUkDateTime(job.createdAt)}</Fact>
         <Fact label="Customer">{`${job.customerName}\n${formatPhoneNumber(job.customerPhone)}`}</Fact>
-        <Fact label="Operator">{job.operator && `${job.operator.name}\n${job.operator.truckPlate}`}</Fact>
         <Fact label="Received by">{job.recipientName}</Fact>
-        <Fact label="Vehicle to be left at">{job.dropOff}</Fact>
+        <Fact label="Vehicle to be left at">{!droppedOff && job.dropOff}</Fact>
+        <Fact label="Dropped off">
+          {droppedOff && describeStop(droppedOff.at, { ...droppedOff, address: droppedOff.place })}
+        </Fact>
       </FactList>
       <h3>Vehicle as booked</h3>
-      <VehicleFacts job={job} />
-      <h3>Journey</h3>
-      <JourneyFacts job={job} />
+      <VehicleFacts job={{ ...booked, notes: null }} />
+      <h3>Journey as booked</h3>
+      <JourneyFacts job={booked} />
+      {job.assignments.length > 0 && <h3>Trucks</h3>}
+      {job.assignments.map((assignment) => (
+        <Truck
+          key={assignment.id}
+          assignment={assignment}
+          isTransfer={job.transfers.some(({ at }) => at === assignment.loadedAt)}
+          destination={job.fixedAtRoadside ? null : job.destAddress}
+        />
+      ))}
       <h3>Photos</h3>
       {job.photosToCome > 0 && (
         <p>{countOf(job.photosToCome, "photo")} still to come from the operator's phone.</p>
@@ -71,7 +97,7 @@ function JobRecord({ job }) {
       <JobPhotos photos={job.photos} asEvidence />
       <h3>Timeline</h3>
       <ol className="job-record-timeline bare-list">
-        {rows.map(({ id, at, sentence, event }) => (
+        {recordRows(job).map(({ id, at, sentence, event }) => (
           <li key={id}>
             <time dateTime={at}>{formatUkDateTime(at)}</time>
             <span>
@@ -82,5 +108,31 @@ function JobRecord({ job }) {
         ))}
       </ol>
     </article>
+  );
+}
+
+function describeStop(at, place) {
+  return [formatUkDateTime(at), place?.address, place?.lat != null && describePoint(place)]
+    .filter(Boolean)
+    .join("\n");
+}
+
+/** The operator and truck as they were on the day. */
+function Truck({ assignment, isTransfer, destination }) {
+  const { operatorName, truckPlate, acceptedAt, loadedAt, loadedFrom, deliveredAt, endedAt } = assignment;
+  return (
+    <FactList>
+      <Fact label="Operator">{`${operatorName}\n${truckPlate}\nFrom ${formatUkDateTime(acceptedAt)}`}</Fact>
+      <Fact label={isTransfer ? "Took it over" : "Loaded"}>
+        {loadedAt ? describeStop(loadedAt, loadedFrom) : "No loading recorded"}
+      </Fact>
+      {deliveredAt ? (
+        <Fact label={destination ? "Delivered" : "Fixed at the roadside"}>
+          {describeStop(deliveredAt, { address: destination })}
+        </Fact>
+      ) : (
+        <Fact label="Left the job">{endedAt && formatUkDateTime(endedAt)}</Fact>
+      )}
+    </FactList>
   );
 }
