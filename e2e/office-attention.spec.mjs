@@ -1,4 +1,6 @@
+import { arrivalSlots } from "@recovery/common/rules/quotes";
 import { MINUTE } from "@recovery/common/rules/time-spans";
+import { formatUkTime } from "@recovery/common/rules/uk-time";
 
 import {
   answerDialog,
@@ -39,6 +41,25 @@ test("one quote is declined and another accepted, but not while its operator has
   expect(await service.readJob(job.id)).toMatchObject({ assignedOperatorId: fair.id, earningsPence: 15000 });
   await page.getByRole("radio", { name: "Declined" }).check();
   await expect(tableRow(page, "Declined")).toHaveCount(2);
+});
+
+test("an expired job says that a quote is waiting, with its slot, and then why it was withdrawn", async ({
+  openDesk,
+  server,
+  service,
+}) => {
+  const operator = await service.addOperator();
+  const job = await service.addJob({ type: "quote" });
+  const arriveAt = new Date(arrivalSlots(Date.now())[3]).toISOString();
+  await bodyOf(operator.post(`/jobs/${job.id}/quotes`, { pricePence: 15000, arriveAt }));
+  server.advanceClock(31 * MINUTE);
+  await server.runTasks();
+  const page = await openDesk(`/jobs?job=${job.id}`);
+
+  await expect(jobDrawer(page, job)).toContainText("The offer has expired with 1 quote waiting");
+  await expect(region(jobDrawer(page, job), "Quotes")).toContainText(formatUkTime(arriveAt));
+  await bodyOf(service.staff.patch(`/dispatch/jobs/${job.id}`, { model: "Transit" }));
+  await expect(region(jobDrawer(page, job), "Quotes")).toContainText(/Withdrawn.*changed/);
 });
 
 test("a loaded hand-back shows its report, which is resolved with a note", async ({ openDesk, service }) => {
@@ -101,18 +122,21 @@ test("a job stands out as stalled while other trucks keep moving", async ({ open
   const job = await service.addJob();
   await runJobTo(idle, job, "accepted");
   await runJobTo(driving, await service.addJob(), "enRoute");
-  const page = await openDesk("/jobs");
+  const page = await openDesk("/", { movableClock: true });
   const drive = () => bodyOf(driving.post("/location", CARDIFF));
   await drive();
   await expect(tableRow(page, job.reference)).toContainText("Accepted");
-  await page.waitForResponse(/dispatch\/attention/);
 
   server.advanceClock(11 * MINUTE);
   await expect
-    .poll(async () => {
-      await drive();
-      return tableRow(page, job.reference).textContent();
-    })
+    .poll(
+      async () => {
+        await drive();
+        await page.clock.fastForward(1000);
+        return tableRow(page, job.reference).textContent();
+      },
+      { intervals: [100] },
+    )
     .toContain("Stalled");
 });
 

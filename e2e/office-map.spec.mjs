@@ -62,7 +62,7 @@ test("more jobs than a page are all counted, none hides another, and a truck lea
   expect(await overlappingMarkers(road)).toEqual([]);
 
   // With polling cut, only the live event can move it.
-  await page.route("**/dispatch/jobs?*", (route) => route.abort());
+  await page.route("**/dispatch/overview", (route) => route.abort());
   await bodyOf(operator.post("/location", milesNorthOf(CARDIFF, 120)));
   await expect(button(road, operator.truckPlate)).toBeVisible();
   await expect(button(road, "60 vehicles")).toBeVisible();
@@ -98,7 +98,7 @@ test("a position that waits to be drawn is dropped once its job goes to another 
   await tickUntilShown(tableRow(page, "£99.00"), 20);
 
   // With polling cut, the far truck shows only when the waiting positions are drawn.
-  await page.route("**/dispatch/jobs?*", (route) => route.abort());
+  await page.route("**/dispatch/overview", (route) => route.abort());
   await bodyOf(bystander.post("/location", milesNorthOf(CARDIFF, 120)));
   await tickUntilShown(button(road, bystander.truckPlate), 200);
   await expect(road.locator(".map-marker-truck")).toHaveText([bystander.truckPlate]);

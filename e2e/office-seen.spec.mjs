@@ -1,6 +1,6 @@
 // Staff act only on what they have seen, whatever changes under them.
-import { box, button, expect, modal, tableRow, test } from "./support/office.mjs";
-import { bodyOf } from "./support/service-client.mjs";
+import { answerDialog, box, button, expect, jobDrawer, modal, tableRow, test } from "./support/office.mjs";
+import { bodyOf, runJobTo } from "./support/service-client.mjs";
 
 test("a click meant for one quote never lands on another that has taken its place", async ({
   openDesk,
@@ -53,4 +53,51 @@ test("Reject stays Reject when a colleague approves meanwhile, and keeps its rea
   await expect(page.getByRole("group", { name: "Operator actions" })).toContainText("Suspend");
   await expect(button(modal(page), "Reject them")).toBeVisible();
   await expect(box(page, "Reason")).toHaveValue("The licence is blurred");
+});
+
+test("an action that a colleague has overtaken says what changed and keeps what was typed", async ({
+  openDesk,
+  service,
+}) => {
+  const first = await service.addOperator({ name: "Sample First" });
+  const second = await service.addOperator({ name: "Sample Second" });
+  const job = await service.addJob();
+  const path = `/dispatch/jobs/${job.id}`;
+  await runJobTo(first, job, "enRoute");
+  const page = await openDesk(`/jobs/${job.id}/edit`);
+
+  await box(page, "Customer's phone").fill("07700 900112");
+  await bodyOf(service.staff.patch(path, { customerPhone: "07700 900111" }));
+  await page.reload();
+  await button(page, "Save changes").click();
+  await expect(page.getByRole("alert")).toContainText(/changed since you began.*07700 900111/);
+  await button(page, "Save changes").click();
+  await expect(jobDrawer(page, job)).toBeVisible();
+  const { handoverCode, customerPhone } = await service.readJob(job.id);
+  expect(customerPhone).toBe("+447700900112");
+  await expect(jobDrawer(page, job)).toContainText(`Read out the new code: ${handoverCode}`);
+
+  await button(page, "Mark delivered").click();
+  await bodyOf(service.staff.post(`${path}/reassign`, { operatorId: second.id }));
+  await expect(jobDrawer(page, job)).toContainText(second.name);
+  await box(page, "How you know").fill("The garage rang");
+  await button(page, "Mark it delivered").dblclick();
+  await expect(modal(page)).toContainText(/Sample Second earns £85.00.*Given to Sample Second/);
+  expect(await service.readJob(job.id)).toMatchObject({ status: "accepted" });
+
+  await bodyOf(service.staff.post(`${path}/release`, { reason: "Wrong truck" }));
+  await button(page, "Mark it delivered").click();
+  await expect(modal(page)).toContainText(/Taken back.*no longer applies/);
+  await expect(box(page, "How you know")).toHaveValue("The garage rang");
+  await button(page, "Go back").click();
+
+  await bodyOf(service.staff.post(`${path}/reassign`, { operatorId: first.id }));
+  await button(page, "Mark delivered").click();
+  await box(page, "How you know").fill("The customer rang");
+  await page.getByRole("radio", { name: "Fixed at the roadside" }).check();
+  await page.route("**/deliver", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, "Mark it delivered").click();
+  await expect(modal(page)).toContainText("No connection");
+  await answerDialog(page, {}, "Mark it delivered");
+  await expect(jobDrawer(page, job)).toContainText(`${job.reference}Fixed at the roadside`);
 });

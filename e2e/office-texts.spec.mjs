@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from "@recovery/common/rules/time-spans";
+import { MINUTE } from "@recovery/common/rules/time-spans";
 
 import { startTestGateway } from "../backend/__tests__/support/test-gateway.mjs";
 import { button, expect, modal, region, test } from "./support/office.mjs";
@@ -63,13 +63,14 @@ withGateway(
 );
 
 withGateway(
-  "a failed text needs attention, and can be sent again",
-  async ({ gateway, openDesk, server, service }) => {
-    gateway.answer = () => 503;
-    const job = await service.addJob();
-    await expect.poll(() => gateway.tried.length).toBeGreaterThan(0);
-    server.advanceClock(2 * DAY);
+  "a failed text needs attention, until it is cleared or sent again",
+  async ({ gateway, openDesk, service }) => {
+    gateway.answer = () => 400;
+    const [job, other] = [await service.addJob(), await service.addJob()];
+    await expect.poll(() => gateway.tried.length).toBe(2);
     const page = await openDesk();
+    await button(page, `Clear ${other.reference}`).click();
+    await expect(region(page, "Needs attention")).not.toContainText(other.reference);
     await region(page, "Needs attention")
       .getByRole("link", { name: /Failed text/ })
       .click();

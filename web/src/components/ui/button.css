@@ -15,6 +15,7 @@
   text-align: center;
   text-decoration: none;
   cursor: pointer;
+  user-select: none;
   transition: filter 0.1s;
 }
 

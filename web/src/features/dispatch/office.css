@@ -89,3 +89,11 @@
     min-width: fit-content;
   }
 }
+
+ul.stack:empty {
+  display: none;
+}
+
+.modal .place-box > .job-map {
+  min-height: 11rem;
+}

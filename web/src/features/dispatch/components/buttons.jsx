@@ -12,7 +12,7 @@ export function ActionButton({ action, done, ...buttonProps }) {
   const { mutate, isPending } = useMutation({
     mutationFn: action,
     onSuccess: () => done && flashToast(done),
-    onError: (error) => flashToast(error.message, "danger"),
+    onError: ({ message, changes = [] }) => flashToast(`${message} ${changes.join(". ")}`.trim(), "danger"),
   });
   return <Button busy={isPending} onClick={() => mutate()} {...buttonProps} />;
 }

@@ -62,8 +62,9 @@ export function useDeskForm({ initial, check, onSubmit, linked = [], draftKey, v
     for (const [name, value] of Object.entries(changes)) {
       form.setValue(name, value === undefined ? initial[name] : value, { shouldDirty: true });
     }
-    if (draftKey) saveDraft(draftKey, pickChanged(form.getValues()));
-    bindTo(seenVersion.current ?? version);
+    const typed = pickChanged(form.getValues());
+    if (draftKey) saveDraft(draftKey, typed);
+    bindTo(Object.keys(typed).length > 0 ? (seenVersion.current ?? version) : undefined);
     // What has changed stays on show while the form is put right.
     setRefusal((shown) => (shown?.code === "changed" ? shown : null));
     setQuestions([]);

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 
 import { openLiveSocket } from "@/services/live-socket";
 
-import { queryClient } from "../queries/desk-api";
+import { refreshScreen } from "../queries/desk-api";
 import { moveTrucks, pollJobs } from "../queries/jobs";
 import { showCall } from "../queries/support";
 import { useSessionStore } from "../state/session-store";
@@ -23,7 +23,7 @@ const OUTDATED_BY = {
 const outdated = new Set();
 
 function refetchOutdated() {
-  for (const resource of outdated) queryClient.invalidateQueries({ queryKey: [resource] });
+  for (const resource of outdated) refreshScreen([resource]);
   outdated.clear();
 }
 

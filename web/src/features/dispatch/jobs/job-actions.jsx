@@ -3,6 +3,7 @@ import {
   BadgePoundSterling,
   Check,
   CircleX,
+  MessageSquare,
   Pencil,
   Printer,
   RefreshCw,
@@ -11,6 +12,7 @@ import {
 } from "lucide-react";
 
 import { LinkButton } from "../components/buttons";
+import { NoteDialog } from "./dispatch-notes";
 import { JobDialogButton } from "./job-dialog-button";
 import {
   CancelDialog,
@@ -33,6 +35,12 @@ const ACTIONS = [
     icon: UserRoundCheck,
     Dialog: ReassignDialog,
     when: (job) => isUnfinished(job) && !hasTruck(job),
+  },
+  {
+    label: "Send a note",
+    icon: MessageSquare,
+    Dialog: NoteDialog,
+    when: (job) => hasTruck(job) || Boolean(job.custody),
   },
   { label: "Reassign", icon: UserRoundCheck, Dialog: ReassignDialog, when: hasTruck },
   { label: "Take back", icon: Undo2, Dialog: TakeBackDialog, when: hasTruck },

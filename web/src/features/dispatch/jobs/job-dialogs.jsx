@@ -8,7 +8,7 @@ import {
 } from "@recovery/common/schemas/dispatch-jobs";
 import { checkForm, line } from "@recovery/common/schemas/fields";
 
-import { TextField } from "@/components/ui/field";
+import { ChoiceField, TextField } from "@/components/ui/field";
 import { serverNow } from "@/services/http";
 
 import { FormDialog } from "../forms/dialogs";
@@ -17,12 +17,20 @@ import { checkTyped, expiryReader, poundsAsTyped, readOptionalPounds } from "../
 import { doubtPay } from "../forms/unlikely-figures";
 import { actOnJob, changeJob } from "../queries/jobs";
 import { describePay } from "./job-status";
+import { OfferReach } from "./offer-reach";
+import { checkWithNextPickup, NextPickupField, NO_NEXT_PICKUP, typedPlaceOf } from "./vehicle-place";
 
 const loadedCancellationSchema = cancellationSchema.extend({
   dropOff: line(200, "Say where the operator should leave the vehicle."),
 });
 
-function whoIsTold({ customerPhoneTextable, messages, operator }) {
+const ENDINGS = [
+  { value: false, label: "Delivered" },
+  { value: true, label: "Fixed at the roadside" },
+];
+
+function whoIsTold({ customerPhoneTextable, messages, operator: running, custody }) {
+  const operator = running ?? custody?.operator;
   const hasNoGateway = messages.at(-1)?.reason === "noGateway";
   if (customerPhoneTextable && !hasNoGateway) {
     return `The customer${operator ? ` and ${operator.name}` : ""} will be told.`;
@@ -31,7 +39,7 @@ function whoIsTold({ customerPhoneTextable, messages, operator }) {
 }
 
 export function CancelDialog({ job, ...dialogProps }) {
-  const isLoaded = job.status === "loaded";
+  const holder = job.custody?.operator;
   return (
     <FormDialog
       title={`Cancel job ${job.reference}`}
@@ -40,17 +48,17 @@ export function CancelDialog({ job, ...dialogProps }) {
       variant="danger"
       done={`Job ${job.reference} cancelled`}
       initial={{ reason: "", dropOff: "" }}
-      check={(values) => checkForm(isLoaded ? loadedCancellationSchema : cancellationSchema, values)}
+      check={(values) => checkForm(holder ? loadedCancellationSchema : cancellationSchema, values)}
       onSubmit={(body) => actOnJob(job, "cancel", body)}
       {...dialogProps}
     >
       {(form) => (
         <>
-          <ReasonField form={form} hasOperator={Boolean(job.operator)} />
-          {isLoaded && (
+          <ReasonField form={form} hasOperator={Boolean(job.operator ?? holder)} />
+          {holder && (
             <TextField
               label="Where to leave the vehicle"
-              hint="It is on the truck now."
+              hint={`It is on ${holder.name}'s truck now.`}
               {...form.field("dropOff")}
             />
           )}
@@ -62,7 +70,9 @@ export function CancelDialog({ job, ...dialogProps }) {
 
 export function TakeBackDialog({ job, ...dialogProps }) {
   const next =
-    job.status === "loaded" ? "waits for you to find another truck" : "is offered to everyone else";
+    job.status === "loaded"
+      ? "waits for you to find another truck. The vehicle stays on theirs"
+      : "is offered to everyone else";
   return (
     <FormDialog
       title={`Take back job ${job.reference}`}
@@ -86,14 +96,24 @@ export function MarkDeliveredDialog({ job, ...dialogProps }) {
       title={`Mark job ${job.reference} delivered`}
       lead={`${job.operator.name} earns ${describePay(job)}. This can't be undone.`}
       submitLabel="Mark it delivered"
-      done={`Job ${job.reference} delivered`}
-      initial={{ note: "" }}
+      done={`Job ${job.reference} is done`}
+      initial={{ note: "", fixedAtRoadside: false }}
       check={(values) => checkForm(markDeliveredSchema, values)}
       onSubmit={(body) => actOnJob(job, "deliver", body)}
       {...dialogProps}
     >
       {(form) => (
-        <TextField label="How you know that it was delivered" multiline rows={2} {...form.field("note")} />
+        <>
+          <TextField
+            label={`How you know that it was ${form.values.fixedAtRoadside ? "fixed" : "delivered"}`}
+            multiline
+            rows={2}
+            {...form.field("note")}
+          />
+          {!job.pickupEmpty && (
+            <ChoiceField label="How it ended" options={ENDINGS} {...form.field("fixedAtRoadside")} />
+          )}
+        </>
       )}
     </FormDialog>
   );
@@ -123,19 +143,24 @@ export function OfferAgainDialog({ job, ...dialogProps }) {
   return (
     <FormDialog
       title={`Offer job ${job.reference} again`}
-      lead={job.status === "handedBack" && "The pickup becomes the truck's last position."}
       submitLabel="Offer it"
       done={`Job ${job.reference} is on offer`}
-      initial={{ earningsPence: isFixed ? poundsAsTyped(job.earningsPence) : "", offerExpiresAt: "" }}
-      check={(values) => checkTyped(reofferSchema, values, readers())}
+      initial={{
+        earningsPence: isFixed ? poundsAsTyped(job.earningsPence) : "",
+        offerExpiresAt: "",
+        ...NO_NEXT_PICKUP,
+      }}
+      check={(values) => checkWithNextPickup(job, reofferSchema, values, readers())}
       doubts={({ earningsPence }) => [doubtPay(earningsPence, job.earningsPence)]}
       onSubmit={(body) => actOnJob(job, "reoffer", body)}
       {...dialogProps}
     >
       {(form) => (
         <>
+          <NextPickupField job={job} form={form} />
           {isFixed && <PayField form={form} />}
           <ExpiryField form={form} type={job.type} />
+          <OfferReach pickup={typedPlaceOf(form.values) ?? job.nextPickup} jobId={job.id} />
         </>
       )}
     </FormDialog>

@@ -12,9 +12,10 @@ import { QueryResult } from "../components/query-result";
 import { jobQuery } from "../queries/jobs";
 import { JobQuotes } from "../quotes/quote-parts";
 import { JobReports } from "../reports/report-parts";
+import { JobAlerts } from "./alerts/job-alerts";
 import { CustomerContact } from "./customer-contact";
+import { DispatchNotes } from "./dispatch-notes";
 import { JobActions } from "./job-actions";
-import { JobAlerts } from "./job-alerts";
 import { JourneyFacts, VehicleFacts, WorkFacts } from "./job-facts";
 import { JobPhotos } from "./job-photos";
 import { markersOfJob } from "./job-places";
@@ -47,7 +48,7 @@ function JobDetails({ job }) {
         <NumberPlate>{job.registration}</NumberPlate>
         <span className="job-summary-pay">{describePay(job)}</span>
       </p>
-      <JobAlerts job={job} />
+      <JobAlerts job={job} now={now} />
       <WorkFacts job={job} />
       <JobActions job={job} />
       {(job.quotes.length > 0 || (job.type === "quote" && !isActiveStatus(job.status))) && (
@@ -58,6 +59,11 @@ function JobDetails({ job }) {
       {job.reports.length > 0 && (
         <DrawerSection title="Problem reports">
           <JobReports reports={job.reports} />
+        </DrawerSection>
+      )}
+      {job.dispatchNotes.length > 0 && (
+        <DrawerSection title="Notes to the operator">
+          <DispatchNotes job={job} />
         </DrawerSection>
       )}
       <DrawerSection title="Customer">

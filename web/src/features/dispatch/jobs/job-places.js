@@ -9,7 +9,13 @@ export function describePoint(point) {
 }
 
 export function pickupMarker(job, label = "Pickup") {
-  return { id: `pickup-${job.reference}`, kind: "pickup", ...pickupOf(job), label };
+  return {
+    id: `pickup-${job.reference}`,
+    kind: "pickup",
+    ...pickupOf(job),
+    radiusMetres: job.pickupRadiusMetres,
+    label,
+  };
 }
 
 export function truckMarker({ id, truck, operator }, now) {
@@ -21,7 +27,13 @@ export function truckMarker({ id, truck, operator }, now) {
 export function markersOfJob(job, now) {
   return [
     pickupMarker(job),
-    { id: "destination", kind: "destination", ...destinationOf(job), label: "Destination" },
+    {
+      id: "destination",
+      kind: "destination",
+      ...destinationOf(job),
+      radiusMetres: job.destRadiusMetres,
+      label: "Destination",
+    },
     job.truck && truckMarker(job, now),
   ].filter(Boolean);
 }

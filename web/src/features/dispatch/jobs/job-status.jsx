@@ -1,14 +1,23 @@
-import { statusLabel, statusTone } from "@recovery/common/rules/job-statuses";
+import { currentEta, formatEta } from "@recovery/common/rules/eta";
+import { jobStatusLabel, statusTone } from "@recovery/common/rules/job-statuses";
 import { isActiveStatus, isFinished } from "@recovery/common/rules/job-steps";
+import { POLL_MILLIS } from "@recovery/common/rules/live-events";
 import { formatPounds } from "@recovery/common/rules/money";
 import { TriangleAlert } from "lucide-react";
 
 import { Pill } from "@/components/ui/pill";
+import { useNow } from "@/hooks/use-now";
 
 export function JobStatus({ job }) {
   return (
     <span className="cluster">
-      <Pill tone={statusTone(job.status)}>{statusLabel(job.status)}</Pill>
+      <Pill tone={statusTone(job.status)}>{jobStatusLabel(job)}</Pill>
+      {isInLiveLane(job) && (
+        <Pill tone="danger" icon={TriangleAlert}>
+          Live lane
+        </Pill>
+      )}
+      {job.late && <Pill tone="warning">Late</Pill>}
       {job.stalled && (
         <Pill tone="danger" icon={TriangleAlert}>
           Stalled
@@ -16,6 +25,21 @@ export function JobStatus({ job }) {
       )}
     </span>
   );
+}
+
+/** The arrival time that the customer and the operator see too, or null. */
+export function useArrival(job) {
+  const eta = currentEta(job.eta, useNow(POLL_MILLIS));
+  return eta && { label: job.status === "loaded" ? "At destination" : "Arrives", range: formatEta(eta) };
+}
+
+export function isInLiveLane(job) {
+  return job.liveLane && job.status !== "loaded" && !isFinished(job);
+}
+
+/** On the truck of an operator who no longer runs the job. */
+export function isHeldOffJob({ custody, operator, status }) {
+  return Boolean(custody) && (!isActiveStatus(status) || custody.operator.id !== operator?.id);
 }
 
 /** Nobody has it, and nobody is being offered it. */
@@ -27,9 +51,9 @@ export function canChangePay(job) {
   return job.type === "fixed" && !isFinished(job) && !isActiveStatus(job.status);
 }
 
-/** The tone of a job that won't move unless dispatch acts. */
+/** The tone of a job that needs dispatch to act. */
 export function alarmToneOf(job) {
-  if (job.stalled) return "danger";
+  if (job.stalled || (job.liveLane && !isActiveStatus(job.status) && !isFinished(job))) return "danger";
   return isStranded(job) ? statusTone(job.status) : undefined;
 }
 

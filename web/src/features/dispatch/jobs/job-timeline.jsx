@@ -1,3 +1,4 @@
+import { isTextTrue } from "@recovery/common/rules/customer-status";
 import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
 import { timelineRows } from "@recovery/common/rules/timeline";
 import { Send } from "lucide-react";
@@ -15,6 +16,8 @@ const ALARMING_EVENTS = [
   "cancelled",
   "expired",
   "deliveryRefused",
+  "stepRefused",
+  "offerHeld",
   "codeLocked",
 ];
 
@@ -23,13 +26,17 @@ function toneOf({ event, message }) {
   return ALARMING_EVENTS.includes(event.kind) ? "warning" : "info";
 }
 
+function canResend({ kind, status }, job) {
+  return job.customerPhoneTextable && status !== "waiting" && isTextTrue(kind, job);
+}
+
 export function JobTimeline({ job }) {
   return (
     <ol className="timeline bare-list">
       {timelineRows(job).map((row) => (
         <li key={row.id} data-tone={toneOf(row)}>
           {row.message ? (
-            <TextRow row={row} canResend={job.customerPhoneTextable && row.message.status !== "waiting"} />
+            <TextRow row={row} canResend={canResend(row.message, job)} />
           ) : (
             <p>
               <strong>{row.sentence}</strong>

@@ -1,6 +1,9 @@
+import { isRough } from "@recovery/common/rules/rough-places";
+import { countOf } from "@recovery/common/rules/typed-text";
 import { Plus } from "lucide-react";
 
 import { NumberPlate } from "@/components/ui/number-plate";
+import { Pill } from "@/components/ui/pill";
 import { TwoLines } from "@/components/ui/table";
 
 import { LinkButton } from "../components/buttons";
@@ -8,9 +11,18 @@ import { DrawerLink } from "../components/links";
 import { PagedTable } from "../components/paged-table";
 import { Age, Countdown } from "../components/times";
 import { jobsQuery } from "../queries/jobs";
-import { alarmToneOf, describePay, JobStatus } from "./job-status";
+import { alarmToneOf, describePay, JobStatus, useArrival } from "./job-status";
 
-export const JOB_COLUMNS = [
+export const VEHICLE_COLUMN = {
+  heading: "Vehicle",
+  cell: (job) => (
+    <TwoLines detail={<NumberPlate>{job.registration}</NumberPlate>}>
+      {job.make} {job.model}
+    </TwoLines>
+  ),
+};
+
+const JOB_COLUMNS = [
   {
     heading: "Job",
     width: "13%",
@@ -24,29 +36,26 @@ export const JOB_COLUMNS = [
   },
   {
     heading: "Status",
-    width: "17%",
+    width: "22%",
     cell: (job) => (
-      <TwoLines detail={job.status === "open" ? <TimeLeft job={job} /> : job.operator?.name}>
+      <TwoLines detail={<Progress job={job} />}>
         <JobStatus job={job} />
       </TwoLines>
     ),
   },
+  { ...VEHICLE_COLUMN, width: "16%" },
   {
-    heading: "Vehicle",
-    width: "16%",
+    heading: "Journey",
+    width: "26%",
+    minor: true,
     cell: (job) => (
-      <TwoLines detail={<NumberPlate>{job.registration}</NumberPlate>}>
-        {job.make} {job.model}
+      <TwoLines detail={`to ${job.destTown}${isRough(job.destRadiusMetres) ? " (rough)" : ""}`}>
+        {job.pickupAddress} {isRough(job.pickupRadiusMetres) && <Pill tone="warning">Rough</Pill>}
+        {job.pickupAddressStale && <Pill tone="warning">Pin moved</Pill>}
       </TwoLines>
     ),
   },
-  {
-    heading: "Journey",
-    width: "30%",
-    minor: true,
-    cell: (job) => <TwoLines detail={`to ${job.destTown}`}>{job.pickupAddress}</TwoLines>,
-  },
-  { heading: "Customer", width: "15%", minor: true, cell: (job) => job.customerName },
+  { heading: "Customer", width: "14%", minor: true, cell: (job) => job.customerName },
   {
     heading: "Pay",
     width: "9%",
@@ -55,11 +64,11 @@ export const JOB_COLUMNS = [
   },
 ];
 
-export function JobsTable({ label, filters, empty }) {
+export function JobsTable({ label, queryFor = jobsQuery, filters, empty }) {
   return (
     <PagedTable
       label={label}
-      queryFor={jobsQuery}
+      queryFor={queryFor}
       filters={filters}
       rowsKey="jobs"
       columns={JOB_COLUMNS}
@@ -69,10 +78,23 @@ export function JobsTable({ label, filters, empty }) {
   );
 }
 
-function TimeLeft({ job }) {
+function Progress({ job }) {
+  const arrival = useArrival(job);
   return (
     <>
-      Expires in <Countdown to={job.offerExpiresAt} />
+      {job.status === "open" ? (
+        <>
+          Expires in <Countdown to={job.offerExpiresAt} />
+        </>
+      ) : (
+        job.operator?.name
+      )}
+      {arrival && (
+        <div>
+          {arrival.label} {arrival.range}
+        </div>
+      )}
+      {job.quotesWaiting > 0 && <div>{countOf(job.quotesWaiting, "quote")} waiting</div>}
     </>
   );
 }

@@ -5,16 +5,27 @@
   border-radius: var(--radius-sm);
 }
 
-.operator-picker > * {
+.operator-picker :is(li, p) {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  column-gap: var(--space-sm);
   padding: var(--space-xs) var(--space-sm);
 }
 
-.operator-picker > * + * {
+.operator-picker-list li + li {
   border-top: 1px solid var(--colour-edge);
+}
+
+.operator-picker a {
+  align-content: center;
+  min-height: var(--tap-control);
+  margin-left: auto;
 }
 
 .operator-picker label {
   display: grid;
+  flex: 1 1 14rem;
   grid-template-columns: auto minmax(0, 1fr);
   align-items: center;
   gap: var(--space-sm);
@@ -29,7 +40,7 @@
   min-width: 0;
 }
 
-.operator-picker label:has(:checked) {
+.operator-picker li:has(:checked) {
   background: var(--colour-cyan-wash);
 }
 

@@ -7,10 +7,14 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
 import { FieldNote } from "@/components/ui/field";
+import { Notice } from "@/components/ui/notice";
 import { TwoLines } from "@/components/ui/table";
 
 import { SearchBox } from "../components/filters";
+import { PhoneLink } from "../components/links";
 import { QueryResult } from "../components/query-result";
+import { SteadyList } from "../components/steady-list";
+import { Age } from "../components/times";
 import { FormDialog } from "../forms/dialogs";
 import { PayField } from "../forms/fields";
 import { checkTyped, poundsAsTyped } from "../forms/typed-values";
@@ -18,6 +22,7 @@ import { doubtPay } from "../forms/unlikely-figures";
 import { Presence } from "../operators/operator-status";
 import { actOnJob } from "../queries/jobs";
 import { candidatesQuery } from "../queries/operators";
+import { checkWithNextPickup, NextPickupField, NO_NEXT_PICKUP } from "./vehicle-place";
 import "./reassign-dialog.css";
 
 const READERS = {
@@ -26,14 +31,19 @@ const READERS = {
 };
 
 export function ReassignDialog({ job, ...dialogProps }) {
+  const isGivenBack = ({ operatorId }) => operatorId === job.custody?.operator.id;
   return (
     <FormDialog
       title={`Give job ${job.reference} to an operator`}
       lead={`Agree it with them first.${job.operator ? ` It is taken from ${job.operator.name}.` : ""}`}
       submitLabel="Give them the job"
       done={`Job ${job.reference} given to the operator`}
-      initial={{ operatorId: "", earningsPence: poundsAsTyped(job.earningsPence) }}
-      check={(values) => checkTyped(reassignmentSchema, values, READERS)}
+      initial={{ operatorId: "", earningsPence: poundsAsTyped(job.earningsPence), ...NO_NEXT_PICKUP }}
+      check={(values) =>
+        isGivenBack(values)
+          ? checkTyped(reassignmentSchema, values, READERS)
+          : checkWithNextPickup(job, reassignmentSchema, values, READERS)
+      }
       doubts={({ earningsPence }) => [doubtPay(earningsPence, job.earningsPence)]}
       onSubmit={(body) => actOnJob(job, "reassign", body)}
       {...dialogProps}
@@ -41,6 +51,11 @@ export function ReassignDialog({ job, ...dialogProps }) {
       {(form) => (
         <>
           <OperatorPicker job={job} {...form.field("operatorId")} />
+          {isGivenBack(form.values) ? (
+            <Notice>The vehicle is on their truck, so they get the job back as loaded.</Notice>
+          ) : (
+            <NextPickupField job={job} form={form} />
+          )}
           <PayField form={form} />
         </>
       )}
@@ -61,41 +76,58 @@ function OperatorPicker({ job, name, value, error, onChange }) {
   return (
     <>
       <SearchBox label="Find an operator" placeholder="Name, plate or mobile" value={q} onSearch={setQ} />
-      <QueryResult query={query}>
+      <QueryResult key={q} query={query}>
         {({ operators, total }) => (
-          <div
-            className="operator-picker"
-            role="radiogroup"
-            aria-label="Operator"
-            // With nobody free, it holds nothing that the keyboard could scroll it by.
-            tabIndex={operators.every(({ activeJobId }) => activeJobId) ? 0 : undefined}
-          >
-            {operators.map((operator) => (
-              <label key={operator.id}>
-                <input
-                  type="radio"
+          <div className="operator-picker" role="radiogroup" aria-label="Operator">
+            <SteadyList items={operators} className="operator-picker-list">
+              {(operator) => (
+                <Candidate
+                  operator={operator}
                   name={name}
                   checked={operator.id === value}
-                  disabled={Boolean(operator.activeJobId)}
                   aria-invalid={Boolean(error)}
                   onChange={() => onChange(operator.id)}
                 />
-                <TwoLines
-                  detail={`${labelOf(TRUCK_TYPE_LABELS, operator.truckType)} · home ${formatMiles(operator.homeMiles)} away`}
-                >
-                  <span className="cluster" data-align="apart">
-                    <strong>{operator.name}</strong>
-                    <Presence operator={operator} />
-                  </span>
-                </TwoLines>
-              </label>
-            ))}
+              )}
+            </SteadyList>
             {operators.length === 0 && <p className="muted">No other approved operator matches.</p>}
             {total > operators.length && <p className="muted">There are more. Search to find them.</p>}
           </div>
         )}
       </QueryResult>
       <FieldNote error={error} />
+    </>
+  );
+}
+
+function Candidate({ operator, ...radioProps }) {
+  const miles = formatMiles(operator.miles);
+  const distance =
+    operator.milesFrom === "position" ? (
+      <>
+        {miles} away, <Age of={operator.positionAt} />
+      </>
+    ) : (
+      `home ${miles} away`
+    );
+  return (
+    <>
+      <label>
+        <input type="radio" disabled={Boolean(operator.activeJobId)} {...radioProps} />
+        <TwoLines
+          detail={
+            <>
+              {labelOf(TRUCK_TYPE_LABELS, operator.truckType)} · {distance}
+            </>
+          }
+        >
+          <span className="cluster">
+            <strong>{operator.name}</strong>
+            <Presence operator={operator} />
+          </span>
+        </TwoLines>
+      </label>
+      <PhoneLink number={operator.mobile} />
     </>
   );
 }

@@ -11,6 +11,9 @@
 }
 
 .alarm-strip {
+  flex: none;
+  max-height: 32dvh;
+  overflow-y: auto;
   padding: var(--space-xs) var(--space-sm);
   border-bottom: 1px solid var(--colour-edge);
 }

@@ -3,6 +3,7 @@ import { labelOf } from "@recovery/common/rules/typed-text";
 import { operatorStatusSchema } from "@recovery/common/schemas/accounts";
 import { checkForm } from "@recovery/common/schemas/fields";
 
+import { Notice } from "@/components/ui/notice";
 import { Pill } from "@/components/ui/pill";
 
 import { ActionButton, DialogButton } from "../components/buttons";
@@ -76,7 +77,17 @@ function RefusalDialog({ operator, status, verb, lead, onClose }) {
       onSubmit={(change) => setOperatorStatus(operator.id, change)}
       onClose={onClose}
     >
-      {(form) => <ReasonField form={form} />}
+      {(form) => (
+        <>
+          {operator.vehiclesHeld.map(({ jobId, reference, make, model, registration }) => (
+            <Notice key={jobId} tone="warning" title="A customer's vehicle is on their truck">
+              {make} {model}, {registration}, from job {reference}. Agree with them where it goes. It stays
+              under Needs attention until it is off.
+            </Notice>
+          ))}
+          <ReasonField form={form} />
+        </>
+      )}
     </FormDialog>
   );
 }

@@ -46,6 +46,7 @@ const ATTENTION_KINDS = {
   quote: { title: "Quote to decide", icon: BadgePoundSterling, tone: "warning", section: "/quotes" },
   report: { title: "Problem report", icon: Flag, tone: "warning", section: "/reports" },
   failedText: { title: "Failed text", icon: MessageSquareX, tone: "warning", section: "/jobs" },
+  loadingRefused: { title: "Loaded was refused", icon: CircleX, tone: "info", section: "/jobs" },
   retroactive: { title: "Done after the fact", icon: History, tone: "info", section: "/jobs" },
   pendingOperator: { title: "Operator to check", icon: UserRoundCheck, tone: "info", section: "/operators" },
   profileChange: { title: "Changed name or plate", icon: UserRoundPen, tone: "info", section: "/operators" },

@@ -4,10 +4,13 @@ import { NothingHere } from "@/components/ui/nothing-here";
 
 import { JobsTable, NewJobButton } from "../jobs/jobs-table";
 import { Screen } from "../layout/screen";
+import { jobsQuery, overviewQuery } from "../queries/jobs";
 import { AttentionPanel } from "./attention-panel";
 import { JobTally } from "./job-tally";
 import { TrucksMap } from "./trucks-map";
 import "./overview.css";
+
+const liveJobsQuery = (filters) => (filters.before ? jobsQuery(filters) : overviewQuery);
 
 export function OverviewScreen() {
   return (
@@ -21,6 +24,7 @@ export function OverviewScreen() {
         <h2>Live jobs</h2>
         <JobsTable
           label="Live jobs"
+          queryFor={liveJobsQuery}
           filters={{ view: "live" }}
           empty={
             <NothingHere icon={Truck} title="No live jobs">

@@ -4,14 +4,36 @@ import { useLocation } from "wouter";
 
 import { JobMap } from "@/components/map/job-map";
 import { Modal } from "@/components/ui/modal";
-import { Table } from "@/components/ui/table";
+import { Table, TwoLines } from "@/components/ui/table";
 import { useNow } from "@/hooks/use-now";
 
+import { DrawerLink } from "../components/links";
 import { useDrawer } from "../hooks/use-drawer";
 import { pickupMarker, truckMarker } from "../jobs/job-places";
-import { JOB_COLUMNS } from "../jobs/jobs-table";
+import { JobStatus } from "../jobs/job-status";
+import { VEHICLE_COLUMN } from "../jobs/jobs-table";
 import { useLiveJobs } from "../queries/jobs";
 import { groupMarkers } from "./group-markers";
+
+const COLUMNS = [
+  {
+    heading: "Job",
+    cell: (job) => (
+      <DrawerLink kind="job" id={job.id} fillsRow>
+        {job.reference}
+      </DrawerLink>
+    ),
+  },
+  {
+    heading: "Status",
+    cell: (job) => (
+      <TwoLines detail={job.operator?.name}>
+        <JobStatus job={job} />
+      </TwoLines>
+    ),
+  },
+  VEHICLE_COLUMN,
+];
 
 /** Each live job once: its truck when that is sending positions, otherwise the vehicle that is waiting. */
 export function TrucksMap() {
@@ -23,7 +45,9 @@ export function TrucksMap() {
   const closeList = () => setListedIds(null);
   const list = (members) => setListedIds(members.map(({ id }) => id));
   const markers = jobs.map((job) => ({
-    ...(job.truck ? truckMarker(job, now) : pickupMarker(job, job.reference)),
+    ...(job.truck
+      ? truckMarker(job, now)
+      : pickupMarker(job, job.liveLane ? `${job.reference}, live lane` : job.reference)),
     id: job.id,
     onClick: () => navigate(hrefOf("job", job.id)),
   }));
@@ -39,11 +63,7 @@ export function TrucksMap() {
       {listedIds && (
         <Modal title="Jobs at this spot" wide onClose={closeList}>
           <div onClick={({ target }) => target.closest("a") && closeList()}>
-            <Table
-              label="Jobs"
-              columns={JOB_COLUMNS}
-              rows={jobs.filter(({ id }) => listedIds.includes(id))}
-            />
+            <Table label="Jobs" columns={COLUMNS} rows={jobs.filter(({ id }) => listedIds.includes(id))} />
           </div>
         </Modal>
       )}

@@ -29,12 +29,18 @@ export async function withStaffToken(send) {
 }
 
 export function readDesk(path, filters = {}) {
-  const search = new URLSearchParams(Object.entries(filters).filter(([, value]) => value)).toString();
+  const search = new URLSearchParams(
+    Object.entries(filters).filter(([, value]) => value || value === 0),
+  ).toString();
   return withStaffToken((token) => request(`/dispatch${path}${search && `?${search}`}`, { token }));
 }
 
-function refreshScreen() {
-  return queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.isLeftToPolling });
+/** Reads again what is on screen, or the queries under one key. The rest wait for their next poll. */
+export function refreshScreen(queryKey) {
+  return queryClient.invalidateQueries({
+    queryKey,
+    predicate: ({ meta, state }) => !meta?.isLeftToPolling && !meta?.isTooLarge?.(state.data),
+  });
 }
 
 /** `crypto.randomUUID` is missing from a page served over plain HTTP. */

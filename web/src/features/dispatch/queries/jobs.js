@@ -23,22 +23,15 @@ export function jobsQuery(filters) {
   };
 }
 
-/** Every page of the live jobs. Live events and writes leave it to polling, since each would start it again from the top. */
-export const everyLiveJobQuery = {
+// With more live jobs than this, events come too often to read them all again for each.
+const BUSY_NIGHT_JOBS = 200;
+
+/** The first page of live `jobs`, and a marker for `everyJob`. */
+export const overviewQuery = {
   ...POLLED_BY_HAND,
-  queryKey: ["every-live-job"],
-  meta: { ...POLLED_BY_HAND.meta, isLeftToPolling: true },
-  structuralSharing: false,
-  queryFn: async () => {
-    const jobs = [];
-    let before;
-    do {
-      const page = await readDesk("/jobs", { view: "live", before });
-      jobs.push(...page.jobs);
-      before = page.nextCursor;
-    } while (before);
-    return { jobs };
-  },
+  queryKey: ["jobs", "overview"],
+  queryFn: () => readDesk("/overview"),
+  meta: { ...POLLED_BY_HAND.meta, isTooLarge: (data) => data?.everyJob.length > BUSY_NIGHT_JOBS },
 };
 
 export function jobQuery(id) {
@@ -83,19 +76,23 @@ export function moveTrucks(trucksByJobId) {
   queryClient.setQueriesData({ queryKey: ["jobs", "detail"] }, (job) =>
     trucksByJobId.has(job?.id) ? move(job) : undefined,
   );
-  for (const queryKey of [["jobs", "list"], everyLiveJobQuery.queryKey]) {
-    queryClient.setQueriesData({ queryKey }, (page) =>
-      page?.jobs.some(({ id }) => trucksByJobId.has(id)) ? { ...page, jobs: page.jobs.map(move) } : undefined,
-    );
-  }
+  queryClient.setQueryData(
+    overviewQuery.queryKey,
+    (data) => data && { ...data, everyJob: data.everyJob.map(move) },
+  );
 }
 
-/** Every job that has not ended, or undefined until they load. Most nights they fit on the first page. */
+/** A marker for every job that has not ended, or undefined until they load. */
 export function useLiveJobs() {
-  const newest = useQuery(jobsQuery({ view: "live" })).data;
-  const hasMore = Boolean(newest?.nextCursor);
-  const every = useQuery({ ...everyLiveJobQuery, enabled: hasMore }).data;
-  return (hasMore && every ? every : newest)?.jobs;
+  return useQuery(overviewQuery).data?.everyJob;
+}
+
+export function reachQuery(filters) {
+  return {
+    queryKey: ["operators", "reach", filters],
+    queryFn: () => readDesk("/reach", filters),
+    enabled: filters.lat != null,
+  };
 }
 
 export function quotesQuery(filters) {

@@ -73,12 +73,27 @@ function ResolveDialog({ report, onClose }) {
       title={`Resolve the report on ${report.reference}`}
       submitLabel="Mark as resolved"
       done="Report resolved"
-      initial={{ note: "" }}
+      initial={{ answer: "", note: "" }}
       check={(values) => checkForm(resolutionSchema, values)}
       onSubmit={(resolution) => resolveReport(report.id, resolution)}
       onClose={onClose}
     >
-      {(form) => <TextField label="What was done (optional)" multiline rows={3} {...form.field("note")} />}
+      {(form) => (
+        <>
+          <TextField
+            label={`Answer to ${report.operatorName} (optional)`}
+            hint="It goes to their phone as a note."
+            {...form.field("answer")}
+          />
+          <TextField
+            label="What was done (optional)"
+            hint="Only staff see this."
+            multiline
+            rows={3}
+            {...form.field("note")}
+          />
+        </>
+      )}
     </FormDialog>
   );
 }
