@@ -13,6 +13,7 @@ import {
   expect,
   fillBoxes,
   jobDrawer,
+  region,
   test,
 } from "./support/office.mjs";
 import { bodyOf, CARDIFF } from "./support/service-client.mjs";
@@ -91,6 +92,37 @@ test("each error stands beside its field, and nothing typed is lost", async ({ o
   await page.context().setOffline(false);
   await button(page, "Create job").click();
   expect(await createdJob(page, service)).toMatchObject({ type: "quote", earningsPence: null, make: "Ford" });
+});
+
+test("booking says who can get the offer, takes the ticks, and asks once about unlikely figures", async ({
+  openDesk,
+  service,
+}) => {
+  const page = await openDesk("/jobs/new");
+  await fillBoxes(page, {
+    "Pickup pin": "51.52791, -3.24213",
+    ...ALL_BUT_PIN_AND_PAY,
+    "Garage or yard phone": "0845 46O 0123",
+    "Road miles": "2",
+    "Operator's pay": "8500",
+  });
+  await expect(region(page, "Offer")).toContainText("Nobody can get this offer");
+  await service.addOperator();
+  await expect(region(page, "Offer")).toContainText("1 operator can get this offer");
+  for (const name of ["Electric", "Heavy"]) await page.getByRole("checkbox", { name }).check();
+
+  await button(page, "Create job").click();
+  await expect(
+    page.getByText(/£8,500.00 is very high.*2 miles by road is less than the straight line/),
+  ).toBeVisible();
+  await button(page, "Create job").click();
+  expect(await createdJob(page, service)).toMatchObject({
+    earningsPence: 850000,
+    destPhone: "+448454600123",
+    electric: true,
+    wontRoll: false,
+    heavy: true,
+  });
 });
 
 test("a number is refused or remarked on as it is typed", async ({ openDesk }) => {

@@ -103,3 +103,9 @@
   box-shadow: inset 0 0 0 1px var(--tone);
   color: var(--tone);
 }
+
+@container (width >= 40rem) {
+  .field-grid > [data-span="two"] {
+    grid-column: span 2;
+  }
+}

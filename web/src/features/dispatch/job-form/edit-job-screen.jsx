@@ -9,6 +9,7 @@ import { Notice } from "@/components/ui/notice";
 
 import { QueryResult } from "../components/query-result";
 import { flashToast } from "../components/toast";
+import { doubtRoadMiles } from "../forms/unlikely-figures";
 import { useDeskForm } from "../forms/use-desk-form";
 import { Screen } from "../layout/screen";
 import { PIN_FIELDS } from "../place-box/job-ends";
@@ -29,6 +30,14 @@ export function EditJobScreen({ params: { id } }) {
   );
 }
 
+/** Otherwise the server takes them for the old pin's words, even when they have been typed again. */
+function wordsOfMovedPins({ pickupAddress, pickupTown, destAddress, destTown }, changes) {
+  return {
+    ...("pickupLat" in changes && { pickupAddress, pickupTown }),
+    ...("destLat" in changes && { destAddress, destTown }),
+  };
+}
+
 function JobEditor({ job }) {
   const [, navigate] = useLocation();
   const backToJob = () => navigate(`/jobs?job=${job.id}`);
@@ -38,9 +47,13 @@ function JobEditor({ job }) {
     initial,
     check: checkJobChange,
     linked: PIN_FIELDS,
+    version: job.version,
+    doubts: (fields, changes) => [
+      ["tripMiles", "pickupLat", "destLat"].some((name) => name in changes) && doubtRoadMiles(fields),
+    ],
     onSubmit: async (fields, changes) => {
       // Sending only these keeps what the customer or a colleague has changed in the meantime.
-      if (Object.keys(changes).length > 0) await changeJob(job.id, changes);
+      if (form.isChanged) await changeJob(job.id, { ...wordsOfMovedPins(fields, changes), ...changes });
       flashToast(`Job ${job.reference} saved`);
       backToJob();
     },

@@ -1,6 +1,9 @@
+import { JOB_FIELDS } from "@recovery/common/rules/job-fields";
+
 import { ChoiceField, FieldGrid, TextField } from "@/components/ui/field";
 
 import { FormRefusal, PhoneField } from "../forms/fields";
+import { HANDLING_FIELDS } from "../jobs/job-facts";
 import { DestinationFields, PickupFields } from "../place-box/job-ends";
 import "./job-form.css";
 
@@ -13,6 +16,11 @@ const KEYS = [
   { value: true, label: "Yes" },
   { value: false, label: "No", tone: "warning" },
 ];
+const HANDLING = HANDLING_FIELDS.map((name) => ({
+  value: name,
+  label: JOB_FIELDS[name].label,
+  tone: "warning",
+}));
 
 // A job that is sent goes straight to operators' phones, so Enter alone only moves on, past the maps.
 function moveOnEnter(event) {
@@ -23,8 +31,8 @@ function moveOnEnter(event) {
     form.requestSubmit();
   } else if (target.matches("input")) {
     event.preventDefault();
-    const stops = [...form.querySelectorAll(".field-box, :checked, [type=submit]")];
-    stops[stops.indexOf(target) + 1].focus();
+    const stops = [...form.querySelectorAll(".field-box, [type=radio]:checked, [type=submit]")];
+    stops.find((stop) => target.compareDocumentPosition(stop) & Node.DOCUMENT_POSITION_FOLLOWING).focus();
   }
 }
 
@@ -59,9 +67,19 @@ export function JobForm({ form, canLocate, warning, buttons, children }) {
         <ChoiceField label="Keys" options={KEYS} {...form.field("keysPresent")} />
         <ChoiceField label="Passengers" options={PASSENGERS} {...form.field("passengers")} />
         <ChoiceField label="Fuel leak" options={HAZARD} {...form.field("fuelLeak")} />
+        <ChoiceField
+          label="Tick any that apply"
+          multiple
+          span="two"
+          options={HANDLING}
+          value={HANDLING_FIELDS.filter((name) => form.values[name])}
+          onChange={(ticked) =>
+            form.set(Object.fromEntries(HANDLING_FIELDS.map((name) => [name, ticked.includes(name)])))
+          }
+        />
         <TextField
           label="Notes for the operator (optional)"
-          span="full"
+          span="two"
           multiline
           rows={1}
           {...form.field("notes")}

@@ -1,17 +1,26 @@
+import { JOB_FIELDS, TYPED_FIELDS } from "@recovery/common/rules/job-fields";
 import { readPounds } from "@recovery/common/rules/money";
 import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
 import { jobChangeSchema, newJobSchema } from "@recovery/common/schemas/dispatch-jobs";
 
 import { checkTyped, expiryReader, readMiles } from "../forms/typed-values";
 
-const TEXT_FIELDS = [
-  ["customerName", "registration", "make", "model", "colour", "condition", "notes"],
-  ["pickupAddress", "pickupTown", "pickupDetail", "destAddress", "destTown"],
-].flat();
-const PICKED_FIELDS = [
-  ["type", "keysPresent", "passengers", "fuelLeak", "liveLane"],
-  ["pickupLat", "pickupLng", "pickupRadiusMetres", "pickupSide", "destLat", "destLng", "destRadiusMetres"],
-].flat();
+// Pay belongs to the offer, and is changed by its own action.
+const FORM_FIELDS = TYPED_FIELDS.filter((name) => name !== "earningsPence");
+
+const asText = (value) => String(value ?? "");
+const asPhone = (number) => (number ? formatPhoneNumber(number) : "");
+
+/** How each kind of input holds a value. The other kinds are picked, and held as they are. */
+const AS_TYPED = {
+  line: asText,
+  paragraph: asText,
+  registration: asText,
+  miles: asText,
+  phone: asPhone,
+  businessPhone: asPhone,
+  tick: Boolean,
+};
 
 const pinReader = (error) => (lat) => (lat == null ? { error } : { value: lat });
 const READERS = {
@@ -22,19 +31,18 @@ const READERS = {
 
 /** A job as its form holds it. `pickupSource` and `destSource` belong to the place boxes. */
 export function valuesOfJob(job) {
+  const typed = { ...job, tripMiles: job.tripStraightLine ? null : job.tripMiles };
+  const valueOf = (name) => AS_TYPED[JOB_FIELDS[name].input.kind]?.(typed[name]) ?? typed[name] ?? null;
   return {
-    ...Object.fromEntries(TEXT_FIELDS.map((name) => [name, job[name] ?? ""])),
-    ...Object.fromEntries(PICKED_FIELDS.map((name) => [name, job[name] ?? null])),
-    customerPhone: job.customerPhone ? formatPhoneNumber(job.customerPhone) : "",
-    destPhone: job.destPhone ? formatPhoneNumber(job.destPhone) : "",
-    tripMiles: job.tripMiles == null || job.tripStraightLine ? "" : String(job.tripMiles),
+    ...Object.fromEntries(FORM_FIELDS.map((name) => [name, valueOf(name)])),
+    type: job.type,
     pickupSource: "",
     destSource: "",
   };
 }
 
 export const BLANK_JOB = {
-  ...valuesOfJob({ type: "fixed", keysPresent: true, passengers: 0, fuelLeak: false, liveLane: false }),
+  ...valuesOfJob({ type: "fixed", keysPresent: true, passengers: 0 }),
   earningsPence: "",
   offerExpiresAt: "",
   locateLink: "",

@@ -1,3 +1,4 @@
+import { pickupOf } from "@recovery/common/rules/job-steps";
 import { useLocation } from "wouter";
 
 import { Button } from "@/components/ui/button";
@@ -8,8 +9,11 @@ import { DialogButton } from "../components/buttons";
 import { flashToast } from "../components/toast";
 import { ConfirmDialog } from "../forms/dialogs";
 import { ExpiryField, PayField } from "../forms/fields";
+import { doubtPay, doubtRoadMiles } from "../forms/unlikely-figures";
 import { useDeskForm } from "../forms/use-desk-form";
+import { OfferReach } from "../jobs/offer-reach";
 import { Screen } from "../layout/screen";
+import { randomKey } from "../queries/desk-api";
 import { createJob } from "../queries/jobs";
 import { FormPart, JobForm } from "./job-form";
 import { BLANK_JOB, checkNewJob, isBookedAs } from "./job-values";
@@ -19,15 +23,13 @@ const TYPES = [
   { value: "quote", label: "Ask for quotes" },
 ];
 
-// crypto.randomUUID is missing from a page served over plain HTTP.
-const randomKey = () => crypto.getRandomValues(new Uint32Array(4)).join("-");
-
 export function NewJobScreen() {
   const [, navigate] = useLocation();
   const form = useDeskForm({
     draftKey: "new-job",
     initial: BLANK_JOB,
     check: (values) => checkNewJob(values, serverNow()),
+    doubts: (fields) => [doubtPay(fields.earningsPence), doubtRoadMiles(fields)],
     onSubmit: async (fields) => {
       // Kept with the draft, so that trying again after a lost reply, or a reload, books nothing twice.
       const bookingKey = form.values.bookingKey ?? randomKey();
@@ -66,9 +68,10 @@ export function NewJobScreen() {
         }
       >
         <FormPart title="Offer">
-          <ChoiceField label="Price" options={TYPES} {...form.field("type")} />
+          <ChoiceField label="Price" span="two" options={TYPES} {...form.field("type")} />
           {type === "fixed" && <PayField form={form} />}
           <ExpiryField form={form} type={type} />
+          <OfferReach pickup={pickupOf(form.values)} />
         </FormPart>
       </JobForm>
     </Screen>
