@@ -118,6 +118,24 @@ test("the first Accept needs no scrolling on a small phone, even under both bann
   await expect(acceptButtons(page)).toBeInViewport({ ratio: 1 });
 });
 
+test("every mark at once leaves Accept on a small screen, on the card and on the offer", async ({
+  service,
+  openPhone,
+}) => {
+  await service.addJob({
+    ...{ liveLane: true, fuelLeak: true, keysPresent: false, electric: true, wontRoll: true, heavy: true },
+    ...{ passengers: 3, pickupTown: "Merthyr Tydfil", pickupRadiusMetres: 3200, destRadiusMetres: 2000 },
+    condition: "Front nearside wheel is off. ".repeat(4),
+  });
+  const page = await openPhone(await service.addOperator(), { viewport: SMALL_PHONE });
+
+  await expect(page.getByText("Live lane")).toBeVisible();
+  await expect(acceptButtons(page)).toBeInViewport({ ratio: 1 });
+  await page.getByRole("link", { name: /Ford Focus/ }).click();
+  await expect(page.getByText("The pickup is rough")).toBeVisible();
+  await expect(acceptButtons(page)).toBeInViewport({ ratio: 1 });
+});
+
 test("an offer opens with its countdown, and Accept there leads to the job and back to Home", async ({
   service,
   openPhone,

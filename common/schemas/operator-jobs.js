@@ -8,8 +8,6 @@ import {
   PROBLEM_TEXT_MAX,
 } from "../rules/job-steps.js";
 import { isPoorFix } from "../rules/positions.js";
-import { formatPounds } from "../rules/money.js";
-import { QUOTE_ETA_MINUTES, QUOTE_PRICE_PENCE } from "../rules/quotes.js";
 import { tidyTyped } from "../rules/typed-text.js";
 import {
   choice,
@@ -23,7 +21,6 @@ import {
   paragraph,
   typedField,
   ukPlace,
-  wholeNumber,
   yesOrNo,
 } from "./fields.js";
 
@@ -87,17 +84,6 @@ export const contactSchema = z.object({
   kind: choice(["call", "text"], "Choose call or text."),
   to: optional(choice(["customer", "destination"], "Choose customer or destination.")),
   ...tapTime,
-});
-
-export const quoteSchema = z.object({
-  pricePence: wholeNumber(
-    QUOTE_PRICE_PENCE,
-    `Quote between ${formatPounds(QUOTE_PRICE_PENCE.min)} and ${formatPounds(QUOTE_PRICE_PENCE.max)}.`,
-  ),
-  etaMinutes: wholeNumber(
-    QUOTE_ETA_MINUTES,
-    `Give an arrival time from ${QUOTE_ETA_MINUTES.min} to ${QUOTE_ETA_MINUTES.max} minutes.`,
-  ),
 });
 
 export const fixSchema = z

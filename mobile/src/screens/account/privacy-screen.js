@@ -5,7 +5,7 @@ import { ScreenFrame } from "@/screens/frame/screen-frame";
 // The first five match the iOS privacy manifest in plugins/privacy-manifest.js.
 const SECTIONS = {
   Location:
-    "While you're online, your position sorts jobs by distance. From On my way until Delivered it is shared with dispatch and that job's customer, with the screen off too. Photos, problem reports and support calls carry the place where you made them.",
+    "While you're online, your position sorts jobs by distance. With the app open it also tells dispatch, to about half a mile and for 15 minutes, which truck is nearest. From On my way until Delivered it is shared with dispatch and that job's customer, with the screen off too. Photos, problem reports and support calls carry the place where you made them.",
   "Contact info":
     "Your name, mobile, email and home postcode. A customer sees only your first name and your truck's plate, and your number if you call or text them.",
   "User content":

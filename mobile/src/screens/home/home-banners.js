@@ -1,27 +1,10 @@
-import { statusLabel } from "@recovery/common/rules/job-statuses";
-import { router } from "expo-router";
 import BellOff from "lucide-react-native/icons/bell-off";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
-import Truck from "lucide-react-native/icons/truck";
 
 import { Banner } from "@/components/banner";
 import { LocationSwitchBanner } from "@/screens/frame/location-switch-banner";
 import { openDoNotDisturb } from "@/services/system-settings";
 import { useLocationPermission } from "@/state/location/location-permission-store";
-import { useActiveJob } from "@/state/work/active-job";
-
-export function CurrentJobBanner() {
-  const { job, ending } = useActiveJob();
-  if (!job && !ending) return null;
-  return (
-    <Banner
-      icon={Truck}
-      title={job ? `${job.make} ${job.model}` : `Job ${ending.reference}`}
-      message={job ? `Your job: ${statusLabel(job.status)}` : "See how it ended"}
-      action={{ label: "Open job", variant: "primary", onPress: () => router.push("/job") }}
-    />
-  );
-}
 
 export function LocationBanner({ online, onOpenSettings }) {
   if (useLocationPermission().foreground === "switchedOff") return <LocationSwitchBanner />;

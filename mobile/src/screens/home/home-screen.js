@@ -9,12 +9,13 @@ import { Type } from "@/components/type";
 import { useIsTextLarge } from "@/design/large-text";
 import { space } from "@/design/theme";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { CurrentJobBanner } from "@/screens/job/current-job-banner";
 import { useDuty } from "@/state/location/use-duty";
 import { useStayAwakeOption } from "@/state/offers/use-stay-awake-option";
 import { useEarnings } from "@/state/queries/earnings";
 import { usePushPermission } from "@/state/session/push-permission";
 
-import { AlertsBanner, CurrentJobBanner, LocationBanner } from "./home-banners";
+import { AlertsBanner, LocationBanner } from "./home-banners";
 import { OfferList } from "./offer-list";
 
 export function HomeScreen() {

@@ -1,4 +1,5 @@
 import { OFFER_RADIUS_MILES } from "@recovery/common/rules/offers";
+import { useIsFocused } from "expo-router";
 import Radar from "lucide-react-native/icons/radar";
 import { FlatList, StyleSheet, View } from "react-native";
 
@@ -15,7 +16,7 @@ const NO_OFFERS = { jobs: [], total: 0 };
 
 export function OfferList({ header }) {
   const { homeTown, homePostcode } = useOperator();
-  const { data, error, isPending, refetch } = useOffers();
+  const { data, error, isPending, refetch } = useOffers({ isOnShow: useIsFocused() });
   const { jobs: offers, total } = data ?? NO_OFFERS;
   const { items, movedFrom, touchProps, scrollProps } = useSteadyList(offers);
 
@@ -40,11 +41,10 @@ export function OfferList({ header }) {
           />
         }
         ListFooterComponent={
-          total > offers.length ? (
-            <Type variant="small" tone="muted" style={styles.footnote}>
-              These are the nearest {offers.length} of {total} jobs.
-            </Type>
-          ) : null
+          <Type variant="small" tone="muted" style={styles.footnote}>
+            {total > offers.length ? `These are the nearest ${offers.length} of ${total} jobs.\n` : null}
+            While you're online, dispatch sees roughly how far you are from a job.
+          </Type>
         }
         {...scrollProps}
       />

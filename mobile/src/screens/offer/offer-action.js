@@ -3,10 +3,13 @@ import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Tag from "lucide-react-native/icons/tag";
-import { memo } from "react";
+import { memo, useState } from "react";
+import { StyleSheet } from "react-native";
 
+import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
-import { useAccept } from "@/state/job/use-accept";
+import { useSettled } from "@/hooks/use-settled";
+import { useAccept, useRefusedChanges } from "@/state/job/use-accept";
 import { usePendingQuote } from "@/state/queries/quotes";
 
 /** Accept, or Send quote for a job with no price. */
@@ -16,11 +19,20 @@ export function OfferAction({ offer }) {
 }
 
 function AcceptAction({ offer, vehicle }) {
-  return <AcceptButton offer={offer} vehicle={vehicle} {...useAccept(offer.id)} />;
+  const changes = useRefusedChanges(offer);
+  // Terms that change as the thumb comes down have not been seen.
+  const [firstTerms] = useState(offer.terms);
+  const isSeen = useSettled(offer.terms) || offer.terms === firstTerms;
+  return (
+    <>
+      {changes ? <Banner tone="warning" title="Not accepted yet" message={changes.join(" ")} /> : null}
+      <AcceptButton offer={offer} vehicle={vehicle} isSeen={isSeen} {...useAccept(offer.id)} />
+    </>
+  );
 }
 
 // Memoised, or it would be redrawn at once, however long `whyNot` is deferred.
-const AcceptButton = memo(function AcceptButton({ offer, vehicle, accept, isAccepting, whyNot }) {
+const AcceptButton = memo(function AcceptButton({ offer, vehicle, isSeen, accept, isAccepting, whyNot }) {
   return (
     <Button
       size="job"
@@ -29,7 +41,8 @@ const AcceptButton = memo(function AcceptButton({ offer, vehicle, accept, isAcce
       accessibilityLabel={`Accept ${vehicle}, ${formatPounds(offer.earningsPence)}`}
       busy={isAccepting}
       disabledReason={whyNot}
-      onPress={() => void accept(offer.id)}
+      style={!isSeen && styles.ignoresTaps}
+      onPress={() => void accept(offer)}
     />
   );
 });
@@ -53,3 +66,7 @@ function QuoteAction({ offer, vehicle }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ignoresTaps: { pointerEvents: "none" },
+});

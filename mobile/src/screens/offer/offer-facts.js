@@ -1,17 +1,15 @@
 import { formatMiles } from "@recovery/common/rules/distance";
 import { formatPounds } from "@recovery/common/rules/money";
-import { countOf } from "@recovery/common/rules/typed-text";
+import { isRough } from "@recovery/common/rules/rough-places";
 import Flag from "lucide-react-native/icons/flag";
-import Fuel from "lucide-react-native/icons/fuel";
 import MapPin from "lucide-react-native/icons/map-pin";
-import Users from "lucide-react-native/icons/users";
 import { StyleSheet, View } from "react-native";
 
-import { Pill } from "@/components/pill";
 import { Type } from "@/components/type";
 import { colours, leadingWords, radii, space } from "@/design/theme";
 
 import { OfferCountdown } from "./offer-countdown";
+import { OfferMarks } from "./offer-marks";
 
 export function describeTrip({ tripMiles, tripStraightLine }) {
   return `${formatMiles(tripMiles)}${tripStraightLine ? " straight line" : ""}`;
@@ -38,22 +36,22 @@ export function OfferFacts({ offer, brief = false }) {
       </View>
       <View style={styles.route}>
         <View style={styles.pickup}>
-          <Leg icon={MapPin} colour={colours.good} lead={formatMiles(offer.pickupMiles)} rest="to pickup" />
+          <Leg
+            icon={MapPin}
+            colour={colours.good}
+            lead={formatMiles(offer.pickupMiles)}
+            rest={`to ${offer.pickupTown ?? "pickup"}`}
+          />
           <OfferCountdown expiresAt={offer.offerExpiresAt} />
         </View>
         <Leg
           icon={Flag}
           colour={colours.violetSoft}
           lead={offer.destTown}
-          rest={`· ${describeTrip(offer)}`}
+          rest={`${isRough(offer.destRadiusMetres) ? "(rough) " : ""}· ${describeTrip(offer)}`}
         />
       </View>
-      {offer.passengers || offer.fuelLeak ? (
-        <View style={styles.pills}>
-          {offer.passengers ? <Pill icon={Users} label={countOf(offer.passengers, "passenger")} /> : null}
-          {offer.fuelLeak ? <Pill tone="danger" icon={Fuel} label="Fuel leak" /> : null}
-        </View>
-      ) : null}
+      <OfferMarks offer={offer} />
     </View>
   );
 }
@@ -89,5 +87,4 @@ const styles = StyleSheet.create({
   },
   leg: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: space.xs },
   legWords: { flexShrink: 1 },
-  pills: { flexDirection: "row", flexWrap: "wrap", gap: space.xxs + 2 },
 });

@@ -1,3 +1,6 @@
+import { formatDistance } from "@recovery/common/rules/distance";
+import { approximatePickupOf } from "@recovery/common/rules/offers";
+import { isRough } from "@recovery/common/rules/rough-places";
 import { useLocalSearchParams } from "expo-router";
 import { StyleSheet } from "react-native";
 
@@ -34,17 +37,31 @@ export function OfferScreen() {
       </Card>
       <PickupArea offer={offer} />
       <Type variant="small" tone="muted">
-        The pin is approximate. You get the exact spot and the customer's number once the job is yours.
+        {describePin(offer)}
       </Type>
     </ScreenFrame>
   );
 }
 
+function describePin({ pickupRadiusMetres }) {
+  return isRough(pickupRadiusMetres)
+    ? `The pickup is rough: it is known only to within ${formatDistance(pickupRadiusMetres)}. You can ring the customer once the job is yours.`
+    : "The pin is approximate. You get the exact spot and the customer's number once the job is yours.";
+}
+
 function PickupArea({ offer }) {
   const fix = usePositionStore((position) => position.fix);
-  const point = { lat: offer.pickupApproxLat, lng: offer.pickupApproxLng };
+  const point = approximatePickupOf(offer);
   const hasStreetMap = useHasStreetMap();
-  return <AreaMap point={point} fix={fix} hasStreetMap={hasStreetMap} style={styles.map} />;
+  return (
+    <AreaMap
+      point={point}
+      radiusMetres={offer.pickupRadiusMetres}
+      fix={fix}
+      hasStreetMap={hasStreetMap}
+      style={styles.map}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

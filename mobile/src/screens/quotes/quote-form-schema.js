@@ -1,8 +1,9 @@
 import { readPounds } from "@recovery/common/rules/money";
-import { minutesUntil } from "@recovery/common/rules/quotes";
+import { whyNotSlot } from "@recovery/common/rules/quotes";
 import { tidyTyped } from "@recovery/common/rules/typed-text";
 import { typedField } from "@recovery/common/schemas/fields";
-import { quoteSchema } from "@recovery/common/schemas/operator-jobs";
+import { quoteMinutes, quotePrice } from "@recovery/common/schemas/offers";
+import * as z from "zod";
 
 import { serverNow } from "@/services/server-clock";
 
@@ -11,17 +12,15 @@ function readMinutes(typed) {
   return minutes ? { value: Number(minutes) } : { error: "Enter the minutes in figures, such as 45." };
 }
 
-/** A slot is held as the instant that it starts, and becomes minutes only when the quote is sent. */
 function readSlot(start) {
-  return start ? { value: minutesUntil(Number(start), serverNow()) } : { error: "Choose a time slot." };
+  const error = start ? whyNotSlot(start, serverNow()) : "Choose a time slot.";
+  return error ? { error } : { value: start };
 }
 
-function schemaWith(readArrival) {
-  return quoteSchema.extend({
-    pricePence: typedField(readPounds).pipe(quoteSchema.shape.pricePence),
-    etaMinutes: typedField(readArrival).pipe(quoteSchema.shape.etaMinutes),
-  });
-}
+const pricePence = typedField(readPounds).pipe(quotePrice);
 
 /** The server's rules for a quote, fed from what is typed, for each way of giving the arrival time. */
-export const QUOTE_FORM_SCHEMAS = { minutes: schemaWith(readMinutes), slot: schemaWith(readSlot) };
+export const QUOTE_FORM_SCHEMAS = {
+  minutes: z.object({ pricePence, etaMinutes: typedField(readMinutes).pipe(quoteMinutes) }),
+  slot: z.object({ pricePence, arriveAt: typedField(readSlot) }),
+};

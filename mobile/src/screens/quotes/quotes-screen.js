@@ -1,8 +1,12 @@
 import { formatPounds } from "@recovery/common/rules/money";
-import { QUOTE_STATUS_LABELS } from "@recovery/common/rules/quotes";
-import { formatSpan, MINUTE } from "@recovery/common/rules/time-spans";
+import {
+  describeArrival,
+  describeQuoteReason,
+  QUOTE_STATUS_LABELS,
+  quoteLapsesAt,
+} from "@recovery/common/rules/quotes";
 import { labelOf } from "@recovery/common/rules/typed-text";
-import { formatUkDateTime } from "@recovery/common/rules/uk-time";
+import { formatUkDateTime, formatUkTime } from "@recovery/common/rules/uk-time";
 import Tag from "lucide-react-native/icons/tag";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -16,10 +20,12 @@ import { Type } from "@/components/type";
 import { leadingWords, space } from "@/design/theme";
 import { PagedList } from "@/screens/frame/paged-list";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
+import { serverNow } from "@/services/server-clock";
 import { useQuotes, useWithdrawQuote } from "@/state/queries/quotes";
 import { flashToast } from "@/state/toast-store";
 
 const STATUS_TONES = { pending: "warning", accepted: "good", declined: "danger", withdrawn: "soft" };
+const UNANSWERED = "No answer yet. This list will show whether it was withdrawn once you have a signal.";
 const EMPTY = {
   icon: Tag,
   title: "No quotes yet",
@@ -30,10 +36,11 @@ export function QuotesScreen() {
   const list = useQuotes();
   const withdrawal = useWithdrawQuote();
   const [withdrawingId, setWithdrawingId] = useState(null);
+  const isAsking = list.rows.some(({ id, status }) => id === withdrawingId && status === "pending");
 
   function withdraw() {
     withdrawal.mutate(withdrawingId, {
-      onError: (error) => flashToast(error.message),
+      onError: (error) => flashToast(error.noSignal ? UNANSWERED : error.message),
       onSettled: () => setWithdrawingId(null),
     });
   }
@@ -47,7 +54,7 @@ export function QuotesScreen() {
       />
       <ConfirmSheet
         danger
-        visible={Boolean(withdrawingId)}
+        visible={isAsking}
         title="Withdraw this quote?"
         message="You can send another while the job is still on offer."
         confirmLabel="Yes, withdraw it"
@@ -62,6 +69,7 @@ export function QuotesScreen() {
 
 function QuoteCard({ quote, onWithdraw }) {
   const { make, model, destTown, reference } = quote.job;
+  const reason = describeQuoteReason(quote);
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
@@ -78,16 +86,20 @@ function QuoteCard({ quote, onWithdraw }) {
           label={labelOf(QUOTE_STATUS_LABELS, quote.status)}
         />
       </View>
+      {reason ? <Type tone="soft">{reason}</Type> : null}
       <DetailRow label="Your price" value={formatPounds(quote.pricePence)} />
-      <DetailRow label="Arrival in" value={formatSpan(quote.etaMinutes * MINUTE)} />
+      <DetailRow label="Arrival" value={describeArrival(quote, serverNow())} />
       <DetailRow label="Sent" value={formatUkDateTime(quote.createdAt)} />
       {quote.status === "pending" ? (
-        <Button
-          variant="secondary"
-          label="Withdraw"
-          accessibilityLabel={`Withdraw the quote for ${make} ${model}`}
-          onPress={onWithdraw}
-        />
+        <>
+          <DetailRow label="Lapses" value={`at ${formatUkTime(quoteLapsesAt(quote))}`} />
+          <Button
+            variant="secondary"
+            label="Withdraw"
+            accessibilityLabel={`Withdraw the quote for ${make} ${model}`}
+            onPress={onWithdraw}
+          />
+        </>
       ) : null}
     </Card>
   );

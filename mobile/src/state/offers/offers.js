@@ -1,19 +1,20 @@
-import { isInUk, metresBetween, milesBetween, roundMiles } from "@recovery/common/rules/distance";
-import { OFFERS_LISTED } from "@recovery/common/rules/offers";
+import { POLL_MILLIS } from "@recovery/common/rules/live-events";
+import { offerPollQuery, OFFERS_LISTED } from "@recovery/common/rules/offers";
 import { SECOND } from "@recovery/common/rules/time-spans";
 import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { AppState } from "react-native";
 
 import { sendRequest } from "@/services/api-client";
-import { usePositionStore } from "@/services/position-store";
+import { recentFix } from "@/state/location/location-permission-store";
 import { queryClient } from "@/state/query-client";
-import { runQueue } from "@/state/queue";
-import { refreshAccount, useSessionStore } from "@/state/session/session-store";
+import { canRing } from "@/state/session/push-permission";
+import { useSessionStore } from "@/state/session/session-store";
+import { getActiveJob, useJobFact } from "@/state/work/active-job";
 
 import { announceOffers } from "./offer-alerts";
+import { measuringPoint, nearestFirst, useMeasuringPoint } from "./offer-distances";
 
-// Distances are shown to a tenth of a mile, so a smaller move, or a parked truck's jitter, changes nothing.
-const MOVE_METRES = 160;
 const queryKey = ["offers"];
 
 /** Live changes that came while a poll was on its way, and that its reply may not hold. */
@@ -23,13 +24,7 @@ export function receivesOffers({ operator }) {
   return operator?.status === "approved" && operator.online;
 }
 
-function pointToAskFrom(lastPoint) {
-  const { fix } = usePositionStore.getState();
-  // Between jobs, no position leaves a phone whose app is out of sight.
-  if (!fix || !isInUk(fix) || AppState.currentState === "background") return null;
-  const hasMoved = !lastPoint || metresBetween(lastPoint, fix) > Math.max(MOVE_METRES, fix.accuracy ?? 0);
-  return hasMoved ? { lat: Number(fix.lat.toFixed(4)), lng: Number(fix.lng.toFixed(4)) } : lastPoint;
-}
+const isOutOfSight = () => AppState.currentState === "background";
 
 /** Unchanged offers keep their identity, wherever they now stand, so that their cards don't redraw. */
 function reuseUnchanged(jobs, known = []) {
@@ -37,28 +32,41 @@ function reuseUnchanged(jobs, known = []) {
   return jobs.map((offer) => byText.get(JSON.stringify(offer)) ?? offer);
 }
 
-async function fetchOffers() {
-  const known = queryClient.getQueryData(queryKey);
-  const point = pointToAskFrom(known?.point);
-  const etagSent = known?.point === point && known.etag;
-  const changes = [];
-  changesDuringPolls.add(changes);
+async function requestOffers(known) {
+  // Between jobs, no position leaves a phone whose app is out of sight.
+  const position = isOutOfSight() ? null : recentFix();
   const { status, data, headers } = await sendRequest("GET", "/jobs/open", {
-    params: point ?? undefined,
-    headers: etagSent ? { "If-None-Match": etagSent } : {},
-  }).finally(() => changesDuringPolls.delete(changes));
-
+    params: offerPollQuery({ position, heard: known?.revision, muted: !(await canRing()) }),
+    headers: known?.etag ? { "If-None-Match": known.etag } : {},
+  });
+  const revision = headers["offers-revision"];
   // iOS may answer a 304 with its own cached 200.
-  const isUnchanged = status === 304 || (etagSent && headers.etag === etagSent);
-  const polled = isUnchanged
-    ? known
-    : { jobs: reuseUnchanged(data.jobs, known?.jobs), total: data.total, etag: headers.etag, point };
-  const list = changes.reduce((changed, change) => change(changed), polled);
-  if (receivesOffers(useSessionStore.getState())) await announceOffers(list.jobs);
-  return list;
+  if (status === 304 || (known?.etag && headers.etag === known.etag)) {
+    return revision === known.revision ? known : { ...known, revision };
+  }
+  return { jobs: reuseUnchanged(data.jobs, known?.jobs), total: data.total, etag: headers.etag, revision };
 }
 
-/** Its data is `{ jobs, total }`, nearest first. */
+async function announce(offers) {
+  if (receivesOffers(useSessionStore.getState()))
+    await announceOffers(nearestFirst(offers, measuringPoint()));
+}
+
+async function fetchOffers() {
+  const known = queryClient.getQueryData(queryKey);
+  const changes = [];
+  changesDuringPolls.add(changes);
+  try {
+    const polled = await requestOffers(known);
+    const withChanges = () => changes.reduce((changed, change) => change(changed), polled);
+    await announce(withChanges().jobs);
+    return withChanges();
+  } finally {
+    changesDuringPolls.delete(changes);
+  }
+}
+
+/** Its data is `{ jobs, total }`, in no order and without distances. */
 export const offersQuery = { queryKey, queryFn: fetchOffers, structuralSharing: false, staleTime: SECOND };
 
 function changeOffers(change) {
@@ -77,40 +85,47 @@ export function removeOffer(id) {
   changeOffers((list) => without(list, id));
 }
 
-/** Takes an offer from a live event, which has no `pickupMiles`. */
+/** Takes a new or changed offer, from a live event or a refusal. */
 export async function addOffer(offer) {
-  const session = useSessionStore.getState();
-  if (!receivesOffers(session)) return;
-  const home = { lat: session.operator.homeLat, lng: session.operator.homeLng };
-  const from = queryClient.getQueryData(queryKey)?.point ?? home;
-  const pin = { lat: offer.pickupApproxLat, lng: offer.pickupApproxLng };
-  const placed = { ...offer, pickupMiles: roundMiles(milesBetween(from, pin)) };
   changeOffers((list) => {
     const rest = without(list, offer.id);
-    const jobs = [...rest.jobs, placed].sort((a, b) => a.pickupMiles - b.pickupMiles).slice(0, OFFERS_LISTED);
-    return { ...rest, jobs, total: rest.total + 1, etag: null };
+    return { ...rest, jobs: [...rest.jobs, offer], total: rest.total + 1, etag: null };
   });
-  await announceOffers([placed]);
+  await announce([offer]);
 }
 
 export function clearOffers() {
   queryClient.removeQueries({ queryKey });
 }
 
-/** Polls unless that was done within `maxAge`, and alerts on what is new. Never rejects. */
+/** Polls between jobs, unless that was done within `maxAge`, and alerts on what is new. Never rejects. */
 export async function pollOffers(maxAge = SECOND) {
-  if (!receivesOffers(useSessionStore.getState())) return;
+  if (!receivesOffers(useSessionStore.getState()) || getActiveJob()) return;
+  const before = queryClient.getQueryData(queryKey);
   await queryClient.prefetchQuery({ ...offersQuery, staleTime: maxAge });
+  const after = queryClient.getQueryData(queryKey);
+  // A poll tells the server that the last list arrived. Out of sight, the next may be too late to stop a text.
+  if (isOutOfSight() && after?.jobs.length && after.etag !== before?.etag) {
+    await queryClient.prefetchQuery({ ...offersQuery, staleTime: 0 });
+  }
 }
 
-/** For the location task between jobs, when timers are asleep: offers, an awarded quote and unsent work. */
-export async function checkForOffers() {
-  if (!receivesOffers(useSessionStore.getState())) return;
-  runQueue();
-  await Promise.all([pollOffers(0), refreshAccount()]);
-}
-
-/** The query of `{ jobs, total }`, idle while offline. The app polls it on every screen. */
-export function useOffers() {
-  return useQuery({ ...offersQuery, enabled: useSessionStore(receivesOffers) });
+/**
+ * The query of `{ jobs, total }`, nearest first, and idle while offline. Between jobs the app polls it on
+ * every screen; on a job it is read only while it `isOnShow`.
+ */
+export function useOffers({ isOnShow = false } = {}) {
+  const isOnJob = useJobFact(({ job }) => Boolean(job));
+  const { data, error, isPending, refetch } = useQuery({
+    ...offersQuery,
+    enabled: useSessionStore(receivesOffers) && (isOnShow || !isOnJob),
+    refetchInterval: isOnJob && POLL_MILLIS,
+  });
+  const point = useMeasuringPoint();
+  const { jobs, total } = data ?? {};
+  const list = useMemo(
+    () => jobs && { jobs: nearestFirst(jobs, point).slice(0, OFFERS_LISTED), total },
+    [jobs, total, point],
+  );
+  return { data: list, error, isPending, refetch };
 }

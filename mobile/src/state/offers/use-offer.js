@@ -3,6 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import { api } from "@/services/api-client";
 
+import { useMeasuringPoint, withDistance } from "./offer-distances";
 import { useOffers } from "./offers";
 
 async function readOffer(id) {
@@ -28,5 +29,6 @@ export function useOffer(id) {
     gcTime: 0,
     refetchInterval: POLL_MILLIS,
   });
-  return { offer: listed ?? data, error, refetch };
+  const point = useMeasuringPoint();
+  return { offer: listed ?? (data && withDistance(data, point)), error, refetch };
 }

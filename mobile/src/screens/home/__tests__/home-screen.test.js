@@ -9,7 +9,7 @@ import { findButton, tap } from "../../../../jest/controls";
 import { wakeLocks } from "../../../../jest/fakes/expo-keep-awake";
 import { locationPermission } from "../../../../jest/fakes/expo-location";
 import { notificationPermission } from "../../../../jest/fakes/expo-notifications";
-import { intercept, requestsTo } from "../../../../jest/network";
+import { allowSocket, intercept, requestsTo } from "../../../../jest/network";
 import { eventually, killApp, setSignal, signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";
 
@@ -105,6 +105,51 @@ test("an offer's own screen shows its time running out, and accepts it", async (
   await tap(/^Accept/);
 
   expect(await findButton(/^On my way/)).toBeOnTheScreen();
+});
+
+test("a card whose pay has fallen unseen is not accepted until the new pay has been shown", async () => {
+  allowSocket(false);
+  const job = await backend.addJob({ earningsPence: 15000 });
+  await openHome();
+  const lowerPay = () => backend.staff.patch(`/dispatch/jobs/${job.id}`, { earningsPence: 5000 });
+  intercept(/accept$/, (send) => lowerPay().then(send), 1);
+
+  await tap("Accept Ford Focus, £150.00");
+
+  await screen.findByText("The pay is now £50.00, not £150.00.");
+  const accept = await findButton("Accept Ford Focus, £50.00");
+  await eventually(() => expect(accept).not.toHaveStyle({ pointerEvents: "none" }));
+  await tap("Accept Ford Focus, £50.00");
+  await findButton(/^On my way/);
+});
+
+test("an Accept that hangs says that it is still trying", async () => {
+  await backend.addJob();
+  await openHome();
+  intercept(/accept$/, () => new Promise(() => {}));
+  await findButton(/^Accept/);
+  const timers = jest.spyOn(globalThis, "setTimeout");
+
+  await tap(/^Accept/);
+  const [sayStillTrying] = timers.mock.calls.find(([, delay]) => delay === 2000);
+  timers.mockRestore();
+  await act(sayStillTrying);
+
+  await screen.findByText("No answer yet. Still trying…");
+});
+
+test("a card names the town and each hazard, and a rough place is called rough on it and on its screen", async () => {
+  await backend.addJob({
+    ...{ liveLane: true, keysPresent: false, electric: true, wontRoll: true, heavy: true },
+    ...{ pickupTown: "Radyr", pickupRadiusMetres: 3200, destRadiusMetres: 2000 },
+  });
+  await openHome();
+  const marks = ["Live lane", "No keys", "Electric", "Won't roll", "Heavy", "1 passenger", "Rough pickup"];
+  for (const words of [...marks, /to Radyr$/, /^Newport \(rough\)/]) await screen.findByText(words);
+
+  await tap(/Ford Focus/, "link");
+
+  await screen.findByText(/The pickup is rough: it is known only to within 2 miles/);
 });
 
 test("losing the race says who won, and stays on Home", async () => {

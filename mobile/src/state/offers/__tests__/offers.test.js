@@ -1,3 +1,4 @@
+import { approximatePin } from "@recovery/common/rules/offers";
 import { Platform, Vibration } from "react-native";
 
 import { replayScriptedOffers } from "@/mock/scripted-offers";
@@ -7,7 +8,8 @@ import { onLive } from "@/services/live-socket";
 import { usePositionStore } from "@/services/position-store";
 import { PushChannel } from "@/services/push-channel";
 import { serverInstant } from "@/services/server-clock";
-import { checkForOffers, offersQuery, pollOffers } from "@/state/offers/offers";
+import { measuringPoint, nearestFirst } from "@/state/offers/offer-distances";
+import { offersQuery, pollOffers } from "@/state/offers/offers";
 import { queryClient } from "@/state/query-client";
 import { requestPushPermission } from "@/state/session/push-permission";
 import { refreshAccount, setOperator, startSession } from "@/state/session/session-store";
@@ -35,7 +37,9 @@ const backend = withBackend();
 const POLL = /GET \/jobs\/open/;
 
 const cachedList = () => queryClient.getQueryData(offersQuery.queryKey);
-const listedIds = () => cachedList().jobs.map(({ id }) => id);
+const listed = () => nearestFirst(cachedList().jobs, measuringPoint());
+const pointsSent = () => requestsTo(POLL).map(({ params }) => params.lat);
+const listedIds = () => listed().map(({ id }) => id);
 const addJobAt = (miles) => backend.addJob(pickupAt(milesNorthOf(CARDIFF, miles)));
 const standAt = (place) => usePositionStore.setState({ fix: { ...place, accuracy: 8, at: serverInstant() } });
 
@@ -66,33 +70,37 @@ describe("polling", () => {
   test("an unchanged offer keeps its identity when a nearer one pushes it down", async () => {
     await addJobAt(9);
     await pollOffers(0);
-    const [far] = cachedList().jobs;
+    const [far] = listed();
     await addJobAt(2);
     await pollOffers(0);
-    expect(cachedList().jobs[1]).toBe(far);
+    expect(listed()[1]).toBe(far);
   });
 
-  test("the order follows a truck that has really moved", async () => {
+  test("order and distances follow a truck that has really moved, with no new list", async () => {
     const [near, far] = [await addJobAt(2), await addJobAt(20)];
     standAt(CARDIFF);
     await pollOffers(0);
     standAt(milesNorthOf(CARDIFF, 19));
     await pollOffers(0);
-    expect(listedIds()).toEqual([far.id, near.id]);
+    expect(listed()).toMatchObject([
+      { id: far.id, pickupMiles: expect.closeTo(1, 0) },
+      { id: near.id, pickupMiles: expect.closeTo(17, 0) },
+    ]);
+    expect(requestsTo(POLL)).toMatchObject([{ params: approximatePin(CARDIFF) }, { status: 304 }]);
   });
 
   test("a position outside the UK is left out", async () => {
     const job = await addJobAt(5);
     standAt({ lat: 37.33, lng: -122.03 });
     await pollOffers(0);
-    expect(requestsTo(POLL)).toMatchObject([{ params: undefined, status: 200 }]);
+    expect(pointsSent()).toEqual([undefined]);
     expect(listedIds()).toEqual([job.id]);
   });
 
   test("several new jobs raise one alert, and only once", async () => {
     await Promise.all([addJobAt(2), addJobAt(9)]);
-    await checkForOffers();
-    await checkForOffers();
+    await pollOffers(0);
+    await pollOffers(0);
     expect(alertTitles()).toEqual(["2 new jobs"]);
   });
 });
@@ -159,7 +167,9 @@ describe("alerts", () => {
     await wakeWithFix(CARDIFF);
 
     expect(alertTitles()).toEqual(["New job: £85.00"]);
-    expect(requestsTo(POLL).slice(before)).toMatchObject([{ params: undefined }]);
+    expect(pointsSent().slice(before)).toEqual([undefined, undefined]);
+    const receipt = { params: { heard: cachedList().revision }, status: 304 };
+    expect(requestsTo(POLL).slice(before)).toMatchObject([{ params: { heard: 0 } }, receipt]);
     expect(requestsTo(/POST \/location/)).toEqual([]);
   });
 
@@ -174,27 +184,30 @@ describe("alerts", () => {
     await polling;
 
     await addJobAt(3);
-    await checkForOffers();
+    await pollOffers(0);
     await replayScriptedOffers();
     expect(alertTitles()).toEqual([]);
   });
 
-  test("don't disturb an operator who is on a job", async () => {
-    await signInAs(await backend.addOperator());
+  test("don't disturb an operator who is on a job, whose phone doesn't poll for offers", async () => {
+    await startShiftWithSocket();
     await acceptNewJob(backend);
-    const other = await addJobAt(2);
+    network.requests = [];
+    const other = await backend.addJob({ earningsPence: 9900 });
+    await eventually(() => expect(listedIds()).toEqual([other.id]));
     await pollOffers(0);
-    expect(listedIds()).toEqual([other.id]);
-    expect(alertTitles()).toEqual([]);
+    expect(requestsTo(POLL)).toEqual([]);
+    expect(alertTitles()).not.toContain("New job: £99.00");
   });
 
-  test("when refused, leave offers arriving with a buzz", async () => {
+  test("when refused, leave offers arriving with a buzz, and ask for texts", async () => {
     notificationPermission.status = "denied";
     const vibrate = jest.spyOn(Vibration, "vibrate").mockImplementation(() => {});
     await startShiftWithSocket();
     const job = await addJobAt(2);
 
     await eventually(() => expect(vibrate).toHaveBeenCalled());
+    expect(requestsTo(POLL).at(-1).params.muted).toBe(1);
     expect(listedIds()).toEqual([job.id]);
     expect(alertTitles()).toEqual([]);
   });
