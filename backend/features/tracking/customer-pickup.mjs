@@ -1,7 +1,7 @@
 // What the customer can tell us of where the vehicle is.
 import { isSamePlace, metresBetween } from "@recovery/common/rules/distance";
 import { pickupOf } from "@recovery/common/rules/job-steps";
-import { canCustomerMovePickup, CUSTOMER_MOVE_LIMIT_METRES } from "@recovery/common/rules/positions";
+import { CUSTOMER_MOVE_LIMIT_METRES } from "@recovery/common/rules/positions";
 import { isInsideArea, isRough } from "@recovery/common/rules/rough-places";
 import { HOUR } from "@recovery/common/rules/time-spans";
 
@@ -9,6 +9,7 @@ import { countAttempt } from "../../auth/rate-limits.mjs";
 import { conflict, notFound } from "../../errors.mjs";
 import { BY_CUSTOMER, changeJobAlone } from "../jobs/job-change.mjs";
 import { movePickup, namePickup, setPickupSide } from "../jobs/pickups.mjs";
+import { isPickupMovable } from "./tracking-views.mjs";
 import { requireTrackedJob } from "./tracking.mjs";
 
 // Each change alerts the operator and lengthens the timeline, and whoever has the link can make one.
@@ -25,7 +26,7 @@ function changePickup(context, { id: jobId, trackingToken }, work) {
     const { job } = change;
     // The number may have been corrected since the link was checked.
     if (job.trackingToken !== trackingToken) throw notFound();
-    if (!canCustomerMovePickup(job.status) || job.pickupEmpty) {
+    if (!isPickupMovable(job)) {
       throw conflict("conflict", "The pickup can't be moved now. Call us if it is wrong.");
     }
     return work(change);
@@ -82,7 +83,10 @@ export async function confirmSide(context, { token, side }) {
     ) {
       throw conflict("conflict", "The pin isn't on a road with that side. Check the map, or call us.");
     }
+    const from = change.job.pickupSide;
+    if (from === side) return;
     setPickupSide(change, pin);
+    change.record("detailsChanged", { changes: [{ field: "pickupSide", from, to: side }] });
   });
   return { side };
 }

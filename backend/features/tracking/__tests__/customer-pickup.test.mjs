@@ -60,7 +60,8 @@ describeOnEachDatabase("What the customer says of the pickup", (start) => {
     assert.deepEqual(sides.map(({ side }) => side).sort(), ["eastbound", "westbound"]);
     await refused(tell(job, "side", { side: "northbound" }), 409, "conflict");
     await bodyOf(tell(job, "side", { side: "westbound" }));
-    const { pickupSide, pickupRoad } = await service.readJob(job.id);
+    const { pickupSide, pickupRoad, timeline } = await service.readJob(job.id);
+    assert.deepEqual([timeline.at(-1).kind, timeline.at(-1).actor], ["detailsChanged", "customer"]);
     assert.deepEqual([pickupSide, pickupRoad], ["westbound", "M44 westbound, between J27 and J28"]);
     assert.deepEqual(await track(await jobAtSpot(TOWN_SPOTS.highStreet), "/sides"), { sides: [] });
   });
@@ -79,5 +80,8 @@ describeOnEachDatabase("What the customer says of the pickup", (start) => {
     await refused(tell(job, "pickup", pickupOf(job)), 409, "conflict");
     await bodyOf(write("drop-off", left));
     assert.deepEqual(await vehicle(), [false, left.lat]);
+    await bodyOf(service.staff.post(`/dispatch/jobs/${job.id}/reoffer`, {}));
+    const { pickup, pickupMovable } = await track(job);
+    assert.deepEqual([pickup, pickupMovable], [left, false]);
   });
 });

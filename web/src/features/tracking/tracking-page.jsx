@@ -1,7 +1,6 @@
 import "./tracking.css";
 
 import { isFinished } from "@recovery/common/rules/job-steps";
-import { canCustomerMovePickup } from "@recovery/common/rules/positions";
 import { isRough } from "@recovery/common/rules/rough-places";
 import { Phone } from "lucide-react";
 import { useState } from "react";
@@ -37,7 +36,7 @@ function Recovery({ token, view, noSignal }) {
   const move = useMovePickup(token);
   const isOver = isFinished(view);
   const isAtRoadside = ROADSIDE_STATUSES.includes(view.status) && !view.strandedVehicle;
-  const canMove = isAtRoadside && canCustomerMovePickup(view.status);
+  const canMove = view.pickupMovable;
   const isPositionNeeded = canMove && isRough(view.pickupRadiusMetres);
   // The thanks stand where the question stood.
   const [wasPositionNeeded] = useState(isPositionNeeded);
