@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { usePageHeaders } from "../../http/page-headers.mjs";
 import { forAnyone } from "../../http/route-options.mjs";
-import { trackingPageView } from "./tracking-views.mjs";
+import { withFirstView } from "./first-view.mjs";
 import { readTracking } from "./tracking.mjs";
 
 const PAGE = new URL("../../../dist/web/track/index.html", import.meta.url);
@@ -20,6 +20,6 @@ export default async function trackingPageRoutes(app) {
     ]);
     return reply
       .type("text/html; charset=utf-8")
-      .send(view ? trackingPageView(html, view, app.context.now()) : html);
+      .send(view ? withFirstView(html, view, app.context.now()) : html);
   });
 }

@@ -1,5 +1,4 @@
 import { confirmedSide } from "@recovery/common/rules/carriageways";
-import { customerStatus } from "@recovery/common/rules/customer-status";
 import { etaOf } from "@recovery/common/rules/eta";
 import { showJob } from "@recovery/common/rules/job-fields";
 import { destinationOf, isTrackedStatus, pickupOf } from "@recovery/common/rules/job-steps";
@@ -44,20 +43,4 @@ export function trackingView(job, { operator, truck, supportPhone, firmName, now
     supportPhone,
     supportPhoneDisplay: formatPhoneNumber(supportPhone),
   };
-}
-
-/**
- * The built page with the status and code already in it, readable on a poor signal before any script has
- * loaded. The markup holds none of the users' text; that travels as JSON which can't close its element.
- */
-export function trackingPageView(html, view, now) {
-  const { headline, isOver } = customerStatus(view, now);
-  const code = isOver ? "" : `<p>Handover code <strong>${view.handoverCode}</strong></p>`;
-  const json = JSON.stringify(view).replaceAll("<", "\\u003c");
-  return html.replace(
-    "<!--first-view-->",
-    () =>
-      `<main class="tracking-first"><h1>${headline}</h1>${code}</main>` +
-      `<script type="application/json" id="first-view">${json}</script>`,
-  );
 }

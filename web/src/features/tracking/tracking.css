@@ -242,18 +242,3 @@
     min-height: 500px;
   }
 }
-
-/* What the server puts in the page, seen until the script has loaded. */
-.tracking-first {
-  display: grid;
-  gap: var(--space-sm);
-  max-width: 560px;
-  margin-inline: auto;
-  padding: 88px var(--space-xl);
-  font-family: system-ui, sans-serif;
-}
-
-.tracking-first strong {
-  color: var(--colour-cyan);
-  font-size: var(--type-title);
-}
