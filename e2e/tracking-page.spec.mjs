@@ -196,7 +196,10 @@ test.describe("over a street map", () => {
     const referrers = new Set();
     await page.route("**/tiles/**", async (route) => {
       referrers.add((await route.request().allHeaders()).referer);
-      await route.fulfill({ status: 204 });
+      await route.fulfill({
+        contentType: "image/svg+xml",
+        body: '<svg xmlns="http://www.w3.org/2000/svg"/>',
+      });
     });
     await page.goto(job.trackingUrl);
     await button(page, "I'm with the vehicle").click();

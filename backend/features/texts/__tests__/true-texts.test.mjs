@@ -36,12 +36,17 @@ describeOnEachDatabase("a text goes only while it is true", (start) => {
 
   it("so a job reassigned during an outage names only its new truck", async () => {
     const other = await service.addOperator({ truckPlate: "AB12 CDE" });
-    await duringOutage(async () => {
+    const { job } = await duringOutage(async () => {
       const { dispatch } = await jobAt(service, "enRoute");
-      await bodyOf(dispatch("reassign", { operatorId: other.id }));
+      return bodyOf(dispatch("reassign", { operatorId: other.id }));
     });
-    assert.equal(gateway.taken.length, 2);
-    assert.match(gateway.taken[1].text, /AB12 CDE/);
+    assert.deepEqual(await outcomes(job), [
+      "booking sent",
+      "accepted overtaken",
+      "enRoute overtaken",
+      "accepted sent",
+    ]);
+    assert.match(gateway.taken.findLast(({ to }) => to === job.customerPhone).text, /AB12 CDE/);
   });
 
   it("and one that the gateway refuses for good holds up no later one", async () => {
