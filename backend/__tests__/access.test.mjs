@@ -16,7 +16,7 @@ const PUBLIC = [
   /^GET \/map\/tiles\//,
   /^GET \/(health(\/parts)?|client-config|support|geo\/postcode\/:code)$/,
   /^POST \/(auth\/(signup|login|reset)|dispatch\/login)$/,
-  /^(GET \/tracking\/:token|POST \/tracking\/:token\/pickup)$/,
+  /^(GET \/tracking\/:token(\/sides)?|POST \/tracking\/:token\/(pickup|side))$/,
   /^GET \/((office|driver|assets|track)(\/\*)?)?$/,
 ];
 const APPROVED_ONLY = /^\w+ \/(jobs\/(open|history|:id\/(accept|quotes))$|quotes|earnings|location)/;
