@@ -5,7 +5,7 @@ const ROWS_AT_ONCE = 2000;
 
 const TEXT_COLUMNS = {
   jobs: [
-    ...["pickupTown", "pickupRoad", "pickupSide", "destRoad", "pickupKeptAt", "searchKey"],
+    ...["pickupTown", "pickupRoad", "pickupSide", "destRoad", "pickupKeptAt"],
     ...["custodyOperatorId", "custodyAssignmentId", "sharingSession", "lastWrongTry"],
     // JSON. `booked` has the first value of each typed field that has changed since; `changedIn`, the
     // version in which each column last changed; `pickupRetyped`, the fields typed since the vehicle left.
@@ -120,6 +120,8 @@ export async function up(db) {
   await addColumns(db, INTEGER_COLUMNS, "integer");
   await addColumns(db, { liveLocations: ["accuracy"] }, "double precision");
   await createNotes(db);
+  await db.schema.dropIndex("jobsByRegistration").execute();
+  await db.schema.alterTable("jobs").renameColumn("registrationKey", "searchKey").execute();
 
   await describeAssignments(db);
   await workOutCustody(db);

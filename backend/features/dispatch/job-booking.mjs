@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import { searchKeyOf } from "@recovery/common/rules/job-search";
 import { destinationOf, HANDOVER_CODE, pickupOf } from "@recovery/common/rules/job-steps";
-import { compactPlate } from "@recovery/common/rules/plates";
 
 import { randomText } from "../../auth/secrets.mjs";
 import { isoNow } from "../../clock.mjs";
@@ -23,7 +22,6 @@ export function toJobColumns(fields) {
   const columns = Object.entries(fields)
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => [name, typeof value === "boolean" ? Number(value) : value]);
-  if (fields.registration) columns.push(["registrationKey", compactPlate(fields.registration)]);
   return Object.fromEntries(columns);
 }
 

@@ -166,6 +166,7 @@ export async function editJob(context, edits) {
     const isPickupEdited =
       !isSamePlace(pickupOf(places), pickupOf(before)) || PICKUP_FIELDS.some((name) => name in changed);
     if (isPickupEdited) editPickup(change, { to: pickupOf(places), pin, changed });
+    else if (edits.liveLane) noteRetyped(change, ["liveLane"]);
     if (DESTINATION_PIN.some((name) => name in changed))
       editDestination(change, { to: destinationOf(places), destRoad, edits });
     editDetails(change, changed);

@@ -67,6 +67,7 @@ export async function deliver(change, delivery) {
   await endAssignment(change, {
     outcome: "delivered",
     endedAt: at,
+    endReason: null,
     deliveryMethod,
     fixedAtRoadside,
     earningsPence,

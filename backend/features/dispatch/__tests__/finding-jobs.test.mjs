@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { before, it } from "node:test";
 
+import { JOB_FIELDS } from "@recovery/common/rules/job-fields";
 import { MINUTE } from "@recovery/common/rules/time-spans";
 
 import { bodyOf, runJobTo } from "../../../../e2e/support/service-client.mjs";
@@ -13,6 +14,7 @@ import {
 } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { assertHas, attentionLabelOf } from "../../../__tests__/support/vehicle-checks.mjs";
+import { findJob } from "../../jobs/job-queries.mjs";
 
 describeOnEachDatabase("The desk's lists", (start) => {
   let service;
@@ -20,6 +22,14 @@ describeOnEachDatabase("The desk's lists", (start) => {
 
   const found = async (query) =>
     idsOf((await bodyOf(service.staff.get(`/dispatch/jobs?${new URLSearchParams(query)}`))).jobs);
+
+  it("have a column behind every field in the table of fields", async () => {
+    const stored = await findJob(service.context.db, (await service.addJob()).id);
+    assert.deepEqual(
+      Object.keys(JOB_FIELDS).filter((name) => !(name in stored)),
+      [],
+    );
+  });
 
   it("find a job by part of a name or plate, however it is typed", async () => {
     const job = await service.addJob({ customerName: "Siân O'Sample-Jones", registration: "CO07 XYZ" });
