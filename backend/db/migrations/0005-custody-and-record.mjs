@@ -52,7 +52,7 @@ async function createNotes(db) {
 }
 
 /** The timeline has the name of the day. The truck of the day was not kept, so the present one stands in. */
-function describeAssignments(db) {
+function describeAssignments(db, jobs) {
   return sql`
     update assignments set
       operator_name = coalesce(
@@ -62,6 +62,7 @@ function describeAssignments(db) {
       truck_plate = operators.truck_plate,
       truck_type = operators.truck_type
     from operators where operators.id = assignments.operator_id
+      and assignments.job_id between ${jobs[0].id} and ${jobs.at(-1).id}
   `.execute(db);
 }
 
@@ -98,7 +99,16 @@ async function recoverBookedPins(db) {
   }
 }
 
-async function fillSearchKeys(db, after = "") {
+function fillSearchKeys(db, jobs) {
+  const rows = jobs.map((job) => sql`(${job.id}, ${searchKeyOf(job)})`);
+  return sql`
+    with filled (job_id, words) as (values ${sql.join(rows)})
+    update jobs set search_key = words from filled where id = job_id
+  `.execute(db);
+}
+
+/** A page at a time, so that no statement outlasts the database's time limit. */
+async function reviseEveryJob(db, after = "") {
   const jobs = await db
     .selectFrom("jobs")
     .select(["id", "customerName", "registration"])
@@ -107,11 +117,9 @@ async function fillSearchKeys(db, after = "") {
     .limit(ROWS_AT_ONCE)
     .execute();
   if (jobs.length === 0) return;
-  await sql`
-    with filled (job_id, words) as (values ${sql.join(jobs.map((job) => sql`(${job.id}, ${searchKeyOf(job)})`))})
-    update jobs set search_key = words from filled where id = job_id
-  `.execute(db);
-  return fillSearchKeys(db, jobs.at(-1).id);
+  await fillSearchKeys(db, jobs);
+  await describeAssignments(db, jobs);
+  return reviseEveryJob(db, jobs.at(-1).id);
 }
 
 export async function up(db) {
@@ -123,10 +131,9 @@ export async function up(db) {
   await db.schema.dropIndex("jobsByRegistration").execute();
   await db.schema.alterTable("jobs").renameColumn("registrationKey", "searchKey").execute();
 
-  await describeAssignments(db);
   await workOutCustody(db);
   await recoverBookedPins(db);
-  await fillSearchKeys(db);
+  await reviseEveryJob(db);
 
   const index = (name, columns) => db.schema.createIndex(name).on("jobs").columns(columns);
   await index("jobsInCustody", ["custodyOperatorId"]).where("custodyOperatorId", "is not", null).execute();
