@@ -29,7 +29,8 @@ export async function getNotificationChannelAsync(id) {
   const { isChannelBlocked, isSoundOff, bypassesDoNotDisturb } = notificationPermission;
   if (isChannelBlocked) return { importance: AndroidImportance.NONE };
   if (isSoundOff) return { importance: AndroidImportance.LOW, sound: "custom" };
-  return channels.has(id) ? { ...channels.get(id), bypassDnd: bypassesDoNotDisturb } : null;
+  if (bypassesDoNotDisturb) return { importance: AndroidImportance.HIGH, sound: "custom", bypassDnd: true };
+  return channels.get(id) ?? null;
 }
 
 export async function getPermissionsAsync() {
