@@ -1,4 +1,4 @@
-import { Vibration } from "react-native";
+import { Platform, Vibration } from "react-native";
 import { create } from "zustand";
 
 import { PushChannel } from "@/services/push-channel";
@@ -13,12 +13,16 @@ import { startSync } from "./sync";
 
 const useRunningStore = create(() => ({ stops: null }));
 
+/** With notifications refused, an open app can still be felt. A browser forbids that before the first tap. */
+function buzzIfNotShown({ shown }) {
+  if (!shown && Platform.OS !== "web") Vibration.vibrate();
+}
+
 /** Starts everything that runs above the screens, once. It outlives them when the app is swiped away. */
 export function startApp() {
   if (useRunningStore.getState().stops) return;
   restoreMapSettings();
-  // With notifications refused, an open app can still be felt.
-  const stopBuzzing = PushChannel.onMessage(({ shown }) => shown || Vibration.vibrate());
+  const stopBuzzing = PushChannel.onMessage(buzzIfNotShown);
   useRunningStore.setState({
     stops: [startSync(), startLocating(), startSupport(), startRoads(), stopBuzzing],
   });
