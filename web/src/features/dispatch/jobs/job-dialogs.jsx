@@ -58,7 +58,7 @@ export function CancelDialog({ job, ...dialogProps }) {
           {holder && (
             <TextField
               label="Where to leave the vehicle"
-              hint={`It is on ${holder.name}'s truck now.`}
+              hint={`It is on ${holder.name}'s truck now. The customer is told this place too.`}
               {...form.field("dropOff")}
             />
           )}
