@@ -10,16 +10,24 @@
   min-height: 0;
 }
 
+.desk-strips {
+  display: contents;
+}
+
 .alarm-strip {
-  flex: none;
-  max-height: 32dvh;
-  overflow-y: auto;
   padding: var(--space-xs) var(--space-sm);
   border-bottom: 1px solid var(--colour-edge);
 }
 
 .alarm-strip .notice {
   padding-block: var(--space-xs);
+}
+
+.alarm-strip a {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .desk-panes {
@@ -114,6 +122,20 @@
 
   .desk-screen {
     --gutter: var(--space-md);
+  }
+}
+
+/* On a phone, calls and ringing jobs share their room, so that the screen below keeps some. */
+@media screen and (width < 50rem) and (height >= 36rem) {
+  .desk-strips {
+    display: block;
+    flex: none;
+    max-height: 46dvh;
+    overflow-y: auto;
+  }
+
+  .desk-strips .calls-strip {
+    max-height: none;
   }
 }
 

@@ -28,8 +28,10 @@ export function DeskFrame({ children }) {
       </a>
       <Sidebar />
       <main className="desk-main">
-        <CallsStrip />
-        <AlarmStrip />
+        <div className="desk-strips">
+          <CallsStrip />
+          <AlarmStrip />
+        </div>
         <div ref={panes} className="desk-panes" data-drawer={Boolean(open)}>
           {/* The key starts each screen at its top. */}
           <div key={path} id="screen" className="desk-screen" tabIndex={0} role="group" aria-label="Content">
