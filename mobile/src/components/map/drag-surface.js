@@ -37,6 +37,7 @@ export function DragSurface({ frame, onMove }) {
     <View
       onStartShouldSetResponder={() => true}
       onResponderGrant={takeHold}
+      onResponderStart={takeHold}
       onResponderMove={move}
       style={[StyleSheet.absoluteFill, styles.surface]}
     />

@@ -1,4 +1,4 @@
-import { Circle, G, Line, Text } from "react-native-svg";
+import { Circle, G, Line, Path, Text } from "react-native-svg";
 
 import { formatDistance, METRES_PER_MILE } from "@recovery/common/rules/distance";
 
@@ -9,6 +9,7 @@ const RING_METRES = [
   ...[25, 50, 100, 200, 400].map((yards) => (yards * METRES_PER_MILE) / 1760),
   ...[0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500].map((miles) => miles * METRES_PER_MILE),
 ];
+const SHORTEST_BAR = 40;
 const SMALLEST_RADIUS = 34;
 // The label of a smaller ring would touch the pin.
 const SMALLEST_LABELLED_RADIUS = 56;
@@ -79,6 +80,18 @@ export function LocatorRings({ pin, truck, size, padding, metresPerPoint }) {
       {placeLabels(rings, { pin, truck, size, padding }).map(({ metres, spot }) =>
         spot ? <MapLabel key={metres} x={spot.x} y={spot.y - 4} text={formatDistance(metres)} /> : null,
       )}
+    </G>
+  );
+}
+
+/** Stands in for the rings where they would be taken for roads. */
+export function ScaleBar({ size, metresPerPoint }) {
+  const metres = RING_METRES.find((each) => each / metresPerPoint >= SHORTEST_BAR) ?? RING_METRES.at(-1);
+  const [left, foot, length] = [40, size.height - 12, metres / metresPerPoint];
+  return (
+    <G>
+      <Path d={`M${left} ${foot - 5}v5h${length}v-5`} fill="none" stroke={colours.textSoft} strokeWidth={2} />
+      <MapLabel x={left + length / 2} y={foot - 8} text={formatDistance(metres)} colour={colours.textSoft} />
     </G>
   );
 }

@@ -1,4 +1,5 @@
 import { useId } from "react";
+import { StyleSheet } from "react-native";
 import Svg, {
   Circle,
   Defs,
@@ -8,11 +9,10 @@ import Svg, {
   Path,
   Polyline,
   RadialGradient,
-  Rect,
   Stop,
 } from "react-native-svg";
 
-import { LocatorRings, MapLabel } from "@/components/map/locator-rings";
+import { LocatorRings, MapLabel, ScaleBar } from "@/components/map/locator-rings";
 import { plot } from "@/components/map/map-frame";
 import { OldPinSymbol, PIN_BOX, PIN_COLOURS, PinSymbol, TruckSymbol } from "@/components/map/map-symbols";
 import { colours } from "@/design/theme";
@@ -32,7 +32,7 @@ export function Locator({ scene, frame, size, padding }) {
   const tint = PIN_COLOURS[target.kind];
 
   return (
-    <Svg width={size.width} height={size.height} aria-hidden>
+    <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill} aria-hidden>
       <Defs>
         <RadialGradient id={`${id}glow`} gradientUnits="userSpaceOnUse" cx={pin.x} cy={pin.y} r={90}>
           <Stop offset={0} stopColor={tint} stopOpacity={0.22} />
@@ -43,9 +43,12 @@ export function Locator({ scene, frame, size, padding }) {
           <Stop offset={1} stopColor={colours.cyan} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <Rect width={size.width} height={size.height} fill={colours.mapSea} />
       <Circle cx={pin.x} cy={pin.y} r={90} fill={`url(#${id}glow)`} />
-      <LocatorRings pin={pin} truck={truck} size={size} padding={padding} metresPerPoint={metresPerPoint} />
+      {scene.roads ? (
+        <ScaleBar size={size} metresPerPoint={metresPerPoint} />
+      ) : (
+        <LocatorRings pin={pin} truck={truck} size={size} padding={padding} metresPerPoint={metresPerPoint} />
+      )}
 
       {previous ? <OldPin spot={toScreen(previous)} pin={pin} /> : null}
       {truck ? (
@@ -75,7 +78,7 @@ export function Locator({ scene, frame, size, padding }) {
 
       <G transform={at(pin)}>
         {target.radiusMetres ? (
-          <Area radius={target.radiusMetres / metresPerPoint} />
+          <Area radius={target.radiusMetres / metresPerPoint} colour={tint} />
         ) : (
           <PinSymbol kind={target.kind} />
         )}
@@ -84,6 +87,7 @@ export function Locator({ scene, frame, size, padding }) {
         <Path d="M0-26L5-13 0-16-5-13Z" fill={colours.textSoft} />
         <MapLabel x={0} y={0} text="N" colour={colours.textSoft} />
       </G>
+      {scene.roads ? <MapLabel x={size.width - 62} y={size.height - 7} text="© OpenStreetMap" /> : null}
     </Svg>
   );
 }
@@ -123,13 +127,13 @@ function OldPin({ spot, pin }) {
 }
 
 /** Somewhere in here: never smaller than a thumbprint, however far out the map is. */
-function Area({ radius }) {
+function Area({ radius, colour }) {
   return (
-    <G fill={PIN_COLOURS.area}>
+    <G fill={colour}>
       <Circle
         r={Math.max(radius, 16)}
-        fillOpacity={0.25}
-        stroke={PIN_COLOURS.area}
+        fillOpacity={0.16}
+        stroke={colour}
         strokeWidth={2}
         strokeDasharray="5 4"
       />

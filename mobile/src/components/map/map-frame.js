@@ -7,6 +7,8 @@ const FURTHEST = 40000;
 const LONE_PIN_SCALE = 2.5;
 // Closing in by steps lets the truck be seen to move, where a steady zoom would hold it still.
 const ZOOM_STEP = 1.25;
+const STRAY_POINTS = 14;
+const MOST_SPARE_ZOOM = 2;
 
 const withinZoomLimits = (metresPerPoint) => Math.min(FURTHEST, Math.max(CLOSEST, metresPerPoint));
 const middle = (values) => (Math.min(...values) + Math.max(...values)) / 2;
@@ -24,6 +26,21 @@ export function frameAround(points, size, padding) {
   const metresPerPoint = points.length === 1 ? LONE_PIN_SCALE : withinZoomLimits(stepped);
   const shift = { x: (padding.left - padding.right) / 2, y: (padding.top - padding.bottom) / 2 };
   return dragFrame({ centre, metresPerPoint }, shift);
+}
+
+/** Whether a frame still shows every point, and not from much further out than it need. */
+export function isStillFitting(frame, points, size, padding) {
+  const isInside = ({ x, y }) =>
+    Math.min(
+      x - padding.left,
+      y - padding.top,
+      size.width - padding.right - x,
+      size.height - padding.bottom - y,
+    ) > -STRAY_POINTS;
+  return (
+    points.every((point) => isInside(plot(point, frame, size))) &&
+    frame.metresPerPoint < MOST_SPARE_ZOOM * frameAround(points, size, padding).metresPerPoint
+  );
 }
 
 /** The frame after its picture has been dragged by `x` and `y` points. */

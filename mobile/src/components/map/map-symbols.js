@@ -9,6 +9,7 @@ export const PIN_COLOURS = {
   destination: colours.violetSoft,
   area: colours.violetSoft,
 };
+export const carriagewayColour = ({ isConfirmed }) => (isConfirmed ? colours.good : colours.warning);
 export const PIN_BOX = { width: 36, height: 42 };
 export const TRUCK_BOX = 40;
 

@@ -1,8 +1,11 @@
-import { useEffect, useRef, useState } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
+import MapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
+import Svg, { G } from "react-native-svg";
 
 import { regionOf } from "@/components/map/map-frame";
 import {
+  carriagewayColour,
   OldPinSymbol,
   PIN_BOX,
   PIN_COLOURS,
@@ -25,13 +28,11 @@ const NIGHT_STYLE = [
   paint("water", "geometry", colours.mapSea),
 ];
 
-import MapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
-import Svg, { G } from "react-native-svg";
-
 const GLIDE_MILLIS = 600;
 const SYMBOL_PAINT_MILLIS = 1000;
 const DAY_STYLE = [];
 const PIN_TITLES = { pickup: "Pickup", destination: "Destination" };
+const AREA_TITLES = { area: "Approximate pickup", pickup: "Rough pickup", destination: "Rough destination" };
 const ON_TIP = { ...PIN_BOX, anchor: { x: 0.5, y: 1 } };
 const ON_MIDDLE = { width: TRUCK_BOX, height: TRUCK_BOX, anchor: { x: 0.5, y: 0.5 } };
 
@@ -41,7 +42,7 @@ const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 export function StreetMap({ scene, frame, size, layers, isFollowing, onMoved }) {
   const map = useRef(null);
   const [isReady, setIsReady] = useState(false);
-  const { target, previous, fix, isFixOld } = scene;
+  const { target, previous, fix, isFixOld, carriageway } = scene;
   const hasHeading = fix?.heading != null;
   const region = regionOf(frame, size);
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
@@ -74,6 +75,7 @@ export function StreetMap({ scene, frame, size, layers, isFollowing, onMoved }) 
       onRegionChangeComplete={noticeGesture}
       style={StyleSheet.absoluteFill}
     >
+      {carriageway ? <Carriageway carriageway={carriageway} /> : null}
       {previous ? (
         <>
           <Polyline coordinates={[previous, target].map(coordinateOf)} strokeColor={colours.warning} />
@@ -98,9 +100,16 @@ export function StreetMap({ scene, frame, size, layers, isFollowing, onMoved }) 
       ) : null}
       {target.radiusMetres ? (
         <>
-          <Halo place={target} radius={target.radiusMetres} colour={PIN_COLOURS.area} />
-          <SymbolMarker title="Approximate pickup" place={target} box={ON_TIP} opacity={0.7} zIndex={3}>
-            <PinSymbol kind="pickup" />
+          <Halo place={target} radius={target.radiusMetres} colour={PIN_COLOURS[target.kind]} />
+          <SymbolMarker
+            key={target.kind}
+            title={AREA_TITLES[target.kind]}
+            place={target}
+            box={ON_TIP}
+            opacity={0.7}
+            zIndex={3}
+          >
+            <PinSymbol kind={target.kind === "area" ? "pickup" : target.kind} />
           </SymbolMarker>
         </>
       ) : (
@@ -117,6 +126,16 @@ export function StreetMap({ scene, frame, size, layers, isFollowing, onMoved }) 
     </MapView>
   );
 }
+
+const Carriageway = memo(function Carriageway({ carriageway }) {
+  return (
+    <Polyline
+      coordinates={carriageway.line.map(coordinateOf)}
+      strokeColor={carriagewayColour(carriageway)}
+      strokeWidth={5}
+    />
+  );
+});
 
 function Halo({ place, radius, colour }) {
   return (

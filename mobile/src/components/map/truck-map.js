@@ -13,7 +13,8 @@ import { pointAtOffset } from "@recovery/common/rules/flat-map";
 import { DragSurface } from "@/components/map/drag-surface";
 import { Locator } from "@/components/map/locator";
 import { MapButton } from "@/components/map/map-button";
-import { frameAround, zoomFrame } from "@/components/map/map-frame";
+import { frameAround, isStillFitting, zoomFrame } from "@/components/map/map-frame";
+import { RoadLayer } from "@/components/map/road-layer";
 import { StreetMap } from "@/components/map/street-map";
 import { colours, radii, space } from "@/design/theme";
 
@@ -32,10 +33,22 @@ function pointsToFrame({ target, previous, hasJustMoved, fix }) {
   return [...area, hasJustMoved && previous, fix].filter(Boolean);
 }
 
+/** With `isSteady`, a frame is kept for as long as it fits, so that the truck moves and the roads don't. */
+function useFollowingFrame(scene, size, padding, isSteady) {
+  const points = pointsToFrame(scene);
+  const frame = frameAround(points, size, padding);
+  const layout = JSON.stringify([scene.target.lat, scene.target.lng, points.length, size, padding]);
+  const [kept, setKept] = useState({ layout, frame });
+  if (!isSteady) return frame;
+  if (kept.layout === layout && isStillFitting(kept.frame, points, size, padding)) return kept.frame;
+  if (JSON.stringify(kept) !== JSON.stringify({ layout, frame })) setKept({ layout, frame });
+  return frame;
+}
+
 /**
- * Frames a `scene`, `{ target, previous?, hasJustMoved?, fix?, trail?, isFixOld? }`, inside `padding`, and
- * follows it until the operator moves the map. `isFullScreen` adds the controls that need room. Children
- * lie over the map.
+ * Frames a `scene`, `{ target, previous?, hasJustMoved?, fix?, trail?, isFixOld?, roads?, carriageway? }`,
+ * inside `padding`, and follows it until the operator moves the map. `isFullScreen` adds the controls that
+ * need room. Children lie over the map.
  */
 export function TruckMap({
   scene,
@@ -55,7 +68,8 @@ export function TruckMap({
   const place = `${scene.target.lat},${scene.target.lng}`;
   const heldFrame = held?.place === place ? held.frame : null;
   const setHeldFrame = (frame) => setHeld({ place, frame });
-  const frame = heldFrame ?? frameAround(pointsToFrame(scene), size, padding);
+  const followingFrame = useFollowingFrame(scene, size, padding, Boolean(scene.roads) && !hasStreetMap);
+  const frame = heldFrame ?? followingFrame;
 
   // A covered screen measures nothing in a browser.
   const measure = ({ nativeEvent: { layout } }) =>
@@ -74,6 +88,7 @@ export function TruckMap({
         />
       ) : (
         <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
+          {scene.roads ? <RoadLayer scene={scene} frame={frame} size={size} padding={padding} /> : null}
           <Locator scene={scene} frame={frame} size={size} padding={padding} />
           {isFullScreen ? <DragSurface frame={frame} onMove={setHeldFrame} /> : null}
         </View>

@@ -1,9 +1,10 @@
 import { targetOf } from "@recovery/common/rules/job-steps";
 import { isStale } from "@recovery/common/rules/positions";
+import { isRough } from "@recovery/common/rules/rough-places";
 import { SECOND } from "@recovery/common/rules/time-spans";
 import { describeWay } from "@recovery/common/rules/way-to-target";
 import FlaskConical from "lucide-react-native/icons/flask-conical";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DistanceBadge } from "@/components/map/distance-badge";
@@ -16,12 +17,20 @@ import { useHasStreetMap } from "@/hooks/use-street-map";
 import { usePositionStore } from "@/services/position-store";
 import { changeMapSettings, useMapSettingsStore } from "@/state/job/map-settings-store";
 import { useLocationPermission } from "@/state/location/location-permission-store";
+import { useJobRoads } from "@/state/roads/use-approach";
 import { useActiveJob } from "@/state/work/active-job";
 
 // Keeps the pin's head clear of the badge, and both markers clear of the controls.
 const PADDING = { belowBadge: 50, right: 72, bottom: 26, left: 52 };
 const LIKELY_BADGE_HEIGHT = 51;
 const LOCATION_OFF = { headline: "Location is off", note: "Navigate still works", isDoubtful: true };
+
+/** `targetOf`, with a `radiusMetres` only when the place is rough. */
+function targetAreaOf(job) {
+  const target = targetOf(job);
+  const radius = { pickup: job.pickupRadiusMetres, destination: job.destRadiusMetres }[target.kind];
+  return { ...target, radiusMetres: isRough(radius) ? radius : null };
+}
 
 /** The truck and where it is heading. With no `onFullScreen`, this is the full-screen map. */
 export function JobMap({ job, onFullScreen, style }) {
@@ -30,11 +39,17 @@ export function JobMap({ job, onFullScreen, style }) {
   const { notices } = useActiveJob();
   const now = useNow(SECOND);
   const [badgeHeight, setBadgeHeight] = useState(LIKELY_BADGE_HEIGHT);
-  const target = targetOf(job);
+  const target = targetAreaOf(job);
+  const move = notices.find(({ kind }) => kind === "pinMoved");
+  const { roads, carriageway } = useJobRoads(job);
+  // The pin is drawn first, and never waits for the roads.
+  const isPinDrawn = useDeferredValue(true, false);
   const scene = {
     target,
-    previous: target.kind === "pickup" ? job.previousPickup : null,
-    hasJustMoved: job.status !== "arrived" && notices.some(({ kind }) => kind === "pinMoved"),
+    previous: target.kind === "pickup" ? (move?.from ?? job.previousPickup) : null,
+    hasJustMoved: Boolean(move),
+    roads: isPinDrawn ? roads : null,
+    carriageway,
     fix,
     trail,
     isFixOld: Boolean(fix) && isStale(fix.at, now),
@@ -43,7 +58,7 @@ export function JobMap({ job, onFullScreen, style }) {
   return (
     <TruckMap
       scene={scene}
-      label={`Map of the exact ${target.kind}${scene.previous ? ", the old pin" : ""} and your truck`}
+      label={`Map of the ${target.radiusMetres ? "rough" : "exact"} ${target.kind}${roads ? ", its roads" : ""}${scene.previous ? ", the old pin" : ""} and your truck`}
       padding={{ ...PADDING, top: (isTextLarge ? 0 : badgeHeight) + PADDING.belowBadge }}
       hasStreetMap={useHasStreetMap()}
       layers={useMapSettingsStore()}
@@ -85,7 +100,7 @@ function Way({ job }) {
   const { foreground } = useLocationPermission();
   const now = useNow(SECOND);
   const isLocationOff = !fix && foreground !== null && foreground !== "granted";
-  return <DistanceBadge {...(isLocationOff ? LOCATION_OFF : describeWay(fix, targetOf(job), now))} />;
+  return <DistanceBadge {...(isLocationOff ? LOCATION_OFF : describeWay(fix, targetAreaOf(job), now))} />;
 }
 
 const styles = StyleSheet.create({
@@ -100,7 +115,7 @@ const styles = StyleSheet.create({
   simulated: {
     position: "absolute",
     right: space.xxs,
-    bottom: space.xxs,
+    bottom: space.lg,
     pointerEvents: "none",
     backgroundColor: colours.scrim,
   },

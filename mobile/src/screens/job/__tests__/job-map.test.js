@@ -1,10 +1,12 @@
 import { pointAtOffset } from "@recovery/common/rules/flat-map";
 import { MINUTE } from "@recovery/common/rules/time-spans";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { openURL } from "expo-linking";
 
+import { LASTING_LOSS_MILLIS } from "@/hooks/use-street-map";
 import { buildSettings } from "@/services/build-settings";
+import { useSignalStore } from "@/services/signal";
 import { changeMapSettings } from "@/state/job/map-settings-store";
 import "@/state/location/tracking-task";
 
@@ -129,6 +131,29 @@ describe("with a Google key", () => {
     expect(screen.queryByTestId("marker: Pickup")).toBeNull();
     expect(await screen.findByText("11 miles east")).toBeOnTheScreen();
     expect(screen.getByText("Straight line to destination")).toBeOnTheScreen();
+  });
+
+  test("only the screen in front has Google's map", async () => {
+    await openJobAt(backend, "enRoute");
+    await tap("Full screen map");
+    await screen.findByRole("switch", { name: "Satellite" });
+    expect(screen.getAllByTestId("google-map", { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  test("Google's map outlasts a short loss of signal, but not a long one", async () => {
+    await openJobAt(backend, "enRoute");
+    await untilTracking();
+    const timers = jest.spyOn(globalThis, "setTimeout");
+    await act(() => setSignal(false));
+    const giveUp = await eventually(
+      () => timers.mock.calls.find(([, delay]) => delay === LASTING_LOSS_MILLIS)[0],
+    );
+    timers.mockRestore();
+    expect(useSignalStore.getState().hasSignal).toBe(false);
+    expect(googleMap()).toBeOnTheScreen();
+
+    await act(giveUp);
+    expect(screen.queryByTestId("google-map")).toBeNull();
   });
 
   test("after a cold start with no signal, the drawn locator still leads to the exact pin", async () => {
