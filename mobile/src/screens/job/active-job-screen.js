@@ -36,7 +36,7 @@ import { useActiveJob } from "@/state/work/active-job";
 const PEEK = 56;
 const TALLEST_GLANCE = 500;
 const LEAST_MAP_SHARE = 0.41;
-const LEAST_MAP_IN_LARGE_TEXT = 190;
+const SMALLEST_MAP = 190;
 const SHORT_SCREEN = 740;
 
 export function ActiveJobScreen() {
@@ -100,8 +100,8 @@ function JobDetails({ job, notice, otherWork }) {
   const scroller = useRef(null);
   const [height, setHeight] = useState(0);
   const screenHeight = useWindowDimensions().height;
-  const leastMap = useIsTextLarge() ? LEAST_MAP_IN_LARGE_TEXT : Math.round(screenHeight * LEAST_MAP_SHARE);
   const hasArrived = job.status === "arrived";
+  const leastMap = useIsTextLarge() || hasArrived ? SMALLEST_MAP : Math.round(screenHeight * LEAST_MAP_SHARE);
   // On the way the wide button names the next step, and a short screen needs the room for the map.
   const isStepperFirst = hasArrived || screenHeight >= SHORT_SCREEN;
   const topic = `${job.status} ${notice?.key ?? ""}`;
@@ -137,7 +137,7 @@ function JobDetails({ job, notice, otherWork }) {
         <HazardPills job={job} />
         <WayUnderMap job={job} />
         {hasArrived ? <PinHereButton job={job} /> : null}
-        <LocationWarning job={job} />
+        {notice?.key ? null : <LocationWarning job={job} />}
       </View>
       <JobActionExtras job={job} />
       {otherWork}

@@ -24,15 +24,12 @@ export function ArrivalCard({ job }) {
   const eta = currentEta(job.eta, useNow(10 * SECOND));
   const { run } = useJobWrite();
   const [isTyping, setIsTyping] = useState(false);
-  const isLoaded = job.status === "loaded";
   return (
     <Card role="group" aria-label="Arrival time" style={styles.card}>
       <View style={styles.top}>
         <View aria-live="polite" style={leadingWords}>
-          <Type variant="heading">
-            {eta ? `${isLoaded ? "At destination" : "Arrives"} ${formatEta(eta)}` : "How long will you be?"}
-          </Type>
-          {job.arriveAt && !isLoaded ? (
+          <Type variant="heading">{eta ? `Arrives ${formatEta(eta)}` : "How long will you be?"}</Type>
+          {job.arriveAt && job.status !== "loaded" ? (
             <Type variant="label" tone="info">
               Arrive at {formatUkTime(job.arriveAt)}, as quoted
             </Type>

@@ -87,7 +87,6 @@ function Deliver({ job, retroactive }) {
         </>
       }
     >
-      <NoAnswerStrip job={job} />
       {retroactive ? (
         <ChoiceGroup
           label="How did it end?"
@@ -96,7 +95,9 @@ function Deliver({ job, retroactive }) {
           hint="This finishes the job without its other steps. You are paid as usual."
           onChange={setFinish}
         />
-      ) : null}
+      ) : (
+        <NoAnswerStrip job={job} />
+      )}
       {canUseCode ? (
         <ChoiceGroup
           label={fixedAtRoadside ? "Confirm it with" : "Confirm delivery with"}

@@ -42,7 +42,7 @@ export function JobEnding({ ending, hasMore }) {
   const { title, tone } = describeEnding(ending);
   const Icon = TONE_ICONS[tone];
   const isUnsent = useHasUnsentStep(jobId);
-  const lateDelivery = useQueue().setAside.find((entry) => entry.isDelivery && entry.jobId === jobId);
+  const lateDelivery = useQueue().setAside.find((entry) => entry.wasTooLate && entry.jobId === jobId);
   const news = lateDelivery ? LATE_DELIVERY : outcome === "handedBack" && handBackNews(ending, isUnsent);
   return (
     <ScreenFrame

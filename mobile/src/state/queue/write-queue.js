@@ -55,10 +55,11 @@ function withSetAside(work, write, message, extra) {
 }
 
 /** The ending that the phone showed was premature, so the server is asked how the job really stands. */
-function withClosingRefused(work, write, { message }) {
+function withClosingRefused(work, write, { message, code }) {
   const isDelivery = write.kind === "step";
   const advice = isDelivery ? " If you delivered the vehicle, call support about your pay." : "";
-  const kept = withSetAside(work, write, message + advice, { isDelivery });
+  const wasTooLate = isDelivery && code === "job_ended";
+  const kept = withSetAside(work, write, message + advice, { isDelivery, wasTooLate });
   if (kept.job) return kept;
   const ending = kept.ending?.jobId === write.jobId ? null : kept.ending;
   return { ...kept, ending, unsettled: { id: write.jobId, reference: write.reference, status: "accepted" } };
