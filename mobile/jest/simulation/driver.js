@@ -2,13 +2,14 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
 
-import { countPhotos, nextStep, PHOTO_LIMITS } from "@recovery/common/rules/job-steps";
+import { nextStep, PHOTO_LIMITS, photosFor } from "@recovery/common/rules/job-steps";
 
 import {
   acceptOffer,
   deliverWithCode,
   deliverWithPhotos,
   dismissEnding,
+  dropOffVehicle,
   recordContact,
   reportProblem,
   takeStep,
@@ -18,13 +19,14 @@ import { refreshAccount } from "@/state/session/session-store";
 import { getActiveJob } from "@/state/work/active-job";
 import { getWork } from "@/state/work/work-store";
 
-import { setSignal } from "../phone";
+import { eventually, setSignal } from "../phone";
 import { power } from "../power";
 import { CAMERA_URI, flushQueue } from "../shift";
+import { custodyFaults, intervene, INTERVENTION_ODDS, sortOut } from "./dispatcher";
 import { returnToDuty, riskMishap, sufferMishap } from "./hazards";
 
 const PLAN_ODDS = { code: 0.35, photo: 0.35, retroactive: 0.12, handBack: 0.18 };
-const MEDDLING_ODDS = { cancellation: 0.01, reassignment: 0.01 };
+const DEAD_SPOT_TURNS = 4;
 const KILL_MID_TAP_ODDS = 0.03;
 const MOST_TURNS = 500;
 
@@ -38,7 +40,7 @@ function chooseTap({ dice }, record, shown) {
     await reportProblem({ category: "other", text, handBack });
     return { report: text };
   };
-  const lacks = (stage) => countPhotos(shown.photos, stage) < PHOTO_LIMITS[stage].min;
+  const lacks = (stage) => photosFor(shown, stage).length < PHOTO_LIMITS[stage].min;
 
   const aside = dice.pick({ report: 0.05, call: 0.05 });
   if (aside === "report") return report(false);
@@ -69,21 +71,52 @@ async function tap(shift, record, act) {
   await sufferMishap(shift, "appKill");
 }
 
-/** Dispatch takes the job away, whatever the phone has yet to send. */
-async function meddle({ backend, rival, count }, record, kind) {
-  const act = (action, body) => backend.staff.post(`/dispatch/jobs/${record.job.id}/${action}`, body);
-  const isUnsent = (step) =>
-    getWork().writes.some(({ jobId, body }) => jobId === record.job.id && body.status === step);
-  const stepsAtRisk = ["enRoute", "arrived", "loaded", "delivered"].filter(
-    (step) => isUnsent(step) || !record.confirmed.some((done) => done.step === step),
-  );
-  const { status } = await (kind === "cancellation"
-    ? act("cancel", { reason: "Sample reason", dropOff: "Sample yard" })
-    : act("reassign", { operatorId: rival.id }));
-  if (status >= 300) return;
-  if (kind === "reassignment") await act("deliver", { note: "Finished by another truck" });
-  Object.assign(record, { meddling: kind, stepsAtRisk });
-  count(kind);
+async function takeTurn(shift, record) {
+  const shown = getActiveJob();
+  const isShown = shown?.id === record.job.id;
+  if (isShown) await tap(shift, record, chooseTap(shift, record, shown));
+  // Read from the phone, since a tap may be saved just as the app is killed.
+  const { ending } = getWork();
+  record.wasLoaded ||= isShown && getActiveJob()?.status === "loaded";
+  record.wasDelivered ||= ending?.jobId === record.job.id && ending.outcome === "delivered";
+}
+
+/** The operator works on with no signal, and at some point dispatch acts on the job. */
+async function crossDeadSpot(shift, record) {
+  const { dice } = shift;
+  const workFor = async (turns) => {
+    for (let turn = 0; turn < turns; turn += 1) await takeTurn(shift, record);
+  };
+  setSignal(false);
+  await workFor(dice.upTo(DEAD_SPOT_TURNS));
+  await intervene(shift, record);
+  await workFor(dice.upTo(DEAD_SPOT_TURNS));
+  if (dice.chance(0.3)) await dropOffVehicle(record.job).catch(() => {});
+  await catchUp(shift);
+}
+
+/** Gives the signal back, and waits until the phone has sent everything and heard everything. */
+export async function catchUp(shift) {
+  setSignal(true);
+  await eventually(async () => {
+    await returnToDuty(shift);
+    await flushQueue();
+    expect(getWork().writes).toEqual([]);
+    expect(await refreshAccount()).toBe(true);
+  });
+}
+
+async function finish(shift, record) {
+  const isHeld = getWork().custody.length > 0;
+  if (record.intervention || isHeld) {
+    await catchUp(shift);
+    record.custodyFaults = custodyFaults(shift, record, await shift.backend.readJob(record.job.id));
+    await dropOffVehicle(record.job);
+    await sortOut(shift, record);
+  }
+  if (isHeld) shift.count("vehiclesHeld");
+  await dismissEnding();
+  return record;
 }
 
 /** Runs one job until the phone shows that it is over. Its queue may still be full, as the next job begins. */
@@ -92,32 +125,20 @@ export async function workJob(shift) {
   const plan = dice.pick(PLAN_ODDS) ?? "photo";
   const finishesEarly = plan === "retroactive" || plan === "handBack";
   const finishAt = finishesEarly ? ["accepted", "enRoute", "arrived", "loaded"][dice.upTo(3)] : "loaded";
-  const record = {
-    job: await backend.addJob(),
-    plan,
-    finishAt,
-    confirmed: [],
-    calls: 0,
-    meddling: null,
-    stepsAtRisk: [],
-  };
+  const record = { job: await backend.addJob(), plan, finishAt, confirmed: [], calls: 0, custodyFaults: [] };
   const { id } = record.job;
   let wasShown = false;
 
   for (let turn = 0; turn < MOST_TURNS; turn += 1) {
     await riskMishap(shift);
     await returnToDuty(shift);
-    const shown = getActiveJob();
-    wasShown ||= shown?.id === id;
-    if (getWork().ending?.jobId === id) {
-      await dismissEnding();
-      return record;
-    }
+    if (getWork().ending?.jobId === id) return finish(shift, record);
 
-    if (shown?.id === id) {
-      const meddling = !record.meddling && dice.pick(MEDDLING_ODDS);
-      if (meddling) await meddle(shift, record, meddling);
-      await tap(shift, record, chooseTap(shift, record, shown));
+    if (getActiveJob()?.id === id) {
+      wasShown = true;
+      const intervention = !record.intervention && dice.pick(INTERVENTION_ODDS);
+      if (intervention) await crossDeadSpot(shift, Object.assign(record, { intervention }));
+      else await takeTurn(shift, record);
       if (dice.chance(0.4)) await flushQueue();
     } else if (wasShown) {
       await refreshAccount();
