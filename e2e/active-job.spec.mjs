@@ -1,6 +1,6 @@
 import { pickupOf } from "@recovery/common/rules/job-steps";
 
-import { button, expect, test } from "./support/fixtures.mjs";
+import { button, expect, skipToNextPoll, test } from "./support/fixtures.mjs";
 import { chooseFromJobMenu, expectJob, openJobAt, takePhotos } from "./support/job-screens.mjs";
 import { bodyOf } from "./support/service-client.mjs";
 
@@ -158,12 +158,13 @@ test("a cancellation is shown with its reason, and the app then returns to Home"
   service,
   openPhone,
 }) => {
-  const { page, job } = await openJobAt({ service, openPhone }, "enRoute");
+  const { page, job } = await openJobAt({ service, openPhone }, "enRoute", { movableClock: true });
   await button(page, "Full screen map").click();
   await cancel(service, job, { reason: "Customer got it started" });
 
   await expect(page.getByRole("alert")).toContainText(/Cancelled by dispatch.*Customer got it started/);
-  await expect(page.getByText("No jobs nearby right now")).toBeVisible({ timeout: 60_000 });
+  await page.clock.runFor("10");
+  await expect(page.getByText("No jobs nearby right now")).toBeVisible();
 });
 
 test("cancelled while loaded, it says where to leave the vehicle until that is confirmed", async ({
@@ -188,7 +189,7 @@ test("after Accept a whole job runs with no signal, across a reload, and then sy
   openPhone,
 }) => {
   const [operator, job] = await Promise.all([service.addOperator(), service.addJob()]);
-  const page = await openPhone(operator, { position: pickupOf(job) });
+  const page = await openPhone(operator, { position: pickupOf(job), movableClock: true });
   await button(page, /^Accept/).click();
   await expect(button(page, "On my way")).toBeVisible();
   await page.route(isApiCall, (route) => route.abort());
@@ -212,6 +213,7 @@ test("after Accept a whole job runs with no signal, across a reload, and then sy
   expect(await service.readJob(job.id)).toMatchObject({ status: "accepted", photos: [] });
 
   await page.unroute(isApiCall);
+  await skipToNextPoll(page);
   await expectJob(service, job).toMatchObject({
     status: "delivered",
     photos: Array(5).fill({ uploadState: "done" }),

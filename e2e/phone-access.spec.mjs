@@ -1,5 +1,5 @@
 import { SMALL_PHONE } from "./support/browser.mjs";
-import { button, expect, test } from "./support/fixtures.mjs";
+import { button, catchPhoneLinks, expect, test } from "./support/fixtures.mjs";
 import { openJobAt } from "./support/job-screens.mjs";
 import { findAxeViolations } from "./support/page-checks.mjs";
 import { PHONE_TOURS } from "./support/phone-tours.mjs";
@@ -55,7 +55,8 @@ for (const textScale of TEXT_SCALES) {
           ...(await page.evaluate(findTextFaults, LEAST_ROOM_TO_SCROLL)),
           ...(await findSmallText(page, textScale)),
           ...(await findSmallControls(page)),
-          ...(await findSeriousViolations(page)),
+          // What axe finds depends on the layout, and not on the size within it.
+          ...(Number.isInteger(textScale) ? await findSeriousViolations(page) : []),
         ];
         expect(faults, `On the screen that says "${text}"`).toEqual([]);
       });
@@ -86,4 +87,46 @@ test("with text at 200%, a live-lane warning needs no scrolling", async ({ servi
   await expect(warning).toBeInViewport({ ratio: 1 });
   await page.goto(new URL("/driver/job/map", page.url()).href);
   await expect(warning).toBeInViewport({ ratio: 1 });
+});
+
+for (const [status, nextStep] of [
+  ["enRoute", "Arrived"],
+  ["loaded", "Delivered"],
+]) {
+  test(`before ${nextStep}, after three calls with no signal, the map keeps 40% of a small phone`, async ({
+    service,
+    openPhone,
+  }) => {
+    const options = {
+      viewport: SMALL_PHONE,
+      movableClock: true,
+      job: { liveLane: true, destPhone: "029 2018 0123" },
+    };
+    const { page } = await openJobAt({ service, openPhone }, status, options);
+    await catchPhoneLinks(page);
+    await page.context().setOffline(true);
+    for (const name of ["Call customer", "Call again", "Call support 24/7"]) await button(page, name).click();
+    await page.clock.fastForward(5000);
+    await expect(page.getByText("No answer?")).toBeVisible();
+    await expect(page.getByText("No signal")).toBeInViewport();
+
+    const map = page.getByRole("img", { name: /^Map of the/ });
+    await expect(map).toBeInViewport({ ratio: 0.99 });
+    expect((await map.boundingBox()).height).toBeGreaterThanOrEqual(0.4 * SMALL_PHONE.height);
+    for (const name of ["Call customer", "Text customer", "Navigate", "Call support 24/7", nextStep]) {
+      await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+    }
+  });
+}
+
+test("the job's buttons stay clear of a notch and a home bar", async ({ service, openPhone }) => {
+  const { page } = await openJobAt({ service, openPhone }, "enRoute");
+  const insets = { top: 47, bottom: 34 };
+  const session = await page.context().newCDPSession(page);
+  await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+  await page.reload();
+
+  await expect.poll(async () => (await button(page, "Job menu").boundingBox()).y).toBeGreaterThan(insets.top);
+  const { y, height } = await button(page, "Call customer").boundingBox();
+  expect(y + height).toBeLessThan(page.viewportSize().height - insets.bottom);
 });

@@ -1,5 +1,5 @@
 import { pointAtOffset } from "@recovery/common/rules/flat-map";
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, within } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { requestBackgroundPermissionsAsync } from "expo-location";
 
@@ -10,7 +10,9 @@ import { bodyOf, CARDIFF, withBackend } from "../../../../jest/backend";
 import { fillIn, findButton, tap } from "../../../../jest/controls";
 import { locationPermission, reportPosition } from "../../../../jest/fakes/expo-location";
 import { openJobAt, PICKUP, shootAndKeep, untilJobIs, untilTracking } from "../../../../jest/job-screens";
+import { holdReply, intercept, loseReply } from "../../../../jest/network";
 import { eventually, setSignal, setTextScale } from "../../../../jest/phone";
+import { loadVehicle, takePhotos } from "../../../../jest/shift";
 
 const backend = withBackend();
 
@@ -105,6 +107,48 @@ describe("Active job", () => {
 });
 
 describe("Deliver", () => {
+  test("a code on a hung connection says so, and a wrong one whose reply is lost costs one try", async () => {
+    const { job } = await openJobAt(backend, "loaded");
+    await tap("Delivered");
+    await fillIn({ "Handover code": otherThan(job.handoverCode) });
+    let giveUp;
+    const hanging = new Promise((resolve) => (giveUp = resolve));
+    intercept(/POST .*\/status/, (send) => hanging.then(() => loseReply(send)), 2);
+    await userEvent.press(await findButton("Delivered", { disabled: false }));
+    await screen.findByText("Still checking the code");
+
+    giveUp();
+    await eventually(() => expect(screen.queryByText("Still checking the code")).toBeNull());
+    await tap("Delivered");
+    expect(await screen.findByText("Wrong code. 4 tries left.")).toBeOnTheScreen();
+  });
+
+  test("a vehicle fixed at the roadside ends in those words, in the history too", async () => {
+    const { job } = await openJobAt(backend, "arrived");
+    await tap("Job menu");
+    await tap("Job already done?");
+    await tap("Fixed at the roadside", "radio");
+    await fillIn({ "Handover code": job.handoverCode });
+    await tap("Fixed");
+
+    await screen.findByRole("heading", { name: "Fixed at the roadside" });
+    await untilJobIs(backend, job, { status: "delivered", fixedAtRoadside: true });
+    await tap("Back to Home");
+    await tap("Jobs", "tab");
+    expect(await screen.findByText("Fixed at the roadside")).toBeOnTheScreen();
+  });
+
+  test("a photo left behind in Job already done? is no proof of a later delivery", async () => {
+    await openJobAt(backend, "accepted");
+    setSignal(false);
+    await takePhotos("delivery", 1);
+    await loadVehicle();
+    await tap("Delivered");
+
+    await findButton("Add photo: Delivery 1");
+    expect(await findButton("Delivered")).toHaveProp("accessibilityHint", "Take a photo");
+  });
+
   test("a wrong code says how many tries are left, and the right one ends on the earnings", async () => {
     const { job } = await openJobAt(backend, "loaded");
     await tap("Delivered");
@@ -137,6 +181,20 @@ describe("Deliver", () => {
 });
 
 describe("Report problem", () => {
+  test("on a connection that has just hung, it is called reported only once it is", async () => {
+    await openJobAt(backend, "enRoute");
+    const reply = holdReply(/POST .*\/problems/);
+    await tap("Job menu");
+    await tap("Report problem");
+    await tap("Can't get access", "radio");
+    await tap("Send report");
+    await screen.findByText("Sending your report…");
+    expect(screen.queryByText("Problem reported")).toBeNull();
+
+    reply.release();
+    expect(await screen.findByText("Problem reported")).toBeOnTheScreen();
+  });
+
   test("needs a category, takes a photo, and keeps the job", async () => {
     const { job } = await openJobAt(backend, "arrived");
     await tap("Job menu");
@@ -208,4 +266,16 @@ test("a cancellation takes the place of a half-typed report", async () => {
   expect(await screen.findByText("Cancelled by dispatch")).toBeOnTheScreen();
   expect(screen.getByText("Customer got it started")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Call customer" })).toBeNull();
+});
+
+test("an outcome that this release doesn't know still ends the job plainly", async () => {
+  const { job } = await openJobAt(backend, "enRoute");
+  intercept(new RegExp(`GET /jobs/${job.id}$`), async (send) => {
+    const reply = await send();
+    return { ...reply, data: reply.data.replaceAll('"cancelled"', '"impounded"') };
+  });
+  await cancel(job, { reason: "The police have it" });
+
+  expect(await screen.findByText("Job ended")).toBeOnTheScreen();
+  expect(await findButton("Back to Home")).toBeOnTheScreen();
 });

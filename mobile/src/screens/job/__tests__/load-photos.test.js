@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { launchCameraAsync } from "expo-image-picker";
 
+import { refreshAccount } from "@/state/session/session-store";
 import { getActiveJob } from "@/state/work/active-job";
 
 import { setAppState } from "../../../../jest/app-state";
@@ -9,7 +10,8 @@ import { findButton, tap } from "../../../../jest/controls";
 import { cameraHardware, capturePhotoToFile } from "../../../../jest/fakes/react-native-vision-camera";
 import { openJobAt, shootAndKeep, untilJobIs } from "../../../../jest/job-screens";
 import { answerWith, intercept } from "../../../../jest/network";
-import { takePhotos } from "../../../../jest/shift";
+import { setSignal } from "../../../../jest/phone";
+import { flushQueue, takePhotos } from "../../../../jest/shift";
 
 const backend = withBackend();
 const camera = () => screen.getByTestId("camera").props;
@@ -119,4 +121,37 @@ test("a photo that the server refuses is shown for retaking", async () => {
 
   await untilJobIs(backend, job, uploaded(4));
   expect(await findButton("View photo: Front, sent")).toBeOnTheScreen();
+});
+
+test("a refused photo can be seen and sent again, also when it was its record that was refused", async () => {
+  intercept(/POST \/media/, answerWith(422, "invalid"), 1);
+  await takePhotos("load", 1);
+  await tap("View photo: Front, not sent");
+  await tap("Send again");
+  await untilJobIs(backend, job, uploaded(1));
+
+  intercept(/POST .*\/photos/, answerWith(422, "invalid"), 1);
+  await takePhotos("load", 1);
+  await tap("1 item could not be sent", "link");
+  await screen.findByLabelText(`Photo, job ${job.reference}`);
+  await tap(/^Send again/);
+  await untilJobIs(backend, job, uploaded(2));
+});
+
+test("a mistaken photo is replaced in its place, with no signal", async () => {
+  setSignal(false);
+  const [, mistakenId] = await takePhotos("load", 3);
+  await tap(/^View photo: Rear/);
+  await tap("Replace photo");
+  await shootAndKeep();
+  await screen.findByText("3 of 4 taken");
+  const shownIds = () => getActiveJob().photos.map(({ id }) => id);
+  const unsent = shownIds();
+  expect(unsent).not.toContain(mistakenId);
+
+  setSignal(true);
+  await flushQueue();
+  expect(shownIds()).toEqual(unsent);
+  expect(await refreshAccount()).toBe(true);
+  expect(shownIds()).toEqual(unsent);
 });

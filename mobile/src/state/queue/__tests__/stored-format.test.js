@@ -54,6 +54,17 @@ test("a queue stored by the first release opens whole, and all of it reaches the
   expect(getWork()).toMatchObject({ writes: [], supportCalls: [], setAside: [] });
 });
 
+test("a vehicle that format 1 kept in its ending is still held, with its contact", async () => {
+  await installStorage({ token: "stand-in" });
+  const contact = { customerName: "Sample Customer", customerPhone: "+447700900123" };
+  const ended = { jobId: storedWork.job.id, outcome: "cancelled", dropOff: "The yard", vehicleOnTruck: true };
+  stored.set(WORK_KEY, JSON.stringify({ ...storedWork, job: null, ending: { ...ended, contact } }));
+  setSignal(false);
+  await launchApp();
+
+  expect(getWork()).toMatchObject({ custody: [{ ...ended, ...contact }], writes: storedWork.writes });
+});
+
 test.each([
   ["a later release's", JSON.stringify({ format: 3, marker: "kept for later" })],
   ["a damaged", '{"format":1,"marker":"kept for later'],

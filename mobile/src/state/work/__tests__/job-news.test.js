@@ -47,6 +47,14 @@ const cancel = () => dispatch("cancel", { reason: "Car restarted" });
 const NEWS = [
   ["Pickup moved 240 yd north-east", movePin],
   ["The customer's number has changed", changeNumber],
+  ["The vehicle is on the eastbound side", () => correct({ pickupDetail: "Eastbound hard shoulder" })],
+  ['"Exactly where" has changed', () => correct({ pickupDetail: "Westbound, under the bridge" })],
+  ["The vehicle is in a live lane", () => correct({ liveLane: true })],
+  ["The vehicle has a fuel leak", () => correct({ fuelLeak: true })],
+  ["Now 3 passengers", () => correct({ passengers: 3 })],
+  ["The job's notes have changed", () => correct({ notes: "Dog in the back" })],
+  ["The destination has changed", () => correct({ destAddress: "Unit 9, Sample Trading Estate" })],
+  ["Note from dispatch", () => dispatch("notes", { text: "Gate code 4471" })],
   ["Cancelled by dispatch", cancel],
   ["Taken back by dispatch", () => dispatch("release", { reason: "A nearer truck is free" })],
 ];
