@@ -12,8 +12,11 @@ import { giveEta, recordContact } from "./job-actions";
 // Only what opened is recorded, so a call cancelled at the phone's own prompt never counts as a try.
 
 export async function callCustomer(job) {
+  const wasAsking = useCallStore.getState().backFromCustomer;
   if (!(await reach({ who: job.customerName, number: job.customerPhone }))) return;
   await Promise.all([recordContact({ kind: "call", to: "customer" }, job), returnToApp()]);
+  // "No answer?" was answered while the call was being placed.
+  if (wasAsking && !useCallStore.getState().backFromCustomer) return;
   useCallStore.setState({ backFromCustomer: { jobId: job.id, status: job.status } });
 }
 
