@@ -45,10 +45,6 @@ export function nextStep(status) {
   return isActiveStatus(status) ? JOB_STEPS[JOB_STEPS.indexOf(status) + 1] : null;
 }
 
-export function countPhotos(photos, stage) {
-  return photos.filter((photo) => photo.stage === stage).length;
-}
-
 /** The photos that count towards a stage. One taken before the vehicle was loaded can't show it delivered. */
 export function photosFor({ photos, loadedAt }, stage) {
   const isTooEarly = ({ takenAt }) =>
