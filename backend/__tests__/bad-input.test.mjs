@@ -117,7 +117,8 @@ describeOnEachDatabase("Random and malformed input", (start) => {
     const lists = routesOf(service).filter(
       ({ method, access, url }) => method === "GET" && access === "staff" && !url.includes(":"),
     );
-    for (const { url } of lists) assert.equal((await service.staff.get(url)).status, 200, url);
+    for (const { url } of lists)
+      assert.equal((await service.staff.get(`${url}?lat=51.5&lng=-3.2`)).status, 200, url);
   });
 
   it("answers an oversized body with 413, and a malformed one with 422", async () => {

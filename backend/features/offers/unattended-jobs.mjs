@@ -17,11 +17,12 @@ const ON_CALL_TEXT_LIFETIME = 30 * MINUTE;
 const ASSIGNED_TEXT_LIFETIME = 12 * HOUR;
 
 /** `stays` names the job's fields that must not have changed. */
-function addText({ context, transaction, job }, { words, stays, ...draft }) {
+function addText({ context, transaction, job }, { words, stays, queue, ...draft }) {
   const where = Object.fromEntries(["id", "status", ...stays].map((field) => [field, job[field]]));
   return addToOutbox(context, transaction, {
     ...draft,
-    queue: `${draft.kind}-${job.id}-${job.version}`,
+    // Its own, so that a held text delays no other.
+    queue: `${queue}-${job.id}-${job.version}`,
     text: fromFirm(context.config, words),
     trueWhile: { table: "jobs", where },
   });
@@ -30,7 +31,13 @@ function addText({ context, transaction, job }, { words, stays, ...draft }) {
 async function textOnCall(change, text) {
   const toPhone = change.context.config.onCallMobile;
   if (toPhone)
-    await addText(change, { ...text, kind: "untaken", toPhone, lifetimeMillis: ON_CALL_TEXT_LIFETIME });
+    await addText(change, {
+      ...text,
+      kind: "untaken",
+      queue: "on-call",
+      toPhone,
+      lifetimeMillis: ON_CALL_TEXT_LIFETIME,
+    });
 }
 
 export function textOnCallIfUntaken(change) {
@@ -62,6 +69,7 @@ export async function textIfNeverSeen(change) {
   const slot = job.arriveAt ? `, for ${formatUkTime(job.arriveAt)}` : "";
   await addText(change, {
     kind: "assigned",
+    queue: `operator-${operator.id}`,
     toPhone: operator.mobile,
     words: `Job ${job.reference} is yours: ${job.make} ${job.model} to ${job.destTown}${slot}. Open the app to see it.`,
     stays: waits ? ["assignmentId", "unseenSince"] : ["assignmentId"],
