@@ -1,15 +1,23 @@
-// Node 20's test runner takes no glob, and left to itself it would also pick up the phone's jest tests.
+// Runs each folder's test files in one process, since loading the service costs more than most files' tests.
 import { spawnSync } from "node:child_process";
-import { readdirSync } from "node:fs";
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
+import { availableParallelism, tmpdir } from "node:os";
 import path from "node:path";
+import { pathToFileURL } from "node:url";
 
-const files = ["common", "backend", "e2e"].flatMap((folder) =>
+const files = ["backend", "common", "e2e"].flatMap((folder) =>
   readdirSync(folder, { recursive: true })
     .filter((name) => /\.test\.m?js$/.test(name))
     .map((name) => path.join(folder, name)),
 );
 
-const { status } = spawnSync(process.execPath, ["--test", "--test-reporter=spec", ...files], {
-  stdio: "inherit",
-});
+const suites = mkdtempSync(path.join(tmpdir(), "recovery-tests-"));
+for (const file of files) {
+  const suite = path.join(suites, `${path.dirname(file).replaceAll(path.sep, "-")}.test.mjs`);
+  writeFileSync(suite, `import ${JSON.stringify(pathToFileURL(file))};\n`, { flag: "a" });
+}
+
+const options = ["--test", "--test-reporter=spec", `--test-concurrency=${availableParallelism()}`];
+const { status } = spawnSync(process.execPath, [...options, suites], { stdio: "inherit" });
+rmSync(suites, { recursive: true });
 process.exitCode = status ?? 1;
