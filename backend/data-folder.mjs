@@ -6,8 +6,6 @@ import { UsageError } from "./errors.mjs";
 /** Ends the name of a file that is still being written. */
 export const UNFINISHED_SUFFIX = ".part";
 
-// The folder may hold other people's files too.
-const OUR_NAMES = /^photos$|\.sqlite(-wal|-shm)?$/;
 const OTHERS_ACCESS = 0o077;
 const SHARED_FOLDER = 0o1000;
 
@@ -19,6 +17,13 @@ export const photoFile = (name) => `photos/${name.slice(0, 2)}/${name}`;
 
 /** A backup or a restore makes this file first, and renames it last. */
 export const unfinishedDatabase = (folder) => sqliteFile(folder) + UNFINISHED_SUFFIX;
+
+export const isUnfinished = (folder) =>
+  existsSync(unfinishedDatabase(folder)) && !existsSync(sqliteFile(folder));
+
+/** By its name within a data folder, which may hold other people's files too. */
+export const isOurFile = (name) =>
+  name === photoFile(path.basename(name)) || /^(photos|[^/]+\.sqlite(-wal|-shm)?)$/.test(name);
 
 function closeToOthers(entry) {
   const stats = statSync(entry, { throwIfNoEntry: false });
@@ -37,12 +42,11 @@ function closeWithContents(entry) {
 export function makePrivateFolder(folder) {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   closeToOthers(folder);
-  for (const name of readdirSync(folder))
-    if (OUR_NAMES.test(name)) closeWithContents(path.join(folder, name));
+  for (const name of readdirSync(folder)) if (isOurFile(name)) closeWithContents(path.join(folder, name));
 }
 
 export function prepareDataFolder({ dataDir, databaseUrl }) {
-  if (existsSync(unfinishedDatabase(dataDir))) {
+  if (isUnfinished(dataDir)) {
     throw new UsageError(
       `DATA_DIR: A restore into ${dataDir} did not finish. Run "recovery-driver restore DIR" again, ` +
         "or empty the folder to start with nothing.",

@@ -28,6 +28,12 @@ export function isSoundDatabase(file) {
   }
 }
 
+/** Backups have had a list of checksums since the release that brought the fifth migration. */
+export function predatesChecksums(file) {
+  const later = "select 1 from kysely_migration where name >= '0005'";
+  return reading(file, (database) => !database.prepare(later).get());
+}
+
 export function mediaUrlsIn(file) {
   return reading(file, (database) => database.prepare("select url from media").pluck().all());
 }

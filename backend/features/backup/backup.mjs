@@ -7,9 +7,16 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import pLimit from "p-limit";
 
-import { makePrivateFolder, photoFile, sqliteFile, unfinishedDatabase } from "../../data-folder.mjs";
+import {
+  isOurFile,
+  isUnfinished,
+  makePrivateFolder,
+  photoFile,
+  sqliteFile,
+  unfinishedDatabase,
+} from "../../data-folder.mjs";
 import { UsageError } from "../../errors.mjs";
-import { isSoundDatabase, mediaUrlsIn, snapshotSqlite } from "./backup-queries.mjs";
+import { isSoundDatabase, mediaUrlsIn, predatesChecksums, snapshotSqlite } from "./backup-queries.mjs";
 import {
   checksumOf,
   copyWithChecksum,
@@ -43,8 +50,7 @@ function refusePostgres({ databaseUrl }) {
 async function claimFolder(folder, { outside }) {
   if (!path.relative(outside, folder).startsWith(".."))
     throw new UsageError(`Choose a folder outside ${outside}.`);
-  const isUnfinished = existsSync(unfinishedDatabase(folder)) && !existsSync(sqliteFile(folder));
-  if (existsSync(folder) && !isUnfinished && (await readdir(folder)).length)
+  if (existsSync(folder) && !isUnfinished(folder) && (await readdir(folder)).length)
     throw new UsageError(`${folder} isn't empty. Choose a new or empty folder.`);
   makePrivateFolder(folder);
   await writeFile(unfinishedDatabase(folder), "", { mode: 0o600, flush: true });
@@ -98,7 +104,8 @@ export async function backUp(config, folder) {
     if (!photos.some(isLacking) || tries === SNAPSHOT_TRIES) break;
     await sleep(ERASURE_MILLIS);
   }
-  if (!config.s3) await dropErasedPhotos(folder, checksums, new Set(photos));
+  if (!config.s3) dropErasedPhotos(checksums, new Set(photos));
+  await removeUnlisted(folder, checksums);
 
   const files = checksums.size;
   await writeChecksums(folder, checksums.set(DATABASE_NAME, await checksumOf(unfinishedDatabase(folder))));
@@ -107,12 +114,15 @@ export async function backUp(config, folder) {
 }
 
 /** Once restored, nothing would ever erase these again. */
-async function dropErasedPhotos(folder, checksums, photos) {
-  for (const name of checksums.keys()) {
-    if (name !== photoFile(path.basename(name)) || photos.has(name)) continue;
-    await rm(path.join(folder, name));
-    checksums.delete(name);
-  }
+function dropErasedPhotos(checksums, photos) {
+  for (const name of checksums.keys())
+    if (name === photoFile(path.basename(name)) && !photos.has(name)) checksums.delete(name);
+}
+
+/** Removes copies that were found unwanted, and what an interrupted run left. */
+async function removeUnlisted(folder, checksums) {
+  for (const name of await otherFilesIn(folder))
+    if (isOurFile(name) && !checksums.has(name)) await rm(path.join(folder, name));
 }
 
 /** Answers `{files, faults}`. Unless `partial`, any fault leaves the restore unfinished. */
@@ -128,6 +138,7 @@ export async function restore(config, folder, { partial }) {
   const faults = list && !listed.has(DATABASE_NAME) ? [`${LIST_NAME} is cut short`] : [];
   if (!isSoundDatabase(sqliteFile(folder)))
     throw new UsageError(`The database in ${folder}, ${DATABASE_NAME}, is damaged or empty.`);
+  if (!list && !predatesChecksums(sqliteFile(folder))) faults.push(`${LIST_NAME} is missing`);
   const databaseFault = faultIn(
     DATABASE_NAME,
     await checksumOf(sqliteFile(folder)),
@@ -141,8 +152,9 @@ export async function restore(config, folder, { partial }) {
   await copyFiles([...(await otherFilesIn(folder)), ...photos], folders, checksums);
   for (const name of new Set([...listed.keys(), ...photos])) {
     const fault = faultIn(name, checksums.get(name), listed.get(name));
-    if (fault) faults.push(fault);
-    if (fault && checksums.delete(name)) await rm(path.join(config.dataDir, name));
+    if (!fault) continue;
+    faults.push(fault);
+    checksums.delete(name);
   }
   if (faults.length > 0 && !partial) {
     throw new UsageError(
@@ -150,6 +162,7 @@ export async function restore(config, folder, { partial }) {
         "Restore another backup, or run this again with --partial to restore the rest.",
     );
   }
+  await removeUnlisted(config.dataDir, checksums);
   await rename(unfinishedDatabase(config.dataDir), sqliteFile(config.dataDir));
   return { files: checksums.size, faults };
 }
