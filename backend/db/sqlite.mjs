@@ -1,4 +1,4 @@
-import { existsSync, statSync, writeFileSync } from "node:fs";
+import { existsSync, realpathSync, statSync, writeFileSync } from "node:fs";
 
 import Database from "better-sqlite3";
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
@@ -23,10 +23,12 @@ function openFile(file, { forMigrations }) {
 }
 
 /** SQLite goes on writing to a file that has been removed or replaced, and all of that is lost at the restart. */
-function watchForRemoval(file) {
-  const opened = statSync(file).ino;
+function watchForRemoval(database) {
+  const files = [database.name, `${realpathSync(database.name)}-wal`];
+  const inodeOf = (file) => statSync(file, { throwIfNoEntry: false })?.ino;
+  const opened = files.map(inodeOf);
   return () => {
-    if (statSync(file, { throwIfNoEntry: false })?.ino === opened) return;
+    if (files.every((file, index) => !opened[index] || inodeOf(file) === opened[index])) return;
     const message = "The database file has been removed or replaced. Restart the service.";
     throw new Database.SqliteError(message, "SQLITE_READONLY_DBMOVED");
   };
@@ -43,7 +45,7 @@ function checkedBeforeCommit(statement, check) {
 }
 
 function withStatementCache(database) {
-  const check = watchForRemoval(database.name);
+  const check = watchForRemoval(database);
   const statements = new LRUCache({
     max: STATEMENTS_KEPT,
     memoMethod: (sql) => checkedBeforeCommit(database.prepare(sql), check),
