@@ -9,12 +9,12 @@ import { isLockTimeout } from "./failures.mjs";
 const LONGEST_WAIT_MILLIS = 3000;
 const LONGEST_PAUSE_MILLIS = 100;
 
-/** Runs `attempt(isRetry)` until no lock stands in its way, for a few seconds at most. */
+/** Runs `attempt` until no lock stands in its way, for a few seconds at most. A retry is given the time left. */
 export async function retryWhileLocked(attempt) {
   let deadline;
   for (let retries = 0; ; retries += 1) {
     try {
-      return await attempt(retries > 0);
+      return await attempt(deadline && deadline - performance.now());
     } catch (error) {
       deadline ??= performance.now() + LONGEST_WAIT_MILLIS;
       if (!isLockTimeout(error) || performance.now() > deadline) throw error;

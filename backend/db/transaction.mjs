@@ -15,8 +15,8 @@ async function commit(db, work) {
  */
 export async function inTransaction(context, work) {
   const { db } = context;
-  const { result, effects } = await retryWhileLocked((isRetry) =>
-    queueWrite(db, () => commit(db, work), { isRetry }),
+  const { result, effects } = await retryWhileLocked((retryWithinMillis) =>
+    queueWrite(db, () => commit(db, work), { retryWithinMillis }),
   );
   for (const effect of effects) {
     try {

@@ -17,13 +17,16 @@ const queues = new WeakMap();
 function postgresQueue(connections) {
   const queue = fastq.promise((start) => start(), connections);
   // While the database hangs, writes are refused rather than piled up.
-  return (write) =>
+  return (write, waitMillis = LONGEST_WAIT_MILLIS) =>
     new Promise((resolve, reject) => {
       let isRefused = false;
-      const deadline = setTimeout(() => {
-        isRefused = true;
-        reject(unavailable(new Error("A write waited too long for its turn")));
-      }, LONGEST_WAIT_MILLIS);
+      const deadline = setTimeout(
+        () => {
+          isRefused = true;
+          reject(unavailable(new Error("A write waited too long for its turn")));
+        },
+        Math.max(0, waitMillis),
+      );
       queue.push(async () => {
         clearTimeout(deadline);
         if (!isRefused) await write().then(resolve, reject);
@@ -34,11 +37,12 @@ function postgresQueue(connections) {
 /** SQLite commits on the main thread, so writes let the event loop turn once they have had it for a while. */
 function sqliteQueue() {
   let turn = null;
-  return fastq.promise(async (write) => {
+  const queue = fastq.promise(async (write) => {
     if (turn && performance.now() - turn.startedAt > WRITING_PER_TURN_MILLIS) await turn.over;
     turn ??= { startedAt: performance.now(), over: nextTurn().then(() => (turn = null)) };
     return write();
-  }, 1).push;
+  }, 1);
+  return (write) => queue.push(write);
 }
 
 function createQueues(db) {
@@ -50,8 +54,8 @@ function createQueues(db) {
 }
 
 /** Writes that have met a lock queue apart, so that however many there are, the rest go on. */
-export function queueWrite(db, write, { isRetry = false } = {}) {
+export function queueWrite(db, write, { retryWithinMillis } = {}) {
   if (!queues.has(db)) queues.set(db, createQueues(db));
   const { first, retries = first } = queues.get(db);
-  return (isRetry ? retries : first)(write);
+  return retryWithinMillis === undefined ? first(write) : retries(write, retryWithinMillis);
 }
