@@ -5,8 +5,10 @@ import {
   Kysely,
   Migrator,
   PostgresAdapter,
+  sql,
 } from "kysely";
 
+import { unavailable } from "../errors.mjs";
 import { loadFolder } from "../loading.mjs";
 import { retryWhileLocked } from "./locks.mjs";
 
@@ -55,6 +57,17 @@ export async function openDatabase(config, log) {
 
 export function isPostgres(db) {
   return db.getExecutor().adapter instanceof PostgresAdapter;
+}
+
+/**
+ * A PostgreSQL dump is restored as empty tables, then their rows, then their keys. Until these tables have
+ * their keys, a row's absence means nothing.
+ */
+export async function refuseWhileRestoring(db, tables) {
+  if (!isPostgres(db)) return;
+  const keys = sql`select 1 from pg_constraint where contype = 'p' and conrelid = any(${tables}::regclass[])`;
+  if ((await keys.execute(db)).rows.length < tables.length)
+    throw unavailable(new Error("The database is being restored"));
 }
 
 export async function pingDatabase(db) {

@@ -6,6 +6,7 @@ import { pickupOf } from "@recovery/common/rules/job-steps";
 import { approximatePickupOf } from "@recovery/common/rules/offers";
 
 import { createBatcher } from "../../batcher.mjs";
+import { refuseWhileRestoring } from "../../db/connection.mjs";
 import { inSpace } from "./nearest-offers.mjs";
 import { openOfferRevisions, openOffersFrom, readOfferRevision } from "./offer-queries.mjs";
 import { offerJsonStart } from "./offer-views.mjs";
@@ -30,6 +31,7 @@ function cacheEntry(job) {
 async function catchUp(db, held) {
   const revision = await readOfferRevision(db);
   if (revision === held.revision) return held;
+  await refuseWhileRestoring(db, ["jobs", "assignments"]);
   const missing = new Map((await openOfferRevisions(db)).map((job) => [job.reference, job.offerRevision]));
   const kept = held.offers.filter(({ reference, offerRevision }) => missing.get(reference) === offerRevision);
   for (const { reference } of kept) missing.delete(reference);
