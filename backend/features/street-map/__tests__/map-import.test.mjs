@@ -11,6 +11,7 @@ import fc from "fast-check";
 import { TOWN_FEATURES } from "../../../demo/town/town-plan.mjs";
 import { FILE_HEADER, writePbf } from "../../../demo/town/write-pbf.mjs";
 import { importStreetMap } from "../import/import-map.mjs";
+import { createNodePositions } from "../import/node-positions.mjs";
 import { signedDirection } from "../import/signed-direction.mjs";
 import { mapPath } from "../map-queries.mjs";
 
@@ -99,6 +100,24 @@ it("reports progress that only rises, to the end", async () => {
     shares.toSorted((one, other) => one - other),
   );
   assert.equal(shares.at(-1), 1);
+});
+
+it("finds each wanted node that the file holds, and no other, in any order", () => {
+  const someIds = fc.array(
+    fc.integer({ min: -20, max: 300 }).map((id) => id * 1e8 + 1),
+    { size: "medium" },
+  );
+  const isFound = fc.property(someIds, someIds, (wanted, held) => {
+    const positions = createNodePositions();
+    wanted.forEach(positions.want);
+    positions.seal();
+    for (const id of held) positions.place(id, id % 9973, 0);
+    for (const id of [...wanted, ...held]) {
+      const expected = wanted.includes(id) && held.includes(id) ? { lat: (id % 9973) / 1e7, lng: 0 } : null;
+      assert.deepEqual(positions.find(id), expected);
+    }
+  });
+  fc.assert(isFound, { seed: 15, numRuns: 40 });
 });
 
 it("names a carriageway as its signs do, whatever the compass says", () => {

@@ -8,6 +8,7 @@ import { it } from "node:test";
 import { metresBetween } from "@recovery/common/rules/distance";
 import { chainages, sliceLine } from "@recovery/common/rules/road-lines";
 
+import { needsOutsideData, outsideDataPath } from "../../../../e2e/support/outside-data.mjs";
 import { importStreetMap } from "../import/import-map.mjs";
 import { decodeNodes, decodeWays } from "../import/pbf-block.mjs";
 import { decodeBlocks, listBlocks } from "../import/pbf-file.mjs";
@@ -16,8 +17,6 @@ import { mapPath, openMap } from "../map-queries.mjs";
 import { roadsAt } from "../road-names.mjs";
 import { carriagewayAt } from "../way-in.mjs";
 
-const { OUTSIDE_DATA_DIR } = process.env;
-const skip = !OUTSIDE_DATA_DIR && "OUTSIDE_DATA_DIR is not set";
 // On the M4, carriageway A leads away from London.
 const SIDES = { A: "westbound", B: "eastbound" };
 const JUNCTIONS = {
@@ -29,12 +28,13 @@ const JUNCTIONS = {
 async function readElements(source) {
   const file = await open(source);
   const [points, ways] = [new Map(), []];
-  const decode = (bytes) => [...decodeNodes(bytes), ...decodeWays(bytes)];
+  const place = (id, lat, lng) =>
+    points.set(id, { lat: lat / UNITS_PER_DEGREE, lng: lng / UNITS_PER_DEGREE });
+  const decode = (bytes) => [...decodeNodes(bytes, place), ...decodeWays(bytes)];
   for await (const [, elements] of decodeBlocks(file, await listBlocks(file), decode)) {
-    for (const { id, lat, lng, nodeIds, tags } of elements) {
-      if (lat) points.set(id, { lat: lat / UNITS_PER_DEGREE, lng: lng / UNITS_PER_DEGREE });
-      else if (nodeIds && tags.get("highway")?.startsWith("motorway")) ways.push({ nodeIds, tags });
-    }
+    ways.push(
+      ...[...elements].filter(({ nodeIds, tags }) => nodeIds && tags.get("highway")?.startsWith("motorway")),
+    );
   }
   await file.close();
   return { points, ways };
@@ -70,9 +70,9 @@ function carriagewaysOf({ points, ways }) {
 
 it(
   "gives the side and the junction to join every 200 m along both sides of the M4 at Newport",
-  { skip },
+  needsOutsideData,
   async (test) => {
-    const source = path.join(OUTSIDE_DATA_DIR, "osm/newport.osm.pbf");
+    const source = outsideDataPath("osm/newport.osm.pbf");
     const dataDir = await mkdtemp(path.join(tmpdir(), "newport-"));
     await importStreetMap(dataDir, source);
     const map = openMap(mapPath(dataDir));

@@ -15,12 +15,12 @@ import { assembleRoads } from "./roads.mjs";
 
 // The share of the whole at which each stage starts and ends, as timed on a large file.
 const STAGES = {
-  survey: [0, 0.17],
-  nodes: [0.17, 0.28],
-  ways: [0.28, 0.55],
-  arranging: [0.55, 0.7],
-  numbers: [0.7, 0.75],
-  streets: [0.75, 0.85],
+  survey: [0, 0.2],
+  nodes: [0.2, 0.33],
+  ways: [0.33, 0.64],
+  arranging: [0.64, 0.73],
+  numbers: [0.73, 0.78],
+  streets: [0.78, 0.85],
   indexing: [0.85, 1],
 };
 const REPORT_EVERY = 0.002;

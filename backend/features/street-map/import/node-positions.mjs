@@ -1,79 +1,77 @@
+import { UsageError } from "../../../errors.mjs";
 import { UNITS_PER_DEGREE } from "../lines.mjs";
 
-// Ids need more than 32 bits, so they are filed in pages, which hold only the remainder.
-const PAGE_SPAN = 2 ** 26;
+// Several times what the UK needs.
+const MOST_NODES = 2 ** 28;
+const NODES_PER_GROWTH = 2 ** 16;
+const BYTES_EACH = 8;
 const UNPLACED = -(2 ** 31);
 
-/** The first place in the page whose id is `id` or more. Ids mostly come in order, so it tries the last place first. */
-function seek(page, id) {
-  const { ids, count, cursor } = page;
-  let low = 0;
-  let high = count;
-  if (cursor < count && ids[cursor] < id) {
-    low = cursor + 1;
-    if (low < count && ids[low] >= id) high = low;
-  } else if (cursor === 0 || ids[cursor - 1] < id) return cursor;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (ids[middle] < id) low = middle + 1;
-    else high = middle;
-  }
-  return (page.cursor = low);
-}
+/** These grow without being copied, and give their memory back as soon as they shrink. */
+const resizableBuffer = () => new ArrayBuffer(0, { maxByteLength: MOST_NODES * BYTES_EACH });
 
 /**
- * The positions of the nodes that the map needs, at 12 bytes each: the UK has tens of millions.
- * Call `want` for each, then `seal`, then `place` for every node of the file, and then `find`.
+ * The positions of the nodes that the map needs, at 16 bytes each: the UK has tens of millions.
+ * Call `want` for each, then `seal`, then `place` for every node of the file, then `find`, and last `free`.
  */
 export function createNodePositions() {
-  const pages = new Map();
-  let page;
+  const ids = new Float64Array(resizableBuffer());
+  const units = new Int32Array(resizableBuffer());
+  let [count, cursor] = [0, 0];
 
-  /** Turns to the id's page, and answers its place there, or -1. */
-  function turnTo(id) {
-    const number = Math.floor(id / PAGE_SPAN);
-    if (page?.number !== number) page = pages.get(number);
-    if (!page) return -1;
-    const remainder = id - number * PAGE_SPAN;
-    const index = seek(page, remainder);
-    return index < page.count && page.ids[index] === remainder ? index : -1;
+  /** The id's place, or -1. It is mostly near the last one, so the search widens from there. */
+  function seek(id) {
+    let low = cursor;
+    let high = cursor;
+    for (let step = 1; high < count && ids[high] < id; step *= 16) {
+      low = high + 1;
+      high = Math.min(count, high + step);
+    }
+    for (let step = 1; low > 0 && ids[low - 1] >= id; step *= 16) {
+      high = low - 1;
+      low = Math.max(0, low - step);
+    }
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if (ids[middle] < id) low = middle + 1;
+      else high = middle;
+    }
+    cursor = low;
+    return low < count && ids[low] === id ? low : -1;
   }
 
   return {
     want(id) {
-      const number = Math.floor(id / PAGE_SPAN);
-      if (page?.number !== number) page = pages.get(number);
-      if (!page)
-        pages.set(number, (page = { number, ids: new Int32Array(16), count: 0, cursor: 0, units: null }));
-      if (page.count === page.ids.length) {
-        const full = page.ids;
-        page.ids = new Int32Array(Math.ceil(page.count * 1.5));
-        page.ids.set(full);
-      }
-      page.ids[page.count++] = id - number * PAGE_SPAN;
+      if (count === MOST_NODES)
+        throw new UsageError("The file is too large. Use one of the UK, or of part of it.");
+      if (count % NODES_PER_GROWTH === 0) ids.buffer.resize((count + NODES_PER_GROWTH) * BYTES_EACH);
+      ids[count++] = id;
     },
     seal() {
-      for (const each of pages.values()) {
-        const sorted = each.ids.subarray(0, each.count).sort();
-        each.ids = sorted.filter((id, index) => index === 0 || id !== sorted[index - 1]);
-        each.count = each.ids.length;
-        each.units = new Int32Array(2 * each.count).fill(UNPLACED);
+      const wanted = count;
+      ids.buffer.resize(wanted * BYTES_EACH);
+      ids.sort();
+      count = 0;
+      for (let index = 0; index < wanted; index += 1) {
+        if (count === 0 || ids[index] !== ids[count - 1]) ids[count++] = ids[index];
       }
+      for (const { buffer } of [ids, units]) buffer.resize(count * BYTES_EACH);
+      units.fill(UNPLACED);
     },
-    place({ id, lat, lng }) {
-      const index = turnTo(id);
+    place(id, lat, lng) {
+      const index = seek(id);
       if (index < 0) return;
-      page.units[2 * index] = lat;
-      page.units[2 * index + 1] = lng;
+      units[2 * index] = lat;
+      units[2 * index + 1] = lng;
     },
     /** Null for a node beyond the edge of an extract. */
     find(id) {
-      const index = turnTo(id);
-      if (index < 0 || page.units[2 * index] === UNPLACED) return null;
-      return {
-        lat: page.units[2 * index] / UNITS_PER_DEGREE,
-        lng: page.units[2 * index + 1] / UNITS_PER_DEGREE,
-      };
+      const index = seek(id);
+      if (index < 0 || units[2 * index] === UNPLACED) return null;
+      return { lat: units[2 * index] / UNITS_PER_DEGREE, lng: units[2 * index + 1] / UNITS_PER_DEGREE };
+    },
+    free() {
+      for (const { buffer } of [ids, units]) buffer.resize(0);
     },
   };
 }

@@ -1,4 +1,4 @@
-// What OpenStreetMap's tags, as used in the UK, mean to us. `tags` is a Map.
+// What OpenStreetMap's tags, as used in the UK, mean to us. `tags` reads like a Map.
 
 function kindsByValue(valuesByKind) {
   return new Map(

@@ -5,6 +5,7 @@ import { UNITS_PER_DEGREE } from "../lines.mjs";
 
 const NANODEGREES_PER_UNIT = 1e9 / UNITS_PER_DEGREE;
 const WAY_MEMBER = 1;
+const DENSE_LISTS = { 1: "ids", 8: "lats", 9: "lngs", 10: "tagList" };
 
 export const SOME_NODES = {};
 
@@ -49,10 +50,7 @@ function nodeField(field, node, pbf) {
 }
 
 function denseField(field, nodes, pbf) {
-  if (field === 1) nodes.ids = readDeltas(pbf);
-  else if (field === 8) nodes.lats = readDeltas(pbf);
-  else if (field === 9) nodes.lngs = readDeltas(pbf);
-  else if (field === 10) nodes.tagList = readList(pbf);
+  if (field in DENSE_LISTS) nodes[DENSE_LISTS[field]] = new PbfReader(pbf.readBytes());
 }
 
 function wayField(field, way, pbf) {
@@ -67,36 +65,65 @@ function relationField(field, relation, pbf) {
   else tagField(field, relation, pbf);
 }
 
-function tagsOf({ keys, values }, strings) {
-  const tags = new Map();
-  keys?.forEach((key, index) => tags.set(strings[key], strings[values[index]]));
-  return tags;
+/** Reads like a Map. An element has only a few tags, so searching them costs less than filing them. */
+class Tags {
+  constructor(strings, keyIds, valueIds) {
+    this.strings = strings;
+    this.keyIds = keyIds ?? [];
+    this.valueIds = valueIds;
+  }
+
+  get(key) {
+    const { strings, keyIds, valueIds } = this;
+    for (let index = 0; index < keyIds.length; index += 1) {
+      if (strings[keyIds[index]] === key) return strings[valueIds[index]];
+    }
+  }
+
+  has(key) {
+    return this.get(key) !== undefined;
+  }
+
+  keys() {
+    return this.keyIds.map((id) => this.strings[id]);
+  }
 }
 
-function* plainNode(pbf, { strings, nodeAt }) {
-  const node = pbf.readMessage(nodeField, {});
-  yield nodeAt(node.id, node.lat, node.lng, tagsOf(node, strings));
+function readNode(pbf, { strings, latOf, lngOf }, onNode) {
+  const { id, lat, lng, keys, values } = pbf.readMessage(nodeField, {});
+  onNode(id, latOf(lat), lngOf(lng));
+  return keys ? [{ lat: latOf(lat), lng: lngOf(lng), tags: new Tags(strings, keys, values) }] : [];
 }
 
-function* denseNodes(pbf, { strings, nodeAt }) {
-  const { ids = [], lats, lngs, tagList = [] } = pbf.readMessage(denseField, {});
-  // Each node's keys and values alternate, and end with a zero.
-  for (let index = 0, at = 0; index < ids.length; index += 1, at += 1) {
-    const tags = at < tagList.length && tagList[at] ? new Map() : null;
-    for (; tags && tagList[at]; at += 2) tags.set(strings[tagList[at]], strings[tagList[at + 1]]);
-    yield nodeAt(ids[index], lats[index], lngs[index], tags);
+function* readDenseNodes(pbf, { strings, latOf, lngOf }, onNode) {
+  const { ids, lats, lngs, tagList } = pbf.readMessage(denseField, {});
+  const nextTag = () => (tagList && tagList.pos < tagList.length ? tagList.readVarint() : 0);
+  for (let id = 0, lat = 0, lng = 0; ids && ids.pos < ids.length;) {
+    id += ids.readSVarint();
+    lat += lats.readSVarint();
+    lng += lngs.readSVarint();
+    onNode(id, latOf(lat), lngOf(lng));
+    // Each node's keys and values alternate, and end with a zero.
+    let key = nextTag();
+    if (!key) continue;
+    const [keys, values] = [[], []];
+    for (; key; key = nextTag()) {
+      keys.push(key);
+      values.push(nextTag());
+    }
+    yield { lat: latOf(lat), lng: lngOf(lng), tags: new Tags(strings, keys, values) };
   }
 }
 
 function readWay(pbf, { strings }) {
   const way = pbf.readMessage(wayField, { id: 0, keys: null, values: null, nodeIds: null });
-  return [{ id: way.id, nodeIds: way.nodeIds ?? [], tags: tagsOf(way, strings) }];
+  return [{ id: way.id, nodeIds: way.nodeIds ?? [], tags: new Tags(strings, way.keys, way.values) }];
 }
 
 function readRelation(pbf, { strings }) {
   const relation = pbf.readMessage(relationField, { memberIds: [], memberTypes: [] });
   const wayIds = relation.memberIds.filter((id, index) => relation.memberTypes[index] === WAY_MEMBER);
-  return [{ wayIds, tags: tagsOf(relation, strings) }];
+  return [{ wayIds, tags: new Tags(strings, relation.keys, relation.values) }];
 }
 
 /** One at a time: a block's worth held at once would keep the garbage collector busy. */
@@ -108,7 +135,8 @@ function* elementsOf(bytes, readers) {
   const units = (value, offset) => Math.round((offset + granularity * value) / NANODEGREES_PER_UNIT);
   const block = {
     strings: new PbfReader(stringTable).readFields(stringField, []),
-    nodeAt: (id, lat, lng, tags) => ({ id, lat: units(lat, latOffset), lng: units(lng, lngOffset), tags }),
+    latOf: (lat) => units(lat, latOffset),
+    lngOf: (lng) => units(lng, lngOffset),
   };
   for (const pbf of groups.map((group) => new PbfReader(group))) {
     while (pbf.pos < pbf.length) {
@@ -120,9 +148,12 @@ function* elementsOf(bytes, readers) {
   }
 }
 
-/** Yields `{ id, lat, lng, tags }` for each node, in `UNITS_PER_DEGREE`. `tags` is a Map, or null. */
-export function decodeNodes(bytes) {
-  return elementsOf(bytes, { 1: plainNode, 2: denseNodes });
+/** In `UNITS_PER_DEGREE`: calls `onNode(id, lat, lng)` for every node, and yields those with `tags`. */
+export function decodeNodes(bytes, onNode) {
+  return elementsOf(bytes, {
+    1: (pbf, block) => readNode(pbf, block, onNode),
+    2: (pbf, block) => readDenseNodes(pbf, block, onNode),
+  });
 }
 
 /** Yields ways as `{ id, nodeIds, tags }`, relations as `{ wayIds, tags }`, and `SOME_NODES` in place of nodes. */

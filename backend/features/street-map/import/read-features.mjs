@@ -99,15 +99,14 @@ export async function readFeatures(file, blocks, draft, report) {
   });
   positions.seal();
 
-  await pass("nodes", [...nodeBlocks].reverse(), decodeNodes, (node) => {
-    positions.place(node);
-    if (node.tags) addNode(draft, exits, node);
-  });
+  const placingNodes = (bytes) => decodeNodes(bytes, positions.place);
+  await pass("nodes", [...nodeBlocks].reverse(), placingNodes, (node) => addNode(draft, exits, node));
 
   await pass("ways", [...wayBlocks].reverse(), decodeWays, (element) => {
     const use = element.nodeIds && useOf(element, sitesByWay);
     if (use) addWay(draft, element.tags, use, use.nodeIds.map(positions.find));
   });
+  positions.free();
   for (const { place, outline } of new Set([...sitesByWay.values()].flat())) addArea(draft, place, outline);
   return exits;
 }
