@@ -1,4 +1,4 @@
-import { stat } from "node:fs/promises";
+import { existsSync, statSync } from "node:fs";
 
 import { MINUTE } from "@recovery/common/rules/time-spans";
 import { LRUCache } from "lru-cache";
@@ -12,6 +12,13 @@ const THREADS = { idleTimeout: 30 * MINUTE };
 
 const pinOf = ({ lat, lng, radiusMetres, side }) => ({ lat, lng, radiusMetres, side });
 
+/** Changes when an import replaces the file. Asked directly, as the file threads may be busy with photos. */
+function stampOf(file) {
+  if (!existsSync(file)) return null;
+  const { ino, mtimeMs } = statSync(file);
+  return `${ino} ${mtimeMs}`;
+}
+
 /** The imported map, if there is one. It is read on worker threads, since SQLite blocks the one that calls it. */
 export function openStreetMap({ dataDir }, log) {
   const file = mapPath(dataDir);
@@ -20,14 +27,9 @@ export function openStreetMap({ dataDir }, log) {
   const cutter = createWorkerPool(WORKER, { ...THREADS, maxThreads: 1, maxWaiting: 100, niceIncrement: 10 });
   let known = null;
 
-  async function stampNow() {
-    const stats = await stat(file).catch(() => null);
-    return stats && `${stats.ino} ${stats.mtimeMs}`;
-  }
-
   /** A map that can't be read counts as none, so that bookings and pages go on without it. */
   async function current() {
-    const stamp = await stampNow();
+    const stamp = stampOf(file);
     if (!stamp) return null;
     if (known?.stamp === stamp && known.about) return known;
     const about = await lookUps.run({ file, stamp, task: "about" }).catch((error) => {
