@@ -58,7 +58,10 @@
 }
 
 .job-map .leaflet-container .leaflet-control-attribution {
+  /* A long credit wraps beside the scale. */
+  margin-left: 128px;
   padding-right: var(--space-md);
+  text-align: right;
 }
 
 .job-map .leaflet-container .map-scale {
