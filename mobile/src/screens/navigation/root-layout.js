@@ -4,7 +4,6 @@ import { DarkTheme, SplashScreen, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ChooserProvider } from "@/components/chooser";
@@ -15,6 +14,7 @@ import { startApp } from "@/state/app/start-app";
 import { queryClient } from "@/state/query-client";
 import { useSessionStore } from "@/state/session/session-store";
 
+import { GestureRoot } from "./gesture-root";
 import { RootStack } from "./root-stack";
 
 const NIGHT_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colours.ground } };
@@ -41,7 +41,7 @@ export function RootLayout() {
   }, [isReady]);
 
   return (
-    <GestureHandlerRootView style={styles.root} onStartShouldSetResponderCapture={noteTouch}>
+    <GestureRoot style={styles.root} onStartShouldSetResponderCapture={noteTouch}>
       <StatusBar style="light" />
       {/* The router gives a browser insets of zero. */}
       <SafeAreaProvider>
@@ -51,7 +51,7 @@ export function RootLayout() {
           </ThemeProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 
