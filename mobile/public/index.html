@@ -17,6 +17,12 @@
       #root {
         display: flex;
       }
+      @media (prefers-reduced-motion: reduce) {
+        #root * {
+          animation: none !important;
+          transition: none !important;
+        }
+      }
     </style>
   </head>
   <body>
