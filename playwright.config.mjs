@@ -1,6 +1,20 @@
 import { defineConfig } from "@playwright/test";
 
-import { launchOptions } from "./e2e/support/browser.mjs";
+import { LAN_NAME, launchOptions } from "./e2e/support/browser.mjs";
+
+// These are not in `launchOptions`, because the benchmark must time a browser as people have it.
+const args = [
+  ...launchOptions.args,
+  // A page lives for seconds, too few to repay V8's optimising compilers.
+  "--js-flags=--max-opt=1",
+  "--in-process-gpu",
+  // A spare renderer is of no use to the next test, which has another profile.
+  "--renderer-process-limit=1",
+  "--use-fake-device-for-media-stream=fps=5",
+  // A test with flags of its own would need a worker and a browser of its own.
+  `--host-resolver-rules=MAP ${LAN_NAME} 127.0.0.1`,
+  "--no-proxy-server",
+];
 
 export default defineConfig({
   testDir: "e2e",
@@ -13,5 +27,5 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: "list",
-  use: { launchOptions, actionTimeout: 30_000 },
+  use: { launchOptions: { ...launchOptions, args }, actionTimeout: 30_000 },
 });

@@ -1,18 +1,10 @@
 // A trial on a local network has no HTTPS, so the browser withholds its clipboard, position and randomUUID.
-import { launchOptions } from "./support/browser.mjs";
+import { LAN_NAME } from "./support/browser.mjs";
 import { signIn } from "./support/fixtures.mjs";
 import { box, button, expect, fillBoxes, ALL_BUT_PIN_AND_PAY, test } from "./support/office.mjs";
 import { STAFF } from "./support/service-client.mjs";
 
-const LAN_NAME = "desk.test";
 const onLan = (url) => url.replace("127.0.0.1", LAN_NAME);
-
-test.use({
-  launchOptions: {
-    ...launchOptions,
-    args: [...launchOptions.args, `--host-resolver-rules=MAP ${LAN_NAME} 127.0.0.1`, "--no-proxy-server"],
-  },
-});
 
 test("over plain HTTP, a job is booked and its link copied", async ({ openWindow, service }) => {
   const page = await openWindow(onLan(`${service.url}/office/jobs/new`));

@@ -19,6 +19,9 @@ export const launchOptions = {
   ],
 };
 
+/** Leads to the test's own service, but a browser doesn't trust it as it does 127.0.0.1. */
+export const LAN_NAME = "desk.test";
+
 export const SMALL_PHONE = { width: 360, height: 640 };
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1360, height: 860 };
