@@ -20,6 +20,7 @@ const PUBLIC = [
   /^GET \/((office|driver|assets|track)(\/\*)?)?$/,
 ];
 const APPROVED_ONLY = /^\w+ \/(jobs\/(open|history|:id\/(accept|quotes))$|quotes|earnings|location)/;
+const PAST_WORK = /^GET \/(jobs\/history|earnings)$/;
 const UNAPPROVED = ["pending", "rejected", "suspended"];
 
 /** 401, 403, or null when the caller gets past the guard. */
@@ -28,6 +29,7 @@ function expectedRefusal({ name, url }, role) {
   if (["nobody", "forger", "customer", "signedOut"].includes(role)) return 401;
   if (url.startsWith("/dispatch/")) return role === "staff" ? null : 403;
   if (role === "staff") return name === "GET /media/:name" ? null : 403;
+  if (role === "suspended" && PAST_WORK.test(name)) return null;
   return UNAPPROVED.includes(role) && APPROVED_ONLY.test(name) ? 403 : null;
 }
 

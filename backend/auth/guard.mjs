@@ -1,15 +1,18 @@
+import { canSeePastWork } from "@recovery/common/rules/accounts";
+
 import { forbidden, unauthorised } from "../errors.mjs";
-import { identify } from "./sessions.mjs";
+import { identify, noteSessionUse } from "./sessions.mjs";
 
 /** Who may call a route, by its `config.access`. */
 const ADMITS = {
   operatorOrStaff: () => true,
   operator: ({ operator }) => Boolean(operator),
+  vetted: ({ operator }) => canSeePastWork(operator?.status),
   approved: ({ operator }) => operator?.status === "approved",
   staff: ({ staff }) => Boolean(staff),
 };
 
-function bearerToken({ authorization = "" }) {
+export function bearerToken({ authorization = "" }) {
   return /^Bearer +(\S+)$/i.exec(authorization)?.[1];
 }
 
@@ -27,9 +30,12 @@ export function installGuard(app) {
     const caller = await identify(app.context, bearerToken(request.headers));
     if (!caller) throw unauthorised();
     if (!ADMITS[access]?.(caller)) {
-      throw forbidden(access === "approved" && caller.operator ? "Your account isn't approved." : undefined);
+      const needsApproval = caller.operator && ["approved", "vetted"].includes(access);
+      throw forbidden(needsApproval ? "Your account isn't approved." : undefined);
     }
     Object.assign(request, caller);
-    if (caller.operator) await app.context.presence.note(caller.operator);
+    if (!caller.operator) return;
+    noteSessionUse(app.context, caller);
+    await app.context.presence.note(caller.operator);
   });
 }

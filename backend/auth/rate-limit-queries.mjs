@@ -37,10 +37,6 @@ export function returnAttempt(db, keyHash) {
     .execute();
 }
 
-export function deleteRateLimit(db, keyHash) {
-  return db.deleteFrom("rateLimits").where("keyHash", "=", keyHash).execute();
-}
-
 export function deleteLapsedRateLimits(db, now) {
   return db.deleteFrom("rateLimits").where("resetsAt", "<=", now).execute();
 }

@@ -3,7 +3,7 @@ import { formatSpan, MINUTE, SECOND, toMillis } from "@recovery/common/rules/tim
 import { isoNow } from "../clock.mjs";
 import { inTransaction } from "../db/transaction.mjs";
 import { ApiError } from "../errors.mjs";
-import { deleteRateLimit, returnAttempt, takeAttempt, windowEnd } from "./rate-limit-queries.mjs";
+import { returnAttempt, takeAttempt, windowEnd } from "./rate-limit-queries.mjs";
 import { digest } from "./secrets.mjs";
 
 const CLOCK_SKEW = 5 * SECOND;
@@ -37,8 +37,4 @@ export function countAttempts(context, limits) {
 
 export async function refundAttempts(trx, limits) {
   for (const { key } of limits) await returnAttempt(trx, digest(key));
-}
-
-export async function clearAttempts(trx, limits) {
-  for (const { key } of limits) await deleteRateLimit(trx, digest(key));
 }

@@ -6,7 +6,11 @@ const operatorsWithSession = readTogether("tokenHash", (db) =>
     .selectFrom("sessions")
     .innerJoin("operators", "operators.id", "sessions.operatorId")
     .selectAll("operators")
-    .select(["tokenHash", db.selectFrom("offerCounter").select("revision").as("offerRevision")]),
+    .select([
+      "tokenHash",
+      "usedAt as sessionUsedAt",
+      db.selectFrom("offerCounter").select("revision").as("offerRevision"),
+    ]),
 );
 
 /** `{tokenHash, operator, offerRevision}`, or nothing. */
@@ -45,10 +49,11 @@ export function insertSession(db, session) {
 }
 
 /** `match` is `{tokenHash}`, `{operatorId}` or `{staffId}`. Answers the hashes of those that it ended. */
-export async function deleteSessions(db, match) {
+export async function deleteSessions(db, { except = "", ...match }) {
   const rows = await db
     .deleteFrom("sessions")
     .where((eb) => eb.and(match))
+    .where("tokenHash", "!=", except)
     .returning("tokenHash")
     .execute();
   return rows.map((row) => row.tokenHash);
@@ -56,4 +61,45 @@ export async function deleteSessions(db, match) {
 
 export function deleteExpiredSessions(db, now) {
   return db.deleteFrom("sessions").where("expiresAt", "<=", now).execute();
+}
+
+export function setSessionUsed(db, tokenHash, usedAt) {
+  return db.updateTable("sessions").set({ usedAt }).where("tokenHash", "=", tokenHash).execute();
+}
+
+export function findSessionUsedSince(db, operatorId, instant) {
+  return db
+    .selectFrom("sessions")
+    .select("tokenHash")
+    .where("operatorId", "=", operatorId)
+    .where("usedAt", ">", instant)
+    .executeTakeFirst();
+}
+
+export function insertKnownDevice(db, device) {
+  return db
+    .insertInto("knownDevices")
+    .values(device)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export function findKnownDevice(db, device) {
+  return db
+    .selectFrom("knownDevices")
+    .selectAll()
+    .where((eb) => eb.and(device))
+    .executeTakeFirst();
+}
+
+export function deleteKnownDevices(db, ownerId) {
+  return db.deleteFrom("knownDevices").where("ownerId", "=", ownerId).execute();
+}
+
+export function findReceipt(db, receipt) {
+  return db
+    .selectFrom("idempotencyKeys")
+    .select("key")
+    .where((eb) => eb.and(receipt))
+    .executeTakeFirst();
 }

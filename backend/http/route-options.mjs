@@ -7,6 +7,8 @@ const openTo = (access) => (schema) => ({ config: { access }, schema });
 export const forAnyone = openTo("public");
 /** In any account status. */
 export const forOperator = openTo("operator");
+/** Approved or suspended. */
+export const forVetted = openTo("vetted");
 export const forApproved = openTo("approved");
 export const forStaff = openTo("staff");
 export const forOperatorOrStaff = openTo("operatorOrStaff");

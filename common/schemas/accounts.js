@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import {
+  DOCUMENT_KINDS,
   DOCUMENT_LABELS,
   OPERATOR_STATUS_LABELS,
   PASSWORD_MIN_LENGTH,
@@ -31,6 +32,12 @@ function passwordOf(minLength, error) {
 export const newPassword = passwordOf(PASSWORD_MIN_LENGTH, `Use at least ${PASSWORD_MIN_LENGTH} characters.`);
 const knownPassword = passwordOf(1, "Enter your password.");
 
+/** A random secret that a phone or browser keeps, by which it is known once it has signed in. */
+const deviceKey = z
+  .string({ error: "Give a device key." })
+  .regex(/^[\w-]{16,200}$/, "Use 16 to 200 letters, digits or hyphens.")
+  .optional();
+
 const profile = z.object({
   name: line(80, "Enter your full name."),
   mobile: typedField(readUkMobile),
@@ -39,15 +46,21 @@ const profile = z.object({
   truckPlate: typedField(readUkPlate),
 });
 
-export const signUpSchema = profile.extend({ email, password: newPassword });
-export const signInSchema = z.object({ email, password: knownPassword });
+export const signUpSchema = profile.extend({ email, password: newPassword, deviceKey });
+export const signInSchema = z.object({ email, password: knownPassword, deviceKey });
+export const newStaffSchema = z.object({ email, password: newPassword });
+export const credentialsChangeSchema = z.object({
+  email: email.optional(),
+  newPassword: z.preprocess((typed) => (typed === "" ? undefined : typed), newPassword.optional()).optional(),
+  password: knownPassword,
+});
 export const profileChangeSchema = profile
   .extend({ online: yesOrNo, pushToken: optional(line(200)) })
   .partial();
 export const accountDeletionSchema = z.object({ password: knownPassword });
 
 export const documentsSchema = z.object(
-  Object.fromEntries(Object.keys(DOCUMENT_LABELS).map((kind) => [kind, mediaUrl])),
+  Object.fromEntries(DOCUMENT_KINDS.map((kind) => [kind, mediaUrl.optional()])),
 );
 
 export const passwordResetSchema = z.object({
@@ -56,10 +69,19 @@ export const passwordResetSchema = z.object({
     code.replace(/[ -]/g, "").toUpperCase(),
   ),
   password: newPassword,
+  deviceKey,
 });
 
-export const operatorStatusSchema = z
-  .object({ status: choice(OPERATOR_STATUS_LABELS, "Choose a status."), reason: optional(paragraph(500)) })
+export const operatorVersionSchema = z.object({ version: optional(line(200)) });
+
+export const operatorStatusSchema = operatorVersionSchema
+  .extend({
+    status: choice(OPERATOR_STATUS_LABELS, "Choose a status."),
+    reason: optional(paragraph(500)),
+    retake: z
+      .array(choice(DOCUMENT_LABELS, "Choose a document."), { error: "Give a list of documents." })
+      .optional(),
+  })
   .refine(({ status, reason }) => reason || !["rejected", "suspended"].includes(status), {
     path: ["reason"],
     message: "Give the reason. The operator will see it.",

@@ -1,12 +1,17 @@
-/** The password and reset code of the operator with this email, with their `operatorId`. */
-export function findCredentials(db, email) {
+function credentialsOf(db, email) {
   return db
     .selectFrom("operators")
     .innerJoin("credentials", "credentials.id", "operators.authId")
-    .selectAll("credentials")
-    .select("operators.id as operatorId")
-    .where("email", "=", email)
-    .executeTakeFirst();
+    .select("operators.id as ownerId")
+    .where("email", "=", email);
+}
+
+export function findPassword(db, email) {
+  return credentialsOf(db, email).select("passwordHash as hash").executeTakeFirst();
+}
+
+export function findResetCode(db, email) {
+  return credentialsOf(db, email).select(["resetCodeHash as hash", "resetExpiresAt"]).executeTakeFirst();
 }
 
 export function insertCredentials(trx, credentials) {
@@ -15,6 +20,11 @@ export function insertCredentials(trx, credentials) {
 
 export function updateCredentials(trx, id, fields) {
   return trx.updateTable("credentials").set(fields).where("id", "=", id).execute();
+}
+
+/** Any reset code goes with the old password. */
+export function replacePassword(trx, id, passwordHash) {
+  return updateCredentials(trx, id, { passwordHash, resetCodeHash: null, resetExpiresAt: null });
 }
 
 export function deleteCredentials(trx, id) {

@@ -1,15 +1,15 @@
 import { MINUTE } from "@recovery/common/rules/time-spans";
 
-import { guessLimits, tryGuess } from "../../auth/guesses.mjs";
-import { clearAttempts } from "../../auth/rate-limits.mjs";
+import { tryGuess } from "../../auth/guesses.mjs";
+import { firstOrRepeat, keepReceipt, receiptFor } from "../../auth/receipts.mjs";
 import { newResetCode } from "../../auth/secrets.mjs";
-import { endSessions, startSession } from "../../auth/sessions.mjs";
+import { endSessions } from "../../auth/sessions.mjs";
 import { isoNow } from "../../clock.mjs";
 import { inTransaction } from "../../db/transaction.mjs";
 import { invalid, notFound } from "../../errors.mjs";
 import { lockOperator } from "../operators/operator-queries.mjs";
-import { operatorView } from "../operators/operator-views.mjs";
-import { findCredentials, updateCredentials } from "./credential-queries.mjs";
+import { findResetCode, replacePassword, updateCredentials } from "./credential-queries.mjs";
+import { admitOperator, signIn } from "./sign-in.mjs";
 
 const RESET_CODE_MILLIS = 30 * MINUTE;
 
@@ -30,27 +30,33 @@ export async function issueResetCode(context, { operatorId }) {
   return { code, expiresAt };
 }
 
-export function resetPassword(context, { email, code, password, address }) {
+function spendCode(context, { code, password, receipt, ...attempt }) {
   return tryGuess(context, {
     secret: "reset code",
-    account: email,
-    address,
-    async check() {
-      const credentials = await findCredentials(context.db, email);
-      const currentHash = credentials?.resetExpiresAt > isoNow(context) ? credentials.resetCodeHash : null;
+    attempt,
+    find: () => findResetCode(context.db, attempt.email),
+    async check(stored) {
+      const currentHash = stored?.resetExpiresAt > isoNow(context) ? stored.hash : null;
       if (!(await context.passwords.matches(code, currentHash))) throw wrongCode();
-      return { ...credentials, passwordHash: await context.passwords.hash(password) };
+      return { ...stored, passwordHash: await context.passwords.hash(password) };
     },
-    async proceed({ id, operatorId, resetCodeHash, passwordHash }, transaction) {
+    async proceed({ ownerId: operatorId, hash, passwordHash }, transaction) {
       const { trx } = transaction;
       const operator = await lockOperator(trx, operatorId);
       // Another process may have spent the code meanwhile.
-      if ((await findCredentials(trx, email))?.resetCodeHash !== resetCodeHash) throw wrongCode();
-      await updateCredentials(trx, id, { passwordHash, resetCodeHash: null, resetExpiresAt: null });
+      if ((await findResetCode(trx, attempt.email))?.hash !== hash) throw wrongCode();
+      await replacePassword(trx, operator.authId, passwordHash);
       await endSessions(context, transaction, { operatorId });
-      const [fromHere, fromAnywhere] = guessLimits("password", email, address);
-      await clearAttempts(trx, [fromHere, fromAnywhere]);
-      return { token: await startSession(context, trx, { operatorId }), operator: operatorView(operator) };
+      await keepReceipt(context, trx, receipt);
+      return admitOperator(context, trx, operator);
     },
+  });
+}
+
+export function resetPassword(context, { key, code, ...attempt }) {
+  const receipt = receiptFor("reset password", key, attempt.email);
+  return firstOrRepeat(context, receipt, {
+    first: () => spendCode(context, { ...attempt, code, receipt }),
+    repeat: () => signIn(context, attempt, wrongCode()),
   });
 }

@@ -2,17 +2,18 @@ import { randomUUID } from "node:crypto";
 
 import { HOUR } from "@recovery/common/rules/time-spans";
 
+import { rememberDevice } from "../../auth/guesses.mjs";
 import { countAttempts, rateLimit } from "../../auth/rate-limits.mjs";
-import { startSession } from "../../auth/sessions.mjs";
+import { firstOrRepeat, keepReceipt, receiptFor } from "../../auth/receipts.mjs";
 import { isoNow } from "../../clock.mjs";
 import { isUniqueViolation } from "../../db/failures.mjs";
 import { inTransaction } from "../../db/transaction.mjs";
 import { conflict } from "../../errors.mjs";
 import { insertOperator } from "../operators/operator-queries.mjs";
-import { operatorView } from "../operators/operator-views.mjs";
 import { announceOperator } from "../operators/operators.mjs";
 import { insertCredentials } from "./credential-queries.mjs";
 import { locateHome } from "./profile.mjs";
+import { admitOperator, signIn } from "./sign-in.mjs";
 
 const EMAIL_TAKEN = "That email already has an account. Sign in instead.";
 
@@ -21,13 +22,13 @@ function signUpLimits(email, address) {
   return [rateLimit(`sign-up ${email}`, 10, HOUR), rateLimit(`sign-up from ${address}`, 3000, HOUR)];
 }
 
+const emailTaken = () => conflict("conflict", EMAIL_TAKEN, { fields: { email: EMAIL_TAKEN } });
+
 function refuseTakenEmail(error) {
-  throw isUniqueViolation(error)
-    ? conflict("conflict", EMAIL_TAKEN, { fields: { email: EMAIL_TAKEN } })
-    : error;
+  throw isUniqueViolation(error) ? emailTaken() : error;
 }
 
-export async function signUp(context, { password, address, ...profile }) {
+async function createAccount(context, { profile, password, address, deviceKey, receipt }) {
   const home = await locateHome(context, profile.homePostcode);
   await countAttempts(context, signUpLimits(profile.email, address));
   const credentials = { id: randomUUID(), passwordHash: await context.passwords.hash(password) };
@@ -45,10 +46,18 @@ export async function signUp(context, { password, address, ...profile }) {
       lastSeenAt: now,
       createdAt: now,
     }).catch(refuseTakenEmail);
+    await rememberDevice(trx, operator.id, deviceKey);
+    await keepReceipt(context, trx, receipt);
     afterCommit(() => announceOperator(context, operator.id));
-    return {
-      token: await startSession(context, trx, { operatorId: operator.id }),
-      operator: operatorView(operator),
-    };
+    return admitOperator(context, trx, operator);
+  });
+}
+
+export function signUp(context, { key, password, address, deviceKey, ...profile }) {
+  const attempt = { email: profile.email, password, address, deviceKey };
+  const receipt = receiptFor("sign up", key, profile);
+  return firstOrRepeat(context, receipt, {
+    first: () => createAccount(context, { ...attempt, profile, receipt }),
+    repeat: () => signIn(context, attempt, emailTaken()),
   });
 }

@@ -1,3 +1,8 @@
+import { DOCUMENT_KINDS } from "@recovery/common/rules/accounts";
+
+const MATCHES_OF_EACH_KIND = 5;
+const MATCHED = ["operators.id", "status", "deletedAt", "deletedWhileSuspended"];
+
 /** A second change to a field keeps the value that dispatch last checked, and going back to it clears the flag. */
 export async function flagProfileChange(trx, change) {
   await trx
@@ -46,6 +51,36 @@ export function insertDocuments(trx, documents) {
   return trx.insertInto("verificationDocs").values(documents).execute();
 }
 
-export function deleteDocuments(trx, operatorId) {
-  return trx.deleteFrom("verificationDocs").where("operatorId", "=", operatorId).execute();
+export function deleteDocuments(trx, operatorId, kinds = DOCUMENT_KINDS) {
+  return trx
+    .deleteFrom("verificationDocs")
+    .where("operatorId", "=", operatorId)
+    .where("kind", "in", kinds)
+    .execute();
+}
+
+/** Descending, the statuses run suspended, rejected, pending, approved: the most telling first. */
+function othersThan(db, id) {
+  return db
+    .selectFrom("operators")
+    .select(MATCHED)
+    .where("operators.id", "!=", id)
+    .orderBy("status", "desc")
+    .orderBy("operators.createdAt", "desc")
+    .limit(MATCHES_OF_EACH_KIND);
+}
+
+/** `field` is "mobile" or "truckPlate". A deleted account holds neither. */
+export function othersWithSame(db, operator, field) {
+  return othersThan(db, operator.id).select("name").where(field, "=", operator[field]).execute();
+}
+
+/** Those who did jobs in this operator's truck, each with a name that stands on those jobs. */
+export function pastDriversOf(db, { id, truckPlate }) {
+  return othersThan(db, id)
+    .innerJoin("assignments", "assignments.operatorId", "operators.id")
+    .select((eb) => eb.fn.max("operatorName").as("name"))
+    .where("assignments.truckPlate", "=", truckPlate)
+    .groupBy("operators.id")
+    .execute();
 }

@@ -1,19 +1,20 @@
 import { OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
-import { operatorStatusSchema } from "@recovery/common/schemas/accounts";
+import { operatorStatusSchema, operatorVersionSchema } from "@recovery/common/schemas/accounts";
 import { choice, line, optional } from "@recovery/common/schemas/fields";
 import * as z from "zod";
 
+import { idempotencyKeyOf } from "../../http/request-reading.mjs";
 import { forStaff, idParams, pageQuery } from "../../http/route-options.mjs";
 import { issueResetCode } from "./password-reset.mjs";
-import {
-  listCandidates,
-  listOperators,
-  markProfileChecked,
-  readOperator,
-  setOperatorStatus,
-} from "./vetting.mjs";
+import { markProfileChecked, setOperatorStatus } from "./vetting-decisions.mjs";
+import { listCandidates, listOperators, readOperator } from "./vetting.mjs";
 
 const onOperator = (schema) => forStaff({ params: idParams, ...schema });
+
+function decisionOf(request) {
+  const { body, params, staff } = request;
+  return { ...body, staff, operatorId: params.id, key: idempotencyKeyOf(request) };
+}
 
 const listQuery = pageQuery.extend({
   status: optional(choice(OPERATOR_STATUS_LABELS, "Choose a status.")),
@@ -35,15 +36,15 @@ export default function (app) {
   app.get("/dispatch/operators/:id", onOperator(), ({ params }) =>
     readOperator(context, { operatorId: params.id }),
   );
+  app.post("/dispatch/operators/:id/status", onOperator({ body: operatorStatusSchema }), (request) =>
+    setOperatorStatus(context, decisionOf(request)),
+  );
+  app.post("/dispatch/operators/:id/review", onOperator({ body: operatorVersionSchema }), (request) =>
+    markProfileChecked(context, decisionOf(request)),
+  );
   app.post(
-    "/dispatch/operators/:id/status",
-    onOperator({ body: operatorStatusSchema }),
-    ({ params, body, staff }) => setOperatorStatus(context, { ...body, operatorId: params.id, staff }),
-  );
-  app.post("/dispatch/operators/:id/review", onOperator(), ({ params }) =>
-    markProfileChecked(context, { operatorId: params.id }),
-  );
-  app.post("/dispatch/operators/:id/reset-code", onOperator(), ({ params }) =>
-    issueResetCode(context, { operatorId: params.id }),
+    "/dispatch/operators/:id/reset-code",
+    onOperator({ needsNoVersion: "A code judges nothing, and only replaces the last one." }),
+    ({ params }) => issueResetCode(context, { operatorId: params.id }),
   );
 }

@@ -1,31 +1,24 @@
-import { DOCUMENT_LABELS } from "@recovery/common/rules/accounts";
+import { DOCUMENT_KINDS } from "@recovery/common/rules/accounts";
 import { compactPlate } from "@recovery/common/rules/plates";
 
-import { isoNow } from "../../clock.mjs";
 import { PAGE_SIZE } from "../../db/paging.mjs";
-import { inTransaction } from "../../db/transaction.mjs";
-import { conflict, notFound } from "../../errors.mjs";
+import { notFound } from "../../errors.mjs";
 import { vehicleSummaryView } from "../jobs/custody-views.mjs";
-import { takeBackActiveJob, whereNextTruckGoes } from "../jobs/hand-back.mjs";
+import { whereNextTruckGoes } from "../jobs/hand-back.mjs";
 import { findJob, vehiclesHeldBy } from "../jobs/job-queries.mjs";
 import { activeJobsOf } from "../jobs/position-queries.mjs";
-import { settleQuotes } from "../offers/quote-settlement.mjs";
 import { candidateDistanceView, rankCandidates } from "../operators/candidates.mjs";
 import {
   approvedOperators,
   findOperator,
   findOperators,
-  lockOperator,
   operatorsPage,
   pastOperatorIdsOf,
-  updateOperator,
 } from "../operators/operator-queries.mjs";
 import { dispatchOperatorView } from "../operators/operator-views.mjs";
-import { announceOperator } from "../operators/operators.mjs";
 import { isQuiet } from "../operators/presence.mjs";
-import { clearProfileChanges, documentsOf, profileChangesOf } from "./vetting-queries.mjs";
-
-const DOCUMENT_KINDS = Object.keys(DOCUMENT_LABELS);
+import { versionOf } from "./operator-versions.mjs";
+import { documentsOf, othersWithSame, pastDriversOf, profileChangesOf } from "./vetting-queries.mjs";
 
 async function describeOperators(context, operators, documents) {
   if (!operators.length) return [];
@@ -81,44 +74,29 @@ export async function listCandidates(context, { jobId, q }) {
   };
 }
 
+/** Every deleted row is stored as suspended, so it shows that status only if it was so beforehand. */
+function matchView(kind, { id, name, status, deletedAt, deletedWhileSuspended }) {
+  const deleted = Boolean(deletedAt);
+  return { kind, id, name, deleted, status: deleted && !deletedWhileSuspended ? null : status };
+}
+
+/** Other accounts that may be the same person. A deleted one is found only through its job records. */
+async function matchesOf(db, operator) {
+  const found = {
+    mobile: await othersWithSame(db, operator, "mobile"),
+    plate: await othersWithSame(db, operator, "truckPlate"),
+  };
+  const pastDrivers = await pastDriversOf(db, operator);
+  found.pastJobs = pastDrivers.filter(({ id }) => !found.plate.some((other) => other.id === id));
+  return Object.entries(found).flatMap(([kind, rows]) => rows.map((row) => matchView(kind, row)));
+}
+
 export async function readOperator(context, { operatorId }) {
   const row = await findOperator(context.db, operatorId);
   if (!row) throw notFound();
   const documents = await documentsOf(context.db, operatorId);
   documents.sort((a, b) => DOCUMENT_KINDS.indexOf(a.kind) - DOCUMENT_KINDS.indexOf(b.kind));
   const [operator] = await describeOperators(context, [row], documents);
-  return { operator };
-}
-
-async function changeOperator(context, operatorId, work) {
-  await inTransaction(context, async (trx, afterCommit) => {
-    const operator = await lockOperator(trx, operatorId);
-    if (!operator) throw notFound();
-    await work(operator, { trx, afterCommit });
-    afterCommit(() => announceOperator(context, operatorId));
-  });
-  return readOperator(context, { operatorId });
-}
-
-/** An operator who loses approval stays signed in, to read the reason and call support, but loses their work. */
-export function setOperatorStatus(context, { operatorId, status, reason, staff }) {
-  const approved = status === "approved";
-  return changeOperator(context, operatorId, async (operator, transaction) => {
-    if (approved && !operator.documentsSubmitted) {
-      throw conflict("conflict", "This operator hasn't sent their four documents yet.");
-    }
-    await updateOperator(transaction.trx, operatorId, {
-      status,
-      statusChangedAt: status === operator.status ? operator.statusChangedAt : isoNow(context),
-      rejectReason: approved ? null : (reason ?? null),
-      online: approved ? operator.online : 0,
-    });
-    if (approved) return;
-    await settleQuotes(context, transaction, { operatorId }, "declined");
-    await takeBackActiveJob(context, transaction, { operatorId, reason, staff });
-  });
-}
-
-export function markProfileChecked(context, { operatorId }) {
-  return changeOperator(context, operatorId, (operator, { trx }) => clearProfileChanges(trx, operatorId));
+  const matches = await matchesOf(context.db, row);
+  return { operator: { ...operator, matches, version: versionOf(row, documents) } };
 }

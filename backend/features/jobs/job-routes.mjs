@@ -16,6 +16,7 @@ import { idempotencyKeyOf } from "../../http/request-reading.mjs";
 import {
   forApproved,
   forOperator,
+  forVetted,
   idParams,
   pageQuery,
   positionIn,
@@ -98,7 +99,7 @@ export default function operatorJobRoutes(app) {
   app.post("/location", forApproved({ body: fixSchema }), (request) =>
     recordPosition(context, { ...writeOf(request), fix: request.body }),
   );
-  app.get("/jobs/history", forApproved({ querystring: pageQuery }), ({ operator, query }) =>
+  app.get("/jobs/history", forVetted({ querystring: pageQuery }), ({ operator, query }) =>
     listHistory(context, { operator, ...query }),
   );
 }

@@ -133,10 +133,11 @@ export function findOperators(db, ids) {
 /** Those who have sent their documents and wait for a decision, longest first. */
 export function pendingOperators(db) {
   return undeleted(db)
-    .select(["id", "name", "statusChangedAt as since"])
-    .where("status", "=", "pending")
+    .select((eb) => ["id", "name", eb.fn.coalesce("documentsRenewedAt", "statusChangedAt").as("since")])
+    .where("status", "in", ["pending", "suspended"])
+    .where((eb) => eb("status", "=", "pending").or("documentsRenewedAt", "is not", null))
     .where("documentsSubmitted", "=", 1)
-    .orderBy("statusChangedAt")
+    .orderBy("since")
     .execute();
 }
 

@@ -7,6 +7,8 @@ export function operatorView(operator) {
   return {
     ...pick(operator, [...PROFILE, ...HOME, "status", "rejectReason", "pushToken"]),
     ...pickFlags(operator, ["online", "documentsSubmitted"]),
+    ...(operator.retake && { retake: JSON.parse(operator.retake) }),
+    ...(operator.documentsRenewedAt && { documentsRenewedAt: operator.documentsRenewedAt }),
   };
 }
 

@@ -1,10 +1,10 @@
-import { forApproved, pageQuery } from "../../http/route-options.mjs";
+import { forVetted, pageQuery } from "../../http/route-options.mjs";
 import { readEarnings } from "./earnings.mjs";
 
 export default function payRoutes(app) {
   const { context } = app;
 
-  app.get("/earnings", forApproved({ querystring: pageQuery }), ({ operator, query }) =>
+  app.get("/earnings", forVetted({ querystring: pageQuery }), ({ operator, query }) =>
     readEarnings(context, { operator, ...query }),
   );
 }

@@ -1,8 +1,16 @@
 import { randomUUID } from "node:crypto";
 
 import { isoNow } from "../../clock.mjs";
+import { pick } from "../../pick.mjs";
 import { insertStaffAction, staffActionsPage } from "./staff-queries.mjs";
-import { staffActionView } from "./staff-views.mjs";
+
+function staffActionView({ jobId, reference, operatorId, name, ...action }) {
+  return {
+    ...pick(action, ["id", "staffEmail", "action", "subjectId", "subjectEmail", "at"]),
+    job: jobId && { id: jobId, reference },
+    operator: operatorId && { id: operatorId, name },
+  };
+}
 
 function recordStaffAction(context, action) {
   return insertStaffAction(context.db, { ...action, id: randomUUID(), at: isoNow(context) });

@@ -12,7 +12,34 @@ export function findStaff(db, email) {
 }
 
 export function allStaff(db) {
-  return db.selectFrom("staff").select(["email", "removedAt"]).execute();
+  return db.selectFrom("staff").select(["id", "email", "createdAt", "removedAt"]).orderBy("email").execute();
+}
+
+/** Holds every current account until the transaction ends, so that removals take turns. Answers their ids. */
+export async function lockCurrentStaff(trx) {
+  const rows = await trx
+    .updateTable("staff")
+    .set({ removedAt: null })
+    .where("removedAt", "is", null)
+    .returning("id")
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** Adds the account, or brings back a removed one. Answers nothing when the email is in use. */
+export function upsertUnlessCurrent(trx, staff) {
+  const { passwordHash, createdAt } = staff;
+  return trx
+    .insertInto("staff")
+    .values(staff)
+    .onConflict((conflict) =>
+      conflict
+        .column("email")
+        .doUpdateSet({ passwordHash, createdAt, removedAt: null })
+        .where("staff.removedAt", "is not", null),
+    )
+    .returning("id")
+    .executeTakeFirst();
 }
 
 export function insertStaffIfNew(db, staff) {
@@ -37,7 +64,7 @@ export function insertStaffAction(db, action) {
   return db.insertInto("staffActions").values(action).execute();
 }
 
-// A subject is a job, an operator, or a row of one of these, which lead to a job and to an operator.
+// A subject is a job, an account, or a row of one of these, which lead to a job and to an operator.
 const ABOUT_AN_OPERATOR = ["quotes", "problemReports", "supportCalls"];
 const ABOUT_A_JOB = [...ABOUT_AN_OPERATOR, "messages"];
 const SUBJECT_ID = "staffActions.subjectId";
@@ -54,7 +81,9 @@ export function staffActionsPage(db, { before }) {
   )
     .leftJoin("jobs", (join) => join.on("jobs.id", "=", ledTo(ABOUT_A_JOB, "jobId")))
     .leftJoin("operators", (join) => join.on("operators.id", "=", ledTo(ABOUT_AN_OPERATOR, "operatorId")))
+    .leftJoin("staff", "staff.id", SUBJECT_ID)
     .selectAll("staffActions")
+    .select("staff.email as subjectEmail")
     .select(["jobs.id as jobId", "jobs.reference", "operators.id as operatorId", "operators.name"]);
   return readPage(query, { time: "staffActions.at", id: "staffActions.id", before });
 }

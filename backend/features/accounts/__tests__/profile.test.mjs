@@ -172,11 +172,13 @@ describeOnEachDatabase("An operator's own account", (start) => {
     own.advanceClock(10 * MINUTE);
     await own.runTasks("watch-support-calls");
     const job = await own.addJob();
+    own.advanceClock(MINUTE);
+    await own.runTasks("text-unheard-offers");
     const kindsStored = async () =>
       (await db.selectFrom("messages").select("kind").orderBy("kind").execute()).map(({ kind }) => kind);
     assert.deepEqual(await kindsStored(), ["booking", "callback", "offer"]);
 
-    await runJobTo(operator, job, "accepted");
+    await bodyOf(own.staff.post(`/dispatch/jobs/${job.id}/reassign`, { operatorId: operator.id }));
     await bodyOf(operator.post("/location", CARDIFF));
     await bodyOf(own.staff.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "Got it going" }));
 

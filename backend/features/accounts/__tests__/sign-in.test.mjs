@@ -1,11 +1,12 @@
 import assert from "node:assert/strict";
 import { before, it } from "node:test";
 
-import { MINUTE } from "@recovery/common/rules/time-spans";
+import { DAY, MINUTE } from "@recovery/common/rules/time-spans";
 
 import { bodyOf, caller } from "../../../../e2e/support/service-client.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { waitUntil } from "../../../__tests__/support/test-socket.mjs";
+import { hasPhoneInUse } from "../../../auth/sessions.mjs";
 
 const SIGN_UP = {
   name: "  Sample   Operator ",
@@ -51,7 +52,11 @@ describeOnEachDatabase("Signing up, in and out", (start) => {
       online: false,
       documentsSubmitted: false,
     });
-    assert.deepEqual(await bodyOf(caller(service.url, token).get("/me")), { operator, activeJob: null });
+    assert.deepEqual(await bodyOf(caller(service.url, token).get("/me")), {
+      operator,
+      activeJob: null,
+      custody: [],
+    });
   });
 
   it("names each bad field, and an unknown postcode", async () => {
@@ -130,7 +135,7 @@ describeOnEachDatabase("Signing up, in and out", (start) => {
     assert.equal(countStatus(await times(25, () => signIn(operator)), 200), 25);
   });
 
-  it("signs out one session, with its socket, and goes offline", async () => {
+  it("signs out one session, with its socket, and leaves the other phone online", async () => {
     const operator = await service.addOperator();
     const other = caller(service.url, (await bodyOf(signIn(operator))).token);
     const [ended, kept] = await Promise.all(
@@ -141,8 +146,21 @@ describeOnEachDatabase("Signing up, in and out", (start) => {
     await waitUntil(() => ended.disconnected);
     assert.equal((await operator.get("/me")).status, 401);
     await assert.rejects(service.openSocket({ token: operator.token }), /unauthorised/);
-    assert.equal((await bodyOf(other.get("/me"))).operator.online, false);
+    assert.equal((await bodyOf(other.get("/me"))).operator.online, true);
     assert.ok(kept.connected);
+    await bodyOf(other.post("/auth/logout"));
+    assert.equal((await bodyOf(signIn(operator))).operator.online, false);
+  });
+
+  it("stays online for a phone that is still in use, and not for one that was lost", async () => {
+    const [lost, working] = await Promise.all([service.addOperator(), service.addOperator()]);
+    service.advanceClock(DAY);
+    await bodyOf(working.get("/jobs/open"));
+    await waitUntil(() => hasPhoneInUse(service.context, service.context.db, working.id));
+    for (const operator of [lost, working]) {
+      await bodyOf(caller(service.url, (await bodyOf(signIn(operator))).token).post("/auth/logout"));
+      assert.equal((await bodyOf(signIn(operator))).operator.online, operator === working);
+    }
   });
 
   it("resets a password once with dispatch's code, ending other sessions and any lock-out", async () => {

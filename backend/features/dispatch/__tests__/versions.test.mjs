@@ -9,7 +9,7 @@ import { jobAt, refused, trackingPathOf, withKey } from "../../../__tests__/supp
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { YARD } from "../../../__tests__/support/vehicle-checks.mjs";
 
-const YET_TO_CHECK = /\/dispatch\/(operators|support|logout)/;
+const YET_TO_CHECK = /\/dispatch\/support/;
 
 describeOnEachDatabase("A dispatch write", (start) => {
   let service;
