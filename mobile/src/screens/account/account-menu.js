@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import Headset from "lucide-react-native/icons/headset";
+import KeyRound from "lucide-react-native/icons/key-round";
 import Shield from "lucide-react-native/icons/shield";
 import Trash from "lucide-react-native/icons/trash";
 import UserPen from "lucide-react-native/icons/user-pen";
@@ -22,6 +23,7 @@ export function AccountMenu({ children }) {
         onPress={() => router.push("/support")}
       />
       <LinkRow icon={UserPen} label="Edit your details" onPress={() => router.push("/profile")} />
+      <LinkRow icon={KeyRound} label="Change your sign-in" onPress={() => router.push("/credentials")} />
       {children}
       <LinkRow icon={Shield} label="Privacy" onPress={() => router.push("/privacy")} />
       <SignOutRow />

@@ -10,20 +10,16 @@ import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { useUnsentWork } from "@/state/queue/use-queue";
 import { deleteAccount } from "@/state/session/account-actions";
 import { useOperator } from "@/state/session/session-store";
-import { flashToast } from "@/state/toast-store";
 import { useActiveJob } from "@/state/work/active-job";
 
 export function DeleteAccountScreen() {
-  const { email } = useOperator();
+  const { email, status } = useOperator();
   const { job } = useActiveJob();
   const { waiting } = useUnsentWork();
   const form = useSchemaForm({
     schema: accountDeletionSchema,
     defaultValues: { password: "" },
-    async onSubmit(confirmation) {
-      await deleteAccount(confirmation);
-      flashToast("Your account has been deleted");
-    },
+    onSubmit: deleteAccount,
   });
   return (
     <ScreenFrame
@@ -40,7 +36,11 @@ export function DeleteAccountScreen() {
     >
       <Card title="This can't be undone">
         <Type tone="soft">Your licence and ID photos and your contact details are erased.</Type>
-        <Type tone="soft">The records of your jobs and pay are kept, for accounts and damage claims.</Type>
+        <Type tone="soft">
+          The records of your jobs and pay are kept, for accounts and damage claims. Your name and your
+          truck's plate stay on past jobs.
+        </Type>
+        {status === "suspended" ? <Type tone="soft">So does the fact that you were suspended.</Type> : null}
       </Card>
       {waiting ? (
         <Banner tone="warning" title={`${waiting} not sent yet`} message="Unsent work will be lost." />

@@ -10,13 +10,14 @@ const SECTIONS = {
     "Your name, mobile, email and home postcode. A customer sees only your first name and your truck's plate, and your number if you call or text them.",
   "User content":
     "Your licence, ID and selfie, which only dispatch staff see, and the photos, quotes, reports and support requests that you send.",
-  Identifiers: "Your account's id, your truck's plate, and a token for job alerts on this phone.",
+  Identifiers:
+    "Your account's id, your truck's plate, a token for job alerts on this phone, and a random key that shows that it has signed in before.",
   "Usage data":
     "When you're online, the steps that you tap, and when you open a call or text. We never hear a call or read a text.",
   "Who else sees it":
     "It is not sold, or used for advertising or tracking. Google draws the street map, so it learns which area you are looking at.",
   "Deleting it":
-    "Deleting your account erases your documents and contact details. Job and pay records are kept.",
+    "Deleting your account erases your documents and contact details. Job and pay records are kept, with your name and plate on past jobs, and whether you were suspended.",
 };
 
 export function PrivacyScreen() {

@@ -1,6 +1,7 @@
 import { HOME_CHANGES_PER_DAY } from "@recovery/common/rules/accounts";
 import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
 import { profileChangeSchema } from "@recovery/common/schemas/accounts";
+import { useState } from "react";
 
 import { Type } from "@/components/type";
 import { DiscardGuard } from "@/screens/frame/discard-guard";
@@ -14,7 +15,8 @@ import { flashToast } from "@/state/toast-store";
 import { ProfileFields } from "./profile-fields";
 
 export function ProfileScreen() {
-  const operator = useOperator();
+  // As it stood on opening, so that a change made on another phone meanwhile is not undone.
+  const [operator] = useState(useOperator());
   const { name, mobile, homePostcode, truckType, truckPlate } = operator;
   const form = useSchemaForm({
     schema: profileChangeSchema,

@@ -25,10 +25,11 @@ function renderEntry({ item: entry }) {
   );
 }
 
-export function EarningsScreen() {
+/** `back` is for a suspended operator, who has no tabs. */
+export function EarningsScreen({ back = false }) {
   const list = useEarnings();
   return (
-    <ScreenFrame aboveTabs scroll={false} title="Earnings">
+    <ScreenFrame aboveTabs={!back} back={back} scroll={false} title="Earnings">
       <PagedList
         list={list}
         empty={EMPTY}

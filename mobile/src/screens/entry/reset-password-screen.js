@@ -1,5 +1,6 @@
 import { PASSWORD_MIN_LENGTH } from "@recovery/common/rules/accounts";
 import { passwordResetSchema } from "@recovery/common/schemas/accounts";
+import { useLocalSearchParams } from "expo-router";
 
 import { Card } from "@/components/card";
 import { EmailField } from "@/components/email-field";
@@ -11,9 +12,10 @@ import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { resetPassword } from "@/state/session/account-actions";
 
 export function ResetPasswordScreen() {
+  const { email = "" } = useLocalSearchParams();
   const form = useSchemaForm({
     schema: passwordResetSchema,
-    defaultValues: { email: "", code: "", password: "" },
+    defaultValues: { email, code: "", password: "" },
     onSubmit: resetPassword,
   });
   return (

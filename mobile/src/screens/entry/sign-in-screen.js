@@ -75,7 +75,9 @@ export function SignInScreen() {
           // Named by its words alone, so that only the field carries the label "Password".
           accessibilityLabel={null}
           style={styles.forgotten}
-          onPress={() => router.push("/reset-password")}
+          onPress={() =>
+            router.push({ pathname: "/reset-password", params: { email: form.getValues("email") } })
+          }
         />
       </Card>
       <SampleSignIns onChoose={fill} />

@@ -29,10 +29,11 @@ function renderJob({ item: job }) {
   );
 }
 
-export function HistoryScreen() {
+/** `back` is for a suspended operator, who has no tabs. */
+export function HistoryScreen({ back = false }) {
   const list = useHistory();
   return (
-    <ScreenFrame aboveTabs scroll={false} title="Jobs">
+    <ScreenFrame aboveTabs={!back} back={back} scroll={false} title="Jobs">
       <PagedList list={list} empty={EMPTY} keyExtractor={(job) => job.assignmentId} renderItem={renderJob} />
     </ScreenFrame>
   );

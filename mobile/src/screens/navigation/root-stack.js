@@ -1,3 +1,4 @@
+import { canSeePastWork, isAskedForDocuments } from "@recovery/common/rules/accounts";
 import { Stack, usePathname, useRouter } from "expo-router";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from "react";
 
@@ -15,14 +16,15 @@ function startOf({ phase, operator }) {
 /** A screen that the account may not see drops out of the stack, and the app goes to its start. */
 export function RootStack() {
   const start = useSessionStore(startOf);
-  const isRejected = useSessionStore((session) => session.operator?.status === "rejected");
+  const isAskedAgain = useSessionStore(({ operator }) => Boolean(operator) && isAskedForDocuments(operator));
+  const hasPastWork = useSessionStore(({ operator }) => canSeePastWork(operator?.status));
   const isSignedIn = start !== "/sign-in";
   const subject = useJobFact(({ job, ending }) => job?.id ?? (ending && `ended ${ending.jobId}`));
   const hasJob = isSignedIn && Boolean(subject);
   useFollowJob(hasJob ? subject : null);
   useFollowAlerts({ hasJob, isApproved: start === "/" });
   useReturnToStart(hasJob, start);
-  useReturnToStart(isRejected, start);
+  useReturnToStart(isAskedAgain, start);
 
   return (
     <Stack screenOptions={{ headerShown: false }}>
@@ -30,7 +32,6 @@ export function RootStack() {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="offer/[id]" />
         <Stack.Screen name="quote/[id]" />
-        <Stack.Screen name="history/[id]" />
       </Stack.Protected>
       <Stack.Protected guard={hasJob} redirectTo={start}>
         <Stack.Screen name="job/index" dangerouslySingular />
@@ -47,8 +48,13 @@ export function RootStack() {
       <Stack.Protected guard={start === "/verification"} redirectTo={start}>
         <Stack.Screen name="verification" />
       </Stack.Protected>
-      <Stack.Protected guard={start === "/documents" || isRejected} redirectTo={start}>
+      <Stack.Protected guard={start === "/documents" || isAskedAgain} redirectTo={start}>
         <Stack.Screen name="documents" />
+      </Stack.Protected>
+      <Stack.Protected guard={hasPastWork} redirectTo={start}>
+        <Stack.Screen name="history/[id]" />
+        <Stack.Screen name="past-jobs" />
+        <Stack.Screen name="past-earnings" />
       </Stack.Protected>
       <Stack.Protected guard={isSignedIn} redirectTo={start}>
         <Stack.Screen name="profile" />

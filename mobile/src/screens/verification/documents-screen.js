@@ -1,4 +1,9 @@
-import { DOCUMENT_LABELS } from "@recovery/common/rules/accounts";
+import {
+  DOCUMENT_KINDS,
+  DOCUMENT_LABELS,
+  documentsToSend,
+  isAskedForDocuments,
+} from "@recovery/common/rules/accounts";
 import { countOf } from "@recovery/common/rules/typed-text";
 import { useState } from "react";
 
@@ -15,7 +20,6 @@ import { flashToast } from "@/state/toast-store";
 
 import { DocumentCard } from "./document-card";
 
-const KINDS = Object.keys(DOCUMENT_LABELS);
 const HINTS = {
   licenceFront: "All four corners, with no glare.",
   licenceBack: "The side with the categories.",
@@ -23,18 +27,20 @@ const HINTS = {
   selfie: "Your whole face, in good light.",
 };
 
-function whyNotReady(uploads) {
-  const missing = KINDS.filter((kind) => !uploads[kind]?.mediaUrl);
+function whyNotReady(kinds, uploads) {
+  const missing = kinds.filter((kind) => !uploads[kind]?.mediaUrl);
   if (!missing.length) return null;
   const areOnTheirWay = missing.every((kind) => uploads[kind] && !uploads[kind].error);
   return areOnTheirWay ? "Still uploading" : `${countOf(missing.length, "more photo")} needed`;
 }
 
 export function DocumentsScreen() {
-  const { id, status, rejectReason } = useOperator();
-  const { uploads, upload, submission } = useDocumentUploads(id);
+  const operator = useOperator();
+  const { id, rejectReason } = operator;
+  const kinds = documentsToSend(operator);
+  const { uploads, upload, submission } = useDocumentUploads(id, kinds);
   const [cameraKind, setCameraKind] = useState(null);
-  const isRejected = status === "rejected";
+  const isAskedAgain = isAskedForDocuments(operator);
 
   async function chooseFromLibrary(kind) {
     const uri = await pickPhoto().catch(() => flashToast("That photo can't be opened. Try the camera."));
@@ -46,9 +52,9 @@ export function DocumentsScreen() {
   }
   return (
     <ScreenFrame
-      back={isRejected}
+      back={isAskedAgain}
       title="Documents"
-      subtitle={isRejected ? null : "Step 2 of 2"}
+      subtitle={isAskedAgain ? null : "Step 2 of 2"}
       footer={
         <>
           {submission.error ? <Banner tone="danger" message={submission.error.message} /> : null}
@@ -56,15 +62,20 @@ export function DocumentsScreen() {
             size="job"
             label="Submit documents"
             busy={submission.isPending}
-            disabledReason={whyNotReady(uploads)}
+            disabledReason={whyNotReady(kinds, uploads)}
             onPress={() => submission.mutate()}
           />
         </>
       }
     >
-      {isRejected ? <Banner tone="warning" title="What dispatch found" message={rejectReason} /> : null}
-      <Type tone="soft">Four photos, so that we can check who you are. Only dispatch staff see them.</Type>
-      {KINDS.map((kind) => (
+      {isAskedAgain ? <Banner tone="warning" title="What dispatch found" message={rejectReason} /> : null}
+      <Type tone="soft">
+        {kinds.length < DOCUMENT_KINDS.length
+          ? "Your other photos are kept."
+          : "Four photos, so that we can check who you are."}{" "}
+        Only dispatch staff see them.
+      </Type>
+      {kinds.map((kind) => (
         <DocumentCard
           key={kind}
           label={DOCUMENT_LABELS[kind]}
@@ -76,7 +87,7 @@ export function DocumentsScreen() {
           onRetry={() => upload(kind, uploads[kind].uri)}
         />
       ))}
-      {isRejected ? null : <AccountMenu />}
+      {isAskedAgain ? null : <AccountMenu />}
     </ScreenFrame>
   );
 }

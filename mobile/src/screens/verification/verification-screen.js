@@ -1,14 +1,17 @@
-import { OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
+import { canSeePastWork, isAskedForDocuments, OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
 import { labelOf } from "@recovery/common/rules/typed-text";
 import { router } from "expo-router";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Ban from "lucide-react-native/icons/ban";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import FileX from "lucide-react-native/icons/file-x";
 import Hourglass from "lucide-react-native/icons/hourglass";
+import Wallet from "lucide-react-native/icons/wallet";
 
 import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
+import { LinkRow } from "@/components/link-row";
 import { StateView } from "@/components/state-view";
 import { AccountMenu } from "@/screens/account/account-menu";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
@@ -35,7 +38,8 @@ const STATES = {
 const UNKNOWN_STATE = { ...STATES.suspended, tone: "warning", icon: Hourglass };
 
 export function VerificationScreen() {
-  const { status, rejectReason } = useOperator();
+  const operator = useOperator();
+  const { status, rejectReason, documentsRenewedAt } = operator;
   const state = STATES[status] ?? UNKNOWN_STATE;
   return (
     <ScreenFrame title="Verification status">
@@ -44,11 +48,19 @@ export function VerificationScreen() {
         {rejectReason && state.tone === "danger" ? (
           <Banner tone="danger" title="Reason" message={rejectReason} />
         ) : null}
-        {status === "rejected" ? (
+        {documentsRenewedAt ? <Banner tone="good" message="Dispatch has your new documents." /> : null}
+        {isAskedForDocuments(operator) ? (
           <Button size="job" label="Send new documents" onPress={() => router.push("/documents")} />
         ) : null}
       </Card>
-      <AccountMenu />
+      <AccountMenu>
+        {canSeePastWork(status) ? (
+          <>
+            <LinkRow icon={ClipboardList} label="Jobs" onPress={() => router.push("/past-jobs")} />
+            <LinkRow icon={Wallet} label="Earnings" onPress={() => router.push("/past-earnings")} />
+          </>
+        ) : null}
+      </AccountMenu>
     </ScreenFrame>
   );
 }

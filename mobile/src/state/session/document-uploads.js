@@ -26,8 +26,12 @@ export function forgetDocumentDrafts() {
   return removeStored(STORAGE_KEY).catch(ignoreFailure);
 }
 
+function refuseUnreadable() {
+  throw new Error("That photo can't be opened. Take it again, or choose another.");
+}
+
 async function resizeAndUpload(uri, onProgress) {
-  const resized = await keepPhoto(uri);
+  const resized = await keepPhoto(uri).catch(refuseUnreadable);
   // A copy of a licence must not stay on the phone.
   return uploadImage(resized, { onProgress }).finally(() => discardPhoto(resized));
 }
@@ -39,8 +43,9 @@ const mediaUrlsOf = (uploads) => mapValues(uploads, ({ mediaUrl }) => mediaUrl);
 /**
  * Uploads each document as soon as it is chosen. `uploads[kind]` is `{ uri, progress }`, and gains a
  * `mediaUrl` when it is done or an `error` when it has failed. One from before a restart has no `uri`.
+ * Only the `kinds` that are asked for are submitted.
  */
-export function useDocumentUploads(operatorId) {
+export function useDocumentUploads(operatorId, kinds) {
   const [uploads, setUploads] = useState({});
 
   useEffect(() => {
@@ -71,7 +76,10 @@ export function useDocumentUploads(operatorId) {
   }
 
   const submission = useMutation({
-    mutationFn: () => sendDocuments(mediaUrlsOf(uploads)).then(forgetDocumentDrafts),
+    mutationFn: () =>
+      sendDocuments(Object.fromEntries(kinds.map((kind) => [kind, uploads[kind].mediaUrl]))).then(
+        forgetDocumentDrafts,
+      ),
     // The server drops an upload that is left unsubmitted for weeks.
     onError: ({ fields }) =>
       setUploads((all) => ({ ...all, ...mapValues(fields ?? {}, (error) => ({ error })) })),

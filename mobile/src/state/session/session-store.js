@@ -4,7 +4,7 @@ import { create } from "zustand";
 import { api, whenSessionEnds } from "@/services/api-client";
 import { discardPhoto } from "@/services/photo-files";
 import { restoreServerClock } from "@/services/server-clock";
-import { forgetToken, readToken, saveToken } from "@/services/session-token";
+import { forgetToken, readToken, saveToken, useTokenStore } from "@/services/session-token";
 import { readStored, removeStored, writeStored } from "@/services/storage";
 import { queryClient } from "@/state/query-client";
 import { singleFlight } from "@/state/single-flight";
@@ -13,6 +13,7 @@ import { outdateReads, reconcileJob, watchFreshness } from "@/state/work/job-syn
 import { withoutCustomer } from "@/state/work/work-changes";
 import { closeWork, getWork, openWork } from "@/state/work/work-store";
 
+import { forgetDeletion, whySessionEnded } from "./account-deletion";
 import { endOnServer } from "./sign-outs";
 
 const OPERATOR_KEY = "operator";
@@ -68,11 +69,20 @@ async function endSession({ keepWork, wasExpired }) {
   outdateReads();
   useSessionStore.setState({ phase: "signedOut", operator: null, wasExpired });
   queryClient.clear();
-  await Promise.allSettled([closeWork(keepWork), removeStored(OPERATOR_KEY), forgetToken()]);
+  await Promise.allSettled([
+    closeWork(keepWork),
+    removeStored(OPERATOR_KEY),
+    forgetToken(),
+    forgetDeletion(),
+  ]);
 }
 
 whenSessionEnds(async () => {
-  if (session().phase === "signedIn") await endSession({ keepWork: withoutCustomer, wasExpired: true });
+  const { token } = useTokenStore.getState();
+  const why = await whySessionEnded();
+  if (session().phase !== "signedIn" || useTokenStore.getState().token !== token) return;
+  if (why === "deleted") await finishDeletion();
+  if (why === "expired") await endSession({ keepWork: withoutCustomer, wasExpired: true });
 });
 
 async function tellServerOfSignOut() {
@@ -87,6 +97,11 @@ export async function signOut({ erase = false } = {}) {
   if (erase) await Promise.all(getWork().photos.map(({ uri }) => discardPhoto(uri)));
   else await tellServerOfSignOut();
   await endSession({ keepWork: erase ? () => null : withoutCustomer, wasExpired: false });
+}
+
+export async function finishDeletion() {
+  await signOut({ erase: true });
+  flashToast("Your account has been deleted");
 }
 
 /** Fetches the operator and their job. Never rejects: resolves to whether the phone is now up to date. */

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { bodyOf, OPERATOR_PASSWORD, withBackend } from "../../../../jest/backend";
 import { fillIn, findButton, tap } from "../../../../jest/controls";
-import { answerWith, intercept, requestsTo } from "../../../../jest/network";
+import { answerWith, intercept, loseReply, requestsTo } from "../../../../jest/network";
 import { signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";
 
@@ -121,4 +121,29 @@ test("going back from a half-filled sign-up asks first", async () => {
   await tap("Back");
   await tap("Discard");
   await findButton("Sign in");
+});
+
+test("a sign-up whose replies are lost goes on to Documents at the next tap", async () => {
+  await fillInSignUp({ Email: "lost-reply@example.com" });
+  intercept(/signup/, loseReply, 2);
+  await tap("Next");
+  await screen.findByText("No signal. Try again in a moment.");
+
+  await tap("Next");
+
+  expect(await screen.findByText("Submit documents")).toBeOnTheScreen();
+});
+
+test("a reset keeps the typed email, and signs in though its reply is lost", async () => {
+  const { id, email } = await backend.addOperator({ email: "night+shift@example.com" });
+  const { code } = await bodyOf(backend.staff.post(`/dispatch/operators/${id}/reset-code`));
+  await renderApp();
+  await fillIn({ Email: email });
+  await tap("Forgotten your password?");
+  await fillIn({ "Reset code": code, "New password": "a-fresh-password" });
+  intercept(/auth\/reset/, loseReply, 1);
+
+  await tap("Save and continue");
+
+  expect(await screen.findByRole("switch", { name: "Online" })).toBeOnTheScreen();
 });

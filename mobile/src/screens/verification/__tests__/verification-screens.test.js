@@ -1,10 +1,11 @@
 import { DOCUMENT_LABELS } from "@recovery/common/rules/accounts";
 import { screen } from "@testing-library/react-native";
+import { ImageManipulator } from "expo-image-manipulator";
 import { router } from "expo-router";
 
 import { keepDocumentDrafts } from "@/state/session/document-uploads";
 
-import { bodyOf, withBackend } from "../../../../jest/backend";
+import { bodyOf, runJobTo, withBackend } from "../../../../jest/backend";
 import { findButton, tap } from "../../../../jest/controls";
 import { files } from "../../../../jest/fakes/expo-file-system";
 import { allowSocket, dropRequest, holdReply, intercept } from "../../../../jest/network";
@@ -99,4 +100,38 @@ test("suspension takes Home away and gives the reason", async () => {
 
   await screen.findByText("Insurance has lapsed");
   expect(screen.queryAllByRole("tab")).toHaveLength(0);
+});
+
+test("a suspended operator sees their jobs and pay, and sends only the photo that is asked for", async () => {
+  const operator = await backend.addOperator();
+  await runJobTo(operator, await backend.addJob(), "delivered");
+  const suspension = { status: "suspended", reason: "Licence expired", retake: ["licenceFront"] };
+  await bodyOf(backend.staff.post(`/dispatch/operators/${operator.id}/status`, suspension));
+  await signInAs(operator);
+  await renderApp();
+
+  for (const list of ["Jobs", "Earnings"]) {
+    await tap(list);
+    await tap(/^Ford Focus/);
+    await screen.findByText("Delivered with the code");
+    await tap("Back");
+    await tap("Back");
+  }
+  await tap("Send new documents");
+  await screen.findByText("1 more photo needed");
+  await tap(`Library: ${DOCUMENT_LABELS.licenceFront}`);
+  await tap("Submit documents");
+
+  await screen.findByText("Dispatch has your new documents.");
+  expect(router.canGoBack()).toBe(false);
+});
+
+test("a damaged image is refused in plain words", async () => {
+  await openAs({ status: "pending", documents: false });
+  const renderAsync = () => Promise.reject(new Error("Could not load the bitmap"));
+  jest.spyOn(ImageManipulator, "manipulate").mockReturnValueOnce({ renderAsync });
+
+  await tap("Library: Selfie");
+
+  expect(await screen.findByText(/^That photo can't be opened/)).toBeOnTheScreen();
 });

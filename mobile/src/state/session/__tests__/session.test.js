@@ -225,3 +225,14 @@ test("a tap that comes just as the session ends is refused, not shown as done", 
   await signOut();
   await expect(takeStep("enRoute")).rejects.toThrow("signed out");
 });
+
+test("a phone that has signed in before is not locked out by a stranger's guesses", async () => {
+  const { email, password } = await backend.addOperator();
+  await signIn({ email, password });
+  await signOut();
+  const guess = () => backend.anyone.post("/auth/login", { email, password: "a guess" });
+  await Promise.all(Array.from({ length: 15 }, guess));
+
+  await signIn({ email, password });
+  expect(session().phase).toBe("signedIn");
+});

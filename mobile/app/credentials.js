@@ -1,0 +1,1 @@
+export { CredentialsScreen as default } from "@/screens/account/credentials-screen";
