@@ -88,3 +88,29 @@ test("the list shows who is online, who has gone quiet, and whose plate has chan
   await button(page, "Mark as checked").click();
   await expect(tableRow(page, working.name)).not.toContainText("Details changed");
 });
+
+test("an applicant's match and swapped name are told, and only the named photo is asked for again", async ({
+  openDesk,
+  service,
+}) => {
+  const suspended = await service.addOperator({ name: "Sample Barred", status: "suspended" });
+  const applicant = await service.addOperator({ status: "pending" });
+  const page = await openDesk(`/operators?operator=${applicant.id}`);
+  await expect(page.getByRole("dialog")).toContainText("Same mobile as Sample Barred (suspended)");
+
+  await bodyOf(applicant.patch("/me", { name: "Sample Swapped" }));
+  await expect(page.getByRole("dialog", { name: "Sample Swapped" })).toBeVisible();
+  await button(page, "Approve").click();
+  await expect(page.getByText("Their name is now Sample Swapped")).toBeVisible();
+
+  await button(page, "Reject").click();
+  await page.getByRole("checkbox", { name: "Selfie" }).check();
+  await answerDialog(page, { Reason: "Too dark" }, "Reject them");
+  expect(await readSelf(applicant)).toMatchObject({ status: "rejected", retake: ["selfie"] });
+
+  await page.getByRole("dialog").getByRole("link", { name: suspended.name }).first().click();
+  await button(page, "Ask for documents").click();
+  await page.getByRole("checkbox", { name: "Driving licence, front" }).check();
+  await answerDialog(page, {}, "Ask them");
+  expect(await readSelf(suspended)).toMatchObject({ status: "suspended", retake: ["licenceFront"] });
+});

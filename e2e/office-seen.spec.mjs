@@ -51,7 +51,9 @@ test("Reject stays Reject when a colleague approves meanwhile, and keeps its rea
 
   await bodyOf(service.staff.post(`/dispatch/operators/${operator.id}/status`, { status: "approved" }));
   await expect(page.getByRole("group", { name: "Operator actions" })).toContainText("Suspend");
-  await expect(button(modal(page), "Reject them")).toBeVisible();
+  await button(modal(page), "Reject them").click();
+  await expect(modal(page)).toContainText("They are now approved");
+  expect((await bodyOf(operator.get("/me"))).operator.status).toBe("approved");
   await expect(box(page, "Reason")).toHaveValue("The licence is blurred");
 });
 

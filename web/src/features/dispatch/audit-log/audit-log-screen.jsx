@@ -55,7 +55,7 @@ function Action({ action, subjectId, job, operator }) {
   );
 }
 
-function Subject({ job, operator }) {
-  if (!job) return operator?.name;
+function Subject({ job, operator, subjectEmail }) {
+  if (!job) return operator?.name ?? subjectEmail;
   return <TwoLines detail={operator?.name}>Job {job.reference}</TwoLines>;
 }

@@ -1,4 +1,13 @@
-import { BadgePoundSterling, Flag, Headset, LayoutDashboard, ScrollText, Truck, Users } from "lucide-react";
+import {
+  BadgePoundSterling,
+  Flag,
+  Headset,
+  LayoutDashboard,
+  ScrollText,
+  Truck,
+  UserCog,
+  Users,
+} from "lucide-react";
 
 import { AuditLogScreen } from "../audit-log/audit-log-screen";
 import { JobsScreen } from "../jobs/jobs-screen";
@@ -6,6 +15,7 @@ import { OperatorsScreen } from "../operators/operators-screen";
 import { OverviewScreen } from "../overview/overview-screen";
 import { QuotesScreen } from "../quotes/quotes-screen";
 import { ReportsScreen } from "../reports/reports-screen";
+import { StaffScreen } from "../staff/staff-screen";
 import { SupportScreen } from "../support/support-screen";
 
 export const SECTIONS = [
@@ -15,5 +25,6 @@ export const SECTIONS = [
   { path: "/reports", label: "Reports", icon: Flag, screen: ReportsScreen },
   { path: "/operators", label: "Operators", icon: Users, screen: OperatorsScreen },
   { path: "/support", label: "Support", icon: Headset, screen: SupportScreen },
+  { path: "/staff", label: "Staff", icon: UserCog, screen: StaffScreen },
   { path: "/staff-actions", label: "Staff actions", icon: ScrollText, screen: AuditLogScreen },
 ];

@@ -1,23 +1,40 @@
 import { DOCUMENT_LABELS, TRUCK_TYPE_LABELS } from "@recovery/common/rules/accounts";
+import { SETTLE_MILLIS } from "@recovery/common/rules/steady-list";
 import { labelOf } from "@recovery/common/rules/typed-text";
 import { formatUkDate } from "@recovery/common/rules/uk-time";
 import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 
 import { Drawer, DrawerSection } from "@/components/ui/drawer";
 import { Fact, FactList } from "@/components/ui/fact-list";
 import { Notice } from "@/components/ui/notice";
 import { NumberPlate } from "@/components/ui/number-plate";
 
-import { ActionButton } from "../components/buttons";
 import { DrawerLink, PhoneLink } from "../components/links";
 import { PhotoGrid, PrivatePhoto } from "../components/private-photo";
 import { QueryResult } from "../components/query-result";
 import { Age, ClockTime } from "../components/times";
-import { markProfileChecked, operatorQuery } from "../queries/operators";
+import { operatorQuery } from "../queries/operators";
+import { Matches, ProfileChanges } from "./operator-notices";
 import { OperatorActions, OperatorStatus, Presence } from "./operator-status";
 import { ResetCode } from "./reset-code";
 
-const CHANGED_FIELD_LABELS = { name: "Name", truckPlate: "Plate" };
+/**
+ * The drawer follows live changes, which may land just before a click. So one-press buttons send the version
+ * from when it was opened, until a refusal has named the changes or a decision made here has replaced it.
+ */
+function useSeenVersion(operator) {
+  const [version, setVersion] = useState(operator.version);
+  const follow = (reply) => setVersion(reply.operator.version);
+
+  function followRefusal(error) {
+    // After a pause, so that the second half of a double click is refused too.
+    if (error.code === "changed") setTimeout(() => setVersion(error.version), SETTLE_MILLIS);
+    throw error;
+  }
+
+  return { follow, send: (write) => write(version).then(follow, followRefusal) };
+}
 
 export function OperatorDrawer({ id, onClose }) {
   const query = useQuery(operatorQuery(id));
@@ -30,15 +47,17 @@ export function OperatorDrawer({ id, onClose }) {
   );
   return (
     <Drawer title={operator?.name ?? "Operator"} badges={badges} onClose={onClose}>
-      <QueryResult query={query}>{() => <OperatorDetails operator={operator} />}</QueryResult>
+      <QueryResult query={query}>{() => <OperatorDetails key={id} operator={operator} />}</QueryResult>
     </Drawer>
   );
 }
 
 function OperatorDetails({ operator }) {
+  const seen = useSeenVersion(operator);
   return (
     <>
-      {operator.profileChanges.length > 0 && <ProfileChanges operator={operator} />}
+      <ProfileChanges operator={operator} seen={seen} />
+      <Matches operator={operator} />
       {operator.rejectReason && (
         <Notice tone="warning" title="The reason that they were given">
           {operator.rejectReason}
@@ -65,9 +84,9 @@ function OperatorDetails({ operator }) {
           {operator.email}
         </Fact>
       </FactList>
-      <OperatorActions operator={operator} />
+      <OperatorActions operator={operator} seen={seen} />
       <DrawerSection title="Documents">
-        <Documents documents={operator.documents} />
+        <Documents documents={operator.documents} retake={operator.retake} />
       </DrawerSection>
       <DrawerSection title="Forgotten password">
         <ResetCode operator={operator} />
@@ -76,39 +95,16 @@ function OperatorDetails({ operator }) {
   );
 }
 
-function ProfileChanges({ operator }) {
-  return (
-    <Notice
-      tone="warning"
-      title="Changed since approval"
-      action={
-        <ActionButton action={() => markProfileChecked(operator.id)} done="Marked as checked">
-          Mark as checked
-        </ActionButton>
-      }
-    >
-      {operator.profileChanges.map(({ field, from, to, at }) => (
-        <p key={`${field}-${at}`}>
-          {labelOf(CHANGED_FIELD_LABELS, field)} from {from} to <b>{to}</b>, <Age of={at} />
-        </p>
-      ))}
-    </Notice>
-  );
-}
-
-function Documents({ documents }) {
+function Documents({ documents, retake = [] }) {
   if (documents.length === 0) return <p className="muted">No documents are held.</p>;
-  const inOrder = Object.keys(DOCUMENT_LABELS).flatMap((kind) =>
-    documents.filter((held) => held.kind === kind),
-  );
   return (
     <PhotoGrid large>
-      {inOrder.map(({ kind, mediaUrl, uploadedAt }) => (
+      {documents.map(({ kind, mediaUrl, uploadedAt }) => (
         <PrivatePhoto
           key={mediaUrl + kind}
           mediaUrl={mediaUrl}
           label={labelOf(DOCUMENT_LABELS, kind)}
-          caption={<ClockTime at={uploadedAt} />}
+          caption={retake.includes(kind) ? "Asked for again" : <ClockTime at={uploadedAt} />}
         />
       ))}
     </PhotoGrid>

@@ -1,8 +1,9 @@
-import { OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
+import { DOCUMENT_LABELS, OPERATOR_STATUS_LABELS } from "@recovery/common/rules/accounts";
 import { labelOf } from "@recovery/common/rules/typed-text";
 import { operatorStatusSchema } from "@recovery/common/schemas/accounts";
 import { checkForm } from "@recovery/common/schemas/fields";
 
+import { ChoiceField } from "@/components/ui/field";
 import { Notice } from "@/components/ui/notice";
 import { Pill } from "@/components/ui/pill";
 
@@ -23,18 +24,38 @@ export function Presence({ operator: { activeJobId, online, quiet } }) {
   return quiet ? <Pill tone="warning">Online, gone quiet</Pill> : <Pill tone="good">Online</Pill>;
 }
 
+/** What can be decided against an operator, by their present status. */
 const REFUSALS = {
-  pending: { status: "rejected", verb: "Reject", lead: "They can send new documents afterwards." },
+  pending: {
+    status: "rejected",
+    verb: "Reject",
+    lead: "They can send new documents afterwards.",
+    retakeHint: "The others are kept. With none ticked, they send all four.",
+  },
   approved: {
     status: "suspended",
     verb: "Suspend",
     lead: "They get no offers until you approve them again.",
   },
+  suspended: {
+    status: "suspended",
+    verb: "Ask",
+    label: "Ask for documents",
+    lead: "They stay suspended until you approve them again.",
+    outcome: "asked for new documents",
+    retakeHint: "The others are kept.",
+    schema: operatorStatusSchema.refine(({ retake }) => retake.length > 0, {
+      path: ["retake"],
+      message: "Tick the photos that you need.",
+    }),
+  },
 };
+const DOCUMENT_OPTIONS = Object.entries(DOCUMENT_LABELS).map(([value, label]) => ({ value, label }));
 
-export function OperatorActions({ operator }) {
+export function OperatorActions({ operator, seen }) {
   const { id, name, status, documentsSubmitted } = operator;
   const refusal = REFUSALS[status];
+  const variant = status === "suspended" ? undefined : "danger";
   const canApprove = status !== "approved";
 
   return (
@@ -43,7 +64,7 @@ export function OperatorActions({ operator }) {
         <ActionButton
           variant="primary"
           disabled={!documentsSubmitted}
-          action={() => setOperatorStatus(id, { status: "approved" })}
+          action={() => seen.send((version) => setOperatorStatus(id, { status: "approved", version }))}
           done={`${name} is approved`}
         >
           Approve
@@ -51,10 +72,18 @@ export function OperatorActions({ operator }) {
       )}
       {refusal && (
         <DialogButton
-          variant="danger"
-          dialog={(close) => <RefusalDialog operator={operator} {...refusal} onClose={close} />}
+          variant={variant}
+          dialog={(close) => (
+            <RefusalDialog
+              operator={operator}
+              refusal={refusal}
+              variant={variant}
+              onDecided={seen.follow}
+              onClose={close}
+            />
+          )}
         >
-          {refusal.verb}
+          {refusal.label ?? refusal.verb}
         </DialogButton>
       )}
       {canApprove && !documentsSubmitted && (
@@ -64,18 +93,19 @@ export function OperatorActions({ operator }) {
   );
 }
 
-function RefusalDialog({ operator, status, verb, lead, onClose }) {
+function RefusalDialog({ operator, refusal, onDecided, ...dialogProps }) {
+  const { status, verb, lead, outcome = status, retakeHint, schema = operatorStatusSchema } = refusal;
   return (
     <FormDialog
       title={`${verb} ${operator.name}`}
       lead={operator.activeJobId ? `${lead} The job that they are on is taken back.` : lead}
       submitLabel={`${verb} them`}
-      variant="danger"
-      done={`${operator.name} is ${status}`}
-      initial={{ status, reason: "" }}
-      check={(values) => checkForm(operatorStatusSchema, values)}
-      onSubmit={(change) => setOperatorStatus(operator.id, change)}
-      onClose={onClose}
+      version={operator.version}
+      done={`${operator.name} is ${outcome}`}
+      initial={{ status, reason: operator.rejectReason ?? "", retake: operator.retake ?? [] }}
+      check={(values) => checkForm(schema, values)}
+      onSubmit={(change) => setOperatorStatus(operator.id, change).then(onDecided)}
+      {...dialogProps}
     >
       {(form) => (
         <>
@@ -86,6 +116,15 @@ function RefusalDialog({ operator, status, verb, lead, onClose }) {
             </Notice>
           ))}
           <ReasonField form={form} />
+          {retakeHint && (operator.documentsSubmitted || status === "suspended") && (
+            <ChoiceField
+              multiple
+              label="Photos to take again"
+              options={DOCUMENT_OPTIONS}
+              hint={retakeHint}
+              {...form.field("retake")}
+            />
+          )}
         </>
       )}
     </FormDialog>

@@ -23,8 +23,8 @@ export function setOperatorStatus(id, change) {
   return writeDesk(`/operators/${id}/status`, change);
 }
 
-export function markProfileChecked(id) {
-  return writeDesk(`/operators/${id}/review`);
+export function markProfileChecked(id, version) {
+  return writeDesk(`/operators/${id}/review`, { version });
 }
 
 export function issueResetCode(id) {

@@ -1,10 +1,15 @@
 import { request } from "@/services/http";
 
 import { endSession, markRevoked, startSession, useSessionStore } from "../state/session-store";
-import { readDesk } from "./desk-api";
+import { randomKey, readDesk, writeDesk } from "./desk-api";
+
+const DEVICE_KEY = "office-device-key";
 
 export async function signIn(credentials) {
-  startSession(await request("/dispatch/login", { method: "POST", body: credentials }));
+  // The server knows this browser by it, so that other people's wrong guesses don't lock it out.
+  const deviceKey = localStorage.getItem(DEVICE_KEY) ?? randomKey();
+  localStorage.setItem(DEVICE_KEY, deviceKey);
+  startSession(await request("/dispatch/login", { method: "POST", body: { ...credentials, deviceKey } }));
 }
 
 export function signOut() {
@@ -21,6 +26,16 @@ export async function revokeEndedSessions() {
     );
     if (hasEnded) markRevoked(token);
   }
+}
+
+export const staffQuery = { queryKey: ["staff"], queryFn: () => readDesk("/staff") };
+
+export function addStaff(account) {
+  return writeDesk("/staff", account);
+}
+
+export function removeStaff(id) {
+  return writeDesk(`/staff/${id}/remove`);
 }
 
 export function auditLogQuery(filters) {
