@@ -30,7 +30,7 @@ export const tapPosition = { lat: optional(latitude), lng: optional(longitude) }
 
 // Phones report -1 for an unknown heading or accuracy.
 const unlessNegative = (number) => optional(number.transform((value) => (value < 0 ? null : value)));
-const accuracy = unlessNegative(z.number());
+export const accuracy = unlessNegative(z.number());
 
 const handoverCode = typedField((typed) => {
   const value = tidyTyped(typed).replace(/[ -]/g, "");

@@ -47,6 +47,7 @@ describe("A lock held from outside", { concurrency: true }, () => {
       service.staff.post("/dispatch/jobs", jobBody()),
       service.anyone.post("/dispatch/login", STAFF),
       other.post("/support/calls", { kind: "call" }),
+      operator.post("/support/calls", { kind: "callback" }),
       other.get("/jobs/open"),
     ];
     assert.deepEqual([await statusesOf(unrelated), await statusesOf(retries)], [[200], [503]]);

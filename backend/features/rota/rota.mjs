@@ -1,17 +1,21 @@
 import { LIVE } from "@recovery/common/rules/live-events";
 import { whyNotRealNumber } from "@recovery/common/rules/phone-numbers";
 import { supportPhoneAt } from "@recovery/common/rules/rota";
+import { MAX_ROTA_ROWS } from "@recovery/common/schemas/support";
 
-import { invalid } from "../../errors.mjs";
-import { findSupportSettings, saveSupportSettings } from "./rota-queries.mjs";
+import { digest } from "../../auth/secrets.mjs";
+import { inTransaction } from "../../db/transaction.mjs";
+import { conflict, invalid } from "../../errors.mjs";
+import { mergeSupport } from "./rota-merge.mjs";
+import { findSupportSettings, lockSupportSettings, saveSupportSettings } from "./rota-queries.mjs";
+
+function defaultsOf(config) {
+  return { phone: config.supportPhone, backupPhone: config.supportBackupPhone ?? null, rota: [] };
+}
 
 /** The numbers that dispatch saved, or until then those of the settings, and who takes calls now. */
 export async function readSupport({ db, config, now }) {
-  const support = (await findSupportSettings(db)) ?? {
-    phone: config.supportPhone,
-    backupPhone: config.supportBackupPhone ?? null,
-    rota: [],
-  };
+  const support = (await findSupportSettings(db)) ?? defaultsOf(config);
   return { ...support, currentPhone: supportPhoneAt(support, now()) };
 }
 
@@ -27,9 +31,26 @@ function refuseDramaNumbers({ phone, backupPhone, rota }) {
   if (faults.length > 0) throw invalid(Object.fromEntries(faults));
 }
 
-export async function changeSupport(context, { phone, backupPhone = null, rota }) {
-  if (context.config.production) refuseDramaNumbers({ phone, backupPhone, rota });
-  await saveSupportSettings(context.db, { phone, backupPhone, rota });
+/** A colleague's other changes are kept, also when the refusal's `version` is sent to go ahead. */
+function mergeOrRefuse({ seen, mine, saved }) {
+  const { settings, clashes } = mergeSupport({ seen, mine, saved });
+  const shown = digest(JSON.stringify(saved));
+  if (clashes.length > 0 && seen.shown !== shown) {
+    throw conflict("changed", clashes.join(" "), { changes: clashes, version: { ...seen, shown } });
+  }
+  if (settings.rota.length > MAX_ROTA_ROWS) {
+    throw invalid({ rota: `With a colleague's new shifts, that makes over ${MAX_ROTA_ROWS} rows.` });
+  }
+  return settings;
+}
+
+export async function changeSupport(context, { phone, backupPhone = null, rota, version: seen }) {
+  const mine = { phone, backupPhone, rota };
+  if (context.config.production) refuseDramaNumbers(mine);
+  await inTransaction(context, async (trx) => {
+    const saved = await lockSupportSettings(trx, defaultsOf(context.config));
+    await saveSupportSettings(trx, seen ? mergeOrRefuse({ seen, mine, saved }) : mine);
+  });
   context.live.toEveryone(LIVE.supportChanged, {});
   return readSupport(context);
 }

@@ -1,7 +1,14 @@
+import { isPostgres } from "../../db/connection.mjs";
 import { readPage } from "../../db/paging.mjs";
 
 const UNCLOSED = ["open", "claimed"];
-const UNCLAIMED = { status: "open", claimedById: null, claimedByEmail: null, claimedAt: null };
+const UNCLAIMED = {
+  status: "open",
+  claimedById: null,
+  claimedByEmail: null,
+  claimedAt: null,
+  onCallTextedAt: null,
+};
 
 function withCallerAndJob(db) {
   return db
@@ -23,6 +30,17 @@ export function findSupportCall(db, id) {
   return withCallerAndJob(db).where("supportCalls.id", "=", id).executeTakeFirst();
 }
 
+/** The one that isn't closed, or else the newest. */
+export function findLatestCallback(db, operatorId) {
+  return withCallerAndJob(db)
+    .where("supportCalls.operatorId", "=", operatorId)
+    .where("supportCalls.kind", "=", "callback")
+    .orderBy((eb) => eb("supportCalls.status", "=", "closed"))
+    .orderBy("supportCalls.receivedAt", "desc")
+    .limit(1)
+    .executeTakeFirst();
+}
+
 export function pageOfSupportCalls(db, { operatorId, status, kind, before }) {
   const statuses = status === "unclosed" ? UNCLOSED : [status];
   const query = withCallerAndJob(db)
@@ -30,6 +48,13 @@ export function pageOfSupportCalls(db, { operatorId, status, kind, before }) {
     .$if(Boolean(status), (calls) => calls.where("supportCalls.status", "in", statuses))
     .$if(Boolean(kind), (calls) => calls.where("supportCalls.kind", "=", kind));
   return readPage(query, { time: "supportCalls.receivedAt", id: "supportCalls.id", before });
+}
+
+/** False while the job's row is locked from outside, when a row that refers to it would have to wait. */
+export async function canReferToJob(trx, jobId) {
+  if (!isPostgres(trx)) return true;
+  const job = trx.selectFrom("jobs").select("id").where("id", "=", jobId);
+  return Boolean(await job.forKeyShare().skipLocked().executeTakeFirst());
 }
 
 /** Answers nothing when this is a call back and the operator already has one that isn't closed. */
@@ -56,13 +81,26 @@ export function updateUnclosedCallback(trx, operatorId, { job, position }) {
     .executeTakeFirst();
 }
 
+/** Gives a position to the operator's unclosed calls since `madeAfter` that have none as new. */
+export function placeUnclosedCalls(db, { operatorId, madeAfter, position }) {
+  return db
+    .updateTable("supportCalls")
+    .set(position)
+    .where("operatorId", "=", operatorId)
+    .where("status", "in", UNCLOSED)
+    .where("at", ">=", madeAfter)
+    .where((eb) => eb.or([eb("lat", "is", null), eb("positionAt", "<", position.positionAt)]))
+    .returning("id")
+    .execute();
+}
+
 /** The one write that decides who owns a call. It answers nothing when the call is closed or another's. */
-export function changeOwnOrOpenCall(db, { id, staff, status, note, now }) {
+export function changeOwnOrOpenCall(db, { id, staff, status, outcome, note, now }) {
   const changesOf = (eb) => {
     if (status === "open") return UNCLAIMED;
     const claimedAt = eb.fn.coalesce("claimedAt", eb.val(now));
-    const closedAt = status === "closed" ? now : null;
-    return { status, claimedById: staff.id, claimedByEmail: staff.email, claimedAt, closedAt };
+    const ending = status === "closed" && { closedAt: now, outcome };
+    return { status, claimedById: staff.id, claimedByEmail: staff.email, claimedAt, ...ending };
   };
   return db
     .updateTable("supportCalls")
@@ -73,14 +111,17 @@ export function changeOwnOrOpenCall(db, { id, staff, status, note, now }) {
     .executeTakeFirst();
 }
 
-/** Marks approved operators' unclaimed requests as texted and answers them, each to one process only. */
-export function takeCallbacksToEscalate(trx, { receivedBefore, now }) {
+/**
+ * Marks approved operators' unclaimed requests as texted and answers them, each to one process only.
+ * One dated after `latest` has waited for an unknown time, since the clock has stepped back.
+ */
+export function takeCallbacksToEscalate(trx, { receivedBefore, latest, now }) {
   return trx
     .updateTable("supportCalls")
     .set({ onCallTextedAt: now })
     .where("status", "=", "open")
     .where("kind", "=", "callback")
-    .where("receivedAt", "<=", receivedBefore)
+    .where((eb) => eb.or([eb("receivedAt", "<=", receivedBefore), eb("receivedAt", ">", latest)]))
     .where("onCallTextedAt", "is", null)
     .where(({ exists, selectFrom }) =>
       exists(
@@ -90,6 +131,19 @@ export function takeCallbacksToEscalate(trx, { receivedBefore, now }) {
           .where("operators.status", "=", "approved"),
       ),
     )
+    .returning("id")
+    .execute();
+}
+
+/** Brings times after `latest` back to `now`, on calls that aren't closed. */
+export function redateFutureCalls(db, { latest, now }) {
+  const columns = ["at", "receivedAt", "claimedAt"];
+  const redated = (eb, column) => eb.case().when(column, ">", latest).then(now).else(eb.ref(column)).end();
+  return db
+    .updateTable("supportCalls")
+    .set((eb) => Object.fromEntries(columns.map((column) => [column, redated(eb, column)])))
+    .where("status", "in", UNCLOSED)
+    .where((eb) => eb.or(columns.map((column) => eb(column, ">", latest))))
     .returning("id")
     .execute();
 }

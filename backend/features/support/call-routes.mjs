@@ -1,10 +1,22 @@
 import { choice, optional } from "@recovery/common/schemas/fields";
-import { supportCallChangeSchema, supportCallSchema } from "@recovery/common/schemas/support";
+import {
+  callerPositionSchema,
+  supportCallChangeSchema,
+  supportCallSchema,
+} from "@recovery/common/schemas/support";
 
 import { idempotencyKeyOf } from "../../http/request-reading.mjs";
 import { forOperator, forStaff, idParams, pageQuery } from "../../http/route-options.mjs";
 import { dispatchCallView, operatorCallView } from "./call-views.mjs";
-import { changeSupportCall, listSupportCalls, readSupportCall, recordSupportCall } from "./support-calls.mjs";
+import {
+  changeSupportCall,
+  listCallsForDesk,
+  listOwnCalls,
+  placeCaller,
+  readOwnCallback,
+  readSupportCall,
+  recordSupportCall,
+} from "./support-calls.mjs";
 
 const callsQuery = pageQuery.extend({
   status: optional(
@@ -26,13 +38,22 @@ export default function (app) {
     return { call: operatorCallView(call) };
   });
 
-  app.get("/support/calls", forOperator(), async ({ operator }) => {
-    const { rows } = await listSupportCalls(context, { operatorId: operator.id });
-    return { calls: rows.map(operatorCallView) };
+  app.post("/support/position", forOperator({ body: callerPositionSchema }), async ({ operator, body }) => {
+    await placeCaller(context, operator.id, body);
+    return {};
+  });
+
+  app.get("/support/calls", forOperator(), async ({ operator }) => ({
+    calls: (await listOwnCalls(context, operator.id)).map(operatorCallView),
+  }));
+
+  app.get("/support/call-back", forOperator(), async ({ operator }) => {
+    const call = await readOwnCallback(context, operator.id);
+    return { call: call ? operatorCallView(call) : null };
   });
 
   app.get("/dispatch/support/calls", forStaff({ querystring: callsQuery }), async ({ query }) => {
-    const { rows, nextCursor } = await listSupportCalls(context, query);
+    const { rows, nextCursor } = await listCallsForDesk(context, query);
     return { calls: rows.map(dispatchCallView), nextCursor };
   });
 
@@ -42,7 +63,11 @@ export default function (app) {
 
   app.post(
     "/dispatch/support/calls/:id",
-    forStaff({ params: idParams, body: supportCallChangeSchema }),
+    forStaff({
+      params: idParams,
+      body: supportCallChangeSchema,
+      needsNoVersion: "The write itself refuses a call that is closed, or that a colleague has claimed.",
+    }),
     async ({ params, staff, body }) => ({
       call: dispatchCallView(await changeSupportCall(context, { id: params.id, staff, ...body })),
     }),

@@ -9,25 +9,31 @@ import {
   closeUnclaimedCalls,
   eraseCallPositions,
   findSupportCall,
+  redateFutureCalls,
   releaseClaims,
   takeCallbacksToEscalate,
 } from "./call-queries.mjs";
 import { announceSupportCall } from "./support-calls.mjs";
 
 const TEXT_ON_CALL_AFTER = 3 * MINUTE;
+// Between processes. A time further ahead than this was stored before the clock stepped back.
+const CLOCK_SKEW = 5 * SECOND;
 const FORGOTTEN_AFTER = HOUR;
 const KEEP_POSITIONS = 30 * DAY;
 const KEEP_STAFF_AND_OFFER_TEXTS = DAY;
 
+const presentOf = (context) => ({ now: isoNow(context), latest: isoNow(context, CLOCK_SKEW) });
+
 async function textOnCallMobile(context) {
   const toPhone = context.config.onCallMobile;
   if (!toPhone) return;
-  const times = { receivedBefore: isoNow(context, -TEXT_ON_CALL_AFTER), now: isoNow(context) };
   await inTransaction(context, async (trx, afterCommit) => {
+    const times = { receivedBefore: isoNow(context, -TEXT_ON_CALL_AFTER), ...presentOf(context) };
     for (const { id } of await takeCallbacksToEscalate(trx, times)) {
       const text = callbackText(await findSupportCall(trx, id));
       const draft = { queue: `callback-${id}`, kind: "callback", toPhone, text, lifetimeMillis: HOUR };
-      await addToOutbox(context, { trx, afterCommit }, draft);
+      const trueWhile = { table: "supportCalls", where: { id, status: "open" } };
+      await addToOutbox(context, { trx, afterCommit }, { ...draft, trueWhile });
     }
   });
 }
@@ -38,9 +44,10 @@ async function textOnCallMobile(context) {
  */
 async function tidyForgottenCalls(context) {
   const before = isoNow(context, -FORGOTTEN_AFTER);
+  const redated = await redateFutureCalls(context.db, presentOf(context));
   const released = await releaseClaims(context.db, before);
   const closed = await closeUnclaimedCalls(context.db, { receivedBefore: before, now: isoNow(context) });
-  for (const { id } of [...released, ...closed]) await announceSupportCall(context, id);
+  for (const { id } of [...redated, ...released, ...closed]) await announceSupportCall(context, id);
 }
 
 async function purgeCallsAndTexts(context) {

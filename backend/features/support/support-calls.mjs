@@ -1,20 +1,26 @@
 import { randomUUID } from "node:crypto";
 
 import { LIVE } from "@recovery/common/rules/live-events";
-import { HOUR } from "@recovery/common/rules/time-spans";
+import { fixTime } from "@recovery/common/rules/positions";
+import { HOUR, toMillis } from "@recovery/common/rules/time-spans";
+import { POSITION_FOLLOWS_FOR_MILLIS } from "@recovery/common/schemas/support";
 
 import { countAttempt } from "../../auth/rate-limits.mjs";
 import { isoNow } from "../../clock.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
 import { conflict, notFound, unavailable } from "../../errors.mjs";
 import { assignmentsOn } from "../jobs/assignment-queries.mjs";
-import { findActiveJob } from "../jobs/job-queries.mjs";
+import { findActiveJob, vehiclesHeldBy } from "../jobs/job-queries.mjs";
+import { findTruckOf } from "../jobs/position-queries.mjs";
 import {
+  canReferToJob,
   changeOwnOrOpenCall,
   closeOperatorsCalls,
+  findLatestCallback,
   findSupportCall,
   insertSupportCall,
   pageOfSupportCalls,
+  placeUnclosedCalls,
   updateUnclosedCallback,
 } from "./call-queries.mjs";
 import { dispatchCallView, operatorCallView } from "./call-views.mjs";
@@ -25,14 +31,36 @@ const CALLBACK_LIMIT = {
   message: "You have asked for several call backs. You can still ring support.",
 };
 
-export async function readSupportCall(context, id) {
-  const call = await findSupportCall(context.db, id);
-  if (!call) throw notFound();
-  return call;
+/** Until a call is closed, the desk also needs what the caller is doing now, and where their truck was last. */
+async function withCallersWork(db, call) {
+  if (call.status === "closed") return call;
+  const { operatorId } = call;
+  const [currentJob, vehiclesHeld] = await Promise.all([
+    findActiveJob(db, operatorId),
+    vehiclesHeldBy(db, operatorId),
+  ]);
+  const assignmentId = currentJob?.assignmentId ?? vehiclesHeld.at(-1)?.custodyAssignmentId;
+  const truck = await findTruckOf(db, { assignedOperatorId: operatorId, assignmentId });
+  return { ...call, currentJob, vehiclesHeld, truck };
 }
 
-export function listSupportCalls(context, filters) {
-  return pageOfSupportCalls(context.db, filters);
+export async function readSupportCall({ db }, id) {
+  const call = await findSupportCall(db, id);
+  if (!call) throw notFound();
+  return withCallersWork(db, call);
+}
+
+export async function listCallsForDesk({ db }, filters) {
+  const { rows, nextCursor } = await pageOfSupportCalls(db, filters);
+  return { rows: await Promise.all(rows.map((call) => withCallersWork(db, call))), nextCursor };
+}
+
+export async function listOwnCalls({ db }, operatorId) {
+  return (await pageOfSupportCalls(db, { operatorId })).rows;
+}
+
+export function readOwnCallback({ db }, operatorId) {
+  return findLatestCallback(db, operatorId);
 }
 
 export async function announceSupportCall(context, id) {
@@ -41,19 +69,29 @@ export async function announceSupportCall(context, id) {
   context.live.toOperators([call.operatorId], LIVE.supportCallChanged, { call: operatorCallView(call) });
 }
 
-/** The named job if it is or was the operator's, otherwise the one they have now. A wrong id loses no call. */
+/**
+ * The named job if it is or was the operator's, otherwise the one they have now, or whose vehicle they still
+ * carry. A wrong id loses no call.
+ */
 async function jobOfCall(trx, { operatorId, jobId, step }) {
   const active = await findActiveJob(trx, operatorId);
   const isEarlierJob =
     jobId && jobId !== active?.id && (await assignmentsOn(trx, { jobId, operatorId })).length > 0;
-  if (isEarlierJob) return { jobId, step };
-  return active && { jobId: active.id, step: (jobId === active.id && step) || active.status };
+  if (isEarlierJob) return { jobId, step: step ?? null };
+  if (active) return { jobId: active.id, step: (jobId === active.id && step) || active.status };
+  const held = (await vehiclesHeldBy(trx, operatorId)).at(-1);
+  return held && { jobId: held.id, step: null };
 }
 
-async function saveCall(context, trx, operatorId, { kind, jobId, step, lat, lng, at }) {
+function positionOf(context, { lat, lng, accuracy = null, at }) {
+  return lat != null && lng != null ? { lat, lng, accuracy, positionAt: fixTime(at, context.now()) } : null;
+}
+
+async function saveCall(context, trx, operatorId, { kind, jobId, step, at, positionAt, ...place }) {
   const receivedAt = isoNow(context);
-  const job = await jobOfCall(trx, { operatorId, jobId, step });
-  const position = lat != null && lng != null ? { lat, lng } : null;
+  const about = await jobOfCall(trx, { operatorId, jobId, step });
+  const job = about && (await canReferToJob(trx, about.jobId)) ? about : undefined;
+  const position = positionOf(context, { ...place, at: positionAt ?? at });
   const call = { id: randomUUID(), operatorId, kind, status: "open", receivedAt, ...job, ...position };
   if (await insertSupportCall(trx, { ...call, at: at && at < receivedAt ? at : receivedAt })) {
     const limit = { ...CALLBACK_LIMIT, key: `callback ${operatorId}` };
@@ -77,9 +115,25 @@ export async function recordSupportCall(context, { operatorId, key, body }) {
   return readSupportCall(context, id);
 }
 
+/** A phone dials before it has a fix, and sends the fix after the call. */
+export async function placeCaller(context, operatorId, fix) {
+  const position = positionOf(context, fix);
+  const madeAfter = new Date(toMillis(position.positionAt) - POSITION_FOLLOWS_FOR_MILLIS).toISOString();
+  for (const { id } of await placeUnclosedCalls(context.db, { operatorId, madeAfter, position })) {
+    await announceSupportCall(context, id);
+  }
+}
+
 /** Claims, closes or puts back a call. Closing an unclaimed one claims it too. */
-export async function changeSupportCall(context, { id, staff, status, note }) {
-  const changed = await changeOwnOrOpenCall(context.db, { id, staff, status, note, now: isoNow(context) });
+export async function changeSupportCall(context, { id, staff, status, outcome, note }) {
+  const changed = await changeOwnOrOpenCall(context.db, {
+    id,
+    staff,
+    status,
+    outcome,
+    note,
+    now: isoNow(context),
+  });
   if (changed) await announceSupportCall(context, id);
   const call = await readSupportCall(context, id);
   const isRepeat = call.status === status && call.claimedById === staff.id;

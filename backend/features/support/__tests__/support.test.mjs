@@ -236,6 +236,26 @@ describeOnEachDatabase("support calls", (start) => {
     );
   });
 
+  it("neither hold back the on-call text nor stay new for longer when the clock steps back", async () => {
+    service.advanceClock(2 * HOUR);
+    await ask(CALLBACK);
+    await ask({ kind: "call" });
+    await watchAfter(-2 * HOUR + 3 * MINUTE);
+    assert.equal(gateway.taken.length, 1);
+
+    await watchAfter(HOUR);
+    assert.deepEqual(await atDesk("?status=unclosed&kind=call"), []);
+  });
+
+  it("text the on-call mobile again about a request whose claim was forgotten", async () => {
+    const call = await ask(CALLBACK);
+    await watchAfter(3 * MINUTE);
+    await bodyOf(change(call, { status: "claimed" }));
+    await watchAfter(HOUR);
+    await watchAfter(MINUTE);
+    assert.equal(gateway.taken.length, 2);
+  });
+
   it("clear a call's card and free a forgotten claim after an hour, and lose positions after 30 days", async () => {
     await ask({ kind: "call", ...CARDIFF });
     await bodyOf(change(await ask(CALLBACK), { status: "claimed" }));
