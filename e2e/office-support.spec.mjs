@@ -115,6 +115,9 @@ test("a call back tops every section until its one owner closes it with a note",
 
   await button(card(mine, "Call back"), "Close").click();
   await button(mine, "Close request").click();
+  const spoke = mine.getByRole("radio", { name: "Spoke to them" });
+  await expect(spoke).toHaveAccessibleDescription(/Choose how it ended/);
+  await spoke.check();
   await expect(box(mine, "Note")).toHaveAccessibleDescription(/Say what was agreed/);
   await answerDialog(mine, { Note: "Gave the gate code" }, "Close request");
   await expect(card(theirs, "Call back")).toHaveCount(0);
@@ -123,6 +126,73 @@ test("a call back tops every section until its one owner closes it with a note",
   await expect(mine.getByRole("dialog")).toContainText(
     new RegExp(`Closed.*${STAFF.email}.*Gave the gate code`),
   );
+});
+
+test("two live calls leave the call backs counted and in reach, each with what its caller has now", async ({
+  openDesk,
+  service,
+}) => {
+  const names = ["Ann", "Bev", "Cal", "Dai", "Eli"];
+  const operators = await Promise.all(names.map((name) => service.addOperator({ name: `${name} Sample` })));
+  const [held, next] = [await service.addJob(), await service.addJob()];
+  await runJobTo(operators[0], held, "loaded");
+  await bodyOf(
+    service.staff.post(`/dispatch/jobs/${held.id}/cancel`, { reason: "No cover", dropOff: "Our yard" }),
+  );
+  const page = await openDesk();
+  await page.setViewportSize({ width: 1280, height: 800 });
+  for (const [index, operator] of operators.entries()) {
+    await bodyOf(
+      operator.post("/support/calls", index < 3 ? { kind: "callback" } : { kind: "call", ...CARDIFF }),
+    );
+  }
+
+  await expect(page.getByText("2 calling now · 3 call backs waiting")).toBeInViewport();
+  for (const name of ["Dai", "Eli", "Ann"])
+    await expect(button(card(page, name), "Claim")).toBeInViewport({ ratio: 1 });
+  await expect(card(page, "Ann")).toContainText(
+    `Job ${held.reference} · Ford Focus · Cancelled Vehicle on this truck`,
+  );
+
+  await runJobTo(operators[1], next, "enRoute");
+  await bodyOf(operators[1].post("/location", CARDIFF));
+  await expect(card(page, "Bev")).toContainText(`Now on Job ${next.reference}`);
+  await card(page, "Bev").getByRole("link", { name: "Bev Sample" }).click();
+  await expect(page.getByRole("dialog")).toContainText(/Truck last seen: .* of the pickup.*(just now|ago)/);
+  await button(card(page, "Cal Sample"), "Claim").click();
+  await expect(card(page, "Cal Sample")).toContainText("Claimed by you");
+});
+
+test("a double click on Claim takes one call back, though the next moves into its place", async ({
+  openDesk,
+  service,
+}) => {
+  for (const name of ["Ann Sample", "Bev Sample"]) {
+    await bodyOf((await service.addOperator({ name })).post("/support/calls", { kind: "callback" }));
+  }
+  const page = await openDesk();
+  await button(card(page, "Ann"), "Claim").dblclick({ delay: 150 });
+  await expect(card(page, "Ann")).toContainText("Claimed by you");
+  expect((await bodyOf(service.staff.get("/dispatch/support/calls?status=claimed"))).calls).toHaveLength(1);
+});
+
+test("saving one shift keeps a colleague's change to another", async ({ openDesk, service }) => {
+  const rotaOf = (...lines) =>
+    lines.map((line, index) => ({
+      days: [index + 1],
+      from: "22:00",
+      to: "06:00",
+      phone: `+44207946010${line}`,
+    }));
+  const save = (rota) => bodyOf(service.staff.put("/dispatch/support", { phone: "020 7946 0000", rota }));
+  await save(rotaOf(1, 2));
+  const page = await openDesk("/support");
+  await box(page.getByRole("group", { name: "Shift 2" }), "Number").fill("020 7946 0108");
+  await save(rotaOf(7, 2));
+
+  await button(page, "Save numbers").click();
+  await expect(box(page.getByRole("group", { name: "Shift 1" }), "Number")).toHaveValue("020 7946 0107");
+  expect((await bodyOf(service.anyone.get("/support"))).rota).toEqual(rotaOf(7, 8));
 });
 
 test("the rota is edited, previewed through the week, and says who takes calls now", async ({

@@ -1,7 +1,7 @@
-import { checkForm, paragraph } from "@recovery/common/schemas/fields";
-import { supportCallChangeSchema } from "@recovery/common/schemas/support";
+import { checkForm } from "@recovery/common/schemas/fields";
+import { CALL_OUTCOME_LABELS, callOutcome, supportCallChangeSchema } from "@recovery/common/schemas/support";
 
-import { TextField } from "@/components/ui/field";
+import { ChoiceField, TextField } from "@/components/ui/field";
 import { Pill } from "@/components/ui/pill";
 
 import { ActionButton, DialogButton } from "../components/buttons";
@@ -10,9 +10,14 @@ import { changeCall } from "../queries/support";
 import { useSessionStore } from "../state/session-store";
 import { useWaitingCalls } from "./waiting-calls";
 
-const callBackClosingSchema = supportCallChangeSchema.extend({
-  note: paragraph(500, "Say what was agreed, for the next shift."),
-});
+const OUTCOMES = Object.entries(CALL_OUTCOME_LABELS).map(([value, label]) => ({ value, label }));
+
+const callBackClosingSchema = supportCallChangeSchema
+  .extend({ outcome: callOutcome })
+  .refine(({ outcome, note }) => outcome !== "spoke" || note, {
+    path: ["note"],
+    error: "Say what was agreed, for the next shift.",
+  });
 
 export function CallActions({ call }) {
   const staffId = useSessionStore((session) => session.staff?.id);
@@ -56,13 +61,23 @@ function CloseCallDialog({ call, onClose }) {
       title={`Close the ${isCallBack ? "call back for" : "call from"} ${call.operator.name}`}
       submitLabel="Close request"
       done="Closed"
-      initial={{ status: "closed", note: "" }}
+      initial={{ status: "closed", outcome: "", note: "" }}
       check={(values) => checkForm(isCallBack ? callBackClosingSchema : supportCallChangeSchema, values)}
       onSubmit={close}
       onClose={onClose}
     >
       {(form) => (
-        <TextField label="Note" multiline rows={3} hint="Only staff see this." {...form.field("note")} />
+        <>
+          {isCallBack && (
+            <ChoiceField
+              label="How it ended"
+              hint="Their phone shows this."
+              options={OUTCOMES}
+              {...form.field("outcome")}
+            />
+          )}
+          <TextField label="Note" multiline rows={3} hint="Only staff see this." {...form.field("note")} />
+        </>
       )}
     </FormDialog>
   );

@@ -1,11 +1,10 @@
 .calls-strip {
   position: relative;
-  display: grid;
+  display: flex;
   flex: none;
-  grid-template-columns: minmax(0, 1fr);
+  flex-direction: column;
   gap: var(--space-xs);
-  max-height: 46dvh;
-  overflow-y: auto;
+  max-height: 56dvh;
   container-type: inline-size;
 }
 
@@ -13,6 +12,33 @@
   padding: var(--space-sm);
   border-bottom: 1px solid var(--colour-edge);
   background: var(--colour-ground);
+}
+
+.calls-count {
+  font-size: var(--type-small);
+  font-weight: 700;
+}
+
+.calls-list {
+  position: relative;
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: var(--space-xs);
+  max-height: 36dvh;
+  overflow-y: auto;
+}
+
+.calls-list:empty {
+  display: none;
+}
+
+.calls-live {
+  flex: none;
+}
+
+.call-lines {
+  display: grid;
+  gap: 2px;
 }
 
 .call-card {

@@ -1,3 +1,4 @@
+import { countOf } from "@recovery/common/rules/typed-text";
 import { Clock, PhoneCall, PhoneIncoming } from "lucide-react";
 
 import { NumberPlate } from "@/components/ui/number-plate";
@@ -5,6 +6,7 @@ import { Pill } from "@/components/ui/pill";
 import { useNow } from "@/hooks/use-now";
 
 import { DrawerLink, PhoneLink } from "../components/links";
+import { SteadyList } from "../components/steady-list";
 import { ClockTime, Elapsed } from "../components/times";
 import { CallActions } from "./call-actions";
 import { AccountWarning, CallJob, CallMap, CallPosition } from "./call-facts";
@@ -16,17 +18,37 @@ export function CallsStrip() {
   const calls = useWaitingCalls();
   const now = useNow();
   useCallSounds(calls, now);
+  const live = calls.filter((call) => isCallingNow(call, now));
+  const waiting = calls.filter((call) => !live.includes(call));
+  const callBacks = waiting.filter(({ kind }) => kind === "callback").length;
+  const counts = [
+    live.length > 0 && `${live.length} calling now`,
+    callBacks > 0 && `${countOf(callBacks, "call back")} waiting`,
+    waiting.length > callBacks && countOf(waiting.length - callBacks, "earlier call"),
+  ].filter(Boolean);
+  // A map takes the room of two cards. The caller's name opens it in the drawer.
+  const hasRoomForMap = live.length === 1 && waiting.length <= 1;
+  const drawCard = (call) => <CallCard call={call} now={now} hasRoomForMap={hasRoomForMap} />;
 
+  // Each list scrolls by itself, so live calls never push the call backs out of view.
   return (
     <section className="calls-strip" aria-label="Support calls">
-      {calls.map((call) => (
-        <CallCard key={call.id} call={call} now={now} />
-      ))}
+      {calls.length > 1 && (
+        <p className="calls-count" role="status">
+          {counts.join(" · ")}
+        </p>
+      )}
+      <SteadyList className="calls-list calls-live" items={live}>
+        {drawCard}
+      </SteadyList>
+      <SteadyList className="calls-list" items={waiting}>
+        {drawCard}
+      </SteadyList>
     </section>
   );
 }
 
-export function CallCard({ call, now }) {
+function CallCard({ call, now, hasRoomForMap }) {
   const isLive = isCallingNow(call, now);
   const isCallBack = call.kind === "callback";
   const heading = callHeading(call, now);
@@ -81,7 +103,7 @@ export function CallCard({ call, now }) {
         )}
       </div>
       <CallActions call={call} />
-      {isLive && <CallMap call={call} />}
+      {isLive && hasRoomForMap && <CallMap call={call} />}
     </article>
   );
 }

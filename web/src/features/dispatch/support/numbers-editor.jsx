@@ -31,8 +31,10 @@ export function NumbersEditor({ saved }) {
     draftKey: "support-numbers",
     initial: asTyped(saved),
     check,
-    onSubmit: async (settings) => {
-      await saveSupportNumbers(settings);
+    version: { phone: saved.phone, backupPhone: saved.backupPhone, rota: saved.rota },
+    // The server takes whatever differs from `version` as this person's change.
+    onSubmit: async (_, changed) => {
+      await saveSupportNumbers({ ...changed.version, ...changed });
       flashToast("Saved. Operators' phones are picking up the new numbers.");
     },
   });
