@@ -45,12 +45,16 @@ test("the desk sees who is calling, then claims and closes their call back", asy
   await button(request, "Claim").click();
   await expect(request).toContainText("Claimed by you");
   await expect(phone.getByText("Being called back")).toBeVisible();
+  await button(phone, /^Back$/).click();
+  await expect(button(phone, /^Arrived/)).toBeVisible();
+  await expect(phone.getByText("Being called back")).toBeVisible();
 
   await button(request, "Close").click();
-  await office.getByRole("dialog").getByLabel("Note").fill("Talked them to the right slip road");
+  await office.getByRole("radio", { name: "No answer" }).check();
   await button(office, "Close request").click();
   await expect(request).toBeHidden();
-  await expect(button(phone, "Ask for a call back")).toBeVisible();
+  await expect(phone.getByText(/^We rang at \d\d:\d\d and couldn't reach you$/)).toBeVisible();
+  await expect(button(phone, "Ask again")).toBeInViewport();
 });
 
 test.describe("with a service that can be killed", () => {

@@ -10,6 +10,7 @@ import { useIsTextLarge } from "@/design/large-text";
 import { space } from "@/design/theme";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { CurrentJobBanner } from "@/screens/job/current-job-banner";
+import { CallBackNotice } from "@/screens/support/call-back";
 import { useDuty } from "@/state/location/use-duty";
 import { useStayAwakeOption } from "@/state/offers/use-stay-awake-option";
 import { useEarnings } from "@/state/queries/earnings";
@@ -35,6 +36,7 @@ export function HomeScreen() {
   const summary = (
     <View style={styles.summary}>
       <CurrentJobBanner />
+      <CallBackNotice />
       {lacksLocation ? <LocationBanner online={online} onOpenSettings={openSettings} /> : null}
       {lacksAlerts ? <AlertsBanner push={push} onOpenSettings={openSettings} /> : null}
       {/* Under two banners, the totals would push the first Accept off a small screen. */}

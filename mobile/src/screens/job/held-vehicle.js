@@ -15,6 +15,7 @@ import { FormField, SubmitButton, useSchemaForm } from "@/screens/frame/form";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { ReadNotesCard, UnreadNote } from "@/screens/job/dispatch-notes";
 import { StepButton } from "@/screens/job/step-button";
+import { CallBackNotice } from "@/screens/support/call-back";
 import { dropOffVehicle } from "@/state/job/job-actions";
 import { tapPosition } from "@/state/job/job-writes";
 import { useJobWrite } from "@/state/job/use-job-write";
@@ -44,6 +45,7 @@ export function HeldVehicle({ vehicle, children }) {
       footer={customerPhone ? <ContactBar job={job}>{droppedOff}</ContactBar> : droppedOff}
     >
       {note ? <UnreadNote key={note.id} job={job} note={note} /> : <NoAnswerStrip job={job} />}
+      <CallBackNotice />
       <View role="alert" style={styles.news}>
         <Type role="heading" aria-level={2} variant="title">
           {describeEnding(vehicle).title}

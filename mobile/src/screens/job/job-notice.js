@@ -6,10 +6,12 @@ import { useSettled } from "@/hooks/use-settled";
 import { NoAnswerStrip, useIsBackFromCustomer } from "@/screens/contact/no-answer-strip";
 import { SignalNews, useSignalNews } from "@/screens/frame/signal-strip";
 import { UnreadNote } from "@/screens/job/dispatch-notes";
+import { CallBackNotice } from "@/screens/support/call-back";
 import { SupportOffer } from "@/screens/support/support-offer";
 import { dismissNotice } from "@/state/job/job-actions";
 import { moveNoticeKind, useNavigate } from "@/state/job/use-navigate";
 import { useApproach } from "@/state/roads/use-approach";
+import { useCallBack } from "@/state/support/call-back";
 import { useCallStore } from "@/state/support/call-store";
 import { useJobFact, useUnreadNotes } from "@/state/work/active-job";
 
@@ -27,6 +29,7 @@ export function useJobNotice(job) {
   const [note] = useUnreadNotes(job);
   const isBackFromCustomer = useIsBackFromCustomer(job);
   const isBackFromSupport = useCallStore((state) => state.backFromSupport);
+  const callBack = useCallBack();
   const signal = useSignalNews();
   const [urgent] = [...URGENT_KINDS, moveNoticeKind(job)].flatMap((kind) =>
     changes.filter((change) => change.kind === kind),
@@ -50,6 +53,7 @@ export function useJobNotice(job) {
     note && <UnreadNote key={note.id} job={job} note={note} />,
     showChange(changes[0]),
     isBackFromCustomer && <NoAnswerStrip key="noAnswer" job={job} />,
+    callBack?.isNews && <CallBackNotice key="callBack" />,
     isBackFromSupport && <SupportOffer key="support" />,
     refused && (
       <Banner

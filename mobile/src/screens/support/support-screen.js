@@ -45,7 +45,7 @@ export function SupportScreen() {
           />
         ) : null}
         {operator ? (
-          <CallBack mobile={operator.mobile} />
+          <CallBack />
         ) : (
           <Type variant="small" tone="soft">
             Sign in to ask for a call back.

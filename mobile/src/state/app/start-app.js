@@ -6,6 +6,8 @@ import { stopAwaitingReturns } from "@/services/return-to-app";
 import { restoreMapSettings } from "@/state/job/map-settings-store";
 import { startLocating } from "@/state/location/tracking";
 import { startRoads } from "@/state/roads/roads-store";
+import { followCallBack } from "@/state/support/call-back";
+import { stopLocatingCaller } from "@/state/support/caller-position";
 import { startSupport } from "@/state/support/support-store";
 import { hideToast } from "@/state/toast-store";
 
@@ -24,7 +26,7 @@ export function startApp() {
   restoreMapSettings();
   const stopBuzzing = PushChannel.onMessage(buzzIfNotShown);
   useRunningStore.setState({
-    stops: [startSync(), startLocating(), startSupport(), startRoads(), stopBuzzing],
+    stops: [startSync(), startLocating(), startSupport(), followCallBack(), startRoads(), stopBuzzing],
   });
 }
 
@@ -32,5 +34,6 @@ export function stopApp() {
   useRunningStore.getState().stops?.forEach((stop) => stop());
   useRunningStore.setState({ stops: null });
   stopAwaitingReturns();
+  stopLocatingCaller();
   hideToast();
 }

@@ -17,7 +17,9 @@ export function useQueue() {
       waitingWrites: work.writes.filter(({ kind }) => kind !== "photo").length,
       waitingPhotos: work.photos.filter(({ state }) => state === "queued").length,
       uploadProgress: upload?.progress ?? null,
-      waitingSupport: work.supportCalls.map(({ body: { kind, at } }) => ({ kind, at })),
+      waitingSupport: work.supportCalls
+        .map(({ body: { kind, at } }) => ({ kind, at }))
+        .filter(({ kind }) => kind !== "position"),
       setAside: setAsideOf(work, restsUntil),
     }),
     [work, upload, restsUntil],

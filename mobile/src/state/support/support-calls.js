@@ -1,34 +1,27 @@
 import { EMERGENCY_NUMBER } from "@recovery/common/rules/contact-links";
-import { MINUTE, toMillis } from "@recovery/common/rules/time-spans";
 
-import { usePositionStore } from "@/services/position-store";
 import { returnToApp } from "@/services/return-to-app";
-import { serverNow } from "@/services/server-clock";
+import { serverInstant } from "@/services/server-clock";
 import { queueSupportCall } from "@/state/queue";
 import { restoreSession, useSessionStore } from "@/state/session/session-store";
 import { getActiveJob } from "@/state/work/active-job";
+import { getWork } from "@/state/work/work-store";
 
+import { dismissCallBackAnswer } from "./call-back";
 import { reach, useCallStore } from "./call-store";
+import { callerPosition, locateCaller } from "./caller-position";
 import { currentSupportPhone } from "./support-store";
 
-// The desk is not told a position's age, so an old one would mislead it.
-const POSITION_GOOD_FOR = 5 * MINUTE;
-
 async function tellDesk(kind) {
-  const tappedAt = serverNow();
+  const at = serverInstant();
   if (useSessionStore.getState().phase === "loading") await restoreSession();
   if (useSessionStore.getState().phase !== "signedIn") return;
   const job = getActiveJob();
-  const { fix } = usePositionStore.getState();
-  const position = fix && tappedAt - toMillis(fix.at) < POSITION_GOOD_FOR ? fix : null;
-  await queueSupportCall({
-    kind,
-    jobId: job?.id,
-    step: job?.status,
-    lat: position?.lat,
-    lng: position?.lng,
-    at: new Date(tappedAt).toISOString(),
-  });
+  const jobId = job?.id ?? getWork().ending?.jobId;
+  await queueSupportCall({ kind, jobId, step: job?.status, at, ...callerPosition() });
+  // With no fix to be had, the desk's card says so.
+  locateCaller().catch(() => {});
+  if (kind === "call") await dismissCallBackAnswer();
 }
 
 /** Dials first. The desk is told even if the dialler won't open, as the operator will dial by hand. */

@@ -22,6 +22,8 @@ const EMPTY_WORK = {
   /** `{ id, jobId, reference, uri, uploadId, mediaUrl, state }`, where state is queued, done or failed. */
   photos: [],
   supportCalls: [],
+  /** `{ call, refusal, isDismissed }`: the latest call back as the server gave it, and why it took no other. */
+  callBack: null,
   setAside: [],
 };
 
@@ -47,7 +49,7 @@ export function getWorkOwner() {
 function fromFormatOne(work) {
   const { vehicleOnTruck, contact, ...ending } = work.ending ?? {};
   const custody = vehicleOnTruck ? [{ ...ending, ...contact, vehicleOnTruck }] : [];
-  return { ...work, format: 2, ending: work.ending && ending, custody };
+  return { ...work, format: 2, ending: work.ending && ending, custody, callBack: null };
 }
 
 async function readWork(operatorId) {
