@@ -16,8 +16,8 @@ function openFile(file, { forMigrations }) {
   // In WAL mode the default, NORMAL, can lose the last commits in a power cut.
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
-  // Erased contact details must not linger in the file's free space.
-  database.pragma("secure_delete = FAST");
+  // Erased contact details and parts of photos must not linger in the file's free space.
+  database.pragma("secure_delete = ON");
   if (!forMigrations) database.pragma("busy_timeout = 0");
   return database;
 }

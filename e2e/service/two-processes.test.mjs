@@ -15,6 +15,7 @@ import {
   caller,
   CARDIFF,
   connectToService,
+  GREY_PIXEL_PNG,
   runJobTo,
 } from "../support/service-client.mjs";
 import { startServiceProcess } from "../support/service-process.mjs";
@@ -61,6 +62,20 @@ describe("two processes on one PostgreSQL and one photo store", { skip }, () => 
     await Promise.all(processes.map((process) => process.stop()));
     await database.drop();
     gateway.close().closeAllConnections();
+  });
+
+  test("a photo's parts may each go to either", async () => {
+    const operator = await first.addOperator();
+    const photo = Buffer.concat([GREY_PIXEL_PNG], 6000);
+    const headers = { "Content-Type": "application/octet-stream", "Idempotency-Key": "photo" };
+    const send = (to, offset) =>
+      bodyOf(
+        to.post(`/media/parts?offset=${offset}&size=6000`, photo.subarray(offset, offset + 2000), headers),
+      );
+    await send(operator, 0);
+    await send(onSecond(operator), 2000);
+    const { mediaUrl } = await send(operator, 4000);
+    assert.equal((await onSecond(operator).get(mediaUrl)).status, 200);
   });
 
   test("a race across them has one winner", async () => {

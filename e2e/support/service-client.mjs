@@ -19,7 +19,7 @@ export const TEST_SETTINGS = {
   STAFF_PASSWORD: STAFF.password,
 };
 
-const GREY_PIXEL_PNG = Buffer.from(
+export const GREY_PIXEL_PNG = Buffer.from(
   "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGNoAAAAggCBd81ytgAAAABJRU5ErkJggg==",
   "base64",
 );

@@ -1,8 +1,9 @@
 import { sql } from "kysely";
 
 import { deleteLocationOf } from "../jobs/position-queries.mjs";
+import { deleteUnfinishedUploads } from "../media/upload-part-queries.mjs";
 
-/** An operator's number and positions outside their own row, which would otherwise wait for a purge. */
+/** An operator's number, positions and half-sent photos, which would otherwise wait for a purge. */
 export async function eraseOperatorTraces(trx, operatorId) {
   const callbackQueues = trx
     .selectFrom("supportCalls")
@@ -18,4 +19,5 @@ export async function eraseOperatorTraces(trx, operatorId) {
     .where("operatorId", "=", operatorId)
     .execute();
   await deleteLocationOf(trx, operatorId);
+  await deleteUnfinishedUploads(trx, operatorId);
 }

@@ -19,7 +19,7 @@ export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 const inTurn = createTurns();
 
 /** Made from the idempotency key, so that a repeated upload names the photo that the first one stored. */
-function mediaUrlFor(operatorId, key) {
+export function mediaUrlFor(operatorId, key) {
   return `/media/${digest(`${operatorId} ${key || randomUUID()}`).slice(0, 32)}.jpg`;
 }
 
@@ -32,11 +32,12 @@ async function storePhoto(context, { operatorId, file, key }) {
   return url;
 }
 
+/** Anyone can open an account, so one that has never been approved gets little more than its documents. */
+export const photosAnHour = (operator) => (wasVetted(operator) ? 600 : 60);
+
 function uploadLimits(operator, address) {
-  // Anyone can open an account, so one that has never been approved gets little more than its documents.
-  const max = wasVetted(operator) ? 600 : 60;
   return [
-    rateLimit(`uploads ${operator.id}`, max, HOUR, "Too many photos."),
+    rateLimit(`uploads ${operator.id}`, photosAnHour(operator), HOUR, "Too many photos."),
     rateLimit(`uploads from ${address}`, 30000, HOUR, "Too many photos."),
   ];
 }
