@@ -3,12 +3,13 @@ import { useId } from "react";
 import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
 
 import { colours, gradients, pressedStyle, radii, space, tapHeights, tones } from "@/design/theme";
+import { useIsSlow } from "@/design/slow-waits";
 
 import { Type } from "./type";
 
 const LABEL_TONES = { primary: "onBright", secondary: "plain", danger: "danger", quiet: "info" };
 
-/** A button is disabled only by giving the reason, which it shows under its label. */
+/** A button is disabled only by giving the reason, which it shows under its label, as it does a long wait. */
 export function Button({
   label,
   accessibilityLabel = label,
@@ -22,7 +23,9 @@ export function Button({
   style,
   ...pressableProps
 }) {
-  const reasonId = useId();
+  const noteId = useId();
+  const isSlow = useIsSlow(busy);
+  const note = disabledReason || (isSlow ? "Still trying…" : undefined);
   const tone = disabledReason ? "muted" : LABEL_TONES[variant];
   const { ink } = tones[tone];
   return (
@@ -30,8 +33,8 @@ export function Button({
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={busy}
-      aria-describedby={disabledReason ? reasonId : undefined}
-      accessibilityHint={disabledReason || undefined}
+      aria-describedby={note && noteId}
+      accessibilityHint={note}
       disabled={busy || Boolean(disabledReason)}
       style={({ pressed }) => [
         styles.button,
@@ -60,9 +63,9 @@ export function Button({
           {label}
         </Type>
       </View>
-      {disabledReason ? (
-        <Type id={reasonId} variant="small" tone="soft" style={styles.text}>
-          {disabledReason}
+      {note ? (
+        <Type id={noteId} variant="small" tone="soft" style={styles.text}>
+          {note}
         </Type>
       ) : null}
     </Pressable>

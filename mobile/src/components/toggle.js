@@ -1,11 +1,13 @@
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { colours, pressedStyle, radii, space, tapHeights } from "@/design/theme";
+import { useIsSlow } from "@/design/slow-waits";
 
 import { Type } from "./type";
 
 /** A switch and its words as one target, since the platform's own is too small for gloves. */
 export function Toggle({ label, accessibilityLabel = label, value, busy = false, framed = false, onChange }) {
+  const isSlow = useIsSlow(busy);
   return (
     <Pressable
       role="switch"
@@ -29,7 +31,7 @@ export function Toggle({ label, accessibilityLabel = label, value, busy = false,
         tone={framed && value ? "good" : "soft"}
         style={styles.label}
       >
-        {label}
+        {isSlow ? "Trying…" : label}
       </Type>
     </Pressable>
   );

@@ -3,9 +3,9 @@ import { SECOND, toMillis } from "@recovery/common/rules/time-spans";
 import { countOf } from "@recovery/common/rules/typed-text";
 import { useRef, useState } from "react";
 
+import { useIsSlow } from "@/design/slow-waits";
 import { useNow } from "@/hooks/use-now";
 import { newId } from "@/services/ids";
-import { useIsSlow } from "@/state/queue/use-queue";
 
 import { deliverWithCode } from "./job-actions";
 import { useJobWrite } from "./use-job-write";

@@ -1,6 +1,7 @@
 import { countOf } from "@recovery/common/rules/typed-text";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 
+import { useIsSlow } from "@/design/slow-waits";
 import { setAsideOf } from "@/state/queue";
 import { hasUnsentStep } from "@/state/work/work-changes";
 import { useWorkStore } from "@/state/work/work-store";
@@ -29,23 +30,6 @@ export function useQueue() {
 /** Whether dispatch has yet to hear of a step or a hand-back on this job. */
 export function useHasUnsentStep(jobId) {
   return useWorkStore(({ work }) => hasUnsentStep(work, jobId));
-}
-
-// With a good signal a tap is sent at once, and a strip that flashed up would shift the screen.
-const SLOW_AFTER_MILLIS = 2000;
-
-/** Whether `isWaiting` has been true for long enough to say so. */
-export function useIsSlow(isWaiting) {
-  const [hasLingered, setHasLingered] = useState(false);
-  useEffect(() => {
-    if (!isWaiting) return undefined;
-    const timer = setTimeout(() => setHasLingered(true), SLOW_AFTER_MILLIS);
-    return () => {
-      clearTimeout(timer);
-      setHasLingered(false);
-    };
-  }, [isWaiting]);
-  return isWaiting && hasLingered;
 }
 
 /** `waiting` reads "2 updates and 4 photos", or is empty. `isSlow` once it has been waiting a while. */
