@@ -71,7 +71,7 @@ test("a rejected operator reads why, retries a failed upload and is pending agai
   await expect(page.getByText("Licence expired")).toBeVisible();
   await button(page, "Send new documents").click();
 
-  await page.route("**/media", (route) => route.abort(), { times: 1 });
+  await page.route("**/media/parts?*", (route) => route.fulfill({ status: 413 }), { times: 1 });
   await chooseFromLibrary(page, "Selfie");
   await button(page, "Retry: Selfie").click();
   await expect(page.getByText("Uploaded")).toBeVisible();

@@ -51,7 +51,9 @@ test("photos and steps taken with no signal outlive a reload, and then reach dis
 
 test("a photo that a proxy refuses as too large is offered for retaking", async ({ service, openPhone }) => {
   const { page, job } = await openLoadPhotos({ service, openPhone });
-  await page.route("**/media", (route) => route.fulfill({ status: 413, body: "Too large" }), { times: 1 });
+  await page.route("**/media/parts?*", (route) => route.fulfill({ status: 413, body: "Too large" }), {
+    times: 1,
+  });
   await takeLoadPhotos(page);
   await expect(button(page, /^View photo.*sent$/)).toHaveCount(3);
 

@@ -1,7 +1,6 @@
 // Stands where the phone's native networking would, between the app and the real backend.
 import axios from "axios";
 
-import { files } from "./fakes/expo-file-system";
 import { power } from "./power";
 
 const sendOverHttp = axios.getAdapter("http");
@@ -20,20 +19,6 @@ export const network = {
 export const isReachable = () => network.hasBackend && network.hasSignal && power.isOn;
 export const isAwaitingReply = () => cutters.size > 0;
 
-/** Streams `{ uri }` parts from the fake disk, as React Native does from the real one. */
-function encodeForm(form) {
-  const [{ fieldName, uri }] = form.getParts();
-  if (!files.has(uri)) throw new Error(`No file at ${uri}`);
-  return axios.toFormData({ [fieldName]: files.get(uri) });
-}
-
-async function forward({ onUploadProgress, ...config }) {
-  // Reported here, since the Node adapter's throttle leaves a timer running after the last test.
-  onUploadProgress?.({ progress: 0.5 });
-  const isForm = config.data instanceof FormData;
-  return sendOverHttp({ ...config, proxy: false, data: isForm ? encodeForm(config.data) : config.data });
-}
-
 async function adapter(config) {
   const request = {
     method: config.method.toUpperCase(),
@@ -48,7 +33,7 @@ async function adapter(config) {
   const route = `${request.method} ${request.path}`;
   const interceptor = interceptors.find(({ pattern, times }) => times > 0 && pattern.test(route));
   if (interceptor) interceptor.times -= 1;
-  const send = () => forward(config);
+  const send = () => sendOverHttp({ ...config, proxy: false });
   const reply = await new Promise((resolve, reject) => {
     cutters.add(reject);
     Promise.resolve()

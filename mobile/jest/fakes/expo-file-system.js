@@ -38,6 +38,11 @@ export class File {
     return files.get(this.uri)?.length ?? 0;
   }
 
+  async bytes() {
+    if (!this.exists) throw new Error(`No file at ${this.uri}`);
+    return new Uint8Array(files.get(this.uri));
+  }
+
   async move(target) {
     if (!this.exists) throw new Error(`No file at ${this.uri}`);
     files.set(target.uri, files.get(this.uri));

@@ -37,9 +37,8 @@ export async function removeStoredPhoto(uri) {
   if (file.exists) file.delete();
 }
 
-/** React Native streams a part like this from disk. */
-export async function formPartOf(uri) {
-  return { uri, name: "photo.jpg", type: "image/jpeg" };
+export async function readStoredPhoto(uri) {
+  return storedFile(uri).bytes();
 }
 
 export async function isPhotoStored(uri) {

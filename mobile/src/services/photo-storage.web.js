@@ -26,16 +26,16 @@ export function listStoredPhotos() {
   return inStore("readonly", (store) => store.getAllKeys());
 }
 
-export async function formPartOf(uri) {
+async function blobAt(uri) {
   return (await fetch(uri)).blob();
 }
 
 export async function sizeOfPhoto(uri) {
-  return (await formPartOf(uri)).size;
+  return (await blobAt(uri)).size;
 }
 
 export async function storePhoto(uri, name) {
-  const blob = await formPartOf(uri);
+  const blob = await blobAt(uri);
   await inStore("readwrite", (store) => store.put(blob, name));
   return addressOf(blob, name);
 }
@@ -47,6 +47,10 @@ export async function findStoredPhoto(uri) {
 
 export async function removeStoredPhoto(uri) {
   await inStore("readwrite", (store) => store.delete(nameOfPhoto(uri)));
+}
+
+export async function readStoredPhoto(uri) {
+  return new Uint8Array(await (await blobAt(uri)).arrayBuffer());
 }
 
 export async function isPhotoStored(uri) {

@@ -35,20 +35,15 @@ function withRefusal(work, photo, { message }) {
 }
 
 async function upload(photo, owner) {
-  // Otherwise a missing file would look like no signal, and block the queue for good.
+  // Otherwise a missing file would block the queue for good.
   if (!(await isPhotoStored(photo.uri))) throw new ApiError(LOST);
   if (owner !== getWorkOwner()) return;
   const onProgress = (progress) => useWorkStore.setState({ upload: { photoId: photo.id, progress } });
-  let isOver = false;
   onProgress(0);
   try {
-    const mediaUrl = await uploadImage(photo.uri, {
-      idempotencyKey: photo.uploadId,
-      onProgress: (progress) => isOver || onProgress(progress),
-    });
+    const mediaUrl = await uploadImage(photo.uri, { idempotencyKey: photo.uploadId, onProgress });
     await noteInWork(owner, (work) => withPhoto(work, photo, { mediaUrl }));
   } finally {
-    isOver = true;
     useWorkStore.setState({ upload: null });
   }
 }

@@ -1,8 +1,8 @@
 // Documents that are uploaded but not yet submitted. Only their addresses on the server are kept, never a copy.
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
-import { uploadImage } from "@/services/media-upload";
+import { uploadImagePatiently } from "@/services/media-upload";
 import { discardPhoto, keepPhoto } from "@/services/photo-files";
 import { readStored, removeStored, writeStored } from "@/services/storage";
 
@@ -30,10 +30,10 @@ function refuseUnreadable() {
   throw new Error("That photo can't be opened. Take it again, or choose another.");
 }
 
-async function resizeAndUpload(uri, onProgress) {
+async function resizeAndUpload(uri, options) {
   const resized = await keepPhoto(uri).catch(refuseUnreadable);
   // A copy of a licence must not stay on the phone.
-  return uploadImage(resized, { onProgress }).finally(() => discardPhoto(resized));
+  return uploadImagePatiently(resized, options).finally(() => discardPhoto(resized));
 }
 
 const mapValues = (object, change) =>
@@ -60,18 +60,24 @@ export function useDocumentUploads(operatorId, kinds) {
     if (drafts) keepDocumentDrafts(operatorId, JSON.parse(drafts));
   }, [operatorId, drafts]);
 
+  const attempts = useRef(new Map());
+  useEffect(() => {
+    const byKind = attempts.current;
+    return () => byKind.forEach((attempt) => attempt.abort());
+  }, []);
+
   function upload(kind, uri) {
-    const attempt = Symbol(kind);
-    setUploads((all) => ({ ...all, [kind]: { attempt, uri, progress: 0 } }));
+    attempts.current.get(kind)?.abort();
+    attempts.current.set(kind, new AbortController());
+    const { signal } = attempts.current.get(kind);
+    setUploads((all) => ({ ...all, [kind]: { uri, progress: 0 } }));
     // A slow upload must not overwrite the photo that replaced it.
     const report = (news) =>
-      setUploads((all) =>
-        all[kind].attempt === attempt ? { ...all, [kind]: { ...all[kind], ...news } } : all,
-      );
+      signal.aborted || setUploads((all) => ({ ...all, [kind]: { ...all[kind], ...news } }));
 
-    resizeAndUpload(uri, (progress) => report({ progress })).then(
+    resizeAndUpload(uri, { signal, onProgress: (progress) => report({ progress }) }).then(
       (mediaUrl) => report({ mediaUrl }),
-      (error) => report({ error: error.noSignal ? "Not sent: no signal." : error.message }),
+      (error) => report({ error: error.message }),
     );
   }
 

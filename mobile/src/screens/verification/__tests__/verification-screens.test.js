@@ -8,7 +8,7 @@ import { keepDocumentDrafts } from "@/state/session/document-uploads";
 import { bodyOf, runJobTo, withBackend } from "../../../../jest/backend";
 import { findButton, tap } from "../../../../jest/controls";
 import { files } from "../../../../jest/fakes/expo-file-system";
-import { allowSocket, dropRequest, holdReply, intercept } from "../../../../jest/network";
+import { answerWith, allowSocket, dropRequest, holdReply, intercept } from "../../../../jest/network";
 import { killApp, signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";
 
@@ -21,13 +21,14 @@ async function openAs(profile) {
   return operator;
 }
 
-test("a document shows its progress, and a failed one can be retried", async () => {
+test("a document shows its progress and waits out a lost signal, and a failed one can be retried", async () => {
   await openAs({ status: "pending", documents: false });
-  intercept(/POST \/media/, dropRequest, 1);
+  intercept(/POST \/media/, answerWith(500, "server_error", "Something went wrong."), 1);
   await tap("Library: Selfie");
-  await screen.findByText("Not sent: no signal.");
+  await screen.findByText("Something went wrong.");
 
   const upload = holdReply(/POST \/media/);
+  intercept(/POST \/media/, dropRequest, 2);
   await tap("Retry: Selfie");
   await screen.findByRole("progressbar", { name: "Uploading: Selfie" });
   upload.release();

@@ -7,7 +7,7 @@ import { getWork } from "@/state/work/work-store";
 
 import { bodyOf, CARDIFF, milesNorthOf, withBackend } from "../../../../jest/backend";
 import { files, Paths, purgeCache } from "../../../../jest/fakes/expo-file-system";
-import { savedImages } from "../../../../jest/fakes/expo-image-manipulator";
+import { GREY_PIXEL, savedImages } from "../../../../jest/fakes/expo-image-manipulator";
 import { answerWith, dropRequest, holdReply, intercept, network, requestsTo } from "../../../../jest/network";
 import { coldStart, eventually, killApp, launchApp, setSignal } from "../../../../jest/phone";
 import {
@@ -119,6 +119,46 @@ test("a slow upload holds back no step, and dispatch sees how many photos are st
 
   upload.release();
   await expectUploaded(job, ids);
+});
+
+describe("a photo of 30 kB", () => {
+  const offsetsSent = () =>
+    requestsTo(UPLOAD)
+      .filter(({ status }) => status)
+      .map(({ params }) => params.offset);
+  function takePhoto() {
+    files.set(CAMERA_URI, Buffer.concat([GREY_PIXEL], 30_000));
+    return addPhoto({ stage: "problem", uri: CAMERA_URI });
+  }
+
+  /** Each part seems to take `millis`, and the one at `lostOffset` takes the signal with its reply. */
+  function slowParts(millis, lostOffset) {
+    const clock = jest.spyOn(performance, "now").mockReturnValue(performance.now());
+    intercept(UPLOAD, async (send, { params }) => {
+      const reply = await send();
+      clock.mockReturnValue(performance.now() + millis);
+      if (params.offset === lostOffset) setSignal(false);
+      return reply;
+    });
+  }
+  afterEach(() => performance.now.mockRestore());
+
+  test("goes in small parts on a slow link, and on from where it was after a restart", async () => {
+    slowParts(2000, 12_000);
+    const id = await takePhoto();
+    await eventually(() => expect(network.hasSignal).toBe(false));
+    await coldStart();
+    setSignal(true);
+
+    await expectUploaded(job, [id]);
+    expect(offsetsSent()).toEqual([0, 6000, 0, 18_000, 24_000]);
+  });
+
+  test("takes two requests on a fast link", async () => {
+    slowParts(50);
+    await expectUploaded(job, [await takePhoto()]);
+    expect(offsetsSent()).toEqual([0, 6000]);
+  });
 });
 
 test("photos upload after a hand-back, and then leave the phone", async () => {
