@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { withBackend } from "../jest/backend";
 import { fillIn } from "../jest/controls";
@@ -13,7 +13,7 @@ async function tapAndWait(name, role) {
   const control = await screen.findByRole(role, { name, disabled: false });
   intercept(/./, () => new Promise(() => {}));
   jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] });
-  await fireEvent.press(control);
+  await userEvent.setup({ advanceTimers: jest.advanceTimersByTime }).press(control);
   await act(() => jest.advanceTimersByTime(3000));
 }
 

@@ -9,7 +9,7 @@ import { newId } from "./ids";
 import { readStoredPhoto } from "./photo-storage";
 
 // Half a second of one bar of signal. Anything smaller would be mostly headers and waiting.
-const SMALLEST_PART = 6000;
+const SMALLEST_PART = 5000;
 const LARGEST_PART = 256_000;
 const MILLIS_PER_PART = SECOND;
 const PART_TIMEOUT = 30 * SECOND;

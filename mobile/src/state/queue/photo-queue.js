@@ -38,10 +38,19 @@ async function upload(photo, owner) {
   // Otherwise a missing file would block the queue for good.
   if (!(await isPhotoStored(photo.uri))) throw new ApiError(LOST);
   if (owner !== getWorkOwner()) return;
-  const onProgress = (progress) => useWorkStore.setState({ upload: { photoId: photo.id, progress } });
+  const stop = new AbortController();
+  function onProgress(progress) {
+    // The next part would otherwise leave under the name of whoever has signed in since.
+    if (owner !== getWorkOwner()) stop.abort();
+    else useWorkStore.setState({ upload: { photoId: photo.id, progress } });
+  }
   onProgress(0);
   try {
-    const mediaUrl = await uploadImage(photo.uri, { idempotencyKey: photo.uploadId, onProgress });
+    const mediaUrl = await uploadImage(photo.uri, {
+      idempotencyKey: photo.uploadId,
+      onProgress,
+      signal: stop.signal,
+    });
     await noteInWork(owner, (work) => withPhoto(work, photo, { mediaUrl }));
   } finally {
     useWorkStore.setState({ upload: null });

@@ -9,7 +9,7 @@ import { bodyOf, CARDIFF, milesNorthOf, withBackend } from "../../../../jest/bac
 import { files, Paths, purgeCache } from "../../../../jest/fakes/expo-file-system";
 import { GREY_PIXEL, savedImages } from "../../../../jest/fakes/expo-image-manipulator";
 import { answerWith, dropRequest, holdReply, intercept, network, requestsTo } from "../../../../jest/network";
-import { coldStart, eventually, killApp, launchApp, setSignal } from "../../../../jest/phone";
+import { coldStart, eventually, killApp, launchApp, setSignal, signInAs } from "../../../../jest/phone";
 import {
   acceptNewJob,
   CAMERA_URI,
@@ -122,6 +122,7 @@ test("a slow upload holds back no step, and dispatch sees how many photos are st
 });
 
 describe("a photo of 30 kB", () => {
+  const realClock = performance.now.getMockImplementation();
   const offsetsSent = () =>
     requestsTo(UPLOAD)
       .filter(({ status }) => status)
@@ -141,23 +142,33 @@ describe("a photo of 30 kB", () => {
       return reply;
     });
   }
-  afterEach(() => performance.now.mockRestore());
+  afterEach(() => performance.now.mockImplementation(realClock));
 
   test("goes in small parts on a slow link, and on from where it was after a restart", async () => {
-    slowParts(2000, 12_000);
+    slowParts(2000, 15_000);
     const id = await takePhoto();
     await eventually(() => expect(network.hasSignal).toBe(false));
     await coldStart();
     setSignal(true);
 
     await expectUploaded(job, [id]);
-    expect(offsetsSent()).toEqual([0, 6000, 0, 18_000, 24_000]);
+    expect(offsetsSent()).toEqual([0, 5000, 10_000, 0, 20_000, 25_000]);
+  });
+
+  test("stops when another operator signs in, and sends nothing under their name", async () => {
+    const firstPart = holdReply(UPLOAD);
+    await takePhoto();
+    await firstPart.answered;
+    await signInAs(await backend.addOperator());
+    firstPart.release();
+    await flushQueue();
+    expect(offsetsSent()).toEqual([0]);
   });
 
   test("takes two requests on a fast link", async () => {
     slowParts(50);
     await expectUploaded(job, [await takePhoto()]);
-    expect(offsetsSent()).toEqual([0, 6000]);
+    expect(offsetsSent()).toEqual([0, 5000]);
   });
 });
 
