@@ -23,10 +23,7 @@ async function expectTotals(page, amount) {
   }
 }
 
-test("Acceptance 7: Loaded stays disabled at three photos, and enables at the fourth", async ({
-  service,
-  openPhone,
-}) => {
+test("Loaded stays disabled at three photos, and enables at the fourth", async ({ service, openPhone }) => {
   const { page, job } = await openJobAt({ service, openPhone }, "arrived");
   await expect(button(page, "Loaded")).toBeDisabled();
   await button(page, "Load photos").click();
@@ -47,10 +44,7 @@ test("Acceptance 7: Loaded stays disabled at three photos, and enables at the fo
   });
 });
 
-test("Acceptance 8: five wrong codes lock code entry, and a photo then delivers", async ({
-  service,
-  openPhone,
-}) => {
+test("five wrong codes lock code entry, and a photo then delivers", async ({ service, openPhone }) => {
   const { page, job } = await openJobAt({ service, openPhone }, "loaded");
   await button(page, "Delivered").click();
   for (const answer of [
@@ -76,7 +70,7 @@ test("Acceptance 8: five wrong codes lock code entry, and a photo then delivers"
   });
 });
 
-test("Acceptance 9: delivering an £85 job raises today, this week and this month by £85.00", async ({
+test("delivering an £85 job raises today, this week and this month by £85.00", async ({
   service,
   openPhone,
 }) => {
@@ -96,7 +90,7 @@ test("Acceptance 9: delivering an £85 job raises today, this week and this mont
   await expectTotals(page, "£85.00");
 });
 
-test("Acceptance 10: a hand-back for a breakdown reopens the job, and shows in the history", async ({
+test("a hand-back for a breakdown reopens the job, and shows in the history", async ({
   service,
   openPhone,
 }) => {
@@ -115,10 +109,7 @@ test("Acceptance 10: a hand-back for a breakdown reopens the job, and shows in t
   await expect(page.getByText("Handed back")).toBeVisible();
 });
 
-test("Acceptance 11: Job already done? with a photo delivers after the fact, and pays", async ({
-  service,
-  openPhone,
-}) => {
+test("Job already done? with a photo delivers after the fact, and pays", async ({ service, openPhone }) => {
   const { page, job, operator } = await openJobAt({ service, openPhone }, "accepted");
   await chooseFromJobMenu(page, "Job already done?");
   await page.getByRole("radio", { name: "Photo" }).click();

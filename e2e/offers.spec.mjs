@@ -6,10 +6,7 @@ const onlineSwitch = (page) => page.getByRole("switch", { name: "Online" });
 const acceptButtons = (page) => button(page, /^Accept/);
 const jobNorthOf = (point, miles, model) => ({ model, ...pickupAt(milesNorthOf(point, miles)) });
 
-test("Acceptance 3: a job 100 miles from home is listed, and one at 160 is not", async ({
-  service,
-  openPhone,
-}) => {
+test("a job 100 miles from home is listed, and one at 160 is not", async ({ service, openPhone }) => {
   const operator = await service.addOperator();
   const home = { lat: operator.homeLat, lng: operator.homeLng };
   await service.addJob(jobNorthOf(home, 100, "Focus"));
@@ -20,7 +17,7 @@ test("Acceptance 3: a job 100 miles from home is listed, and one at 160 is not",
   await expect(acceptButtons(page)).toHaveCount(1);
 });
 
-test("Acceptance 4: jobs at 5, 2 and 9 miles are listed as 2, 5, 9", async ({ service, openPhone }) => {
+test("jobs at 5, 2 and 9 miles are listed as 2, 5, 9", async ({ service, openPhone }) => {
   const page = await openPhone(await service.addOperator());
   await expect(page.getByText("No jobs nearby right now")).toBeVisible();
   for (const miles of [5, 2, 9]) await service.addJob(jobNorthOf(CARDIFF, miles, `Mark ${miles}`));
@@ -28,7 +25,7 @@ test("Acceptance 4: jobs at 5, 2 and 9 miles are listed as 2, 5, 9", async ({ se
   await expect(page.getByText(/^Ford Mark/)).toHaveText(["Ford Mark 2", "Ford Mark 5", "Ford Mark 9"]);
 });
 
-test("Acceptance 5: of two operators who tap Accept, one gets the job and the other is told", async ({
+test("of two operators who tap Accept, one gets the job and the other is told", async ({
   service,
   openPhone,
 }) => {
@@ -52,10 +49,7 @@ test("Acceptance 5: of two operators who tap Accept, one gets the job and the ot
   await expect(loser.getByText("No jobs nearby right now")).toBeVisible();
 });
 
-test("Acceptance 6: an operator who goes offline gets no alert and no list", async ({
-  service,
-  openPhone,
-}) => {
+test("an operator who goes offline gets no alert and no list", async ({ service, openPhone }) => {
   const page = await openPhone(await service.addOperator());
   await expect(onlineSwitch(page)).toBeChecked();
   await page.evaluate(() => {
@@ -84,7 +78,7 @@ test("Acceptance 6: an operator who goes offline gets no alert and no list", asy
   expect(await alerts()).not.toContain("Transit");
 });
 
-test("Acceptance 12: a quote of £150 in 45 minutes shows as pending", async ({ service, openPhone }) => {
+test("a quote of £150 in 45 minutes shows as pending", async ({ service, openPhone }) => {
   const operator = await service.addOperator();
   await service.addJob({ type: "quote" });
   const page = await openPhone(operator);

@@ -24,7 +24,7 @@ async function sendFourDocuments(page) {
   await button(page, "Submit documents").click();
 }
 
-test("Acceptance 1: signing up and sending four documents ends on Pending, with no way to Home", async ({
+test("signing up and sending four documents ends on Pending, with no way to Home", async ({
   server,
   openPhone,
 }) => {
@@ -49,10 +49,7 @@ test("Acceptance 1: signing up and sending four documents ends on Pending, with 
   }
 });
 
-test("Acceptance 2: approval moves the status screen to Home without a restart", async ({
-  service,
-  openPhone,
-}) => {
+test("approval moves the status screen to Home without a restart", async ({ service, openPhone }) => {
   const operator = await service.addOperator({ status: "pending" });
   const page = await openPhone(operator);
   await expect(heading(page, "Pending")).toBeVisible();
