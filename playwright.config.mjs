@@ -10,7 +10,6 @@ const args = [
   "--in-process-gpu",
   // A spare renderer is of no use to the next test, which has another profile.
   "--renderer-process-limit=1",
-  "--use-fake-device-for-media-stream=fps=5",
   // A test with flags of its own would need a worker and a browser of its own.
   `--host-resolver-rules=MAP ${LAN_NAME} 127.0.0.1`,
   "--no-proxy-server",

@@ -69,6 +69,14 @@ function storeOnce(stored) {
   for (const [key, value] of Object.entries(stored)) localStorage.setItem(key, JSON.stringify(value));
 }
 
+/** Runs in the page. Chromium's fake camera is as large as it is asked to be, and each photo then costs a second. */
+function fitSmallCamera() {
+  const devices = navigator.mediaDevices;
+  if (!devices) return;
+  const open = devices.getUserMedia.bind(devices);
+  devices.getUserMedia = ({ video }) => open({ video: { ...video, width: 320, height: 240 } });
+}
+
 /**
  * Each test gets a service and database of its own, and a separate browser profile for each window that it opens.
  * The service runs in this process, where a test can move its clock, unless `command` names a real command.
@@ -97,6 +105,7 @@ export const test = base.extend({
         ...options,
       });
       contexts.push(context);
+      await context.addInitScript(fitSmallCamera);
       if (stored) await context.addInitScript(storeOnce, stored);
       if (movableClock) await context.clock.install();
       const page = await context.newPage();
