@@ -1,4 +1,3 @@
-import { targetOf } from "@recovery/common/rules/job-steps";
 import { isStale } from "@recovery/common/rules/positions";
 import { isRough } from "@recovery/common/rules/rough-places";
 import { SECOND } from "@recovery/common/rules/time-spans";
@@ -15,6 +14,7 @@ import { colours, space, tapHeights } from "@/design/theme";
 import { useNow } from "@/hooks/use-now";
 import { useHasStreetMap } from "@/hooks/use-street-map";
 import { usePositionStore } from "@/services/position-store";
+import { describeTarget } from "@/state/job/job-places";
 import { changeMapSettings, useMapSettingsStore } from "@/state/job/map-settings-store";
 import { useLocationPermission } from "@/state/location/location-permission-store";
 import { useJobRoads } from "@/state/roads/use-approach";
@@ -25,11 +25,10 @@ const PADDING = { belowBadge: 50, right: 72, bottom: 26, left: 52 };
 const LIKELY_BADGE_HEIGHT = 51;
 const LOCATION_OFF = { headline: "Location is off", note: "Navigate still works", isDoubtful: true };
 
-/** `targetOf`, with a `radiusMetres` only when the place is rough. */
+/** It has a `radiusMetres` only when the place is rough. */
 function targetAreaOf(job) {
-  const target = targetOf(job);
-  const radius = { pickup: job.pickupRadiusMetres, destination: job.destRadiusMetres }[target.kind];
-  return { ...target, radiusMetres: isRough(radius) ? radius : null };
+  const target = describeTarget(job);
+  return isRough(target.radiusMetres) ? target : { ...target, radiusMetres: null };
 }
 
 /** The truck and where it is heading. With no `onFullScreen`, this is the full-screen map. */

@@ -196,7 +196,7 @@ describe("with no Google key", () => {
   });
 
   test("the address, coordinates and grid reference each copy in one tap", async () => {
-    await openJobAt(backend, "accepted");
+    await openJobAt(backend, "accepted", { pickupTown: "Cardiff" });
     for (const name of [/^Copy address/, /^Copy coordinates/, /^Copy grid reference/]) await tap(name);
 
     expect(setStringAsync.mock.calls.flat()).toEqual([
