@@ -1,6 +1,6 @@
 import { isLockTimeout } from "./failures.mjs";
 import { retryWhileLocked } from "./locks.mjs";
-import { queueWrite } from "./write-queue.mjs";
+import { queueRetry, queueWrite, retriesMovedAt } from "./write-queue.mjs";
 
 async function commit(db, work) {
   const effects = [];
@@ -15,8 +15,10 @@ async function commit(db, work) {
  */
 export async function inTransaction(context, work) {
   const { db } = context;
-  const { result, effects } = await retryWhileLocked((retryWithinMillis) =>
-    queueWrite(db, () => commit(db, work), { retryWithinMillis }),
+  const write = () => commit(db, work);
+  const { result, effects } = await retryWhileLocked(
+    (millisLeft) => (millisLeft ? queueRetry(db, write, millisLeft) : queueWrite(db, write)),
+    () => retriesMovedAt(db),
   );
   for (const effect of effects) {
     try {

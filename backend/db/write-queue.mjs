@@ -5,6 +5,7 @@ import fastq from "fastq";
 
 import { unavailable } from "../errors.mjs";
 import { isPostgres, POSTGRES_CONNECTIONS } from "./connection.mjs";
+import { isLockTimeout } from "./failures.mjs";
 
 const CONNECTIONS_KEPT_FOR_READS = 3;
 const CONNECTIONS_FOR_RETRIES = 2;
@@ -17,16 +18,16 @@ const queues = new WeakMap();
 function postgresQueue(connections) {
   const queue = fastq.promise((start) => start(), connections);
   // While the database hangs, writes are refused rather than piled up.
-  return (write, waitMillis = LONGEST_WAIT_MILLIS) =>
+  return (write, millisLeft) =>
     new Promise((resolve, reject) => {
       let isRefused = false;
-      const deadline = setTimeout(
-        () => {
-          isRefused = true;
-          reject(unavailable(new Error("A write waited too long for its turn")));
-        },
-        Math.max(0, waitMillis),
-      );
+      let deadline = setTimeout(refuse, millisLeft ? Math.max(0, millisLeft()) : LONGEST_WAIT_MILLIS);
+      function refuse() {
+        const left = millisLeft?.();
+        if (left > 0) return void (deadline = setTimeout(refuse, left));
+        isRefused = true;
+        reject(unavailable(new Error("A write waited too long for its turn")));
+      }
       queue.push(async () => {
         clearTimeout(deadline);
         if (!isRefused) await write().then(resolve, reject);
@@ -46,16 +47,31 @@ function sqliteQueue() {
 }
 
 function createQueues(db) {
-  if (!isPostgres(db)) return { first: sqliteQueue() };
+  if (!isPostgres(db)) return { first: sqliteQueue(), movedAt: 0 };
   return {
     first: postgresQueue(POSTGRES_CONNECTIONS - CONNECTIONS_KEPT_FOR_READS - CONNECTIONS_FOR_RETRIES),
     retries: postgresQueue(CONNECTIONS_FOR_RETRIES),
+    movedAt: 0,
   };
 }
 
-/** Writes that have met a lock queue apart, so that however many there are, the rest go on. */
-export function queueWrite(db, write, { retryWithinMillis } = {}) {
+function queuesOf(db) {
   if (!queues.has(db)) queues.set(db, createQueues(db));
-  const { first, retries = first } = queues.get(db);
-  return retryWithinMillis === undefined ? first(write) : retries(write, retryWithinMillis);
+  return queues.get(db);
+}
+
+export const queueWrite = (db, write) => queuesOf(db).first(write);
+
+/** When a write that had met a lock last got past it. */
+export const retriesMovedAt = (db) => queuesOf(db).movedAt;
+
+/** Writes that have met a lock queue apart, so that however many there are, the rest go on. */
+export function queueRetry(db, write, millisLeft) {
+  const ofDatabase = queuesOf(db);
+  const { first, retries = first } = ofDatabase;
+  return retries(async () => {
+    const writing = write();
+    if (!(await writing.then(() => false, isLockTimeout))) ofDatabase.movedAt = performance.now();
+    return writing;
+  }, millisLeft);
 }

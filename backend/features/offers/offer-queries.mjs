@@ -1,7 +1,7 @@
 import { fieldsFor } from "@recovery/common/rules/job-fields";
 import { sql } from "kysely";
 
-import { skipLocked } from "../../db/locks.mjs";
+import { skipLocked, waitingItsTurn } from "../../db/locks.mjs";
 import { precompiled } from "../../db/precompiled.mjs";
 import { WHEREABOUTS } from "../operators/operator-queries.mjs";
 
@@ -17,8 +17,7 @@ const OFFER_COLUMNS = [
  * clock, so that a database restored to an earlier state never gives a revision a second meaning.
  */
 export async function raiseOfferRevision(trx, now) {
-  const { revision } = await trx
-    .updateTable("offerCounter")
+  const { revision } = await waitingItsTurn(trx.updateTable("offerCounter"), trx)
     .set({ revision: sql`case when revision < ${now} then ${now} else revision + 1 end` })
     .returning("revision")
     .executeTakeFirstOrThrow();
