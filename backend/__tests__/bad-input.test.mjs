@@ -77,9 +77,17 @@ function* badRequests(route, records, seed) {
   for (const type of CONTENT_TYPES)
     yield { ...sound(), body: "--x\r\nbroken", headers: { "content-type": type } };
   for (const key of ["k".repeat(5000), "é%00"]) yield { ...sound(), headers: { "idempotency-key": key } };
-  for (const field of Object.keys(bodyFor(route, records) ?? {})) {
+  let sample = bodyFor(route, records);
+  for (const field of Object.keys(sample ?? {})) {
+    const refusals = new Set();
     for (const value of [undefined, ...valuesFor()]) {
-      yield { ...sound(), body: JSON.stringify({ ...bodyFor(route, records), [field]: value }) };
+      const body = JSON.stringify({ ...sample, [field]: value });
+      // The schema meets every value here. What it refuses goes no further, so each refusal is sent once.
+      const refusal = route.schema.body.safeParse(JSON.parse(body)).error?.issues[0].message;
+      if (!refusals.has(refusal)) yield { path: pathOf(route, params), body };
+      if (refusal) refusals.add(refusal);
+      // One that got through has used up the sample's ids and email.
+      else sample = bodyFor(route, records);
     }
   }
 }

@@ -4,6 +4,8 @@
 import { randomUUID } from "node:crypto";
 import { readdirSync } from "node:fs";
 
+import { request } from "undici";
+
 import {
   bodyOf,
   CARDIFF,
@@ -160,7 +162,7 @@ export function bodyFor(route, records) {
 
 /** Sends exactly what it is given. Answers `{status, text}`. */
 export async function sendRaw(url, { method, path, token, headers, body }) {
-  const reply = await fetch(url + path, {
+  const reply = await request(url + path, {
     method,
     headers: {
       "content-type": "application/json",
@@ -168,7 +170,6 @@ export async function sendRaw(url, { method, path, token, headers, body }) {
       ...headers,
     },
     body: method === "GET" ? undefined : body,
-    redirect: "manual",
   });
-  return { status: reply.status, text: await reply.text() };
+  return { status: reply.statusCode, text: await reply.body.text() };
 }
