@@ -1,6 +1,7 @@
 import { HOUR, toMillis } from "@recovery/common/rules/time-spans";
 
 import { isoNow } from "../clock.mjs";
+import { refuseWhileRestoring } from "../db/connection.mjs";
 import { inTransaction } from "../db/transaction.mjs";
 import { digest, newToken } from "./secrets.mjs";
 import {
@@ -38,7 +39,9 @@ export async function identify(context, token) {
   const session = await findOperatorSession(context.db, tokenHash);
   if (session) return session;
   const staff = await findSessionStaff(context.db, tokenHash, isoNow(context));
-  return staff ? { tokenHash, staff } : null;
+  if (staff) return { tokenHash, staff };
+  await refuseWhileRestoring(context.db, ["sessions", "operators", "staff"]);
+  return null;
 }
 
 const beingNoted = new Set();

@@ -32,6 +32,10 @@ describe("While a PostgreSQL dump is being restored", { skip: withoutPostgres },
   }
   const REFUSED_THEN_WHOLE = { meanwhile: [503, 503], offersAfter: 1 };
 
+  it("nobody is signed out", async (test) => {
+    assert.deepEqual(await pollWhileRestoring(test, "sessions", "token_hash"), REFUSED_THEN_WHOLE);
+  });
+
   it("offers that have yet to be loaded are not taken for gone", async (test) => {
     assert.deepEqual(await pollWhileRestoring(test, "jobs", "id"), REFUSED_THEN_WHOLE);
   });
