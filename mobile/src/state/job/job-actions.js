@@ -55,7 +55,7 @@ export async function acceptOffer(id, terms) {
     if (!job) return result;
     // Asked again after a lost reply, the server may say that the job has ended since.
     if (!isActiveStatus(job.status)) return "expired";
-    await applyNews(owner, (work) => withJob(work, job));
+    await applyNews(owner, (work) => (work.job?.id === id ? work : withJob(work, job)));
     return result;
   } catch (error) {
     if (!error.noSignal) await refreshAccount();
@@ -174,5 +174,5 @@ export async function dismissNotice(id) {
 export async function noteJobVersion(replyJob) {
   runQueue();
   const { job } = getWork();
-  if (replyJob?.id !== job?.id || replyJob?.version > job?.version) await refreshAccount();
+  if (replyJob?.id !== job?.id || replyJob?.version !== job?.version) await refreshAccount();
 }

@@ -43,7 +43,9 @@ function withSuccess(work, write, { job, photo }) {
     };
   }
   if (job?.outcome && isClosingWrite(write)) return withEndingCorrected(rest, job);
-  return isActiveStatus(job?.status) && rest.job?.id === job.id ? withJob(rest, job) : rest;
+  // A poll may have overtaken this reply. Polls are never held to a version, which falls if a backup is restored.
+  const isLatest = isActiveStatus(job?.status) && rest.job?.id === job.id && job.version >= rest.job.version;
+  return isLatest ? withJob(rest, job) : rest;
 }
 
 function entryOf(write) {

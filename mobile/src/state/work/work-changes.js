@@ -26,7 +26,7 @@ export function withoutVehicle(work, jobId) {
   return { ...work, custody: work.custody.filter((vehicle) => vehicle.jobId !== jobId) };
 }
 
-/** Takes the server's whole job, unless the phone holds a later version or has already closed it. */
+/** Takes the server's whole job, unless the phone has already closed it. */
 export function withJob(work, job) {
   const old = work.job;
   if (hasWrite(work, job.id, isClosingWrite)) return work;
@@ -34,7 +34,7 @@ export function withJob(work, job) {
     const notices = work.unsettled?.id === job.id ? work.notices : [];
     return { ...withoutVehicle(work, job.id), job, unsettled: null, notices, ending: null };
   }
-  if (job.version < old.version || isSameJson(job, old)) return work;
+  if (isSameJson(job, old)) return work;
   const changed = withNoticesOfChange({ ...work, job }, old);
   return tappedStatus(job, work.writes) === "loaded" ? withoutPickupNotices(changed) : changed;
 }

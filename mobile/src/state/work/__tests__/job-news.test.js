@@ -11,7 +11,7 @@ import {
 import { queryClient } from "@/state/query-client";
 import { refreshAccount } from "@/state/session/session-store";
 import { getActiveJob } from "@/state/work/active-job";
-import { getWork } from "@/state/work/work-store";
+import { getWork, noteInWork } from "@/state/work/work-store";
 
 import { setAppState } from "../../../../jest/app-state";
 import { bodyOf, CARDIFF, withBackend } from "../../../../jest/backend";
@@ -107,6 +107,13 @@ test("a notice outlives a restart, until it is dismissed", async () => {
 
   await dismissNotice(getWork().notices[0].id);
   expect(getWork().notices).toEqual([]);
+});
+
+test("news still arrives after a restored backup has lowered the job's version", async () => {
+  await noteInWork(operator.id, (work) => ({ ...work, job: { ...work.job, version: 99 } }));
+  await changeNumber();
+  await refreshAccount();
+  expect(getActiveJob().customerPhone).toBe("+447700900999");
 });
 
 test("an accepted quote becomes the active job, with an alert", async () => {
