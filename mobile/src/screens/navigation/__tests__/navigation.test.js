@@ -63,6 +63,7 @@ test("suspended with a vehicle on the truck, an operator sees the ending before 
   const suspension = { status: "suspended", reason: "Insurance has lapsed" };
   await bodyOf(backend.staff.post(`/dispatch/operators/${operator.id}/status`, suspension));
   await tap("Dropped off");
+  await tap("Confirm drop-off");
 
   expect(await screen.findByText("Suspended")).toBeOnTheScreen();
 });

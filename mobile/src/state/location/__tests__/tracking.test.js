@@ -76,7 +76,10 @@ describe("the location task", () => {
 
     expect(alertTitles()).toEqual([expect.stringContaining("£85.00")]);
     expect(positionsSent()).toEqual([]);
-    expect(requestsTo(/GET \/jobs\/open/)[before].params).toBeUndefined();
+    expect(requestsTo(/GET \/jobs\/open/)[before].params).toEqual({
+      distances: 0,
+      heard: expect.any(String),
+    });
   });
 
   test("takes the newest of a batch, and survives a callback that holds only an error", async () => {
