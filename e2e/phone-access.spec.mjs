@@ -47,7 +47,9 @@ for (const textScale of TEXT_SCALES) {
       openPhone,
     }) => {
       const openSmallPhone = (operator) => openPhone(operator, { viewport: SMALL_PHONE, textScale });
-      await tour({ service, openPhone: openSmallPhone }, async (page, text) => {
+      // Starting the app costs more than the checks do, and one pass shows that it can start at any link.
+      const restartAtEachLink = textScale === 1;
+      await tour({ service, openPhone: openSmallPhone, restartAtEachLink }, async (page, text) => {
         await expect(page.getByText(text).first()).toBeVisible();
         await expect(page.locator("[aria-label='Call support 24/7']")).toBeInViewport();
         await page.evaluate(() => document.fonts.ready);

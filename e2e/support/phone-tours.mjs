@@ -6,11 +6,20 @@ import { bodyOf, runJobTo } from "./service-client.mjs";
 
 const BACK = /^Back$/;
 
-function guide(page, look) {
+/** Runs in the page. Takes the running app to an address, as the browser's Forward does. */
+async function moveTo(href) {
+  history.pushState(null, "", href);
+  dispatchEvent(new PopStateEvent("popstate"));
+  await new Promise(requestAnimationFrame);
+}
+
+/** `open` starts the app afresh at its first address, and at every one with `restartAtEachLink`. */
+function guide(page, look, restartAtEachLink) {
   return {
     async open(textByAddress) {
-      for (const [address, text] of Object.entries(textByAddress)) {
-        await page.goto(new URL(`/driver/${address}`, page.url()).href);
+      for (const [index, [address, text]] of Object.entries(textByAddress).entries()) {
+        const { href } = new URL(`/driver/${address}`, page.url());
+        await (index === 0 || restartAtEachLink ? page.goto(href) : page.evaluate(moveTo, href));
         await look(page, text);
       }
     },
@@ -21,8 +30,8 @@ function guide(page, look) {
   };
 }
 
-async function beforeApproval({ service, openPhone }, look) {
-  const stranger = guide(await openPhone(), look);
+async function beforeApproval({ service, openPhone, restartAtEachLink }, look) {
+  const stranger = guide(await openPhone(), look, restartAtEachLink);
   await stranger.open({
     "": "Vehicle Recovery Driver",
     "reset-password": "Reset code",
@@ -38,7 +47,7 @@ async function beforeApproval({ service, openPhone }, look) {
   await look(await openPhone(await service.addOperator({ status: "pending" })), "Dispatch is checking");
 }
 
-async function betweenJobs({ service, openPhone }, look) {
+async function betweenJobs({ service, openPhone, restartAtEachLink }, look) {
   const operator = await service.addOperator();
   const delivered = await service.addJob({ earningsPence: 128550 });
   await runJobTo(operator, delivered, "delivered");
@@ -46,7 +55,7 @@ async function betweenJobs({ service, openPhone }, look) {
   const quoted = await service.addJob({ type: "quote", make: "Mercedes-Benz", model: "Sprinter" });
   await bodyOf(operator.post(`/jobs/${quoted.id}/quotes`, { pricePence: 15000, etaMinutes: 45 }));
   const page = await openPhone(operator);
-  const { open, tap } = guide(page, look);
+  const { open, tap } = guide(page, look, restartAtEachLink);
 
   await look(page, "Fuel leak");
   await open({ [`offer/${offer.id}`]: "The pin is approximate", [`quote/${quoted.id}`]: "Minutes to the" });
