@@ -52,13 +52,15 @@ async function betweenJobs({ service, openPhone, restartAtEachLink }, look) {
   const delivered = await service.addJob({ earningsPence: 128550 });
   await runJobTo(operator, delivered, "delivered");
   const offer = await service.addJob({ fuelLeak: true });
-  const quoted = await service.addJob({ type: "quote", make: "Mercedes-Benz", model: "Sprinter" });
+  const van = { type: "quote", make: "Mercedes-Benz", model: "Sprinter" };
+  const unquoted = await service.addJob(van);
+  const quoted = await service.addJob(van);
   await bodyOf(operator.post(`/jobs/${quoted.id}/quotes`, { pricePence: 15000, etaMinutes: 45 }));
   const page = await openPhone(operator);
   const { open, tap } = guide(page, look, restartAtEachLink);
 
   await look(page, "Fuel leak");
-  await open({ [`offer/${offer.id}`]: "The pin is approximate", [`quote/${quoted.id}`]: "Minutes to the" });
+  await open({ [`offer/${offer.id}`]: "The pin is approximate", [`quote/${unquoted.id}`]: "Minutes to the" });
   await page.getByRole("radio", { name: "Time slot" }).click();
   await look(page, "Half hour starting at");
   await open({ quotes: "Pending" });
