@@ -20,6 +20,7 @@ import {
 } from "@/state/offers/offers";
 import { queryClient } from "@/state/query-client";
 import { runQueue } from "@/state/queue";
+import { writeQueue } from "@/state/queue/write-queue";
 import { readPushPermission } from "@/state/session/push-permission";
 import { refreshAccount, restoreSession, useSessionStore } from "@/state/session/session-store";
 import { sendOwedSignOuts } from "@/state/session/sign-outs";
@@ -92,7 +93,9 @@ function onSessionChange(session, before) {
   else if (receivesOffers(session) && session.operator !== before.operator) pollOffers(0);
 }
 
-function onJobChanged({ id, version }) {
+async function onJobChanged({ id, version }) {
+  // News of the phone's own write outruns its reply, which brings the same job.
+  if (getWork().writes.length) await writeQueue.nudge();
   const { job } = getWork();
   if (job?.id !== id || job.version < version) refreshAccount();
 }
