@@ -64,7 +64,7 @@ export function Button({
         </Type>
       </View>
       {note ? (
-        <Type id={noteId} variant="small" tone="soft" style={styles.text}>
+        <Type id={noteId} variant="small" tone={disabledReason ? "soft" : tone} style={styles.text}>
           {note}
         </Type>
       ) : null}
