@@ -9,8 +9,6 @@ import { jobAt, refused, trackingPathOf, withKey } from "../../../__tests__/supp
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { YARD } from "../../../__tests__/support/vehicle-checks.mjs";
 
-const YET_TO_CHECK = /\/dispatch\/support/;
-
 describeOnEachDatabase("A dispatch write", (start) => {
   let service;
   before(async () => (service = await start()));
@@ -23,7 +21,7 @@ describeOnEachDatabase("A dispatch write", (start) => {
       ({ schema }) => !schema?.body?.shape?.version && !schema?.needsNoVersion,
     );
     assert.deepEqual(
-      unguarded.map(({ name }) => name).filter((name) => !YET_TO_CHECK.test(name)),
+      unguarded.map(({ name }) => name),
       [],
     );
   });
