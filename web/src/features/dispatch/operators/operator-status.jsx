@@ -30,7 +30,7 @@ const REFUSALS = {
     status: "rejected",
     verb: "Reject",
     lead: "They can send new documents afterwards.",
-    retakeHint: "The others are kept. With none ticked, they send all four.",
+    retakeHint: "The others are kept. With none chosen, they send all four.",
   },
   approved: {
     status: "suspended",
@@ -46,7 +46,7 @@ const REFUSALS = {
     retakeHint: "The others are kept.",
     schema: operatorStatusSchema.refine(({ retake }) => retake.length > 0, {
       path: ["retake"],
-      message: "Tick the photos that you need.",
+      message: "Choose the photos that you need.",
     }),
   },
 };

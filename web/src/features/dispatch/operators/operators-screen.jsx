@@ -17,8 +17,8 @@ import { OperatorStatus, Presence } from "./operator-status";
 
 const FILTERS = { "": "All", online: "Online", ...OPERATOR_STATUS_LABELS };
 
-function whatToCheck({ status, documentsSubmitted, profileChanges }) {
-  if (status === "pending" && documentsSubmitted) return "Documents to check";
+function whatToCheck({ status, documentsSubmitted, documentsRenewedAt, profileChanges }) {
+  if (documentsRenewedAt || (status === "pending" && documentsSubmitted)) return "Documents to check";
   return profileChanges.length > 0 ? "Details changed" : null;
 }
 
