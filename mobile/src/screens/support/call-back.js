@@ -6,10 +6,10 @@ import PhoneIncoming from "lucide-react-native/icons/phone-incoming";
 
 import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
+import { useIsSlow } from "@/design/slow-waits";
 import { useSingleTap } from "@/hooks/use-single-tap";
 import { FollowUpStrip } from "@/screens/contact/follow-up-strip";
 import { useHasSignal } from "@/services/signal";
-import { useIsSlow } from "@/state/queue/use-queue";
 import { useOperator } from "@/state/session/session-store";
 import { dismissCallBackNews, useCallBack } from "@/state/support/call-back";
 import { askForCallBack, callSupport } from "@/state/support/support-calls";
