@@ -95,7 +95,12 @@ function DroppedOffButton({ job }) {
   const [isAsking, setIsAsking] = useState(false);
   // Tracking ended with the job, and the next truck is sent to this fix.
   useLiveFix();
-  const press = () => (tapPosition() || job.dropOff ? run(() => dropOffVehicle(job)) : setIsAsking(true));
+
+  function press() {
+    if (tapPosition()) return run(() => dropOffVehicle(job));
+    return job.dropOff ? run(() => dropOffVehicle(job, job.dropOff)) : setIsAsking(true);
+  }
+
   return (
     <>
       <StepButton label="Dropped off" busy={busy} onPress={press} />

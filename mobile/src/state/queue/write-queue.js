@@ -131,6 +131,8 @@ async function refuse(write, owner, error) {
 function needs(write, earlier) {
   if (write.jobId !== earlier.jobId) return false;
   if (write.kind === "dropOff") return earlier.kind === "step" || isClosingWrite(earlier);
+  // The server doesn't count a delivery photo that reaches it before Loaded.
+  if (earlier.kind === "step" && write.body.stage === "delivery") return true;
   if (earlier.kind === "step") return write.kind === "step" || write.kind === "eta" || isClosingWrite(write);
   if (earlier.kind !== "photo") return false;
   if (write.body.replaces === earlier.body.id) return true;

@@ -88,7 +88,8 @@ export function withCustody(work, listed) {
     .filter(({ jobId }) => !hasWrite(work, jobId, unloads) && jobId !== work.job?.id)
     .map((vehicle) => ({ ...vehicle, vehicleOnTruck: true }));
   const untold = work.custody.filter(
-    ({ jobId }) => hasUnsentStep(work, jobId) && !listed.some((vehicle) => vehicle.jobId === jobId),
+    ({ jobId, mayBeUnlisted }) =>
+      (mayBeUnlisted || hasUnsentStep(work, jobId)) && !listed.some((vehicle) => vehicle.jobId === jobId),
   );
   const custody = [...known, ...untold];
   return isSameJson(custody, work.custody) ? work : { ...work, custody };

@@ -48,7 +48,9 @@ export function getWorkOwner() {
 /** Format 1 knew of one vehicle on the truck, as part of the last job's ending. */
 function fromFormatOne(work) {
   const { vehicleOnTruck, contact, ...ending } = work.ending ?? {};
-  const custody = vehicleOnTruck ? [{ ...ending, ...contact, vehicleOnTruck }] : [];
+  // The server has no custody for a job that was cancelled before its own upgrade.
+  const mayBeUnlisted = ending.outcome === "cancelled";
+  const custody = vehicleOnTruck ? [{ ...ending, ...contact, vehicleOnTruck, mayBeUnlisted }] : [];
   return { ...work, format: 2, ending: work.ending && ending, custody, callBack: null };
 }
 

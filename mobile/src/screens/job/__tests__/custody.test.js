@@ -197,7 +197,7 @@ test("a suspended operator still sees the vehicle after a restart, and can drop 
   await desk.post("cancel", TO_THE_YARD);
   await screen.findByText("Our Cardiff yard");
   await tap("Dropped off");
-  await untilJobIs(backend, job, { custody: null });
+  await untilJobIs(backend, job, { custody: null, droppedOff: { place: "Our Cardiff yard" } });
 });
 
 test("where to leave a vehicle outlasts another job, its cancellation and a change of phone", async () => {

@@ -1,7 +1,7 @@
 import { MINUTE } from "@recovery/common/rules/time-spans";
 import { screen } from "@testing-library/react-native";
 
-import { recordContact, reportProblem, takeStep } from "@/state/job/job-actions";
+import { deliverWithPhotos, recordContact, reportProblem, takeStep } from "@/state/job/job-actions";
 import { giveUpStalled, setAsideOf } from "@/state/queue";
 import { useStallStore } from "@/state/queue/stalls";
 import { getWork } from "@/state/work/work-store";
@@ -111,6 +111,19 @@ test("Loaded waits for a stalled photo record, while the other photos upload", a
     photos: Array(3).fill({ uploadState: "done" }),
   });
   expect(getWork().writes.map(({ kind }) => kind)).toEqual(["photo", "step"]);
+});
+
+test("a delivery photo waits behind a stalled Loaded, so that it still counts", async () => {
+  const mend = poisonFirst(STEP);
+  await loadVehicle();
+  await takePhotos("delivery", 1);
+  await deliverWithPhotos();
+  await tryManyTimes();
+
+  mend();
+  performance.now = () => realNow.call(performance) + 6 * MINUTE;
+  await flushQueue();
+  expect((await onServer()).status).toBe("delivered");
 });
 
 test("an upload that always fails lets the next one go, and can be given up for a retake", async () => {

@@ -1,7 +1,8 @@
 // stored-format-1.json is a phone's storage as the first release wrote it, mid-job with no signal.
 // Never regenerate it: every later release has to open it.
 import { vaultFor } from "@/services/token-vault";
-import { useSessionStore } from "@/state/session/session-store";
+import { dropOffVehicle } from "@/state/job/job-actions";
+import { refreshAccount, useSessionStore } from "@/state/session/session-store";
 import { getActiveJob } from "@/state/work/active-job";
 import { getWork } from "@/state/work/work-store";
 
@@ -54,15 +55,19 @@ test("a queue stored by the first release opens whole, and all of it reaches the
   expect(getWork()).toMatchObject({ writes: [], supportCalls: [], setAside: [] });
 });
 
-test("a vehicle that format 1 kept in its ending is still held, with its contact", async () => {
-  await installStorage({ token: "stand-in" });
+test("a cancelled job's vehicle from format 1 is held until dropped off, though the server lists none", async () => {
+  const operator = await backend.addOperator();
+  await installStorage({ token: operator.token, operatorId: operator.id });
   const contact = { customerName: "Sample Customer", customerPhone: "+447700900123" };
   const ended = { jobId: storedWork.job.id, outcome: "cancelled", dropOff: "The yard", vehicleOnTruck: true };
-  stored.set(WORK_KEY, JSON.stringify({ ...storedWork, job: null, ending: { ...ended, contact } }));
-  setSignal(false);
+  const work = { ...storedWork, job: null, writes: [], photos: [], ending: { ...ended, contact } };
+  stored.set(`recovery.work.${operator.id}`, JSON.stringify(work));
   await launchApp();
+  await refreshAccount();
+  expect(getWork().custody).toMatchObject([{ ...ended, ...contact }]);
 
-  expect(getWork()).toMatchObject({ custody: [{ ...ended, ...contact }], writes: storedWork.writes });
+  await dropOffVehicle({ id: ended.jobId });
+  expect(getWork().custody).toEqual([]);
 });
 
 test.each([
