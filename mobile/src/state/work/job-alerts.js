@@ -65,12 +65,17 @@ function endingAlerts(before, after) {
   return alerts;
 }
 
+/** A job that dispatch gave stops ringing once it has gone, or has been started on another phone. */
+export function isRingSpent({ givenJobId }, { job }) {
+  return Boolean(givenJobId) && !(job?.id === givenJobId && job.status === "accepted");
+}
+
 function newJobAlerts(before, { job }, acceptingId) {
   const knownIds = [before.job?.id, before.unsettled?.id, acceptingId];
   if (job?.status !== "accepted" || knownIds.includes(job.id)) return [];
   const title = job.type === "quote" ? "Your quote was accepted" : "You have a job";
   const body = `${job.make} ${job.model} to ${job.destTown}, ${formatPounds(job.earningsPence)}`;
-  return [{ title, body, rings: true }];
+  return [{ title, body, rings: true, givenJobId: job.id }];
 }
 
 /** `acceptingId` is the offer whose Accept is on its way, which is no news to the operator. */

@@ -4,10 +4,10 @@ import { create } from "zustand";
 
 import { api } from "@/services/api-client";
 import { discardPhoto } from "@/services/photo-files";
-import { raiseAlert } from "@/services/push-channel";
+import { raiseAlert, withdrawAlerts } from "@/services/push-channel";
 import { refreshQueriesAfterJob } from "@/state/query-client";
 
-import { alertsOfChange, notesOf } from "./job-alerts";
+import { alertsOfChange, isRingSpent, notesOf } from "./job-alerts";
 import { withCustody, withEnding, withEndingCorrected, withJob } from "./work-changes";
 import { getWork, noteInWork } from "./work-store";
 
@@ -49,8 +49,10 @@ export async function applyNews(owner, edit) {
   if (after === before) return;
   if (after.ending && after.ending !== before.ending) refreshQueriesAfterJob();
   const alerts = alertsOfChange(before, after, useSyncStore.getState().acceptingId);
+  const quieting =
+    before.job?.status === "accepted" && withdrawAlerts((alert) => isRingSpent(alert, getWork()));
   // Awaited, since a background task may be suspended as soon as it returns.
-  await Promise.all([...alerts.map(raiseAlert), tidyPhotos(owner)]);
+  await Promise.all([quieting, ...alerts.map(raiseAlert), tidyPhotos(owner)]);
 }
 
 async function fetchResult(jobId) {

@@ -42,7 +42,11 @@ async function wakeAfresh(place = CARDIFF) {
 }
 
 describe("with the screen off", () => {
-  beforeEach(async () => signInAs(await backend.addOperator()));
+  let operator;
+  beforeEach(async () => {
+    operator = await backend.addOperator();
+    await signInAs(operator);
+  });
 
   test("three fixes that each start the app afresh ring once for one job, also on silent", async () => {
     await backend.addJob();
@@ -82,6 +86,26 @@ describe("with the screen off", () => {
     clocks.moveBoth(30 * SECOND);
     await wakeAfresh();
     expect([ringCount(), tray.size]).toEqual([2, 0]);
+  });
+
+  const GIVEN_ENDINGS = {
+    "dispatch cancels it": ({ id }) =>
+      backend.staff.post(`/dispatch/jobs/${id}/cancel`, { reason: "Got going" }),
+    "their other phone sets off": ({ id }) => operator.post(`/jobs/${id}/status`, { status: "enRoute" }),
+  };
+
+  test.each(Object.keys(GIVEN_ENDINGS))("a job that dispatch gives rings on until %s", async (ending) => {
+    const job = await backend.addJob();
+    await bodyOf(backend.staff.post(`/dispatch/jobs/${job.id}/reassign`, { operatorId: operator.id }));
+    await wakeAfresh();
+    clocks.moveBoth(30 * SECOND);
+    await wakeAfresh();
+    expect(ringCount()).toBe(2);
+
+    await bodyOf(GIVEN_ENDINGS[ending](job));
+    clocks.moveBoth(30 * SECOND);
+    await wakeAfresh();
+    expect([ringCount(), showing().filter(({ data }) => data.rings)]).toEqual([2, []]);
   });
 
   test("an alert for two jobs becomes the alert for the one that is left", async () => {
