@@ -89,11 +89,14 @@ export async function takeReading(reading) {
     await refreshLocationPermissions();
     await withdrawAlerts(isLocationAlert);
   }
-  if (!wantedPace()) return syncTracking();
+  const pace = wantedPace();
+  if (!pace) return syncTracking();
   const fix = recordReading(reading);
   const isShared = fix && mayShare();
   // The reply to a position says whether the job has changed.
   await Promise.all([isShared && sharePosition(fix), checkForNews({ withAccount: !isShared })]);
+  // With no screens nothing else follows the job, and a fix a second would outlast it.
+  if (wantedPace() !== pace) await syncTracking();
 }
 
 /** The task reports a tunnel as it does the loss of location, so the phone's settings tell them apart. */

@@ -8,7 +8,7 @@ import { recordReading, usePositionStore } from "@/services/position-store";
 import { serverNow } from "@/services/server-clock";
 import { locationSource, refreshLocationPermissions } from "@/state/location/location-permission-store";
 import { queueSupportCall } from "@/state/queue";
-import { useWorkStore } from "@/state/work/work-store";
+import { getWorkOwner, useWorkStore } from "@/state/work/work-store";
 
 // An older fix may be from the end of the last shift.
 const POSITION_GOOD_FOR = 5 * MINUTE;
@@ -32,7 +32,7 @@ export function stopLocatingCaller() {
 /** Unless the phone has a good fix, sends the desk the next one, and then the first good one. Never prompts. */
 export async function locateCaller() {
   stopLocatingCaller();
-  if (isGoodFix(usePositionStore.getState().fix, serverNow())) return;
+  if (!getWorkOwner() || isGoodFix(usePositionStore.getState().fix, serverNow())) return;
 
   let hasSent = false;
   function send({ fix }) {

@@ -9,6 +9,7 @@ import { requestBackgroundLocation } from "@/state/location/location-permission-
 import { syncTracking } from "@/state/location/tracking";
 import "@/state/location/tracking-task";
 import { queueSupportCall } from "@/state/queue";
+import { locateCaller } from "@/state/support/caller-position";
 import { flashToast } from "@/state/toast-store";
 import { getWork } from "@/state/work/work-store";
 
@@ -122,6 +123,18 @@ describe("in the background", () => {
     await bodyOf(backend.staff.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "Got going" }));
     await eventually(() => expect([getWork().job, directTasks.size]).toEqual([null, 0]));
   });
+
+  test("a cancellation stops the quick fixes in an app that the system has started for them alone", async () => {
+    await setOff();
+    const { id } = getWork().job;
+    await killApp();
+    setAppState("background");
+    await bodyOf(backend.staff.post(`/dispatch/jobs/${id}/cancel`, { reason: "Got going" }));
+
+    await wakeWithFix(CARDIFF);
+
+    expect([getWork().job, directTasks.size]).toEqual([null, 0]);
+  });
 });
 
 test.each(["granted", "denied"])(
@@ -159,6 +172,12 @@ test("a token that can't be decrypted leads to signing in again", async () => {
   await fillIn({ Email: operator.email, Password: operator.password });
   await tap("Sign in");
   expect(await screen.findByText("Jobs near you")).toBeOnTheScreen();
+});
+
+test("a call to support starts no search for a position once its operator has signed out", async () => {
+  jest.useFakeTimers();
+  await locateCaller();
+  expect(jest.getTimerCount()).toBe(0);
 });
 
 test("a stopped app leaves no timer running for a toast or a call", () => {
