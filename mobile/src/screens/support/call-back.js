@@ -11,14 +11,14 @@ import { useSingleTap } from "@/hooks/use-single-tap";
 import { FollowUpStrip } from "@/screens/contact/follow-up-strip";
 import { useHasSignal } from "@/services/signal";
 import { useOperator } from "@/state/session/session-store";
-import { dismissCallBackNews, useCallBack } from "@/state/support/call-back";
+import { describeMissedCall, dismissCallBackNews, useCallBack } from "@/state/support/call-back";
 import { askForCallBack, callSupport } from "@/state/support/support-calls";
 
 const NO_BREAK_SPACE = "\u00A0";
 
 /** By state, for a request that has ended with nobody spoken to. */
 const UNANSWERED = {
-  missed: ({ at }) => `We rang at ${formatUkTime(at)} and couldn't reach you`,
+  missed: ({ at }) => describeMissedCall(at),
   closed: ({ at }) => `The desk closed your call back at ${formatUkTime(at)}`,
   refused: ({ at, message }) => `Not taken at ${formatUkTime(at)}. ${message}`,
 };

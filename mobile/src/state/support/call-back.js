@@ -1,10 +1,12 @@
 // The operator's request for a call back. It is kept with their work, so it is there after a restart with no signal.
 import { LIVE, POLL_MILLIS } from "@recovery/common/rules/live-events";
 import { HOUR, MINUTE, toMillis } from "@recovery/common/rules/time-spans";
+import { formatUkTime } from "@recovery/common/rules/uk-time";
 
 import { useNow } from "@/hooks/use-now";
 import { api } from "@/services/api-client";
 import { LIVE_CONNECTED, onLive } from "@/services/live-socket";
+import { raiseAlert } from "@/services/push-channel";
 import { singleFlight } from "@/state/single-flight";
 import { getWork, getWorkOwner, noteInWork, useWorkStore } from "@/state/work/work-store";
 
@@ -12,6 +14,8 @@ const ANSWER_SHOWN_FOR = 12 * HOUR;
 const STATES_BY_OUTCOME = { spoke: "spoke", noAnswer: "missed" };
 
 const isUnclosed = (call) => Boolean(call) && call.status !== "closed";
+
+export const describeMissedCall = (at) => `We rang at ${formatUkTime(at)} and couldn't reach you`;
 
 /** What is stored of a request. Its position is left out, since it may be a customer's pickup. */
 export const toStoredCall = ({ id, status, outcome, at, closedAt }) => ({
@@ -27,11 +31,15 @@ const refreshCallBack = singleFlight(async () => {
   const reply = owner && (await api.get("/support/call-back").catch(() => null));
   const call = reply?.call && toStoredCall(reply.call);
   if (!call || JSON.stringify(call) === JSON.stringify(known)) return;
-  await noteInWork(owner, (work) => {
+  const { before, after } = await noteInWork(owner, (work) => {
     const isOvertaken = ![known?.id, call.id].includes(work.callBack?.call?.id);
     const refusal = isUnclosed(call) ? null : work.callBack?.refusal;
     return isOvertaken ? work : { ...work, callBack: { call, refusal } };
   });
+  if (after !== before && isUnclosed(known) && call.outcome === "noAnswer") {
+    const title = describeMissedCall(call.closedAt);
+    await raiseAlert({ title, body: "Call support, or ask again.", route: "/support" });
+  }
 });
 
 /** Follows the request by live events, and by a poll until it is closed. Returns a function that stops. */

@@ -2,10 +2,11 @@ import { formatUkTime } from "@recovery/common/rules/uk-time";
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { bodyOf, runJobTo, withBackend } from "../../../../jest/backend";
+import { tapNotification } from "../../../../jest/fakes/expo-notifications";
 import { allowSocket, holdReply } from "../../../../jest/network";
 import { eventually, killApp, setSignal, signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";
-import { everythingOnDisk } from "../../../../jest/shift";
+import { alertTitles, everythingOnDisk } from "../../../../jest/shift";
 
 const backend = withBackend();
 const user = userEvent.setup();
@@ -53,6 +54,22 @@ describe("a call back", () => {
 
     await screen.findByText("Received");
     expect(await callsOf(operator)).toMatchObject([{ status: "open" }, { status: "closed" }]);
+  });
+
+  it("alerts once when the desk couldn't reach the operator, and a tap opens Support", async () => {
+    const operator = await open("/");
+    const call = await ask(operator);
+    await screen.findByText("Received");
+
+    const { closedAt } = await atDesk(call, { status: "closed", outcome: "noAnswer" });
+    const title = `We rang at ${formatUkTime(closedAt)} and couldn't reach you`;
+    await eventually(() => expect(alertTitles()).toEqual([title]));
+    await killApp();
+    tapNotification();
+    await renderApp();
+
+    expect(await screen.findByRole("button", { name: /999/ })).toBeOnTheScreen();
+    expect(alertTitles()).toEqual([title]);
   });
 
   it("says that it was closed when the desk gave no outcome, with no socket too, until dismissed", async () => {
