@@ -190,6 +190,8 @@ describeOnEachDatabase("Every route and live channel, as every kind of caller", 
     await bodyOf(owner.patch("/me", { truckType: "dolly" }));
     await bodyOf(owner.post("/support/calls", { kind: "call" }));
     await bodyOf(staff.post(`/dispatch/quotes/${quote.id}/decline`));
+    const toll = { operatorId: owner.id, amountPence: 670, reason: "Toll" };
+    await bodyOf(staff.post(`/dispatch/jobs/${job.id}/pay-lines`, toll));
     // Everyone hears this one, and hears it last.
     await bodyOf(staff.put("/dispatch/support", { phone: SUPPORT_PHONE, rota: [] }));
     await Promise.all(Object.values(sockets).map((socket) => socket.waitFor(LIVE.supportChanged)));
@@ -203,6 +205,7 @@ describeOnEachDatabase("Every route and live channel, as every kind of caller", 
       [LIVE.truckMoved]: ["staff", "customer"],
       [LIVE.operatorChanged]: ["laterSuspended", "owner", "staff"],
       [LIVE.quoteChanged]: ["owner", "staff"],
+      [LIVE.payChanged]: ["owner"],
       [LIVE.supportCallChanged]: ["owner", "staff"],
       [LIVE.supportChanged]: Object.keys(sockets),
     });

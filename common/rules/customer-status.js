@@ -65,7 +65,8 @@ export function customerStatus(view, now) {
 }
 
 /** Whether a text of this kind is true of the job. Most kinds are named after the status that they tell of. */
-export function isTextTrue(kind, { status }) {
+export function isTextTrue(kind, { status, erasedAt }) {
+  if (erasedAt) return false;
   if (kind === "booking") return !isFinished({ status });
   return (TEXT_TRUE_WHILE[kind] ?? [kind]).includes(status);
 }

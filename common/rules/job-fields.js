@@ -66,6 +66,7 @@ export const JOB_FIELDS = {
   destTown: typed("Destination town", EVERYWHERE, line(60, "Enter the destination town.")),
   destPhone: typed("Destination phone", ON_THE_JOB, optional("businessPhone")),
   destRoad: shown(ON_THE_JOB),
+  destAddressStale: flag(ON_THE_JOB),
   // Offers and history measure a straight line from the approximate pin instead.
   tripMiles: typed(
     "Road miles",
@@ -93,6 +94,7 @@ export const JOB_FIELDS = {
   fixedAtRoadside: flag(["row", "dispatch", "customer"]),
   cancelReason: shown(["dispatch"]),
   dropOff: shown(["dispatch", "customer"]),
+  erasedAt: shown(["dispatch"]),
 };
 
 const namesWhere = (test) => Object.keys(JOB_FIELDS).filter((name) => test(JOB_FIELDS[name]));

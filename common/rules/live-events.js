@@ -6,6 +6,7 @@ export const LIVE = {
   truckMoved: "truck.moved",
   operatorChanged: "operator.changed",
   quoteChanged: "quote.changed",
+  payChanged: "pay.changed",
   supportChanged: "support.changed",
   supportCallChanged: "support-call.changed",
 };

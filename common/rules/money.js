@@ -4,8 +4,9 @@ export function groupThousands(wholeNumber) {
   return String(wholeNumber).replace(/\B(?=(\d{3})+$)/g, ",");
 }
 
-/** "£1,250.00" */
+/** "£1,250.00" or "-£6.70" */
 export function formatPounds(pence) {
+  if (pence < 0) return `-${formatPounds(-pence)}`;
   return `£${groupThousands(Math.floor(pence / 100))}.${String(pence % 100).padStart(2, "0")}`;
 }
 
@@ -19,4 +20,12 @@ export function readPounds(typed) {
   const [, pounds, pence = ""] = parts;
   if (pence.length > 2) return { error: "Use at most two figures after the full stop, such as 150.50." };
   return { value: Number(pounds.replace(/\D/g, "")) * 100 + Number(pence.padEnd(2, "0")) };
+}
+
+/** The same with a sign, as in "-20", "-£20", "£-20" or an accountant's "(20.00)". */
+export function readSignedPounds(typed) {
+  const text = tidyTyped(typed).replace(/^\((.*)\)$/, "-$1");
+  const [, sign = "+", amount = text] = /^(?:£ ?)?([+−\p{Pd}])(.*)$/u.exec(text) ?? [];
+  const reading = readPounds(amount);
+  return reading.value && sign !== "+" ? { value: -reading.value } : reading;
 }

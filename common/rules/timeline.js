@@ -70,6 +70,8 @@ const SENTENCES = {
   offerHeld: () => "Offer held, since the vehicle is not at the pickup",
   payChanged: ({ earningsPence, from }) =>
     `Pay set to ${formatPounds(earningsPence)}${from ? `, from ${formatPounds(from)}` : ""}`,
+  payLineAdded: ({ operatorName, amountPence, reason }) =>
+    withReason(`Pay line of ${formatPounds(amountPence)} for ${operatorName}`, reason),
   assigned: ({ operatorName, asLoaded }) =>
     `Given to ${operatorName} by dispatch${asLoaded ? ", as loaded" : ""}`,
   step: (step) =>
@@ -113,6 +115,7 @@ const SENTENCES = {
     `${labelOf(MOVERS, actor)} moved the pickup${byOffset(detail)}${withAddresses(detail)}`,
   pinMoveRequested: (detail) => `The customer asked to move the pickup${byOffset(detail)}`,
   pinMoveDeclined: () => "Dispatch kept the pickup where it was",
+  customerErased: () => "Customer's details erased",
 };
 
 function describeEvent({ kind, detail, actor }) {

@@ -56,6 +56,18 @@ export function ukDayBounds(date) {
   return { start: midnight(0), end: midnight(1) };
 }
 
+/** The UK date of an instant, as `YYYY-MM-DD`. */
+export function ukDateOf(instant) {
+  return lightFormat(ukClock(instant), "yyyy-MM-dd");
+}
+
+/** The dates of the Monday and the Sunday of a week, counted back from this one. */
+export function ukWeekDates(now, weeksAgo) {
+  // From midday, which a clock change can't move to another date.
+  const monday = ukPeriodStarts(now).week + DAY / 2 - weeksAgo * 7 * DAY;
+  return { from: ukDateOf(monday), to: ukDateOf(monday + 6 * DAY) };
+}
+
 /** "14:05" */
 export function formatUkTime(instant) {
   return lightFormat(ukClock(instant), "HH:mm");

@@ -29,6 +29,14 @@ const RADIUS_ERROR = `Give the radius in metres, up to ${groupThousands(MAX_RADI
 const pay = wholeNumber(PAY_PENCE, `Enter the pay, up to ${formatPounds(PAY_PENCE.max)}.`);
 const reason = paragraph(500, "Give the reason.");
 
+const PAY_LINE_ERROR = `Enter an amount to add or take off, up to ${formatPounds(PAY_PENCE.max)}.`;
+const PAY_LINE_REASON_ERROR = "Say what it is for.";
+const payLineAmount = wholeNumber({ min: -PAY_PENCE.max, max: PAY_PENCE.max }, PAY_LINE_ERROR).refine(
+  (pence) => pence !== 0,
+  PAY_LINE_ERROR,
+);
+const payLineReason = line(200, PAY_LINE_REASON_ERROR);
+
 const upTo = (max, error) => z.number({ error }).min(0, error).max(max, error);
 
 const INPUTS = {
@@ -92,12 +100,33 @@ function sendingTruck(fields) {
     .superRefine(wholeUkPlace("pickupLat", "pickupLng"));
 }
 
+/** An action that may also add a pay line, for the operator whom it concerns. */
+function withPayLine(schema) {
+  return schema
+    .safeExtend({ payLinePence: optional(payLineAmount), payLineReason: optional(payLineReason) })
+    .refine((body) => body.payLinePence || !body.payLineReason, {
+      path: ["payLinePence"],
+      message: PAY_LINE_ERROR,
+    })
+    .refine((body) => body.payLineReason || !body.payLinePence, {
+      path: ["payLineReason"],
+      message: PAY_LINE_REASON_ERROR,
+    });
+}
+
+export const payLineSchema = jobActionSchema.extend({
+  operatorId: id,
+  amountPence: payLineAmount,
+  reason: payLineReason,
+});
 export const jobChangeSchema = withUkPlaces(
   jobFields.extend({ earningsPence: pay.nullable(), ...jobActionSchema.shape }).partial(),
 );
-export const cancellationSchema = jobActionSchema.extend({ reason, dropOff: optional(line(200)) });
-export const releaseSchema = jobActionSchema.extend({ reason });
-export const reassignmentSchema = sendingTruck({ operatorId: id });
+export const cancellationSchema = withPayLine(
+  jobActionSchema.extend({ reason, dropOff: optional(line(200)) }),
+);
+export const releaseSchema = withPayLine(jobActionSchema.extend({ reason }));
+export const reassignmentSchema = withPayLine(sendingTruck({ operatorId: id }));
 export const reofferSchema = sendingTruck({ offerExpiresAt: optional(instant) });
 export const markDeliveredSchema = jobActionSchema.extend({
   note: paragraph(500, "Say how you know that it was delivered."),
@@ -117,7 +146,6 @@ export const vehicleLeftSchema = jobActionSchema
     message: "Say where the vehicle is.",
   });
 export const noteSchema = jobActionSchema.extend({ text: line(NOTE_TEXT_MAX, "Write the note.") });
-export const resolutionSchema = z.object({
-  note: optional(paragraph(500)),
-  answer: optional(line(NOTE_TEXT_MAX)),
-});
+export const resolutionSchema = withPayLine(
+  z.object({ note: optional(paragraph(500)), answer: optional(line(NOTE_TEXT_MAX)) }),
+);

@@ -59,6 +59,12 @@ export const longitude = z.number({ error: "Give a longitude." }).min(-180).max(
 const DATE_ERROR = "Give the date as YYYY-MM-DD, such as 2027-01-06.";
 export const calendarDate = z.iso.date({ error: DATE_ERROR }).refine((date) => date < "9999", DATE_ERROR);
 
+/** A refinement: when both dates are given, `to` is not before `from`. */
+export function datesInOrder({ from, to }, context) {
+  const message = "The last date is before the first.";
+  if (from && to && to < from) context.addIssue({ code: "custom", path: ["to"], message });
+}
+
 const ISO_TIME = { offset: true, error: "Give the time in ISO 8601, such as 2027-01-06T03:00:00Z." };
 
 /** Seconds may be left out. Always stored in UTC with milliseconds, so that times sort as text. */

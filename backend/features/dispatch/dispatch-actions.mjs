@@ -1,17 +1,22 @@
 import { pickupOf } from "@recovery/common/rules/job-steps";
 
+import { inTransaction } from "../../db/transaction.mjs";
 import { conflict, invalid } from "../../errors.mjs";
 import { pick } from "../../pick.mjs";
 import { findAssignment, markAssignmentsReviewed, updateAssignment } from "../jobs/assignment-queries.mjs";
 import { endAssignment, STEP_TIMES } from "../jobs/assignments.mjs";
 import { isHeldOffJob, isPickupDeserted, noteVehiclePlace, tappedPlace } from "../jobs/custody.mjs";
+import { eraseCustomerOf } from "../jobs/customer-erasure.mjs";
 import { deliver } from "../jobs/delivery.mjs";
 import { sendNote } from "../jobs/dispatch-notes.mjs";
 import { leaveVehicle } from "../jobs/drop-offs.mjs";
+import { eraseLastPositionsOn } from "../jobs/erasure-queries.mjs";
 import { handBack, leaveJob } from "../jobs/hand-back.mjs";
 import { refuseIfEnded } from "../jobs/job-change.mjs";
 import { findJob } from "../jobs/job-queries.mjs";
+import { addAttachedPayLine, addPayLine } from "../jobs/pay-lines.mjs";
 import { movePickup, namePickup, nameVehiclePlace } from "../jobs/pickups.mjs";
+import { newTrackingToken } from "../jobs/tracking-links.mjs";
 import { actOnJob } from "./job-actions.mjs";
 import { setPay } from "./job-editing.mjs";
 
@@ -27,6 +32,7 @@ export function cancelJob(context, { reason, dropOff = null, ...request }) {
     if (job.custodyOperatorId && !dropOff) {
       throw invalid({ dropOff: "The vehicle is on the truck. Say where to leave it." });
     }
+    await addAttachedPayLine(change, request);
     change.record("cancelled", { reason, dropOff });
     if (job.status === "loaded") await noteVehiclePlace(change);
     if (job.assignmentId) await endAssignment(change, { outcome: "cancelled", endReason: reason });
@@ -39,9 +45,10 @@ export function cancelJob(context, { reason, dropOff = null, ...request }) {
 }
 
 export function releaseJob(context, { reason, ...request }) {
-  return actOnJob(context, request, (change) => {
+  return actOnJob(context, request, async (change) => {
     refuseUnlessActive(change.job);
-    return handBack(change, { reason });
+    await addAttachedPayLine(change, request);
+    await handBack(change, { reason });
   });
 }
 
@@ -122,4 +129,25 @@ export function reviewJob(context, request) {
     await markAssignmentsReviewed(change.trx, change.job.id);
     change.touch();
   });
+}
+
+export function payOperator(context, request) {
+  return actOnJob(context, request, (change) => addPayLine(change, request));
+}
+
+export async function eraseCustomer(context, request) {
+  const reply = await actOnJob(context, request, async (change) => {
+    const { transaction, trx, job, now } = change;
+    if (job.erasedAt) return;
+    if (!job.endedAt) throw conflict("conflict", "A customer can be erased only once their job has ended.");
+    if (job.custodyOperatorId)
+      throw conflict("conflict", "The vehicle is still on a truck. Record where it was left first.");
+    await eraseCustomerOf(trx, job);
+    change.set({ erasedAt: now, trackingToken: newTrackingToken() });
+    change.record("customerErased");
+    transaction.afterCommit(() => context.live.closeCustomer(job.id));
+  });
+  // Apart, since an operator's row is never locked after a job's.
+  await inTransaction(context, async (trx) => eraseLastPositionsOn(trx, await findJob(trx, request.jobId)));
+  return reply;
 }

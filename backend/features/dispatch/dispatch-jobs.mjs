@@ -10,6 +10,7 @@ import { eventsOf } from "../jobs/event-queries.mjs";
 import { notesOf } from "../jobs/note-queries.mjs";
 import { photosOfJob } from "../jobs/photo-queries.mjs";
 import { reportsOf } from "../jobs/report-queries.mjs";
+import { payLinesOfJobs } from "../pay/earning-queries.mjs";
 import { quotesOf } from "../quotes/quote-queries.mjs";
 import { trackingUrlOf } from "../texts/present-words.mjs";
 import { messagesOfJob } from "../texts/text-queries.mjs";
@@ -20,7 +21,7 @@ export async function readDispatchJob(context, jobId) {
   const { db } = context;
   const job = await findJobWithCrew(db, jobId);
   if (!job) throw notFound();
-  const [photos, events, messages, reports, quotes, assignments, notes] = await Promise.all([
+  const [photos, events, messages, reports, quotes, assignments, notes, payLines] = await Promise.all([
     photosOfJob(db, jobId),
     eventsOf(db, { jobId }),
     messagesOfJob(db, jobId),
@@ -28,8 +29,9 @@ export async function readDispatchJob(context, jobId) {
     quotesOf(db, jobId),
     assignmentsOfJob(db, jobId),
     notesOf(db, job),
+    payLinesOfJobs(db, [jobId]),
   ]);
-  const records = { photos, events, messages, reports, quotes, assignments, notes };
+  const records = { photos, events, messages, reports, quotes, assignments, notes, payLines };
   const now = isoNow(context);
   return { job: dispatchJobView(job, { ...records, trackingUrl: trackingUrlOf(context, job), now }) };
 }

@@ -17,7 +17,7 @@ const PROGRESS_COLUMNS = [
 const CREW_COLUMNS = ["strandedTruck", "assignedOperatorId"];
 
 const ofJobs = (columns) => columns.map((column) => `jobs.${column}`);
-const ROW_COLUMNS = ofJobs([...fieldsFor("row"), ...PROGRESS_COLUMNS, ...CREW_COLUMNS]);
+const ROW_COLUMNS = ofJobs([...fieldsFor("row"), "payLinesPence", ...PROGRESS_COLUMNS, ...CREW_COLUMNS]);
 
 const BY_AGE = { time: "jobs.createdAt", id: "jobs.id" };
 
@@ -46,6 +46,16 @@ export function quotesWaiting(eb) {
     .as("quotesWaiting");
 }
 
+/** The pay lines of operators other than the one whom the job names. */
+function owedToOthers(eb) {
+  return eb
+    .selectFrom("payLines")
+    .select((lines) => lines.fn.sum("amountPence").as("total"))
+    .whereRef("payLines.jobId", "=", "jobs.id")
+    .whereRef("payLines.operatorId", "<>", "jobs.assignedOperatorId")
+    .as("owedToOthersPence");
+}
+
 function nestCrew(row) {
   const {
     assignedOperatorId: id,
@@ -69,7 +79,7 @@ function nestCrew(row) {
 export async function findJobWithCrew(db, id) {
   const row = await jobsWithCrew(db)
     .selectAll("jobs")
-    .select(quotesWaiting)
+    .select([quotesWaiting, owedToOthers])
     .where("jobs.id", "=", id)
     .executeTakeFirst();
   return row && nestCrew(row);
@@ -95,10 +105,13 @@ function bookedWithin(query, { from, until }) {
 }
 
 async function pageOfJobs(query, before) {
-  const { rows, nextCursor } = await readPage(query.select(ROW_COLUMNS).select(quotesWaiting), {
-    ...BY_AGE,
-    before,
-  });
+  const { rows, nextCursor } = await readPage(
+    query.select(ROW_COLUMNS).select([quotesWaiting, owedToOthers]),
+    {
+      ...BY_AGE,
+      before,
+    },
+  );
   return { rows: rows.map(nestCrew), nextCursor };
 }
 

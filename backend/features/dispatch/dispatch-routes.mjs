@@ -5,6 +5,7 @@ import {
   markDeliveredSchema,
   newJobSchema,
   noteSchema,
+  payLineSchema,
   pinDecisionSchema,
   reassignmentSchema,
   releaseSchema,
@@ -12,7 +13,7 @@ import {
   resolutionSchema,
   vehicleLeftSchema,
 } from "@recovery/common/schemas/dispatch-jobs";
-import { calendarDate, choice, line, optional } from "@recovery/common/schemas/fields";
+import { calendarDate, choice, datesInOrder, line, optional } from "@recovery/common/schemas/fields";
 
 import { idempotencyKeyOf } from "../../http/request-reading.mjs";
 import { forStaff, idParams, pageQuery } from "../../http/route-options.mjs";
@@ -24,7 +25,9 @@ import {
   cancelJob,
   confirmDelivery,
   decidePickupMove,
+  eraseCustomer,
   markDelivered,
+  payOperator,
   recordVehicleLeft,
   releaseJob,
   reviewJob,
@@ -42,10 +45,7 @@ const jobsQuery = pageQuery
     from: optional(calendarDate),
     to: optional(calendarDate),
   })
-  .refine(({ from, to }) => !from || !to || from <= to, {
-    path: ["to"],
-    message: "The last date is before the first.",
-  });
+  .superRefine(datesInOrder);
 const reportsQuery = pageQuery.extend({
   status: optional(choice(["open", "resolved"], "Choose open or resolved.")),
 });
@@ -54,13 +54,14 @@ const OPERATOR = ["assignmentId", "endedAt"];
 const PROGRESS = ["enRouteAt", "arrivedAt", "loadedAt"];
 const VEHICLE = ["custodyOperatorId", "pickupEmpty", "strandedTruck", "droppedOff", "deliveryClaim"];
 const PICKUP = ["pickupLat", "pickupLng"];
+const PAY_LINES = ["payLinesPence"];
 const TERMS = [...PICKUP, "destLat", "destLng", "make", "model", "earningsPence"];
 
 /** Each action's use case, its body, and the columns that must be as they were in the `version` on screen. */
 const ACTIONS = {
-  cancel: [cancelJob, cancellationSchema, [...OPERATOR, ...VEHICLE]],
-  release: [releaseJob, releaseSchema, [...OPERATOR, ...PROGRESS]],
-  reassign: [reassignJob, reassignmentSchema, [...OPERATOR, ...PROGRESS, ...VEHICLE, ...TERMS]],
+  cancel: [cancelJob, cancellationSchema, [...OPERATOR, ...VEHICLE, ...PAY_LINES]],
+  release: [releaseJob, releaseSchema, [...OPERATOR, ...PROGRESS, ...PAY_LINES]],
+  reassign: [reassignJob, reassignmentSchema, [...OPERATOR, ...PROGRESS, ...VEHICLE, ...TERMS, ...PAY_LINES]],
   reoffer: [reofferJob, reofferSchema, [...OPERATOR, ...VEHICLE, ...TERMS, "offerExpiresAt"]],
   deliver: [markDelivered, markDeliveredSchema, [...OPERATOR, "deliveryClaim", "earningsPence"]],
   "confirm-delivery": [confirmDelivery, jobActionSchema, [...OPERATOR, "deliveryClaim"]],
@@ -68,6 +69,8 @@ const ACTIONS = {
   "pickup-move": [decidePickupMove, pinDecisionSchema, [...PICKUP, "pendingPickup", "endedAt"]],
   notes: [sendNoteToOperator, noteSchema, OPERATOR],
   review: [reviewJob, jobActionSchema, ["deliveryClaim", "endedAt"]],
+  "pay-lines": [payOperator, payLineSchema, [...OPERATOR, ...PAY_LINES]],
+  "erase-customer": [eraseCustomer, jobActionSchema, ["endedAt", ...VEHICLE]],
 };
 
 function actionOf(request, action) {
@@ -109,7 +112,10 @@ export default function dispatchJobRoutes(app) {
       body: resolutionSchema,
       needsNoVersion: "A report never changes, and its first resolution stands.",
     }),
-    ({ staff, params, body }) => resolveReport(context, { ...body, staff, reportId: params.id }),
+    (request) => {
+      const { staff, params, body } = request;
+      return resolveReport(context, { ...body, staff, reportId: params.id, key: idempotencyKeyOf(request) });
+    },
   );
 
   const onText = forStaff({

@@ -17,6 +17,7 @@ import {
   dispatchReportView,
   truckView,
 } from "../jobs/record-views.mjs";
+import { dispatchPayLineView } from "../pay/pay-views.mjs";
 import { dispatchQuoteView } from "../quotes/quote-views.mjs";
 import { dispatchMessageView } from "../texts/text-views.mjs";
 
@@ -56,6 +57,8 @@ export function jobRowView(job, now) {
     eta: etaOf(job, truck, now),
     late: isLate(job, truck, now),
     quotesWaiting,
+    owedPence: (job.status === "delivered" ? job.earningsPence : 0) + job.payLinesPence,
+    owedToOthersPence: job.owedToOthersPence ?? 0,
     operator: operator && pick(operator, ["id", "name", "mobile", "truckPlate"]),
     truck: shownTruck(job),
   });
@@ -121,7 +124,7 @@ function vehicleView(job, assignments, now) {
 
 export function dispatchJobView(
   job,
-  { photos, events, messages, reports, quotes, assignments, notes, trackingUrl, now },
+  { photos, events, messages, reports, quotes, assignments, notes, payLines, trackingUrl, now },
 ) {
   return {
     ...jobRowView(job, now),
@@ -139,5 +142,6 @@ export function dispatchJobView(
     dispatchNotes: notes.map((note) => dispatchNoteView(note, now)),
     reports: reports.map(dispatchReportView),
     quotes: quotes.map(dispatchQuoteView),
+    payLines: payLines.map((line) => dispatchPayLineView(line, assignments)),
   };
 }

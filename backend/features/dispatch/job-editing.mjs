@@ -19,6 +19,7 @@ import {
   tripFields,
 } from "../jobs/pickups.mjs";
 import { newTrackingToken } from "../jobs/tracking-links.mjs";
+import { describePin } from "../places/find-places.mjs";
 import { actOnJob } from "./job-actions.mjs";
 import { destinationRoad, newHandoverCode, toJobColumns } from "./job-booking.mjs";
 
@@ -90,6 +91,14 @@ function editedSide(job, edits) {
   return job.pickupSide && written ? written : job.pickupSide;
 }
 
+async function nameDestination(context, job) {
+  const [road, { town }] = await Promise.all([
+    destinationRoad(context, job),
+    describePin(context, destinationOf(job)),
+  ]);
+  return { road, town };
+}
+
 /** Done before the transaction, since the street map answers from another thread. */
 async function nameEditedPlaces(context, edits) {
   const job = await findJob(context.db, edits.jobId);
@@ -107,7 +116,7 @@ async function nameEditedPlaces(context, edits) {
   const destination = { ...edited, destRadiusMetres: radiusOf(destinationOf, "destRadiusMetres") };
   return {
     pin: PICKUP_FIELDS.some(isSent) && (await namePickup(context, edited, pickup)),
-    destRoad: DESTINATION_PIN.some(isSent) ? await destinationRoad(context, destination) : undefined,
+    destNames: DESTINATION_PIN.some(isSent) && (await nameDestination(context, destination)),
   };
 }
 
@@ -121,13 +130,15 @@ function editPickup(change, { to, pin, changed }) {
   else movePickup(change, { ...pin, ...to });
 }
 
-function editDestination(change, { to, destRoad, edits }) {
+function editDestination(change, { to, destNames: { road, town }, edits }) {
   const { job } = change;
-  change.set({ destRoad });
+  change.set({ destRoad: road });
   if (isSamePlace(to, destinationOf(job))) return;
   change.set({ destRadiusMetres: edits.destRadiusMetres ?? null });
   const isFar = isElsewhere(to, { ...destinationOf(job), radiusMetres: job.destRadiusMetres });
-  if (isFar && destRoad && !edits.destAddress) change.set({ destAddress: destRoad });
+  if (edits.destAddress) change.set({ destAddressStale: 0 });
+  else if (isFar) change.set(road ? { destAddress: road, destAddressStale: 0 } : { destAddressStale: 1 });
+  if (isFar && town && !edits.destTown) change.set({ destTown: town });
 }
 
 function editDetails(change, details) {
@@ -135,6 +146,7 @@ function editDetails(change, details) {
   const before = change.job;
   change.set(details);
   if ("pickupAddress" in details) change.set({ pickupAddressStale: 0 });
+  if ("destAddress" in details) change.set({ destAddressStale: 0 });
   if ("pickupDetail" in details) change.set({ pickupDetailStale: 0 });
   if ("tripMiles" in details) change.set(tripFields(change.job, details.tripMiles));
   else remeasureTrip(change, before);
@@ -156,7 +168,7 @@ function fieldsRestedOn(edits) {
 }
 
 export async function editJob(context, edits) {
-  const { pin, destRoad } = await nameEditedPlaces(context, edits);
+  const { pin, destNames } = await nameEditedPlaces(context, edits);
   return actOnJob(context, { ...edits, restsOn: fieldsRestedOn(edits) }, (change) => {
     const before = change.job;
     refuseIfEnded(before);
@@ -168,7 +180,7 @@ export async function editJob(context, edits) {
     if (isPickupEdited) editPickup(change, { to: pickupOf(places), pin, changed });
     else if (edits.liveLane) noteRetyped(change, ["liveLane"]);
     if (DESTINATION_PIN.some((name) => name in changed))
-      editDestination(change, { to: destinationOf(places), destRoad, edits });
+      editDestination(change, { to: destinationOf(places), destNames, edits });
     editDetails(change, changed);
     recordEdits(change, before, changed);
     correctPhone(change, edits.customerPhone);

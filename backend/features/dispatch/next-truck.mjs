@@ -9,6 +9,7 @@ import { isPickupDeserted, locateVehicle, vehiclePlaceOf } from "../jobs/custody
 import { leaveJob } from "../jobs/hand-back.mjs";
 import { refuseIfEnded } from "../jobs/job-change.mjs";
 import { findJob } from "../jobs/job-queries.mjs";
+import { addAttachedPayLine } from "../jobs/pay-lines.mjs";
 import { movePickup, nameVehiclePlace } from "../jobs/pickups.mjs";
 import { findTruckOf } from "../jobs/position-queries.mjs";
 import { offerExpiry } from "../offers/offer-rules.mjs";
@@ -50,6 +51,7 @@ export async function reassignJob(context, request) {
   return actOnJob(context, request, async (change) => {
     const operator = await lockFreeOperator(change.trx, request.operatorId);
     refuseIfEnded(change.job);
+    await addAttachedPayLine(change, request);
     const pay = request.earningsPence ?? (await payToRestore(change, operator));
     if (change.job.assignmentId) await leaveJob(change, { reason: "Given to another operator" });
     setPay(change, pay);

@@ -7,6 +7,7 @@ import { followJobChange } from "../offers/offer-changes.mjs";
 import { announceOperator } from "../operators/operators.mjs";
 import { queueCustomerText } from "../texts/customer-texts.mjs";
 import { isHeldOffJob } from "./custody.mjs";
+import { blankCustomer } from "./customer-erasure.mjs";
 import { appendEvents } from "./event-queries.mjs";
 import { bookkeepingFor } from "./job-bookkeeping.mjs";
 import { lockJob, updateJob } from "./job-queries.mjs";
@@ -78,6 +79,8 @@ export class JobChange {
     const kept = this.#before && this.#rowChanged && bookkeepingFor(this.#before, this.job, version);
     await updateJob(trx, this.job.id, { ...kept, ...this.#fields, version });
     this.job = { ...this.job, version };
+    // A phone's queued work can arrive after the erasure, and bring names and places back.
+    if (this.job.erasedAt && this.actor.role === "operator") await blankCustomer(trx, this.job);
   }
 
   #announce() {

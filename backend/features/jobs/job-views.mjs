@@ -4,6 +4,7 @@ import { describePhoneNumber } from "@recovery/common/rules/phone-numbers";
 
 import { pick } from "../../pick.mjs";
 import { approximateTrip } from "../offers/offer-views.mjs";
+import { payLineView } from "../pay/pay-views.mjs";
 import { operatorMessageView } from "../texts/text-views.mjs";
 import { STEP_TIMES } from "./assignments.mjs";
 import { secondTruckView } from "./custody-views.mjs";
@@ -33,7 +34,7 @@ export function wholeJobView(job, { photos, events, messages, notes, truck, hold
   });
 }
 
-/** An ended assignment, with nothing that names or places the customer. */
+/** An ended assignment and its `payLines`, with nothing that names or places the customer. */
 export function historyView(assignment) {
   return {
     ...showJob(assignment, "history"),
@@ -44,6 +45,11 @@ export function historyView(assignment) {
     ...pick(assignment, ["earningsPence", "deliveryMethod", ...STEP_TIMES]),
     fixedAtRoadside: Boolean(assignment.fixedAtRoadside),
     ...approximateTrip(assignment),
+    payLines: assignment.payLines.map(payLineView),
+    owedPence: assignment.payLines.reduce(
+      (sum, line) => sum + line.amountPence,
+      assignment.earningsPence ?? 0,
+    ),
   };
 }
 

@@ -6,6 +6,7 @@ import { isOnOffer, refuseUnlessOfferedTo } from "../offers/offer-rules.mjs";
 import { offerView } from "../offers/offer-views.mjs";
 import { noteJobSeen } from "../offers/unattended-jobs.mjs";
 import { whereaboutsOf } from "../operators/operators.mjs";
+import { withPayLines } from "../pay/earnings.mjs";
 import { messagesOfJob } from "../texts/text-queries.mjs";
 import {
   assignmentsOfJob,
@@ -74,13 +75,12 @@ function readOffer(context, { operator, job, position }) {
 async function findPastAssignment({ db }, { operator, jobId, assignmentId }) {
   const assignments = await assignmentsOn(db, { jobId, operatorId: operator.id });
   const ended = assignments.find(({ id, endedAt }) => endedAt && (!assignmentId || id === assignmentId));
-  return (
-    ended &&
-    historyDetailView(
-      ended,
-      await readAssignmentRecords(db, { jobId, assignmentId: ended.id, resumes: ended.resumes }),
-    )
-  );
+  if (!ended) return undefined;
+  const [[paid], records] = await Promise.all([
+    withPayLines(db, [ended]),
+    readAssignmentRecords(db, { jobId, assignmentId: ended.id, resumes: ended.resumes }),
+  ]);
+  return historyDetailView(paid, records);
 }
 
 export async function readPastAssignment(context, { operator, jobId, assignmentId }) {
@@ -101,5 +101,5 @@ export async function readJobAs(context, { operator, jobId, position }) {
 
 export async function listHistory(context, { operator, before }) {
   const { rows, nextCursor } = await pageOfEndedAssignments(context.db, { operatorId: operator.id, before });
-  return { jobs: rows.map(historyView), nextCursor };
+  return { jobs: (await withPayLines(context.db, rows)).map(historyView), nextCursor };
 }

@@ -2,16 +2,18 @@ import { randomUUID } from "node:crypto";
 
 import { handBackNeedsReport, PROBLEM_LABELS } from "@recovery/common/rules/job-steps";
 
+import { runOnce } from "../../db/idempotency.mjs";
 import { conflict, invalid, notFound } from "../../errors.mjs";
 import { assignmentsOn } from "./assignment-queries.mjs";
 import { assignmentEnded, writeToOwnJob } from "./assignments.mjs";
 import { isHeldOffJob, tappedPlace, vehiclePlaceFields, vehiclePlaceOf } from "./custody.mjs";
 import { sendNote } from "./dispatch-notes.mjs";
 import { handBack } from "./hand-back.mjs";
-import { byStaff, changeJobAlone } from "./job-change.mjs";
+import { byStaff, changeJob } from "./job-change.mjs";
 import { isOwnPhoto } from "./job-photos.mjs";
 import { notesOf } from "./note-queries.mjs";
 import { readJobAs } from "./operator-jobs.mjs";
+import { addAttachedPayLine } from "./pay-lines.mjs";
 import { findPhoto } from "./photo-queries.mjs";
 import { dispatchReportView, operatorReportView } from "./record-views.mjs";
 import { findReport, insertReport, markReportResolved, pageOfReports } from "./report-queries.mjs";
@@ -78,20 +80,30 @@ async function refuseUnlessAlreadyAnswered({ trx, job }, { reportId, answer }) {
   throw conflict("conflict", "This report has already been resolved, so your answer wasn't sent.");
 }
 
-/** `note` is for staff alone. `answer` goes to the operator, with the first resolution only. */
-export async function resolveReport(context, { staff, reportId, note = null, answer }) {
+async function settleReport(change, report, { note = null, answer, ...payLine }) {
+  const reportId = report.id;
+  const isFirst = await markReportResolved(change.trx, reportId, {
+    resolvedAt: change.now,
+    resolutionNote: note,
+  });
+  change.touch();
+  if (!isFirst && payLine.payLinePence)
+    throw conflict("conflict", "This report has already been resolved, so your pay line wasn't added.");
+  await addAttachedPayLine(change, payLine, report.operatorId);
+  if (!answer) return;
+  if (!isFirst) return refuseUnlessAlreadyAnswered(change, { reportId, answer });
+  const [{ id: assignmentId, operatorId }] = await assignmentsOn(change.trx, report);
+  await sendNote(change, { assignmentId, operatorId, text: answer, reportId });
+}
+
+/** `note` is for staff alone. An `answer` or a pay line goes to the operator, with the first resolution only. */
+export async function resolveReport(context, { staff, reportId, key, ...resolution }) {
   const report = await findReport(context.db, reportId);
   if (!report) throw notFound();
-  await changeJobAlone(context, { jobId: report.jobId, actor: byStaff(staff) }, async (change) => {
-    const isFirst = await markReportResolved(change.trx, reportId, {
-      resolvedAt: change.now,
-      resolutionNote: note,
-    });
-    change.touch();
-    if (!answer) return;
-    if (!isFirst) return refuseUnlessAlreadyAnswered(change, { reportId, answer });
-    const [{ id: assignmentId, operatorId }] = await assignmentsOn(change.trx, report);
-    await sendNote(change, { assignmentId, operatorId, text: answer, reportId });
-  });
+  await runOnce(context, { ownerId: staff.id, key, action: `resolve ${reportId}` }, (transaction) =>
+    changeJob(context, transaction, { jobId: report.jobId, actor: byStaff(staff) }, (change) =>
+      settleReport(change, report, resolution),
+    ),
+  );
   return { report: dispatchReportView(await findReport(context.db, reportId)) };
 }

@@ -13,7 +13,8 @@ const driverOf = (operator) => smsName(operator.name) || "Your driver";
 const vehicleOf = (job) => `your ${shortened(`${job.make} ${job.model}`, LONGEST_VEHICLE) || "vehicle"}`;
 const due = (eta) => (eta ? `, due ${formatEta(eta)}` : "");
 
-function deliveryPlace({ destAddress, destTown }) {
+function deliveryPlace({ destAddress, destAddressStale, destTown }) {
+  if (destAddressStale) return destTown;
   const address = shortened(destAddress, LONGEST_PLACE);
   const hasTown = address.toLowerCase().includes(toGsmText(destTown).toLowerCase());
   return hasTown ? address : [address, destTown].filter(Boolean).join(", ");

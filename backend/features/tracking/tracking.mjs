@@ -14,7 +14,7 @@ async function findTrackedJob(context, token) {
   if (typeof token !== "string" || !TRACKING_TOKEN_SHAPE.test(token)) return null;
   const job = await findJobByTrackingToken(context.db, token);
   const lapsed = job?.endedAt && context.now() >= Date.parse(job.endedAt) + LINK_OUTLIVES_JOB;
-  return job && !lapsed ? job : null;
+  return job && !lapsed && !job.erasedAt ? job : null;
 }
 
 /** The id of the job that a tracking token opens, or null. */

@@ -50,6 +50,22 @@ describeOnEachDatabase("A job's places", (start) => {
     assert.equal((await edit(job, { pickupAddress: "Sample yard" })).pickupAddressStale, false);
   });
 
+  it("warn of a destination's old address too, and keep it out of the customer's text", async () => {
+    const { job, operator, dispatch } = await jobAt(service, "accepted");
+    const moveTo = ({ lat, lng }, words) => edit(job, { destLat: lat, destLng: lng, ...words });
+    assertHas(await moveTo({ lat: job.destLat + 0.001, lng: job.destLng }), { destAddressStale: false });
+    assertHas(await moveTo(YARD), { destAddressStale: true, destAddress: job.destAddress });
+    assertHas(await edit(job, { destAddress: "Sample yard" }), { destAddressStale: false });
+    assertHas(await moveTo(LAY_BY, { destAddress: "Sample yard" }), { destAddressStale: false });
+    await moveTo(CARDIFF);
+    assertHas((await bodyOf(operator.get(`/jobs/${job.id}`))).job, {
+      destAddressStale: true,
+      destTown: "Cardiff",
+    });
+    const { messages } = (await bodyOf(dispatch("deliver", { note: "They rang" }))).job;
+    assert.match(messages.at(-1).text, /delivered to Cardiff\./);
+  });
+
   it("are named from the street map, with a side only on a person's word", async () => {
     const mapped = await start();
     await importDemoTown(mapped.context.config.dataDir);
