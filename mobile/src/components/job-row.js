@@ -8,7 +8,7 @@ import { Card } from "./card";
 import { Type } from "./type";
 
 /** A job in a list that is only read: what it was, when, and what came of it in `children`. */
-export function JobRow({ job, at, onPress, children }) {
+export function JobRow({ job, at, note, onPress, children }) {
   return (
     <Pressable role="button" onPress={onPress} style={({ pressed }) => pressed && pressedStyle}>
       <Card style={styles.card}>
@@ -17,6 +17,7 @@ export function JobRow({ job, at, onPress, children }) {
             <Type variant="strong">
               {job.make} {job.model}
             </Type>
+            {note ? <Type variant="small">{note}</Type> : null}
             <Type variant="small" tone="muted">
               To {job.destTown} · {job.reference}
             </Type>

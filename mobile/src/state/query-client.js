@@ -16,3 +16,7 @@ export function refreshQueriesAfterJob() {
   });
   queryClient.invalidateQueries();
 }
+
+export function refreshPay() {
+  for (const name of ["earnings", "history"]) queryClient.invalidateQueries({ queryKey: [name] });
+}

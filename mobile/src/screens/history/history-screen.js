@@ -23,7 +23,7 @@ function renderJob({ item: job }) {
       at={job.endedAt}
       onPress={() => router.push(`/history/${job.id}?assignmentId=${job.assignmentId}`)}
     >
-      {job.earningsPence == null ? null : <Type variant="heading">{formatPounds(job.earningsPence)}</Type>}
+      {job.owedPence ? <Type variant="heading">{formatPounds(job.owedPence)}</Type> : null}
       <OutcomePill job={job} />
     </JobRow>
   );

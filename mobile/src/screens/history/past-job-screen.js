@@ -42,14 +42,19 @@ function JobRecord({ job }) {
         <DetailRow label="Outcome">
           <OutcomePill job={job} />
         </DetailRow>
-        <DetailRow
-          label="Earned"
-          value={job.earningsPence == null ? "Nothing" : formatPounds(job.earningsPence)}
-        />
+        <DetailRow label="Earned" value={job.owedPence ? formatPounds(job.owedPence) : "Nothing"} />
         <DetailRow label="Ended" value={formatUkDateTime(job.endedAt)} />
         {job.endReason ? <DetailRow label="Reason" value={job.endReason} /> : null}
         {job.dropOff ? <DetailRow label="Drop-off" value={job.dropOff} /> : null}
       </Card>
+      {job.payLines.length ? (
+        <Card title="Pay">
+          {job.earningsPence ? <DetailRow label="The job" value={formatPounds(job.earningsPence)} /> : null}
+          {job.payLines.map(({ id, reason, amountPence }) => (
+            <DetailRow key={id} label={reason} value={formatPounds(amountPence)} />
+          ))}
+        </Card>
+      ) : null}
       <Card title="Vehicle and trip">
         <DetailRow label="Registration">
           <NumberPlate registration={job.registration} />

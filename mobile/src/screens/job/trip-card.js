@@ -16,11 +16,14 @@ import { withTown } from "@/state/job/job-places";
 
 export function TripCard({ job }) {
   const rough = describeRough(job.destRadiusMetres);
+  const destination = job.destAddressStale
+    ? `The new pin, near ${job.destTown}`
+    : withTown(job.destAddress, job.destTown);
   return (
     <Card title="Trip">
       <DetailRow icon={User} label="Customer" value={job.customerName} />
       <DetailRow icon={Phone} label="Phone" value={describePhoneNumber(job.customerPhone).display} />
-      <DetailRow icon={Flag} label="Deliver to" value={withTown(job.destAddress, job.destTown)} />
+      <DetailRow icon={Flag} label="Deliver to" value={destination} />
       {rough ? <DetailRow icon={CircleDashed} label="Destination pin" value={rough} tone="warning" /> : null}
       <DetailRow icon={Route} label="Distance" value={describeTrip(job)} />
       <DetailRow icon={Wallet} label="You earn" value={formatPounds(job.earningsPence)} tone="good" />

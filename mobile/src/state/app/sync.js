@@ -18,7 +18,7 @@ import {
   receivesOffers,
   removeOffer,
 } from "@/state/offers/offers";
-import { queryClient } from "@/state/query-client";
+import { queryClient, refreshPay } from "@/state/query-client";
 import { runQueue } from "@/state/queue";
 import { writeQueue } from "@/state/queue/write-queue";
 import { readPushPermission } from "@/state/session/push-permission";
@@ -134,6 +134,7 @@ export function startSync() {
     onLive(LIVE.operatorChanged, refreshAccount),
     onLive(LIVE.quoteChanged, refreshAccount),
     onLive(LIVE.jobChanged, onJobChanged),
+    onLive(LIVE.payChanged, refreshPay),
     onLive(LIVE.offerOpened, ({ offer }) => addOffer(offer)),
     onLive(LIVE.offerClosed, ({ id }) => removeOffer(id)),
   ];

@@ -103,8 +103,10 @@ export async function deliverWithPhotos(details) {
     const job = jobOfWork(work);
     if (!job && work.ending?.outcome === "delivered") return work;
     requireStep(job, step);
-    const result = { ...step, outcome: "delivered", endedBy: "operator", earningsPence: job.earningsPence };
-    return withEnding(withWrite(work, job, "step", step), result);
+    const { make, model, destTown, earningsPence } = job;
+    const result = { ...step, outcome: "delivered", endedBy: "operator", earningsPence };
+    const earning = { make, model, destTown, amountPence: earningsPence };
+    return withEnding(withWrite(work, job, "step", step, { earning }), result);
   });
 }
 

@@ -14,7 +14,7 @@ export function withTown(address, town) {
 export function describeTarget(job) {
   const target = targetOf(job);
   const isPickup = target.kind === "pickup";
-  const isStale = isPickup && Boolean(job.pickupAddressStale);
+  const isStale = Boolean(isPickup ? job.pickupAddressStale : job.destAddressStale);
   const town = isPickup ? job.pickupTown : job.destTown;
   return {
     ...target,

@@ -29,8 +29,9 @@ export function requireJob(job) {
   return job;
 }
 
-export function withWrite(work, { id: jobId, reference }, kind, body) {
-  return { ...work, writes: [...work.writes, { id: newId(), kind, jobId, reference, body }] };
+/** Only the `body` is sent. `kept` holds anything that the phone shows of the write while it waits. */
+export function withWrite(work, { id: jobId, reference }, kind, body, kept) {
+  return { ...work, writes: [...work.writes, { id: newId(), kind, jobId, reference, body, ...kept }] };
 }
 
 /** Resolves once the change is on disk; the sending follows. */
