@@ -21,7 +21,10 @@ function refuseAsUnreachable() {
 }
 
 /** Resolves to the reply's JSON, or to its bytes with `as: "blob"`. */
-export async function request(path, { method = "GET", body, token, headers, as = "json" } = {}) {
+export async function request(
+  path,
+  { method = "GET", body, token, headers, as = "json", timeoutMillis = TIMEOUT_MILLIS } = {},
+) {
   const sentAt = Date.now();
   const reply = await fetch(path, {
     method,
@@ -31,7 +34,7 @@ export async function request(path, { method = "GET", body, token, headers, as =
       ...headers,
     },
     body: body && JSON.stringify(body),
-    signal: AbortSignal.timeout(TIMEOUT_MILLIS),
+    signal: AbortSignal.timeout(timeoutMillis),
   }).catch(refuseAsUnreachable);
   // A photo may come from the browser's cache, with the date that it was first fetched.
   if (as === "json") {

@@ -12,6 +12,8 @@ const SENTENCES = {
   "POST /dispatch/jobs/:id/confirm-delivery": "Confirmed a refused delivery",
   "POST /dispatch/jobs/:id/drop-off": "Recorded where a vehicle was left",
   "POST /dispatch/jobs/:id/notes": "Sent an operator a note",
+  "POST /dispatch/jobs/:id/pay-lines": "Added a pay line",
+  "POST /dispatch/jobs/:id/erase-customer": "Erased a customer",
   "POST /dispatch/operators/:id/status (approved)": "Approved an operator",
   "POST /dispatch/operators/:id/status (rejected)": "Rejected an operator",
   "POST /dispatch/operators/:id/status (suspended)": "Suspended an operator",

@@ -2,9 +2,11 @@ import { Search } from "lucide-react";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useSearchParams } from "wouter";
 
-import { ChoiceField } from "@/components/ui/field";
+import { ChoiceField, TextField } from "@/components/ui/field";
 
 const PAUSE_MILLIS = 250;
+// Without a limit, the browser's box takes a year of six figures.
+const LAST_DATE = "2999-12-31";
 
 /** Calls `onSearch` once the typing pauses. */
 export function SearchBox({ label, placeholder, value, onSearch }) {
@@ -45,6 +47,13 @@ export function FilterChoice({ labels, value, onChange }) {
   const options = Object.entries(labels).map(([option, label]) => ({ value: option, label }));
   return <ChoiceField label="Show" hideLabel options={options} value={value} onChange={onChange} />;
 }
+
+export function DateFilter(fieldProps) {
+  return <TextField type="date" max={LAST_DATE} {...fieldProps} />;
+}
+
+/** A year that is still being typed reads as 0002 or 0020. */
+export const wholeDate = (date) => (date >= "2000" ? date : "");
 
 /** A filter that lives in the address, so that a reload or a shared link shows the same list. */
 export function useUrlFilter(name, fallback = "") {

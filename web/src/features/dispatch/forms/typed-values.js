@@ -1,4 +1,4 @@
-import { readPounds } from "@recovery/common/rules/money";
+import { readPounds, readSignedPounds } from "@recovery/common/rules/money";
 import { MINUTE } from "@recovery/common/rules/time-spans";
 import { tidyTyped } from "@recovery/common/rules/typed-text";
 import { checkForm } from "@recovery/common/schemas/fields";
@@ -20,6 +20,9 @@ function unlessEmpty(read) {
 }
 
 export const readOptionalPounds = unlessEmpty(readPounds);
+export const readOptionalSignedPounds = unlessEmpty(readSignedPounds);
+
+export const readChosenOperator = (id) => (id ? { value: id } : { error: "Choose an operator." });
 
 export function poundsAsTyped(pence) {
   return pence == null ? "" : (pence / 100).toFixed(2);

@@ -5,6 +5,7 @@ import { isRough } from "@recovery/common/rules/rough-places";
 
 // Outside these, a full stop has usually been dropped or misplaced.
 const LIKELY_PAY_PENCE = { min: 1000, max: 200000 };
+const LIKELY_PAY_LINE_PENCE = 30000;
 // Road miles are often typed to the nearest mile.
 const ROUNDING_MILES = 0.5;
 
@@ -15,6 +16,10 @@ export function doubtPay(pence, presentPence) {
   if (pence < presentPence) return `That lowers the pay from ${formatPounds(presentPence)} to ${pay}.`;
   if (pence < LIKELY_PAY_PENCE.min) return `${pay} is very low pay for a job.`;
   return pence > LIKELY_PAY_PENCE.max ? `${pay} is very high pay for a job.` : null;
+}
+
+export function doubtPayLine(pence) {
+  return Math.abs(pence) > LIKELY_PAY_LINE_PENCE ? `${formatPounds(pence)} is a lot for a pay line.` : null;
 }
 
 export function doubtRoadMiles(job) {

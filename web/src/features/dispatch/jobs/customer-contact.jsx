@@ -12,10 +12,20 @@ import { useNow } from "@/hooks/use-now";
 
 import { CopyButton } from "../components/buttons";
 import { PhoneLink } from "../components/links";
+import { ClockTime } from "../components/times";
+import { EraseCustomerButton } from "./erase-customer";
 
 const OVERDUE_MILLIS = 30 * SECOND;
 
 export function CustomerContact({ job }) {
+  if (job.erasedAt)
+    return (
+      <FactList>
+        <Fact label="Details erased">
+          <ClockTime at={job.erasedAt} />
+        </Fact>
+      </FactList>
+    );
   return (
     <>
       <FactList>
@@ -25,6 +35,7 @@ export function CustomerContact({ job }) {
           {!job.customerPhoneTextable && <Pill tone="warning">Landline</Pill>}
         </Fact>
       </FactList>
+      <EraseCustomerButton job={job} />
       {!isFinished(job) && (
         <>
           <UntextedWarning job={job} />

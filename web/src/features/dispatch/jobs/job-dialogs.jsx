@@ -14,13 +14,14 @@ import { serverNow } from "@/services/http";
 import { FormDialog } from "../forms/dialogs";
 import { ExpiryField, PayField, ReasonField } from "../forms/fields";
 import { checkTyped, expiryReader, poundsAsTyped, readOptionalPounds } from "../forms/typed-values";
-import { doubtPay } from "../forms/unlikely-figures";
+import { doubtPay, doubtPayLine } from "../forms/unlikely-figures";
+import { AttachedPayLine, NO_PAY_LINE, PAY_LINE_READERS } from "../pay/pay-lines";
 import { actOnJob, changeJob } from "../queries/jobs";
 import { describePay } from "./job-status";
 import { OfferReach } from "./offer-reach";
 import { checkWithNextPickup, NextPickupField, NO_NEXT_PICKUP, typedPlaceOf } from "./vehicle-place";
 
-const loadedCancellationSchema = cancellationSchema.extend({
+const loadedCancellationSchema = cancellationSchema.safeExtend({
   dropOff: line(200, "Say where the operator should leave the vehicle."),
 });
 
@@ -47,8 +48,11 @@ export function CancelDialog({ job, ...dialogProps }) {
       submitLabel="Cancel the job"
       variant="danger"
       done={`Job ${job.reference} cancelled`}
-      initial={{ reason: "", dropOff: "" }}
-      check={(values) => checkForm(holder ? loadedCancellationSchema : cancellationSchema, values)}
+      initial={{ reason: "", dropOff: "", ...NO_PAY_LINE }}
+      check={(values) =>
+        checkTyped(holder ? loadedCancellationSchema : cancellationSchema, values, PAY_LINE_READERS)
+      }
+      doubts={({ payLinePence }) => [doubtPayLine(payLinePence)]}
       onSubmit={(body) => actOnJob(job, "cancel", body)}
       {...dialogProps}
     >
@@ -62,6 +66,7 @@ export function CancelDialog({ job, ...dialogProps }) {
               {...form.field("dropOff")}
             />
           )}
+          <AttachedPayLine form={form} operatorName={(job.operator ?? holder)?.name} />
         </>
       )}
     </FormDialog>
@@ -76,16 +81,22 @@ export function TakeBackDialog({ job, ...dialogProps }) {
   return (
     <FormDialog
       title={`Take back job ${job.reference}`}
-      lead={`${job.operator.name} earns nothing for it, and the job ${next}.`}
+      lead={`${job.operator.name} loses the job's pay, and it ${next}.`}
       submitLabel="Take it back"
       variant="danger"
       done={`Job ${job.reference} taken back`}
-      initial={{ reason: "" }}
-      check={(values) => checkForm(releaseSchema, values)}
+      initial={{ reason: "", ...NO_PAY_LINE }}
+      check={(values) => checkTyped(releaseSchema, values, PAY_LINE_READERS)}
+      doubts={({ payLinePence }) => [doubtPayLine(payLinePence)]}
       onSubmit={(body) => actOnJob(job, "release", body)}
       {...dialogProps}
     >
-      {(form) => <ReasonField form={form} />}
+      {(form) => (
+        <>
+          <ReasonField form={form} />
+          <AttachedPayLine form={form} operatorName={job.operator.name} />
+        </>
+      )}
     </FormDialog>
   );
 }

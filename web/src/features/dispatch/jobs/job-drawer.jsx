@@ -9,6 +9,7 @@ import { Pill } from "@/components/ui/pill";
 import { useNow } from "@/hooks/use-now";
 
 import { QueryResult } from "../components/query-result";
+import { hasHadOperator, JobPay } from "../pay/pay-lines";
 import { jobQuery } from "../queries/jobs";
 import { JobQuotes } from "../quotes/quote-parts";
 import { JobReports } from "../reports/report-parts";
@@ -69,6 +70,11 @@ function JobDetails({ job }) {
       <DrawerSection title="Customer">
         <CustomerContact job={job} />
       </DrawerSection>
+      {hasHadOperator(job) && (
+        <DrawerSection title="Pay">
+          <JobPay job={job} />
+        </DrawerSection>
+      )}
       <DrawerSection title="Journey">
         <div>
           <JobMap label="Map of the job" markers={markersOfJob(job, now)} />

@@ -85,7 +85,7 @@ export function JourneyFacts({ job }) {
         )}
       </Fact>
       <Fact label="Destination" wide>
-        {job.destAddress}
+        {job.destAddress} {job.destAddressStale && <Pill tone="warning">The pin has moved since</Pill>}
         <Pin
           point={destinationOf(job)}
           radiusMetres={job.destRadiusMetres}

@@ -1,4 +1,5 @@
 import { jobStatusLabel } from "@recovery/common/rules/job-statuses";
+import { destinationOf } from "@recovery/common/rules/job-steps";
 import { formatPhoneNumber } from "@recovery/common/rules/phone-numbers";
 import { countOf } from "@recovery/common/rules/typed-text";
 import { formatUkDateTime } from "@recovery/common/rules/uk-time";
@@ -53,6 +54,7 @@ export function JobRecordScreen({ params: { id } }) {
 
 function JobRecord({ job, unloaded }) {
   const { booked, droppedOff } = job;
+  const destination = job.destAddressStale ? describePoint(destinationOf(job)) : job.destAddress;
   return (
     <article className="job-record" aria-label={`Record of job ${job.reference}`}>
       <div>
@@ -87,7 +89,7 @@ function JobRecord({ job, unloaded }) {
           key={assignment.id}
           assignment={assignment}
           isTransfer={job.transfers.some(({ at }) => at === assignment.loadedAt)}
-          destination={job.fixedAtRoadside ? null : job.destAddress}
+          destination={job.fixedAtRoadside ? null : destination}
         />
       ))}
       <h3>Photos</h3>

@@ -57,6 +57,8 @@ export function alarmToneOf(job) {
   return isStranded(job) ? statusTone(job.status) : undefined;
 }
 
-export function describePay({ earningsPence }) {
-  return earningsPence == null ? "By quote" : formatPounds(earningsPence);
+/** What a job pays, or once it has ended, what is owed for it. */
+export function describePay(job) {
+  if (isFinished(job)) return formatPounds(job.owedPence);
+  return job.earningsPence == null ? "By quote" : formatPounds(job.earningsPence);
 }

@@ -1,18 +1,12 @@
 import { Search, Truck } from "lucide-react";
 
-import { TextField } from "@/components/ui/field";
 import { NothingHere } from "@/components/ui/nothing-here";
 
-import { FilterChoice, SearchBox, useUrlFilter } from "../components/filters";
+import { DateFilter, FilterChoice, SearchBox, useUrlFilter, wholeDate } from "../components/filters";
 import { Screen } from "../layout/screen";
 import { JobsTable, NewJobButton } from "./jobs-table";
 
 const VIEWS = { live: "Live", active: "With a truck", ended: "Ended", all: "All" };
-// Without a limit, the browser's box takes a year of six figures.
-const LAST_DATE = "2999-12-31";
-
-/** A year that is still being typed reads as 0002 or 0020. */
-const wholeDate = (date) => (date >= "2000" ? date : "");
 
 export function JobsScreen() {
   const [view, setView] = useUrlFilter("view", "live");
@@ -38,8 +32,8 @@ export function JobsScreen() {
           onSearch={setQ}
         />
         <div className="cluster">
-          <TextField label="Booked from" type="date" max={LAST_DATE} value={from} onChange={setFrom} />
-          <TextField label="Booked until" type="date" max={LAST_DATE} value={to} onChange={setTo} />
+          <DateFilter label="Booked from" value={from} onChange={setFrom} />
+          <DateFilter label="Booked until" value={to} onChange={setTo} />
         </div>
       </div>
       <JobsTable

@@ -1,3 +1,5 @@
+import { isFinished } from "@recovery/common/rules/job-steps";
+import { formatPounds } from "@recovery/common/rules/money";
 import { isRough } from "@recovery/common/rules/rough-places";
 import { countOf } from "@recovery/common/rules/typed-text";
 import { Plus } from "lucide-react";
@@ -60,7 +62,7 @@ const JOB_COLUMNS = [
     heading: "Pay",
     width: "9%",
     end: true,
-    cell: (job) => <strong className="unbroken">{describePay(job)}</strong>,
+    cell: (job) => <Pay job={job} />,
   },
 ];
 
@@ -75,6 +77,18 @@ export function JobsTable({ label, queryFor = jobsQuery, filters, empty }) {
       toneOf={alarmToneOf}
       empty={empty}
     />
+  );
+}
+
+/** A row names one operator, so an ended one sets their pay apart from anyone else's. */
+function Pay({ job }) {
+  const toOthers = isFinished(job) ? job.owedToOthersPence : 0;
+  return (
+    <TwoLines detail={toOthers !== 0 && `${formatPounds(toOthers)} to others`}>
+      <strong className="unbroken">
+        {toOthers ? formatPounds(job.owedPence - toOthers) : describePay(job)}
+      </strong>
+    </TwoLines>
   );
 }
 

@@ -17,18 +17,16 @@ import { SteadyList } from "../components/steady-list";
 import { Age } from "../components/times";
 import { FormDialog } from "../forms/dialogs";
 import { PayField } from "../forms/fields";
-import { checkTyped, poundsAsTyped } from "../forms/typed-values";
-import { doubtPay } from "../forms/unlikely-figures";
+import { checkTyped, poundsAsTyped, readChosenOperator } from "../forms/typed-values";
+import { doubtPay, doubtPayLine } from "../forms/unlikely-figures";
 import { Presence } from "../operators/operator-status";
+import { AttachedPayLine, NO_PAY_LINE, PAY_LINE_READERS } from "../pay/pay-lines";
 import { actOnJob } from "../queries/jobs";
 import { candidatesQuery } from "../queries/operators";
 import { checkWithNextPickup, NextPickupField, NO_NEXT_PICKUP } from "./vehicle-place";
 import "./reassign-dialog.css";
 
-const READERS = {
-  operatorId: (id) => (id ? { value: id } : { error: "Choose an operator." }),
-  earningsPence: readPounds,
-};
+const READERS = { operatorId: readChosenOperator, earningsPence: readPounds, ...PAY_LINE_READERS };
 
 export function ReassignDialog({ job, ...dialogProps }) {
   const isGivenBack = ({ operatorId }) => operatorId === job.custody?.operator.id;
@@ -38,13 +36,21 @@ export function ReassignDialog({ job, ...dialogProps }) {
       lead={`Agree it with them first.${job.operator ? ` It is taken from ${job.operator.name}.` : ""}`}
       submitLabel="Give them the job"
       done={`Job ${job.reference} given to the operator`}
-      initial={{ operatorId: "", earningsPence: poundsAsTyped(job.earningsPence), ...NO_NEXT_PICKUP }}
+      initial={{
+        operatorId: "",
+        earningsPence: poundsAsTyped(job.earningsPence),
+        ...NO_NEXT_PICKUP,
+        ...NO_PAY_LINE,
+      }}
       check={(values) =>
         isGivenBack(values)
           ? checkTyped(reassignmentSchema, values, READERS)
           : checkWithNextPickup(job, reassignmentSchema, values, READERS)
       }
-      doubts={({ earningsPence }) => [doubtPay(earningsPence, job.earningsPence)]}
+      doubts={({ earningsPence, payLinePence }) => [
+        doubtPay(earningsPence, job.earningsPence),
+        doubtPayLine(payLinePence),
+      ]}
       onSubmit={(body) => actOnJob(job, "reassign", body)}
       {...dialogProps}
     >
@@ -57,6 +63,7 @@ export function ReassignDialog({ job, ...dialogProps }) {
             <NextPickupField job={job} form={form} />
           )}
           <PayField form={form} />
+          <AttachedPayLine form={form} operatorName={(job.operator ?? job.custody?.operator)?.name} />
         </>
       )}
     </FormDialog>

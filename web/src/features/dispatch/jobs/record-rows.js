@@ -15,6 +15,7 @@ const DETAILS_SHOWN = {
   contact: ["kind", "to"],
   detailsChanged: ["changes"],
   pinMoved: ["from", "to", "fromAddress", "toAddress"],
+  customerErased: [],
 };
 
 function forClaimant(event) {

@@ -28,11 +28,13 @@ export async function withStaffToken(send) {
   }
 }
 
-export function readDesk(path, filters = {}) {
+export function readDesk(path, filters = {}, options) {
   const search = new URLSearchParams(
     Object.entries(filters).filter(([, value]) => value || value === 0),
   ).toString();
-  return withStaffToken((token) => request(`/dispatch${path}${search && `?${search}`}`, { token }));
+  return withStaffToken((token) =>
+    request(`/dispatch${path}${search && `?${search}`}`, { token, ...options }),
+  );
 }
 
 /** Reads again what is on screen, or the queries under one key. The rest wait for their next poll. */

@@ -1,7 +1,6 @@
 import { PROBLEM_LABELS } from "@recovery/common/rules/job-steps";
 import { labelOf } from "@recovery/common/rules/typed-text";
 import { resolutionSchema } from "@recovery/common/schemas/dispatch-jobs";
-import { checkForm } from "@recovery/common/schemas/fields";
 
 import { TextField } from "@/components/ui/field";
 import { Pill } from "@/components/ui/pill";
@@ -12,7 +11,10 @@ import { PhotoGrid, PrivatePhoto } from "../components/private-photo";
 import { SteadyList } from "../components/steady-list";
 import { ClockTime } from "../components/times";
 import { FormDialog } from "../forms/dialogs";
+import { checkTyped } from "../forms/typed-values";
+import { doubtPayLine } from "../forms/unlikely-figures";
 import { describePoint } from "../jobs/job-places";
+import { AttachedPayLine, NO_PAY_LINE, PAY_LINE_READERS } from "../pay/pay-lines";
 import { resolveReport } from "../queries/jobs";
 
 export function JobReports({ reports }) {
@@ -73,8 +75,9 @@ function ResolveDialog({ report, onClose }) {
       title={`Resolve the report on ${report.reference}`}
       submitLabel="Mark as resolved"
       done="Report resolved"
-      initial={{ answer: "", note: "" }}
-      check={(values) => checkForm(resolutionSchema, values)}
+      initial={{ answer: "", note: "", ...NO_PAY_LINE }}
+      check={(values) => checkTyped(resolutionSchema, values, PAY_LINE_READERS)}
+      doubts={({ payLinePence }) => [doubtPayLine(payLinePence)]}
       onSubmit={(resolution) => resolveReport(report.id, resolution)}
       onClose={onClose}
     >
@@ -92,6 +95,7 @@ function ResolveDialog({ report, onClose }) {
             rows={3}
             {...form.field("note")}
           />
+          <AttachedPayLine form={form} operatorName={report.operatorName} />
         </>
       )}
     </FormDialog>
