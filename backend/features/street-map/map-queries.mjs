@@ -45,6 +45,8 @@ export function openMap(file) {
     if (db.pragma("user_version", { simple: true }) !== MAP_FORMAT) {
       throw new Error("The street map was imported by another version");
     }
+    // The file is replaced, never changed, so one read lock serves a search's hundred or so queries.
+    db.pragma("locking_mode = exclusive");
     return { db, ...queriesOf(db) };
   } catch (error) {
     db.close();

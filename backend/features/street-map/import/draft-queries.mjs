@@ -33,7 +33,7 @@ const SETTLE = `
 const ARRANGE_PLACES = `
   insert into places
   select null, *, locality_at(lat, lng), town_at(lat, lng) from found_places order by round(lat * 64), lng;
-  create index addresses_by_street on addresses (street, house_number)`;
+  create index addresses_by_street on addresses (street, house_number, lat, lng)`;
 
 // A zoom is stored as a span, since an R*Tree sorts boxes with no volume badly.
 const ADD_LABELS = `
