@@ -88,6 +88,11 @@ it("refuses a file that is cut short or damaged anywhere in its data, and leaves
   await leavingTheOldMap(() => fc.assert(isRefused, { seed: 15, numRuns: 20 }));
 });
 
+it("refuses a file that is cut exactly after a full block of ways", async () => {
+  const street = { tags: { highway: "residential" }, line: lineOf([51.5, -3.2], [51.501, -3.2]) };
+  await leavingTheOldMap(() => assert.rejects(importBytes(writePbf(Array(8000).fill(street))), /cut short/));
+});
+
 it("leaves the old map when it is stopped", async () => {
   await leavingTheOldMap(() => assert.rejects(importBytes(TOWN, { signal: AbortSignal.abort() }), /stopped/));
 });

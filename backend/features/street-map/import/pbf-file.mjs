@@ -5,10 +5,12 @@ import { inflate } from "node:zlib";
 import { PbfReader } from "pbf";
 
 import { UsageError } from "../../../errors.mjs";
+import { decodeWays, SOME_NODES } from "./pbf-block.mjs";
 
 const MAX_HEADER_BYTES = 64 * 1024;
 const MAX_BLOCK_BYTES = 32 * 1024 * 1024;
 const READ_AHEAD = 3;
+const FULL_BLOCK_ELEMENTS = 8000;
 const KNOWN_FEATURES = ["OsmSchema-V0.6", "DenseNodes"];
 const OTHER_COMPRESSIONS = { 4: "LZMA", 5: "bzip2", 6: "LZ4", 7: "Zstandard" };
 const OTHER_FORMATS = [
@@ -78,7 +80,14 @@ function checkRequiredFeature(field, result, pbf) {
     throw new UsageError(`The file needs ${feature}, which can't be read.`);
 }
 
-/** Where each block of data lies. It reads only their headers, so a wrong or short file is refused at once. */
+/** The format has no end marker. But writers fill each block before they start the next, so the last is not full. */
+async function checkLastBlock(file, block) {
+  const bytes = await readBlock(file, block);
+  const elements = await decoding(block.at, () => [...decodeWays(bytes)]);
+  if (elements.filter((element) => element !== SOME_NODES).length === FULL_BLOCK_ELEMENTS) throw cutShort();
+}
+
+/** Where each block of data lies. It reads little but their headers, so a wrong or short file is refused at once. */
 export async function listBlocks(file) {
   const { size } = await file.stat();
   await checkFormat(file, size);
@@ -98,6 +107,7 @@ export async function listBlocks(file) {
       await decoding(block.at, () => new PbfReader(bytes).readFields(checkRequiredFeature));
     }
   }
+  if (blocks.length > 0) await checkLastBlock(file, blocks.at(-1));
   return blocks;
 }
 
