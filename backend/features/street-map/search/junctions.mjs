@@ -93,7 +93,9 @@ function everySide(queries, talk, near) {
   const places = parts.length > 0 ? parts : atJunction(queries, talk, near);
   if (junctions.length === 1) return places;
   const warning = `The map has no stretch from ${junctions.map(titleOf).join(" to ")}. Check the junctions.`;
-  return places.map((place) => ({ ...place, warning }));
+  const atEither =
+    places.length > 0 ? places : atJunction(queries, { road, junctions: junctions.slice(1) }, near);
+  return atEither.map((place) => ({ ...place, warning }));
 }
 
 /** `heading` is the place that the caller was driving towards, if they named one. */

@@ -10,16 +10,21 @@ const DIRECTIONS = [
   /\b([nesw])\/?b\b/,
   // Alone, it must not be the start of a name such as West Bromwich.
   new RegExp(
-    String.raw`\b${POINT}(?=[ ,]*(?:$|\d|j ?\d|(?:jct|jn|junc\w*|between|just|past|after|before|at|near|by|towards?)\b))`,
+    String.raw`\b${POINT}(?= ?(?:$|,|\d|j ?\d|(?:jct|jn|junc\w*|between|just|past|after|before|at|near|by|towards?)\b))`,
   ),
 ];
 const AROUND = /\b(?:(anti|counter)[ -]?)?clock ?wise\b|\b(a)?\/?c\/?w\b/;
 const JUNCTION_WORD = String.raw`(?:junctions?|juncs?|jcts?|jcn|jnc|jn|j|exit)\.? ?`;
-const NUMBER = String.raw`(t?\d{1,2}[a-d]?)\b(?![.:]\d| ?(?:miles?|mins?|minutes?|yards?|yds?|km|am|pm)\b)`;
+const COUNTED =
+  "miles?|mins?|minutes?|hours?|hrs?|yards?|yds?|met(?:re|er)s?|feet|ft|km|mph|am|pm|kids?|child(?:ren)?|adults?|people|passengers?|dogs?|cars?|of us";
+const NUMBER = String.raw`(t?\d{1,2}[a-d]?)\b(?![.:]\d| ?(?:${COUNTED})\b)`;
 const TWO_JUNCTIONS = new RegExp(
   String.raw`(?:\b(?:between|btwn?|from) (?:${JUNCTION_WORD})?|\b${JUNCTION_WORD}|^)${NUMBER} ?(?:and|&|to|-|/) ?(?:${JUNCTION_WORD})?${NUMBER}`,
 );
 const NAMED_JUNCTION = new RegExp(String.raw`\b${JUNCTION_WORD}${NUMBER}`);
+const PLACED_JUNCTION = new RegExp(
+  String.raw`(?<=\b(?:past|passed|after|beyond|before|approaching|at|near|by) )${NUMBER}`,
+);
 const BARE_JUNCTION = new RegExp(String.raw`(?<![\w.:])${NUMBER}`);
 const AFTER = /\b(?:(?:gone )?past|passed|after|beyond|(?:joined|(?:got|came) on) at)\b/;
 const BEFORE = /\b(?:before|approaching|coming up (?:to|on)|short of|nearly at)\b/;
@@ -27,6 +32,7 @@ const MILES = /\b(?:about |roughly )?(\d+(?:\.\d+)?|half a|a|one|two|three|a cou
 const MILES_IN_WORDS = { "half a": 0.5, a: 1, one: 1, two: 2, three: 3, "a couple of": 2, "a few": 3 };
 const TOWARDS =
   /\b(?:(?:heading|headed|going) (?:to(?:wards?)?|for|into)|towards?) ([a-z' -]+?)(?=$|,| (?:just|past|after|before|between|near|at|by|j\d|junc|jct|on the))/;
+const BOUND_FOR = /\b([a-z]{3,})[ -]?bound\b/;
 const ROADSIDE =
   /\b(?:hard shoulder|(?:live|inside|outside|middle|slow|fast) lane|lane \d|(?:on|off|entry|exit)[ -]slip(?: road)?|slip ?road|(?:emergency )?refuge(?: area)?|lay[ -]?by|motorway|(?:dual )?carriageway)\b/g;
 const UNITS =
@@ -72,10 +78,13 @@ export function readRoadTalk(typed) {
   const road = take(ROAD);
   const around = take(AROUND);
   const point = DIRECTIONS.reduce((found, pattern) => found ?? take(pattern), null)?.[1];
-  const towards = take(TOWARDS)?.[1];
+  const towards = (take(TOWARDS) ?? take(BOUND_FOR))?.[1];
   const pair = take(TWO_JUNCTIONS)?.slice(1);
   const junctions =
-    pair ?? [take(NAMED_JUNCTION) ?? take(BARE_JUNCTION), take(NAMED_JUNCTION)].map((found) => found?.[1]);
+    pair ??
+    [take(NAMED_JUNCTION) ?? take(PLACED_JUNCTION) ?? take(BARE_JUNCTION), take(NAMED_JUNCTION)].map(
+      (found) => found?.[1],
+    );
   const isJust = take(/\bjust\b/) || /approaching|coming up|nearly/.test(text);
   const relation = (take(AFTER) && "after") || (take(BEFORE) && "before");
   return {

@@ -15,6 +15,12 @@ const FIRST_PLACES = {
   "M44 between 27 and 29": /^M44 westbound, between J27 and J29/,
   "M44 after J28 towards Swansea": /^M44 westbound/,
   "M44 after J28 towards Bristol": /^M44 eastbound/,
+  "M44 Bristol bound, just after junction 28": /^M44 eastbound, just after J28/,
+  "M44 Swansea-bound past 28": /^M44 westbound/,
+  "M44 west, Mazda 3, 2 kids in the car, just past 28": /^M44 westbound, just after J28/,
+  "M44 eastbound 50 metres short of 27": /^M44 eastbound, between J28 and J27/,
+  "M44 between 12 and 27": /^M44 J27/,
+  "erm I think it's the Tow Rope mate": /^The Tow Rope/,
   "junction twenty-eight": /^M44 J28$/,
   "sampleton services M44 westbound": /^Sampleton Services/,
   "A4999 eastbound before Orchard roundabout": /^A4999 eastbound.*Orchard Roundabout/,
@@ -67,6 +73,7 @@ describe("Searching the street map", () => {
 
   it("says what it could not find", async () => {
     assert.match((await search("M44 junction 40")).message, /has no M44 junction 40/);
+    assert.match((await search("M44 London bound past 40")).message, /has no M44 junction 40/);
     assert.match((await search("Xyzzy")).message, /Nothing on the street map/);
     assert.match((await firstFor("Xyzzy in Sampleton")).warning, /"xyzzy"/);
     assert.match((await firstFor("M44 northbound past 28")).warning, /no northbound side/);
