@@ -14,13 +14,15 @@ const NUMBER = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
 const PAIR = new RegExp(`^${NUMBER} ?[,~_] ?${NUMBER}`);
 const GOOGLE_PIN = new RegExp(`.*!3d${NUMBER}!4d${NUMBER}`);
 const GOOGLE_VIEW = new RegExp(String.raw`/@${NUMBER},${NUMBER}(?:,([\d.]+)([zma]))?`);
+const ROAD_NUMBER = /^[ABM]\d{1,4}(\(M\))?(, (UK|United Kingdom))?$/i;
 const HASH_VIEW = new RegExp(String.raw`#(?:map=)?([\d.]+)/${NUMBER}/${NUMBER}`);
 
 const WRAPPER_KEYS = ["continue", "url", "u", "q", "link"];
 const START_KEYS = ["saddr", "origin", "source", "from"];
-const END_KEYS = ["daddr", "destination", "to", "route", "rtp"];
+const END_KEYS = ["daddr", "destination", "to", "route", "rtp", "endcoord"];
 const PIN_KEYS = ["coordinate", "latlng", "marker", "markers", "sp", "ppois", "viewpoint", "cbll"];
 const SEARCH_KEYS = ["q", "query", "address", "where1", "name"];
+const PLACE_FOLDERS = ["place", "search", "plus.codes", "l"];
 const VIEW_KEYS = ["ll", "center", "cp", "sll", "map"];
 
 const STREET_ZOOM = 17;
@@ -95,6 +97,8 @@ function lastStopOf({ path, params }) {
     const [, ...later] = path.slice(path.indexOf("dir") + 1).filter((part) => !/^(@|\w+=)/.test(part));
     return later.filter(Boolean).pop() ?? "";
   }
+  if (path.includes("share.here.com") && path.includes("r"))
+    return path.slice(path.indexOf("r") + 2).pop() ?? "";
   const hasOnlyStart =
     valuesOf(params, START_KEYS).length > 0 && valuesOf(params, [...PIN_KEYS, ...SEARCH_KEYS]).length === 0;
   return hasOnlyStart && (params.has("saddr") || path.includes("directions")) ? "" : undefined;
@@ -119,7 +123,7 @@ function readRoute(link) {
 }
 
 function searchesOf({ path, params }) {
-  const at = path.findIndex((part) => ["place", "search", "plus.codes"].includes(part));
+  const at = path.findIndex((part) => PLACE_FOLDERS.includes(part));
   const inPath = at < 0 ? [] : path.slice(at + 1, at + 2).filter((part) => /^(?!@|data=)./.test(part));
   return [...inPath, ...valuesOf(params, SEARCH_KEYS)];
 }
@@ -128,6 +132,8 @@ function readPin({ text, params }, searches) {
   const google = GOOGLE_PIN.exec(text);
   if (google) return pinAt(google[1], google[2]);
   if (params.has("mlat")) return readSpot(`${params.get("mlat")},${params.get("mlon")}`);
+  if (/osmaps\.com\/pin\b/.test(text)) return readSpot(`${params.get("lat")},${params.get("lon")}`);
+  if (/\bstreetmap\.co\.uk/.test(text)) return readSpot(`${params.get("x")}, ${params.get("y")}`);
   const written = [...valuesOf(params, PIN_KEYS), ...searches].map(readSpot).find((spot) => spot?.value?.lat);
   if (written) return written;
 
@@ -191,6 +197,9 @@ export function readMapLink(pasted) {
     (search) => !readSpot(search)?.value?.lat && !/^(dropped pin|\w+ location)$/i.test(search),
   );
   const pin = readPin(link, searches);
+  if (pin && ROAD_NUMBER.test(name) && GOOGLE_PIN.test(link.text)) {
+    return { error: `That link is to the whole ${name}, not a spot on it. ${DROP_A_PIN}` };
+  }
   if (pin) return pin.value?.lat && name ? { value: { ...pin.value, name } } : pin;
   if (searches.length === 0)
     return readView(link) ?? { error: `That link holds no pin coordinates. ${DROP_A_PIN}` };
