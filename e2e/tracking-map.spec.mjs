@@ -1,4 +1,5 @@
 import { pickupOf } from "@recovery/common/rules/job-steps";
+import sharp from "sharp";
 
 import { expect, test } from "./support/fixtures.mjs";
 import { bodyOf, milesNorthOf, runJobTo } from "./support/service-client.mjs";
@@ -57,6 +58,21 @@ test("the nearest town's name moves from under a marker", async ({ service, open
     timeout: 20_000,
   });
   await expect(signpost).toBeInViewport({ ratio: 1 });
+});
+
+test("a rough pickup's area shows over land that is drawn after it", async ({ service, openWindow }) => {
+  const job = await service.addJob({ pickupRadiusMetres: 2000 });
+  const page = await openWindow(job.trackingUrl);
+  await expect(page.getByText("Natural Earth")).toBeVisible();
+  const picture = sharp(await page.locator(".map-area").screenshot());
+  const { width, height } = await picture.metadata();
+  // The bottom of the ring, clear of the marker and its label.
+  const edge = await picture
+    .extract({ left: 0, top: height - 12, width, height: 12 })
+    .extractChannel("green")
+    .raw()
+    .toBuffer();
+  expect(Math.max(...edge)).toBeGreaterThan(200);
 });
 
 test("town names stay still through a redraw that moves nothing", async ({ service, openWindow }) => {

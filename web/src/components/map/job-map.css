@@ -58,14 +58,12 @@
 }
 
 .job-map .leaflet-container .leaflet-control-attribution {
-  /* A long credit wraps beside the scale. */
-  margin-left: 128px;
-  padding-right: var(--space-md);
+  padding-inline: var(--space-md);
   text-align: right;
 }
 
 .job-map .leaflet-container .map-scale {
-  margin: 0 0 var(--space-lg) var(--space-sm);
+  margin: var(--space-sm);
   border: solid var(--colour-text-muted);
   border-width: 0 1px 2px;
   text-align: center;
@@ -104,7 +102,7 @@
 }
 
 .map-signpost span {
-  bottom: 48px;
+  bottom: 40px;
   left: var(--space-md);
   width: 80px;
   line-height: 1.25;
@@ -162,6 +160,11 @@
 .map-marker-eye {
   fill: var(--colour-ground);
   stroke: none;
+}
+
+/* Under the markers, and over the land and streets, whichever loads last. */
+.job-map .map-areas {
+  z-index: 550;
 }
 
 .map-area {

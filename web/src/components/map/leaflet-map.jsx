@@ -2,7 +2,7 @@ import "leaflet/dist/leaflet.css";
 
 import { UK_BOUNDS } from "@recovery/common/rules/distance";
 import { Suspense } from "react";
-import { AttributionControl, MapContainer, useMapEvent } from "react-leaflet";
+import { AttributionControl, MapContainer, Pane, useMapEvent } from "react-leaflet";
 
 import { MapBase, useMapBase } from "./map-base";
 import { framePoints, MapCamera } from "./map-camera";
@@ -52,9 +52,11 @@ function Layers({ base, markers, arrange, onDragged }) {
       <Suspense>
         <MapBase base={base} markers={drawn} view={view} />
       </Suspense>
-      {drawn.map((marker) => (
-        <RoughArea key={marker.id} marker={marker} />
-      ))}
+      <Pane name="areas" className="map-areas">
+        {drawn.map((marker) => (
+          <RoughArea key={marker.id} marker={marker} />
+        ))}
+      </Pane>
       {drawn.map((marker, index) => (
         <MapMarker key={marker.id} marker={marker} onDragged={index === 0 ? onDragged : undefined} />
       ))}

@@ -15,7 +15,7 @@ export function ScaleBar() {
   const map = useMap();
   useEffect(() => {
     const bar = DomUtil.create("div", "map-scale");
-    const control = Object.assign(new Control({ position: "bottomleft" }), { onAdd: () => bar }).addTo(map);
+    const control = Object.assign(new Control({ position: "topright" }), { onAdd: () => bar }).addTo(map);
     function measure() {
       const y = map.getSize().y / 2;
       const most = map.distance(

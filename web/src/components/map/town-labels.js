@@ -22,14 +22,19 @@ function markerBoxes(map, markers) {
 /** What a name would be hidden by: the zoom buttons, the scale and credit, and the markers. */
 function obstacles(map, markers) {
   const size = map.getSize();
-  return [bounds([0, 0], [56, 102]), bounds([0, size.y - 36], size), ...markerBoxes(map, markers)];
+  return [
+    bounds([0, 0], [56, 102]),
+    bounds([size.x - 126, 0], [size.x, 36]),
+    bounds([0, size.y - 36], size),
+    ...markerBoxes(map, markers),
+  ];
 }
 
-/** Above the scale or, if a marker is there, beside the zoom buttons. The words stand above and right of it. */
+/** Above the credit or, if a marker is there, beside the zoom buttons. The words stand above and right of it. */
 function signpostFoot(map, markers) {
   const { y } = map.getSize();
-  const isCovered = markerBoxes(map, markers).some((box) => box.overlaps(bounds([12, y - 94], [96, y - 44])));
-  return map.containerPointToLatLng(isCovered ? [52, 104] : [0, y]);
+  const isCovered = markerBoxes(map, markers).some((box) => box.overlaps(bounds([12, y - 86], [96, y - 36])));
+  return map.containerPointToLatLng(isCovered ? [52, 96] : [0, y]);
 }
 
 /** The biggest towns whose names can be read whole, and don't crowd each other. */
