@@ -24,3 +24,15 @@ export function labelOf(labels, value) {
   const words = String(value ?? "unknown").replace(/_|(?<=[a-z])(?=[A-Z])/g, " ");
   return words.charAt(0).toUpperCase() + words.slice(1).toLowerCase();
 }
+
+/** "Unit 4, Sample Estate, Newport". "Tesco in Newport" has its town already, and "Newport Road" has not. */
+export function withTown(address, town) {
+  if (!address || !town) return address || town;
+  const endsWithTown = (part) =>
+    ` ${part}`
+      .toLowerCase()
+      .replace(/\s\S*\d\S*/g, "")
+      .trimEnd()
+      .endsWith(` ${town.toLowerCase()}`);
+  return address.split(",").some(endsWithTown) ? address : `${address}, ${town}`;
+}

@@ -11,6 +11,7 @@ import { insertJob } from "../jobs/job-queries.mjs";
 import { confirmedFields, namePickup, pickupFields, tripFields } from "../jobs/pickups.mjs";
 import { newTrackingToken } from "../jobs/tracking-links.mjs";
 import { offerExpiry } from "../offers/offer-rules.mjs";
+import { townNamedAround } from "../places/named-towns.mjs";
 import { readDispatchJob } from "./dispatch-jobs.mjs";
 
 // Nothing that is misread or misheard as something else (0 and O, 1 and I), and no vowels to spell words.
@@ -36,7 +37,8 @@ export async function destinationRoad(context, job) {
 }
 
 async function newJob(context, booking) {
-  const pickup = { ...pickupOf(booking), radiusMetres: booking.pickupRadiusMetres, town: booking.pickupTown };
+  const town = booking.pickupTown || townNamedAround(booking.pickupAddress, pickupOf(booking))?.town.name;
+  const pickup = { ...pickupOf(booking), radiusMetres: booking.pickupRadiusMetres, town };
   const [pin, destRoad] = await Promise.all([
     namePickup(context, booking, pickup),
     destinationRoad(context, booking),

@@ -3,10 +3,11 @@ import { describeOffset, formatCoordinates, metresBetween } from "@recovery/comm
 import { readPlace } from "@recovery/common/rules/places";
 import { readPostcode } from "@recovery/common/rules/postcodes";
 import { isInsideArea, isRough } from "@recovery/common/rules/rough-places";
-import { tidyTyped } from "@recovery/common/rules/typed-text";
+import { tidyTyped, withTown } from "@recovery/common/rules/typed-text";
 import { pointOfPlusCode } from "@recovery/common/rules/written-places";
 
 import { bundledTowns, isAtSea, nearestOf } from "./bundled/bundled-places.mjs";
+import { townNamedAround } from "./named-towns.mjs";
 import { placesView } from "./place-views.mjs";
 import { findPostcodeArea } from "./postcodes.mjs";
 import { findByWords } from "./spoken-places.mjs";
@@ -25,12 +26,21 @@ async function placeOfPin({ streetMap }, { name, ...pin }) {
   const bundled = nearestOf(bundledTowns(), pin);
   const town = nearest?.town ?? bundled.name;
   const isInTown = nearest?.town || metresBetween(bundled, pin) <= bundled.radiusMetres;
-  const address = [name, roadWords, isInTown ? town : `${describeOffset(bundled, pin)} of ${town}`]
-    .filter(Boolean)
-    .join(", ");
+  const address = withTown(
+    [name, roadWords].filter(Boolean).join(", "),
+    isInTown ? town : `${describeOffset(bundled, pin)} of ${town}`,
+  );
   const road = nearest?.metres <= ON_ROAD_METRES ? nearest.road : null;
   const label = name || roadWords ? address : `${formatCoordinates(pin)} (${address})`;
   return { ...pin, label, address, town, road, isOnRoad: true, atSea: !nearest && isAtSea(pin) };
+}
+
+/** A link to a town has a pin too, which marks only its middle. */
+function widenedToTown({ name, ...pin }) {
+  const { town, isWholeText } = townNamedAround(name ?? "", pin) ?? {};
+  if (!isWholeText) return { name, ...pin };
+  const warning = `That link is to ${town.name} as a whole, not a spot in it.`;
+  return { ...pin, radiusMetres: town.radiusMetres, warning };
 }
 
 async function findPin(context, pin) {
@@ -83,7 +93,7 @@ async function find(context, typed, near) {
     if (area) return findInPostcodeArea(context, area, { written: value.postcode, words: tidyTyped(words) });
     return nothing(`${value.postcode} isn't a postcode that we know. Check it with the caller.`);
   }
-  if (value) return findPin(context, value);
+  if (value) return findPin(context, widenedToTown(value));
   if (!tidyTyped(words)) return nothing(error);
 
   const found = await findInWords(context, tidyTyped(words), near);

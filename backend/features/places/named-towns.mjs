@@ -9,6 +9,8 @@ const LONGEST_NAME_WORDS = 4;
 const MOST_WORDS = 20;
 const NEARBY_METRES = 25000;
 const MOST_COMPLETIONS = 8;
+// A main road "near" a town may pass well outside it.
+export const BYPASS_METRES = 5000;
 // Nobody says the end of Newcastle upon Tyne.
 const UNSAID_ENDING = /[ -](upon|on|under|in|by|next|super|le)[ -].*/;
 const SHORT_NAMES = {
@@ -49,10 +51,8 @@ function completionsOf(start) {
     .map((key) => townsByKey.get(key)[0]);
 }
 
-/** Likeliest first, each as `{ town, isWholeText }`. */
-export function townsNamedIn(text, near) {
+function namedInFull(words, near) {
   townsByKey ??= indexTowns();
-  const words = wordsOfCaller(text).slice(-MOST_WORDS);
   const found = [];
   for (let end = words.length; end > 0; end -= 1) {
     // Cardiff Road is anywhere but in Cardiff.
@@ -63,6 +63,20 @@ export function townsNamedIn(text, near) {
         found.push({ town, isWholeText });
     }
   }
+  return found;
+}
+
+/** The town that `text` names and that `point` is in or beside, as `{ town, isWholeText }`, if there is one. */
+export function townNamedAround(text, point) {
+  return namedInFull(wordsOfCaller(text), point).find(
+    ({ town }) => metresBetween(town, point) <= town.radiusMetres + BYPASS_METRES,
+  );
+}
+
+/** Likeliest first, each as `{ town, isWholeText }`. */
+export function townsNamedIn(text, near) {
+  const words = wordsOfCaller(text).slice(-MOST_WORDS);
+  const found = namedInFull(words, near);
   // A name still being typed is the whole text, or follows "in" or a comma.
   const start = Math.max(
     0,

@@ -1,10 +1,8 @@
 // Places from words alone: on the street map if there is one, and otherwise by the town that they name.
 import { readRoadTalk } from "../street-map/search/road-talk.mjs";
-import { townsNamedIn } from "./named-towns.mjs";
+import { BYPASS_METRES, townsNamedIn } from "./named-towns.mjs";
 
 const OUTSKIRTS_METRES = 1500;
-// A main road "near" a town may pass well outside it.
-const BYPASS_METRES = 5000;
 const LONGEST_WORDS = 200;
 const OTHER_WAYS = "Add the nearest town, try a postcode, or send the caller a locate link.";
 

@@ -64,6 +64,29 @@ describe("GET /dispatch/places, with no street map", () => {
     }
   });
 
+  it("takes a link to a whole town as rough, and one to a place in it as exact", async () => {
+    const linkTo = (name) => firstFor(`https://www.google.com/maps/place/${name}/data=!3d51.4837!4d-3.1681`);
+    for (const [name, address, rough] of [
+      ["Cardiff,+UK", "Cardiff", true],
+      ["Cardiff+Castle", "Cardiff Castle, Cardiff", false],
+      ["Kwik+Fit+Cardiff", "Kwik Fit Cardiff", false],
+      ["1+Queen+St,+Cardiff+CF10+2AF", "1 Queen St, Cardiff CF10 2AF", false],
+      ["Halifax", "Halifax, Cardiff", false],
+    ]) {
+      const place = await linkTo(name);
+      assert.deepEqual([place.address, isRough(place.radiusMetres)], [address, rough]);
+    }
+  });
+
+  it("books a pickup with no town in the one that its address names, if that is near", async () => {
+    for (const [pickupAddress, town] of [
+      ["M4 near junction 32, Cardiff", "Cardiff"],
+      ["M4 towards Swansea", "Radyr"],
+    ]) {
+      assert.equal((await service.addJob({ pickupAddress })).pickupTown, town);
+    }
+  });
+
   it("marks a pin out at sea, and offers it again with its minus sign", async () => {
     const [atSea, onLand] = (await search("51.7520, 1.2577")).places;
     assert.deepEqual([atSea.atSea, onLand.town, onLand.lng], [true, "Oxford", -1.2577]);

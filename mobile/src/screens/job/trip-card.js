@@ -8,11 +8,11 @@ import Wallet from "lucide-react-native/icons/wallet";
 import { formatPounds } from "@recovery/common/rules/money";
 import { describePhoneNumber } from "@recovery/common/rules/phone-numbers";
 import { describeRough } from "@recovery/common/rules/rough-places";
+import { withTown } from "@recovery/common/rules/typed-text";
 
 import { Card } from "@/components/card";
 import { DetailRow } from "@/components/detail-row";
 import { describeTrip } from "@/screens/offer/offer-facts";
-import { withTown } from "@/state/job/job-places";
 
 export function TripCard({ job }) {
   const rough = describeRough(job.destRadiusMetres);

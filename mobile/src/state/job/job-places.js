@@ -1,14 +1,5 @@
 import { targetOf } from "@recovery/common/rules/job-steps";
-
-/** "Unit 4, Sample Estate, Newport". A "Newport Road" alone doesn't say which town it is in. */
-export function withTown(address, town) {
-  const names = (part) =>
-    ` ${part} `
-      .toLowerCase()
-      .replace(/\s\S*\d\S*/g, "")
-      .trim() === town.toLowerCase();
-  return !town || address.split(",").some(names) ? address : `${address}, ${town}`;
-}
+import { withTown } from "@recovery/common/rules/typed-text";
 
 /** `targetOf(job)`, with its town in the `address`, its `radiusMetres`, and whether the address `isStale`. */
 export function describeTarget(job) {
