@@ -77,7 +77,7 @@ export function confirmDelivery(context, request) {
 
 export function markDelivered(context, { note, fixedAtRoadside, ...request }) {
   return actOnJob(context, request, (change) => {
-    if (change.job.deliveryClaim && !change.job.assignmentId) return honourClaim(change, note);
+    if (change.job.deliveryClaim) return honourClaim(change, note);
     refuseUnlessActive(change.job);
     return deliver(change, { at: change.now, deliveryMethod: "retroactive", note, fixedAtRoadside });
   });

@@ -1,9 +1,10 @@
 // From Loaded until it is delivered or confirmed off, a vehicle is on one truck, whatever happens to the job.
-import { isInUk } from "@recovery/common/rules/distance";
+import { isInUk, metresBetween } from "@recovery/common/rules/distance";
 import { pickupOf } from "@recovery/common/rules/job-steps";
-import { isPoorFix, standsForVehicle } from "@recovery/common/rules/positions";
+import { isPoorFix, POOR_ACCURACY_METRES, standsForVehicle } from "@recovery/common/rules/positions";
 
 import { updateAssignment } from "./assignment-queries.mjs";
+import { discardEarlyDeliveryPhotos } from "./photo-queries.mjs";
 import { findTruckOf } from "./position-queries.mjs";
 
 export const NO_CUSTODY = { custodyOperatorId: null, custodyAssignmentId: null };
@@ -27,6 +28,11 @@ export function vehiclePlaceFields(place) {
   if (!place) return { strandedTruck: null };
   const { lat, lng, heading = null, updatedAt } = place;
   return { strandedTruck: JSON.stringify({ lat, lng, heading, updatedAt }) };
+}
+
+/** No further apart than the error of a good fix. */
+export function isSameSpot(one, other) {
+  return metresBetween(one, other) <= POOR_ACCURACY_METRES;
 }
 
 /** The position sent with a tap, if it can be trusted for the vehicle. */
@@ -55,9 +61,12 @@ export function desertPickup(change) {
   change.record("offerHeld");
 }
 
-export function noteLoadingPlace({ trx, job }, assignment) {
+/** What a Loaded leaves on the record, whether it came in time or late. */
+export async function recordLoading({ trx, job }, { assignment, resumed }) {
   const loadedFrom = JSON.stringify({ ...pickupOf(job), address: job.pickupAddress });
-  return updateAssignment(trx, assignment.id, { loadedFrom });
+  await updateAssignment(trx, assignment.id, { loadedFrom });
+  const assignmentIds = [assignment, ...resumed].map(({ id }) => id);
+  await discardEarlyDeliveryPhotos(trx, { jobId: job.id, assignmentIds });
 }
 
 export function takeCustody(change, assignment) {

@@ -1,14 +1,24 @@
+import { pickupOf } from "@recovery/common/rules/job-steps";
+
+import { assignmentsOfJob } from "./assignment-queries.mjs";
 import { writeToOwnJob } from "./assignments.mjs";
-import { desertPickup, NO_CUSTODY, tappedPlace, vehiclePlaceFields } from "./custody.mjs";
+import {
+  desertPickup,
+  isSameSpot,
+  NO_CUSTODY,
+  tappedPlace,
+  vehiclePlaceFields,
+  vehiclePlaceOf,
+} from "./custody.mjs";
 import { handBack } from "./hand-back.mjs";
 import { readHeldVehicles, readJobAs } from "./operator-jobs.mjs";
-import { isAtPickup, movePickup, nameVehiclePlace } from "./pickups.mjs";
+import { movePickup, nameVehiclePlace } from "./pickups.mjs";
 
 /** A truck that has been sent, or an offer that dispatch has made, follows the vehicle when it can. */
 function followVehicle(change, pin) {
   const { job } = change;
   // With no position, a second truck that has arrived is taken to be there for the handover.
-  const isThere = pin ? isAtPickup(job, pin) : job.status === "arrived" && !job.pickupEmpty;
+  const isThere = pin ? isSameSpot(pin, pickupOf(job)) : job.status === "arrived" && !job.pickupEmpty;
   if (isThere) return change.set({ pickupEmpty: 0, pickupRetyped: null });
   if (!pin || job.status === "handedBack") return desertPickup(change);
   change.set({ pickupEmpty: 1 });
@@ -32,20 +42,31 @@ export function leaveVehicle(change, { pin, place = null, at, operatorName }) {
   if (!job.endedAt) followVehicle(change, pin);
 }
 
+/** Whether this assignment carried the vehicle last, and it counts as off the truck but has no pin. */
+async function isLeftUnplacedBy({ trx, job }, assignment) {
+  if (job.custodyOperatorId || job.deliveryClaim || job.status === "delivered") return false;
+  if (job.droppedOff && vehiclePlaceOf(job)) return false;
+  return (await assignmentsOfJob(trx, job.id)).findLast(({ loadedAt }) => loadedAt)?.id === assignment.id;
+}
+
 export async function dropOff(context, { operator, jobId, key, tap }) {
   const pin = await nameVehiclePlace(context, tappedPlace(tap));
   await writeToOwnJob(
     context,
     { operator, jobId, key, action: "drop-off", at: tap.at },
-    async (change, { at }) => {
+    async (change, { assignment, at }) => {
       const { job } = change;
-      if (job.custodyOperatorId !== operator.id) return;
+      const recorded = JSON.parse(job.droppedOff);
+      if (job.custodyOperatorId !== operator.id) {
+        const isNews = pin || !recorded;
+        if (!isNews || !(await isLeftUnplacedBy(change, assignment))) return;
+      }
       if (job.status === "loaded") {
         // Dispatch gave the job back as loaded before this tap got through.
         if (!job.resumes || at < job.loadedAt) return;
         await handBack(change, { reason: "Dropped off" });
       }
-      leaveVehicle(change, { pin, place: tap.place, at, operatorName: operator.name });
+      leaveVehicle(change, { pin, place: tap.place ?? recorded?.place, at, operatorName: operator.name });
     },
   );
   return {

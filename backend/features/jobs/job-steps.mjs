@@ -2,11 +2,11 @@ import { JOB_STEPS, STEP_TIME_FIELDS, whyStepRefused } from "@recovery/common/ru
 
 import { ApiError, conflict } from "../../errors.mjs";
 import { assignmentEnded, assignmentIdsOf, notTheirs, writeToOwnJob } from "./assignments.mjs";
-import { noteLoadingPlace, takeCustody } from "./custody.mjs";
+import { recordLoading, takeCustody } from "./custody.mjs";
 import { deliver, deliveryMethodOf, tryHandoverCode } from "./delivery.mjs";
 import { findJob } from "./job-queries.mjs";
 import { readJobAs } from "./operator-jobs.mjs";
-import { discardEarlyDeliveryPhotos, photosThatCount } from "./photo-queries.mjs";
+import { photosThatCount } from "./photo-queries.mjs";
 import { movePickup, namePickup } from "./pickups.mjs";
 import { keepEarlyDelivery, keepLateStep } from "./refused-steps.mjs";
 
@@ -42,15 +42,6 @@ async function takeDeliveredStep(change, step, { at, key }) {
   });
 }
 
-async function load(change, assignment) {
-  await noteLoadingPlace(change, assignment);
-  await discardEarlyDeliveryPhotos(change.trx, {
-    jobId: change.job.id,
-    assignmentIds: assignmentIdsOf(change.job),
-  });
-  takeCustody(change, assignment);
-}
-
 export async function takeStep(context, { operator, session, jobId, key, step }) {
   const { status } = step;
   const write = { operator, jobId, key, action: status, at: step.at };
@@ -73,7 +64,9 @@ export async function takeStep(context, { operator, session, jobId, key, step })
     change.set({ status, [STEP_TIME_FIELDS[status]]: at });
     change.record("step", { status }, { at });
     change.textCustomer(status);
-    if (status === "loaded") await load(change, assignment);
+    if (status !== "loaded") return;
+    await recordLoading(change, tap);
+    takeCustody(change, assignment);
   });
   return { job: await readJobAs(context, { operator, jobId }) };
 }

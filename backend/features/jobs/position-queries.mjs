@@ -40,11 +40,21 @@ export function activeJobsWithTrucks(db, operatorIds) {
     .execute();
 }
 
+function hasHadAnotherJob(eb) {
+  const later = eb
+    .selectFrom("assignments as later")
+    .select("later.id")
+    .whereRef("later.operatorId", "=", "assignments.operatorId")
+    .whereRef("later.acceptedAt", ">", "assignments.acceptedAt");
+  return eb.exists(later).as("hasHadAnotherJob");
+}
+
 /** The jobs that these operators no longer run, but whose vehicles they have. */
 export function heldVehiclesOf(db, operatorIds) {
   const held = db.selectFrom("jobs").innerJoin("assignments", "assignments.id", "jobs.custodyAssignmentId");
   return withSharingSession(held, "jobs.custodyOperatorId")
     .select(["jobs.id", "custodyOperatorId", "custodyAssignmentId", "strandedTruck", "assignments.loadedAt"])
+    .select(hasHadAnotherJob)
     .where("custodyOperatorId", "is not", null)
     .where("custodyOperatorId", "in", operatorIds)
     .where("assignments.endedAt", "is not", null)

@@ -6,7 +6,7 @@ import { createBatcher } from "../../batcher.mjs";
 import { isoNow } from "../../clock.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
 import { writeTogether } from "../../db/transaction.mjs";
-import { vehiclePlaceFields, vehiclePlaceOf } from "./custody.mjs";
+import { isSameSpot, vehiclePlaceFields, vehiclePlaceOf } from "./custody.mjs";
 import {
   activeJobsWithTrucks,
   heldVehiclesOf,
@@ -43,14 +43,20 @@ function locationRow({ operatorId, lat, lng, heading, accuracy, updatedAt }, job
   };
 }
 
-/** A vehicle goes where its truck goes, also after the job has left that truck. */
+/**
+ * A vehicle goes where its truck goes, also after the job has left that truck. Once the truck drives off on
+ * another job the place is unknown: it may have been unloaded unreported, and the route is another customer's.
+ */
 async function followHeldVehicles(trx, fixesByOperator, now) {
   for (const job of await heldVehiclesOf(trx, [...fixesByOperator.keys()])) {
     const usable = fixesByOperator
       .get(job.custodyOperatorId)
       .filter((fix) => isShared(fix, job) && standsForVehicle(fix, { loadedAt: job.loadedAt, at: now }));
-    const place = winningFix(vehiclePlaceOf(job), usable, now);
-    if (place) await saveVehiclePlace(trx, job, vehiclePlaceFields(place));
+    const known = vehiclePlaceOf(job);
+    const place = winningFix(known, usable, now);
+    if (!place) continue;
+    if (!job.hasHadAnotherJob) await saveVehiclePlace(trx, job, vehiclePlaceFields(place));
+    else if (known && !isSameSpot(known, place)) await saveVehiclePlace(trx, job, vehiclePlaceFields(null));
   }
 }
 

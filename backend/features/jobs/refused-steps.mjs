@@ -2,7 +2,7 @@
 import { STEP_TIME_FIELDS } from "@recovery/common/rules/job-steps";
 
 import { assignmentsOfJob, updateAssignment } from "./assignment-queries.mjs";
-import { desertPickup, NO_CUSTODY, noteLoadingPlace, takeCustody } from "./custody.mjs";
+import { desertPickup, NO_CUSTODY, recordLoading, takeCustody } from "./custody.mjs";
 import { deliveryMethodOf } from "./delivery.mjs";
 import { eventsOf } from "./event-queries.mjs";
 
@@ -39,7 +39,7 @@ async function isLatestWord({ trx, job }, { assignment, at }) {
 }
 
 async function keepLoading(change, tap) {
-  await noteLoadingPlace(change, tap.assignment);
+  await recordLoading(change, tap);
   if (await isLatestWord(change, tap)) takeCustody(change, tap.assignment);
   else if (tap.assignment.outcome !== "delivered")
     await flagForReview(change, tap.assignment, "loadingRefused");

@@ -4,7 +4,13 @@ import { before, it } from "node:test";
 import { pickupOf } from "@recovery/common/rules/job-steps";
 import { timelineRows } from "@recovery/common/rules/timeline";
 
-import { bodyOf, CARDIFF, pickupAt, runJobTo } from "../../../../e2e/support/service-client.mjs";
+import {
+  bodyOf,
+  CARDIFF,
+  milesNorthOf,
+  pickupAt,
+  runJobTo,
+} from "../../../../e2e/support/service-client.mjs";
 import { attentionKindsOf, jobAt, refused, timeOf } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import {
@@ -15,6 +21,8 @@ import {
   LAY_BY,
   YARD,
 } from "../../../__tests__/support/vehicle-checks.mjs";
+import { NO_CUSTODY } from "../custody.mjs";
+import { updateJob } from "../job-queries.mjs";
 
 describeOnEachDatabase("A vehicle on a truck", (start) => {
   let service;
@@ -66,6 +74,33 @@ describeOnEachDatabase("A vehicle on a truck", (start) => {
     assertHas(await read(), { custody: null, nextPickup: { ...YARD, address: "Sample yard" } });
     assert.match(await attentionLabelOf(service, job, "handedBack"), /dropped off/);
     assertHas((await assignNext()).job, { ...pickupAt(YARD), pickupAddress: "Sample yard" });
+  });
+
+  it("sends the next truck round the corner, when that is where it was dropped off", async () => {
+    const { job, write, assignNext } = await handedBackLoaded();
+    const corner = milesNorthOf(pickupOf(job), 0.13);
+    await bodyOf(write("drop-off", corner));
+    assertHas((await assignNext()).job, { ...pickupAt(corner), pickupAddress: job.pickupAddress });
+  });
+
+  it("takes its pin from a drop-off that arrives after dispatch's word, unless dispatch gave one", async () => {
+    for (const [typed, expected] of [
+      [{}, YARD],
+      [CARDIFF, CARDIFF],
+    ]) {
+      const { write, dispatch, read } = await handedBackLoaded();
+      await bodyOf(dispatch("drop-off", { place: "Sample yard", ...typed }));
+      await bodyOf(write("drop-off", YARD));
+      assert.deepEqual((await read()).nextPickup, { ...expected, address: "Sample yard" });
+    }
+  });
+
+  it("has its drop-off recorded when its job was cancelled before custody was kept", async () => {
+    const { job, write, dispatch } = await jobAt(service, "loaded");
+    await bodyOf(dispatch("cancel", { reason: "Scrapped", dropOff: "Our yard" }));
+    await updateJob(service.context.db, job.id, NO_CUSTODY);
+    await bodyOf(write("drop-off", YARD));
+    assertHas((await service.readJob(job.id)).droppedOff, YARD);
   });
 
   it("moves the pin of a truck that is already on its way", async () => {

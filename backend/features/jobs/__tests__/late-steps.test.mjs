@@ -127,6 +127,25 @@ describeOnEachDatabase("Taps that arrive after dispatch has acted", (start) => {
     });
   }
 
+  it("pays the truck that delivered, and not the one sent after it, when dispatch marks it delivered", async () => {
+    const { operator, write, dispatch, at } = await outOfSignalAt("arrived");
+    const second = await service.addOperator();
+    await bodyOf(dispatch("reassign", { operatorId: second.id }));
+    await loadLate(write, at);
+    await write("status", { status: "delivered", at });
+    await bodyOf(dispatch("deliver", { note: "The garage rang" }));
+    assert.deepEqual([await paidTo(operator), await paidTo(second)], [[8500], []]);
+  });
+
+  it("doesn't count a delivery photo from before a Loaded that came late", async () => {
+    const { operator, write, dispatch, at } = await outOfSignalAt("arrived");
+    await bodyOf(write("photos", photoRecord("delivery")));
+    await bodyOf(dispatch("release", TAKE_BACK));
+    await loadLate(write, at);
+    await bodyOf(dispatch("reassign", { operatorId: operator.id }));
+    await refused(write("status", { status: "delivered" }), 422, "photos_required");
+  });
+
   it("takes the taps at their own times when the same operator has been given the job again", async () => {
     const { operator, write, dispatch, at, read } = await outOfSignalAt("enRoute");
     const { enRouteAt } = await read();

@@ -5,7 +5,7 @@ import { pickupOf } from "@recovery/common/rules/job-steps";
 import { DAY, HOUR, MINUTE } from "@recovery/common/rules/time-spans";
 
 import { bodyOf, caller, CARDIFF, milesNorthOf, runJobTo } from "../../../../e2e/support/service-client.mjs";
-import { jobAt, refused, timeOf } from "../../../__tests__/support/job-checks.mjs";
+import { jobAt, refused, timeOf, trackingPathOf } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { assertHas, BREAKDOWN, LAY_BY, YARD } from "../../../__tests__/support/vehicle-checks.mjs";
 
@@ -40,6 +40,19 @@ describeOnEachDatabase("A truck's position", (start) => {
     await bodyOf(write("problems", { ...BREAKDOWN, ...LAY_BY }));
     await send(operator, YARD);
     assertHas((await service.readJob(job.id)).custody, YARD);
+  });
+
+  it("leaves a held vehicle's place unknown, to dispatch and its customer, once it drives off on another job", async () => {
+    const { operator, job, write } = await jobAt(service, "loaded");
+    await bodyOf(write("problems", { ...BREAKDOWN, ...LAY_BY }));
+    await runJobTo(operator, await service.addJob(), "enRoute");
+    await send(operator, LAY_BY);
+    assertHas((await service.readJob(job.id)).nextPickup, LAY_BY);
+
+    for (const fix of [YARD, CARDIFF]) await send(operator, fix);
+    assert.equal((await service.readJob(job.id)).nextPickup, null);
+    const { strandedVehicle } = await bodyOf(service.anyone.get(trackingPathOf(job)));
+    assert.deepEqual(strandedVehicle, { onTruck: true, place: null });
   });
 
   it("comes from the phone that last accepted or took a step, until that one signs out", async () => {

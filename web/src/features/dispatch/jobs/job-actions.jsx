@@ -44,7 +44,12 @@ const ACTIONS = [
   },
   { label: "Reassign", icon: UserRoundCheck, Dialog: ReassignDialog, when: hasTruck },
   { label: "Take back", icon: Undo2, Dialog: TakeBackDialog, when: hasTruck },
-  { label: "Mark delivered", icon: Check, Dialog: MarkDeliveredDialog, when: hasTruck },
+  {
+    label: "Mark delivered",
+    icon: Check,
+    Dialog: MarkDeliveredDialog,
+    when: (job) => hasTruck(job) && !job.deliveryClaim,
+  },
 ];
 
 export function JobActions({ job }) {

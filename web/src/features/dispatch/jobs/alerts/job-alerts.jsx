@@ -81,6 +81,15 @@ function refusedTapOf({ kind, detail }) {
   return kind === "stepRefused" && detail.status === "loaded" && "Loaded";
 }
 
+function adviceOnReview({ deliveryClaim }, refusedTap) {
+  if (deliveryClaim) {
+    return `${deliveryClaim.operatorName} finished the job before hearing that it was cancelled. Check the photos, and add a pay line for what they are owed.`;
+  }
+  return refusedTap
+    ? "The operator may have done work that is unpaid. Read the timeline and ring them."
+    : "The operator skipped steps. Check the photos and the timeline.";
+}
+
 function Review({ job }) {
   const refusedTap = job.timeline.map(refusedTapOf).findLast(Boolean);
   return (
@@ -93,9 +102,7 @@ function Review({ job }) {
         </ActionButton>
       }
     >
-      {refusedTap
-        ? "The operator may have done work that is unpaid. Read the timeline and ring them."
-        : "The operator skipped steps. Check the photos and the timeline."}
+      {adviceOnReview(job, refusedTap)}
     </Notice>
   );
 }
