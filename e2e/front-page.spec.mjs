@@ -1,4 +1,5 @@
 import { button, expect, test } from "./support/fixtures.mjs";
+import { box } from "./support/office.mjs";
 import { checkPage, SCREENS } from "./support/page-checks.mjs";
 
 async function follow(page, name) {
@@ -38,6 +39,13 @@ test.describe("in the demo", () => {
     await button(office, "Fill in the sample staff account").click();
     await button(office, /^Sign in/).click();
     await expect(office.getByRole("table", { name: "Live jobs" })).toBeVisible();
+
+    const [pickup, destination] = await page.locator("kbd").allTextContents();
+    await office.getByRole("link", { name: "New job" }).first().click();
+    await box(office, "Pickup pin").fill(pickup);
+    await office.getByRole("option", { name: "M44 westbound, just after J28" }).click();
+    await box(office, "Destination pin").fill(destination);
+    await expect(office.getByRole("option", { name: destination }).first()).toBeVisible();
 
     const tracking = await follow(page, "Open the tracking page");
     await expect(tracking.getByRole("region", { name: "Handover code" })).toBeVisible();

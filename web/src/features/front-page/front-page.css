@@ -31,6 +31,39 @@
   color: var(--colour-cyan);
 }
 
+.front-tour {
+  display: grid;
+  gap: var(--space-sm);
+}
+
+.front-tour ol {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 22rem), 1fr));
+  gap: var(--space-md) var(--space-lg);
+  margin: 0;
+  padding: 0;
+  list-style: decimal;
+}
+
+.front-tour li {
+  margin-left: 1.5em;
+}
+
+.front-tour li::marker,
+.front-tour kbd {
+  color: var(--colour-cyan);
+  font: inherit;
+  font-weight: 700;
+}
+
+.front-tour kbd {
+  user-select: all;
+}
+
+.front-tour :is(h3, b) {
+  color: var(--colour-text);
+}
+
 .front-sign-ins h2 {
   margin-bottom: var(--space-sm);
 }

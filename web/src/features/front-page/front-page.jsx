@@ -39,6 +39,7 @@ export function FrontPage() {
             : "Waiting for a truck? Open the link in our text to follow it and see your handover code."}
         </View>
       </div>
+      {demo && <ThingsToTry />}
       {demo && <SampleSignIns demo={demo} />}
     </main>
   );
@@ -55,6 +56,37 @@ function View({ icon: Icon, title, href, action, isMain, children }) {
           {action}
         </Button>
       )}
+    </section>
+  );
+}
+
+function ThingsToTry() {
+  return (
+    <section className="panel front-tour">
+      <h2>Four things to try</h2>
+      <ol className="soft">
+        <li>
+          <h3>Book a vague caller</h3>
+          In the back office, press <b>New job</b>. Type <kbd>M44 westbound just past 28</kbd> for the pickup
+          and <kbd>Sample Motors</kbd> for the destination, and make up the rest.
+        </li>
+        <li>
+          <h3>See the streets on the phone</h3>
+          In the driver app, go online and accept that job. The map shows the roads, the vehicle's side and
+          where to join. For town streets, take the Nissan Qashqai.
+        </li>
+        <li>
+          <h3>Give an arrival time</h3>
+          Under the map, choose how many minutes you will be, then open the tracking page. Press{" "}
+          <b>On my way</b>, and the truck drives itself.
+        </li>
+        <li>
+          <h3>Call support</h3>
+          Press <b>Call support</b> on the job, and cancel if your browser offers to dial. The back office
+          shows who is calling, where they are and their job.
+        </li>
+      </ol>
+      <p className="muted">The town, Sampleton, and its motorway, the M44, are invented.</p>
     </section>
   );
 }
