@@ -72,6 +72,13 @@ export function describeWayIn(carriageway) {
   };
 }
 
+/** Where to send a navigation app. A pin across the road from the confirmed side would lead up the wrong one. */
+export function placeToDriveTo(pin, carriageway) {
+  if (!carriageway?.isConfirmed || !carriageway.oppositeLine) return pin;
+  const { vehicle, oppositeLine } = carriageway;
+  return nearestOnLine(oppositeLine, pin).metres < metresBetween(vehicle, pin) ? { ...pin, ...vehicle } : pin;
+}
+
 /** Which of the two the truck is on, or null. They are often closer than GPS can tell, and then heading decides. */
 function sideDriven(sides, accuracy, heading) {
   const [nearer, farther] = [...sides].sort((a, b) => a.metres - b.metres);

@@ -20,8 +20,8 @@ import { useLocationPermission } from "@/state/location/location-permission-stor
 import { useJobRoads } from "@/state/roads/use-approach";
 import { useActiveJob } from "@/state/work/active-job";
 
-// Keeps the pin's head clear of the badge, and both markers clear of the controls.
-const PADDING = { belowBadge: 50, right: 72, bottom: 26, left: 52 };
+// Keeps the pin's head clear of the badge, and both markers clear of the controls and the scale.
+const PADDING = { belowBadge: 50, right: 72, bottom: 48, left: 52 };
 const LIKELY_BADGE_HEIGHT = 51;
 const LOCATION_OFF = { headline: "Location is off", note: "Navigate still works", isDoubtful: true };
 

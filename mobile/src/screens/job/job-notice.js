@@ -9,8 +9,8 @@ import { UnreadNote } from "@/screens/job/dispatch-notes";
 import { CallBackNotice } from "@/screens/support/call-back";
 import { SupportOffer } from "@/screens/support/support-offer";
 import { dismissNotice } from "@/state/job/job-actions";
-import { moveNoticeKind, useNavigate } from "@/state/job/use-navigate";
-import { useApproach } from "@/state/roads/use-approach";
+import { moveNoticeKind, routeNoticeKinds, useNavigate } from "@/state/job/use-navigate";
+import { useApproach, useJobRoads } from "@/state/roads/use-approach";
 import { useCallBack } from "@/state/support/call-back";
 import { useCallStore } from "@/state/support/call-store";
 import { useJobFact, useUnreadNotes } from "@/state/work/active-job";
@@ -69,10 +69,11 @@ export function useJobNotice(job) {
 
 function Change({ job, id, kind, message, detail }) {
   const { navigate } = useNavigate(job);
+  const { carriageway } = useJobRoads(job);
   const isGrave = kind === "stepRefused" || (["liveLane", "fuelLeak"].includes(kind) && job[kind]);
-  const needsRoute = kind === moveNoticeKind(job);
+  const needsRoute = routeNoticeKinds(job, carriageway).includes(kind);
   // A navigation app may still be leading to the old place, so on the way a move stays until there is a new route.
-  const canDismiss = !needsRoute || job.status === "arrived";
+  const canDismiss = kind !== moveNoticeKind(job) || job.status === "arrived";
   return (
     <Banner
       tone={isGrave ? "danger" : "warning"}

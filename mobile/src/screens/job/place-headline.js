@@ -41,7 +41,7 @@ export function PlaceHeadline({ job }) {
       ) : null}
       {rough ? (
         <View style={styles.rough}>
-          <Type variant="strong" tone="warning" style={isTextLarge ? styles.wholeLine : styles.warning}>
+          <Type variant="label" tone="warning" style={isTextLarge ? styles.wholeLine : styles.warning}>
             {rough}
           </Type>
           {isPickup ? <AskWhereButton job={job} /> : null}

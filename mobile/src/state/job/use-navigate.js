@@ -1,9 +1,11 @@
+import { placeToDriveTo } from "@recovery/common/rules/carriageways";
 import { targetOf } from "@recovery/common/rules/job-steps";
 
 import { useChooser } from "@/components/chooser";
 import { useSingleTap } from "@/hooks/use-single-tap";
 import { installedNavigationApps, navigationAppName, openNavigation } from "@/services/navigation-apps";
 import { syncTracking } from "@/state/location/tracking";
+import { getJobRoads } from "@/state/roads/use-approach";
 import { flashToast } from "@/state/toast-store";
 import { getActiveJob } from "@/state/work/active-job";
 import { getWork } from "@/state/work/work-store";
@@ -16,16 +18,22 @@ export function moveNoticeKind(job) {
   return targetOf(job).kind === "pickup" ? "pinMoved" : "destinationMoved";
 }
 
+/** The kinds of notice that a new route answers. A new side needs its roads first, to have a place to lead to. */
+export function routeNoticeKinds(job, carriageway) {
+  return [moveNoticeKind(job), ...(carriageway?.isConfirmed ? ["side"] : [])];
+}
+
 async function leaveFor(app) {
   // Android can start the location service only while this app is still in front.
   await syncTracking();
   // Read now, since the pin may have moved while the chooser was open.
   const job = getActiveJob();
   if (!job) return;
-  const opened = await openNavigation(app, targetOf(job));
+  const { carriageway } = getJobRoads(job);
+  const opened = await openNavigation(app, placeToDriveTo(targetOf(job), carriageway));
   if (opened !== "app") changeMapSettings({ navigationApp: null });
   if (!opened) return flashToast("No map app would open. Copy the coordinates from this screen.");
-  const answered = getWork().notices.filter(({ kind }) => kind === moveNoticeKind(job));
+  const answered = getWork().notices.filter(({ kind }) => routeNoticeKinds(job, carriageway).includes(kind));
   await Promise.all(answered.map(({ id }) => dismissNotice(id)));
 }
 

@@ -20,14 +20,16 @@ function decodeOnce(bundle) {
 }
 
 /** The stored `roads` of the end that the truck is heading for, and the vehicle's `carriageway`; or nulls. */
-export function useJobRoads(job) {
-  const held = useRoadsStore((state) => (state.held?.jobId === job.id ? state.held : null));
+function roadsOf(job, { held }) {
   const end = targetOf(job).kind;
-  const roads = held?.[end] ? decodeOnce(held[end]) : null;
+  const roads = held?.jobId === job.id && held[end] ? decodeOnce(held[end]) : null;
   // Streets stay true when the pin or its side changes. The way in may not.
   const isCurrent = roads && end === "pickup" && shallow(held.pins.pickup, roadPinsOf(job).pickup);
   return { roads, carriageway: isCurrent ? roads.carriageway : null };
 }
+
+export const getJobRoads = (job) => roadsOf(job, useRoadsStore.getState());
+export const useJobRoads = (job) => roadsOf(job, useRoadsStore());
 
 /** A warning also lapses when fixes stop coming. */
 function subscribeToFixes(listener) {
@@ -43,11 +45,13 @@ function subscribeToFixes(listener) {
 export function useApproach(job) {
   const { carriageway } = useJobRoads(job);
   const watched = APPROACHING.includes(job.status) ? carriageway : null;
+  // After Arrived the way in is of use only if the pin has moved.
+  const sought = job.previousPickup ? carriageway : watched;
   const readWarning = useShallow(() =>
     approachWarning(watched, usePositionStore.getState().fix, serverNow()),
   );
   return {
-    wayIn: useMemo(() => describeWayIn(carriageway), [carriageway]),
+    wayIn: useMemo(() => describeWayIn(sought), [sought]),
     warning: useSyncExternalStore(subscribeToFixes, readWarning),
   };
 }

@@ -32,7 +32,7 @@ const FACTS = {
     say: (side) => (side ? `The vehicle is on the ${side} side` : "The side of the road is now in doubt"),
   },
   pickupDetail: words('"Exactly where" has changed', "pickupDetail"),
-  pickupAddress: words("The pickup address has changed", "pickupAddress"),
+  pickupAddress: words("The pickup address has changed", "pickupAddress", "pickupTown"),
   pickupArea: area("pickupRadiusMetres", "pickup"),
   destAddress: words("The destination has changed", "destAddress", "destTown"),
   destArea: area("destRadiusMetres", "destination"),
@@ -76,7 +76,9 @@ function pinNotices(unread, old, job) {
   });
 }
 
-function factNotices(old, job) {
+function factNotices(stored, job) {
+  // A field that a job stored by an older release lacks has not changed.
+  const old = { ...job, ...stored };
   return Object.entries(FACTS).flatMap(([kind, { read, say, isQuoted }]) => {
     const value = read(job);
     return value === read(old) ? [] : { kind, message: say(value), ...(isQuoted && { detail: value }) };

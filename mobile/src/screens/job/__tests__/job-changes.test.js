@@ -44,6 +44,8 @@ describe("a moved pin", () => {
     const { desk } = await openJobAt(backend, "enRoute", { ...place, destAddress: "12 Newport Road" });
     await findButton("Copy address: Unit 4, Sample Estate, Newport");
     expect(screen.getByText("12 Newport Road, Newport")).toBeOnTheScreen();
+    await desk.edit({ pickupTown: "Caerleon" });
+    await screen.findByText("The pickup address has changed");
 
     await desk.edit(pickupAt(milesNorthOf(PICKUP, 4.8)));
     await screen.findByText("The pin has moved, so this may be out of date.");

@@ -1,14 +1,17 @@
 import { execFileSync } from "node:child_process";
 
+import { metresBetween } from "@recovery/common/rules/distance";
 import { screen, within } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
 
 import { buildSettings } from "@/services/build-settings";
+import { changeMapSettings } from "@/state/job/map-settings-store";
 import "@/state/location/tracking-task";
 import { signOut } from "@/state/session/session-store";
 
 import { onM44, TOWN_SPOTS } from "../../../../../backend/demo/town/town-plan.mjs";
 import { bodyOf, pickupAt, withBackend } from "../../../../jest/backend";
-import { findButton } from "../../../../jest/controls";
+import { findButton, tap } from "../../../../jest/controls";
 import { reportPosition } from "../../../../jest/fakes/expo-location";
 import { openJobAt, untilTracking } from "../../../../jest/job-screens";
 import { answerWith, intercept } from "../../../../jest/network";
@@ -90,6 +93,23 @@ test("an unconfirmed side says so, and a changed side is never shown with the ol
   await edit("Westbound hard shoulder");
   await eventually(() => expect(screen.queryByText(/^Join at/)).toBeNull());
   expect(screen.getByRole("img", { name: /its roads/ })).toBeOnTheScreen();
+});
+
+test("when only the side is corrected, the new route leads to that side, and Arrived clears the way in", async () => {
+  await changeMapSettings({ navigationApp: "waze" });
+  const { desk } = await openJobAt(backend, "enRoute", ON_MOTORWAY);
+  await desk.edit({ pickupDetail: "Eastbound hard shoulder" });
+  await screen.findByText("Join at J28 or before.");
+  await tap("New route");
+  await eventually(() => expect(screen.queryByText("The vehicle is on the eastbound side")).toBeNull());
+  const [lat, lng] = /ll=(.*)&/.exec(openURL.mock.lastCall[0])[1].split(",").map(Number);
+  expect(metresBetween({ lat, lng }, TOWN_SPOTS.eastboundBeforeJ27)).toBeLessThan(5);
+
+  await untilTracking();
+  await drive("eastbound", 1480);
+  await tap("Arrived, you are at the pickup");
+  await findButton("Load photos");
+  expect(screen.queryByText(/^Join at/)).toBeNull();
 });
 
 test("Google's map draws a rough pickup as an area", async () => {
