@@ -10,7 +10,7 @@ import { bodyOf, caller } from "../e2e/support/service-client.mjs";
 import { startServiceProcess } from "../e2e/support/service-process.mjs";
 
 const IMAGES = path.resolve(import.meta.dirname, "../docs/images");
-const SETTLE_MILLIS = 1500;
+const SETTLE_MILLIS = 3000;
 const GAP = 20;
 
 const server = await startServiceProcess({ command: "demo" });
@@ -19,6 +19,8 @@ const readDemo = async () => (await bodyOf(caller(server.url).get("/client-confi
 
 async function open(address, viewport) {
   const page = await browser.newPage({ viewport, permissions: ["notifications"] });
+  // The headless shell says "denied" whatever it is given, which would put a warning on Home.
+  await page.addInitScript('Object.defineProperty(Notification, "permission", { value: "granted" })');
   await page.goto(new URL(address, server.url).href);
   return page;
 }
@@ -48,11 +50,12 @@ try {
   await phone.getByRole("switch", { name: "Online" }).click();
   const home = await shoot(phone);
 
-  await button(phone, /^Accept/)
-    .first()
-    .click();
-  await button(phone, "On my way").click();
+  await button(phone, /^Accept Vauxhall Corsa/).click();
+  await button(phone, "On my way").waitFor();
   const customer = await open((await readDemo()).trackingUrl, PHONE);
+  await button(phone, "On my way").click();
+  // By now the truck has joined the motorway.
+  await phone.getByText(/^0\.[3-5] miles west/).waitFor();
   const [tracking, job] = await Promise.all([shoot(customer), shoot(phone)]);
   await button(phone, "Job menu").click();
   await button(phone, /^Support/).click();
