@@ -58,6 +58,7 @@ export function RootStack() {
       </Stack.Protected>
       <Stack.Protected guard={isSignedIn} redirectTo={start}>
         <Stack.Screen name="profile" />
+        <Stack.Screen name="credentials" />
         <Stack.Screen name="delete-account" />
         <Stack.Screen name="unsent" />
       </Stack.Protected>
