@@ -122,9 +122,10 @@ export default function dispatchJobRoutes(app) {
     params: idParams,
     needsNoVersion: "A text is worded from the job as it stands.",
   });
-  app.post("/dispatch/messages/:id/resend", onText, async ({ params }) => ({
-    message: dispatchMessageView(await resendText(context, params.id)),
-  }));
+  app.post("/dispatch/messages/:id/resend", onText, async (request) => {
+    const resend = { staff: request.staff, key: idempotencyKeyOf(request), id: request.params.id };
+    return { message: dispatchMessageView(await resendText(context, resend)) };
+  });
   app.post("/dispatch/messages/:id/dismiss", onText, async ({ params }) => ({
     message: dispatchMessageView(await dismissText(context, params.id)),
   }));

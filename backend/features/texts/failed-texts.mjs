@@ -7,7 +7,7 @@ import { TEXT_KIND_LABELS } from "@recovery/common/rules/timeline";
 import { countOf, labelOf } from "@recovery/common/rules/typed-text";
 
 import { isoNow } from "../../clock.mjs";
-import { inTransaction } from "../../db/transaction.mjs";
+import { runOnce } from "../../db/idempotency.mjs";
 import { conflict, notFound } from "../../errors.mjs";
 import { addForCustomer } from "./customer-texts.mjs";
 import { lockJobToText } from "./fact-queries.mjs";
@@ -58,16 +58,18 @@ export async function textsFailingRows(context) {
 }
 
 /** A new text of the same kind, in words that are true now, to the job's present number. */
-export function resendText(context, id) {
-  return inTransaction(context, async (trx, afterCommit) => {
+export async function resendText(context, { staff, key, id }) {
+  const request = { ownerId: staff.id, key, action: `resend ${id}` };
+  const newId = await runOnce(context, request, async ({ trx, afterCommit }) => {
     const { jobId, kind } = (await findMessage(trx, id)) ?? {};
     if (!jobId) throw notFound();
     const job = await lockJobToText(trx, jobId);
     const message = await addForCustomer(context, { trx, afterCommit }, { job, kind });
     if (!message) throw conflict("conflict", "The job has moved on, so that text is no longer true.");
     afterCommit(() => context.live.toStaff(LIVE.jobChanged, { id: jobId, version: job.version }));
-    return message;
+    return message.id;
   });
+  return findMessage(context.db, newId);
 }
 
 /** Takes a text off Needs attention. One that is still waiting goes on being tried. */

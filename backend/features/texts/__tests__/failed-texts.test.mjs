@@ -4,6 +4,7 @@ import { beforeEach, it } from "node:test";
 import { DAY, MINUTE } from "@recovery/common/rules/time-spans";
 
 import { bodyOf, runJobTo } from "../../../../e2e/support/service-client.mjs";
+import { withKey } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { startTexting } from "./start-texting.mjs";
 
@@ -43,6 +44,22 @@ describeOnEachDatabase("texts that fail", (start) => {
     assert.deepEqual(gateway.taken, [{ id: message.id, to: failed.to, text: failed.text }]);
     assert.deepEqual(await failedTextItems(), []);
     assert.equal((await service.staff.post("/dispatch/messages/none/resend")).status, 404);
+  });
+
+  it("go again only once when the reply to Send again is lost", async () => {
+    gateway.answer = () => 422;
+    const job = await service.addJob();
+    await sendAfter();
+    gateway.answer = () => 200;
+    const [[{ id }], key] = [await messagesOf(job), withKey()];
+    for (let tries = 0; tries < 2; tries += 1) {
+      const { message } = await bodyOf(service.staff.post(`/dispatch/messages/${id}/resend`, {}, key));
+      await sendAfter();
+      assert.deepEqual(
+        gateway.taken.map((text) => text.id),
+        [message.id],
+      );
+    }
   });
 
   it("leave dispatch's attention once a later step has made them out of date", async () => {
