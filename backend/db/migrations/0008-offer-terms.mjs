@@ -32,6 +32,19 @@ async function widenRevisions(db) {
   await sql`alter table jobs alter column offer_revision type bigint`.execute(db);
 }
 
+/** A quote used to stay accepted after its operator left the job, so a job could gather several. */
+function withdrawQuotesOfLeavers(db) {
+  return sql`
+    update quotes set status = 'withdrawn', reason = 'leftJob'
+    where status = 'accepted' and (
+      settled_at < (select max(case when other.status = 'accepted' then other.settled_at end)
+        from quotes other where other.job_id = quotes.job_id)
+      or exists (select 1 from jobs
+        where jobs.id = quotes.job_id and ended_at is null
+          and (assignment_id is null or assigned_operator_id <> quotes.operator_id)))
+  `.execute(db);
+}
+
 export async function up(db) {
   for (const [table, columns] of Object.entries(NEW_COLUMNS)) {
     for (const [name, type] of Object.entries(columns)) {
@@ -44,5 +57,6 @@ export async function up(db) {
     .column("offerTextsDueAt")
     .where(sql.ref("offerTextsDueAt"), "is not", null)
     .execute();
+  await withdrawQuotesOfLeavers(db);
   if (isPostgres(db)) await widenRevisions(db);
 }
