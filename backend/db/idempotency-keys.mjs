@@ -15,7 +15,7 @@ export async function claimKey(trx, { ownerId, key, action, createdAt }) {
 }
 
 export function findKey(db, request) {
-  return db.selectFrom("idempotencyKeys").selectAll().where(isKey(request)).executeTakeFirstOrThrow();
+  return db.selectFrom("idempotencyKeys").selectAll().where(isKey(request)).executeTakeFirst();
 }
 
 export function setKeySubject(trx, request, subjectId) {

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 
+import { digest } from "../../auth/secrets.mjs";
 import { isoNow } from "../../clock.mjs";
+import { findKey } from "../../db/idempotency-keys.mjs";
 import { pick } from "../../pick.mjs";
-import { insertStaffAction, staffActionsPage } from "./staff-queries.mjs";
+import { findStaffAction, insertStaffAction, staffActionsPage } from "./staff-queries.mjs";
 
 function staffActionView({ jobId, reference, operatorId, name, ...action }) {
   return {
@@ -12,8 +14,18 @@ function staffActionView({ jobId, reference, operatorId, name, ...action }) {
   };
 }
 
-function recordStaffAction(context, action) {
-  return insertStaffAction(context.db, { ...action, id: randomUUID(), at: isoNow(context) });
+export function recordStaffAction(context, { id = randomUUID(), ...action }) {
+  return insertStaffAction(context.db, { ...action, id, at: isoNow(context) });
+}
+
+/** A write that runs once under its key shares one row with its retries. Any other write has no such id. */
+async function idSharedWithRetries({ db }, { staff, headers }, action) {
+  const key = headers["idempotency-key"];
+  const claim = key && (await findKey(db, { ownerId: staff.id, key }));
+  if (!claim) return undefined;
+  const id = digest(JSON.stringify([staff.id, key, claim.createdAt]));
+  const first = await findStaffAction(db, id);
+  return !first || first.action === action ? id : undefined;
 }
 
 /** A route with no id in its path answers what it made, such as `{job: {id}}`. */
@@ -27,11 +39,11 @@ export function installAuditLog(app) {
     if (reply.statusCode >= 300) return payload;
     const { method, routeOptions, params, body, staff } = request;
     const status = routeOptions.schema?.body && body.status;
-    await recordStaffAction(app.context, {
-      staffEmail: staff.email,
-      action: `${method} ${routeOptions.url}${status ? ` (${status})` : ""}`,
-      subjectId: params.id ?? createdId(payload),
-    }).catch((err) => request.log.error({ err, req: request }, "Couldn't record a staff action"));
+    const action = `${method} ${routeOptions.url}${status ? ` (${status})` : ""}`;
+    const subjectId = params.id ?? createdId(payload);
+    await idSharedWithRetries(app.context, request, action)
+      .then((id) => recordStaffAction(app.context, { id, staffEmail: staff.email, action, subjectId }))
+      .catch((err) => request.log.error({ err, req: request }, "Couldn't record a staff action"));
     return payload;
   }
 

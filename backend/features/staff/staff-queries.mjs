@@ -61,7 +61,15 @@ export function updateStaff(trx, match, fields) {
 }
 
 export function insertStaffAction(db, action) {
-  return db.insertInto("staffActions").values(action).execute();
+  return db
+    .insertInto("staffActions")
+    .values(action)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export function findStaffAction(db, id) {
+  return db.selectFrom("staffActions").selectAll().where("id", "=", id).executeTakeFirst();
 }
 
 // A subject is a job, an account, or a row of one of these, which lead to a job and to an operator.

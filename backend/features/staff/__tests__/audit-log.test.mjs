@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { before, it } from "node:test";
 
 import { bodyOf, runJobTo } from "../../../../e2e/support/service-client.mjs";
+import { withKey } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 
 describeOnEachDatabase("The record of staff actions", (start) => {
@@ -37,6 +38,19 @@ describeOnEachDatabase("The record of staff actions", (start) => {
     ]) {
       assert.deepEqual(await subjectOf(path, body), subject, path);
     }
+  });
+
+  it("holds a retried write once, and each write that really ran again", async () => {
+    const [job, operator, key] = [await service.addJob(), await service.addOperator(), withKey()];
+    async function rowsAfterTwoTries(path, id, body) {
+      for (let tries = 0; tries < 2; tries += 1)
+        await bodyOf(service.staff.post(path.replace(":id", id), body, key));
+      return (await readActions()).filter(
+        ({ action, subjectId }) => action === `POST ${path}` && subjectId === id,
+      ).length;
+    }
+    assert.equal(await rowsAfterTwoTries("/dispatch/jobs/:id/cancel", job.id, { reason: "It started" }), 1);
+    assert.equal(await rowsAfterTwoTries("/dispatch/operators/:id/reset-code", operator.id), 2);
   });
 
   it("keeps the approval of an operator who deletes their account, but not their name", async () => {
