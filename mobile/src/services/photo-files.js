@@ -8,30 +8,34 @@ const LONGEST_SIDE = 1600;
 const TARGET_BYTES = 450_000;
 const QUALITIES = [0.75, 0.6, 0.45];
 const NO_OWNER = "passing";
+const UNREADABLE = "That photo can't be opened. Use another.";
+const NO_ROOM = "The photo could not be saved. Free some space and try again.";
 
-async function shrink(uri) {
+const failWith = (message) => (cause) => Promise.reject(new Error(message, { cause }));
+
+async function storeAsSmallJpeg(image, name) {
+  let saved;
+  for (const compress of QUALITIES) {
+    saved = await image.saveAsync({ format: SaveFormat.JPEG, compress });
+    if ((await sizeOfPhoto(saved.uri)) <= TARGET_BYTES) break;
+  }
+  return storePhoto(saved.uri, name);
+}
+
+/**
+ * Makes a JPEG of about 400 kB where the system won't purge it, and resolves to its uri.
+ * Without an `owner` it is kept for this run of the app only. A failure is worded for the operator.
+ */
+export async function keepPhoto(uri, owner = NO_OWNER) {
   const context = ImageManipulator.manipulate(uri, { maxWidth: LONGEST_SIDE, maxHeight: LONGEST_SIDE });
-  const image = await context.renderAsync();
+  const image = await context.renderAsync().catch(failWith(UNREADABLE));
   try {
-    let saved;
-    for (const compress of QUALITIES) {
-      saved = await image.saveAsync({ format: SaveFormat.JPEG, compress });
-      if ((await sizeOfPhoto(saved.uri)) <= TARGET_BYTES) break;
-    }
-    return saved.uri;
+    return await storeAsSmallJpeg(image, `${owner}_${newId()}.jpg`).catch(failWith(NO_ROOM));
   } finally {
     // These hold megabytes that the JavaScript collector doesn't know of.
     image.release();
     context.release();
   }
-}
-
-/**
- * Makes a JPEG of about 400 kB where the system won't purge it, and resolves to its uri.
- * Without an `owner` it is kept for this run of the app only.
- */
-export async function keepPhoto(uri, owner = NO_OWNER) {
-  return storePhoto(await shrink(uri), `${owner}_${newId()}.jpg`);
 }
 
 /** Deletes a kept photo. Never rejects, since a file left behind harms nothing. */

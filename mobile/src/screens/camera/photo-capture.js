@@ -32,9 +32,7 @@ export function PhotoCapture({ guide, facing = "back", onPhoto, onCancel }) {
   const title = useUnpinnedTitle();
   const isTextLarge = useIsTextLarge();
   const makeSample = useSamplePhoto();
-  const saving = useJobWrite(() =>
-    flashToast("The photo could not be saved. Free some space and try again."),
-  );
+  const saving = useJobWrite();
   const hasNoCamera = status === "refused" || status === "unavailable";
 
   useEffect(() => {

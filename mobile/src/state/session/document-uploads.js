@@ -26,12 +26,8 @@ export function forgetDocumentDrafts() {
   return removeStored(STORAGE_KEY).catch(ignoreFailure);
 }
 
-function refuseUnreadable() {
-  throw new Error("That photo can't be opened. Take it again, or choose another.");
-}
-
 async function resizeAndUpload(uri, options) {
-  const resized = await keepPhoto(uri).catch(refuseUnreadable);
+  const resized = await keepPhoto(uri);
   // A copy of a licence must not stay on the phone.
   return uploadImagePatiently(resized, options).finally(() => discardPhoto(resized));
 }

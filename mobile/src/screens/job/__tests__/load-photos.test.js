@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { ImageManipulator } from "expo-image-manipulator";
 import { launchCameraAsync } from "expo-image-picker";
 
 import { refreshAccount } from "@/state/session/session-store";
@@ -92,6 +93,21 @@ test("a shot that fails says so, and the next one works", async () => {
 
   await shootAndKeep();
   await untilJobIs(backend, job, uploaded(1));
+});
+
+test("a damaged shot is not blamed on a full phone, nor a full phone on the shot", async () => {
+  const fail = () => Promise.reject(new Error("A library's own words"));
+  const release = () => {};
+  jest
+    .spyOn(ImageManipulator, "manipulate")
+    .mockReturnValueOnce({ renderAsync: fail })
+    .mockReturnValueOnce({ renderAsync: async () => ({ saveAsync: fail, release }), release });
+  await tap("Add photo: Front");
+  await tap("Take photo");
+  await tap("Use photo");
+  expect(await screen.findByText(/^That photo can't be opened/)).toBeOnTheScreen();
+  await tap("Use photo");
+  expect(await screen.findByText(/Free some space/)).toBeOnTheScreen();
 });
 
 test("a refused camera leads to settings alone, since a library photo would pass as just taken", async () => {
