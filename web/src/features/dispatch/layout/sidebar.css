@@ -109,10 +109,13 @@
     border-bottom: 1px solid var(--colour-edge);
   }
 
+  /* One row, which leaves the screen its height. The least used sections come last, and scroll into view. */
   .desk-nav nav {
-    flex-flow: row wrap;
+    flex-direction: row;
     grid-area: 2 / 1 / auto / -1;
     gap: 0;
+    overflow-x: auto;
+    scrollbar-width: thin;
   }
 
   .desk-nav nav a {
@@ -166,6 +169,10 @@
 @media (width < 20rem) {
   .desk-nav {
     grid-template: auto auto auto / minmax(0, 1fr);
+  }
+
+  .desk-nav nav {
+    flex-wrap: wrap;
   }
 
   .desk-nav-foot {
