@@ -64,22 +64,25 @@ test("a job that was half typed in 0.2.0 opens after the upgrade", async ({ open
   await expect(box(page, "Pickup pin")).toHaveAccessibleDescription(/Pin set at 51.50000, -3.20000/);
 });
 
-test("signing out with no connection ends the session on the server once there is one, and leaves no caller's details behind", async ({
+test("signing out with no connection ends the session on the server once there is one, and leaves no token or caller's details behind", async ({
   openDesk,
   server,
 }) => {
   const page = await openDesk("/jobs/new");
   await box(page, "Customer's name").fill("Sample Caller");
+  const stored = () => page.evaluate(() => localStorage.getItem("office-session"));
+  const { token } = JSON.parse(await stored()).state;
   await page.context().setOffline(true);
   await button(page, "Sign out").click();
   await expect(page.getByText("The service has not heard your sign-out yet")).toBeVisible();
+  expect(await stored()).not.toContain(token);
 
-  const signingOut = page.waitForResponse("**/dispatch/logout");
+  const signingOut = page.waitForResponse("**/auth/staff-logout");
   await page.context().setOffline(false);
   await page.reload();
-  const token = (await signingOut).request().headers().authorization.replace("Bearer ", "");
+  await signingOut;
   expect((await caller(server.url, token).get("/dispatch/me")).status).toBe(401);
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(token);
+  await expect(page.getByText("The service has not heard your sign-out yet")).toBeHidden();
   await signIn(page, STAFF);
   await expect(box(page, "Customer's name")).toHaveValue("");
 });

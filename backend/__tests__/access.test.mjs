@@ -15,7 +15,7 @@ const PUBLIC = [
   /^(GET|POST) \/locate\//,
   /^GET \/map\/tiles\//,
   /^GET \/(health(\/parts)?|client-config|support|geo\/postcode\/:code)$/,
-  /^POST \/(auth\/(signup|login|reset)|dispatch\/login)$/,
+  /^POST \/(auth\/(signup|login|reset|staff-logout)|dispatch\/login)$/,
   /^(GET \/tracking\/:token(\/sides)?|POST \/tracking\/:token\/(pickup|side))$/,
   /^GET \/((office|driver|assets|track)(\/\*)?)?$/,
 ];

@@ -48,6 +48,7 @@ const profile = z.object({
 
 export const signUpSchema = profile.extend({ email, password: newPassword, deviceKey });
 export const signInSchema = z.object({ email, password: knownPassword, deviceKey });
+export const lateSignOutSchema = z.object({ signOutKey: line(100, "Give the sign-out key.") });
 export const newStaffSchema = z.object({ email, password: newPassword });
 export const credentialsChangeSchema = z.object({
   email: email.optional(),

@@ -1,13 +1,15 @@
 import { randomUUID } from "node:crypto";
 
 import { tryGuess } from "../../auth/guesses.mjs";
-import { deleteKnownDevices } from "../../auth/session-queries.mjs";
+import { digest } from "../../auth/secrets.mjs";
+import { deleteKnownDevices, findSessionStaff } from "../../auth/session-queries.mjs";
 import { endSessions, startSession } from "../../auth/sessions.mjs";
 import { isoNow } from "../../clock.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
 import { inTransaction } from "../../db/transaction.mjs";
 import { conflict, notFound, unauthorised, wrongSignIn } from "../../errors.mjs";
 import { pick } from "../../pick.mjs";
+import { recordStaffAction } from "./audit-log.mjs";
 import {
   allStaff,
   findStaff,
@@ -113,7 +115,8 @@ export function signInStaff(context, { password, ...attempt }) {
       // The account may have been removed while its password was being checked.
       const staff = await updateStaff(trx, { id, passwordHash }, { passwordHash });
       if (!staff) throw wrongSignIn();
-      return { token: await startSession(context, trx, { staffId: id }), staff: staffView(staff) };
+      const token = await startSession(context, trx, { staffId: id });
+      return { token, signOutKey: digest(token), staff: staffView(staff) };
     },
   });
 }
@@ -122,4 +125,12 @@ export function signOutStaff(context, { tokenHash }) {
   return inTransaction(context, (trx, afterCommit) =>
     endSessions(context, { trx, afterCommit }, { tokenHash }),
   );
+}
+
+/** The key is the token's hash. It opens nothing, so a desk with no connection can keep it in the token's place. */
+export async function signOutStaffLate(context, { signOutKey: tokenHash }) {
+  const staff = await findSessionStaff(context.db, tokenHash, isoNow(context));
+  if (!staff) return;
+  await signOutStaff(context, { tokenHash });
+  await recordStaffAction(context, { staffEmail: staff.email, action: "POST /dispatch/logout" });
 }

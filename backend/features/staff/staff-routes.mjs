@@ -1,4 +1,4 @@
-import { newStaffSchema, signInSchema } from "@recovery/common/schemas/accounts";
+import { lateSignOutSchema, newStaffSchema, signInSchema } from "@recovery/common/schemas/accounts";
 
 import { idempotencyKeyOf } from "../../http/request-reading.mjs";
 import { forAnyone, forStaff, idParams, pageQuery } from "../../http/route-options.mjs";
@@ -9,6 +9,7 @@ import {
   removeColleague,
   signInStaff,
   signOutStaff,
+  signOutStaffLate,
   staffView,
 } from "./staff-accounts.mjs";
 
@@ -28,7 +29,14 @@ export default function (app) {
       return {};
     },
   );
-  app.get("/dispatch/me", forStaff(), async ({ staff }) => ({ staff: staffView(staff) }));
+  app.post("/auth/staff-logout", forAnyone({ body: lateSignOutSchema }), async ({ body }) => {
+    await signOutStaffLate(context, body);
+    return {};
+  });
+  app.get("/dispatch/me", forStaff(), async ({ staff, tokenHash }) => ({
+    staff: staffView(staff),
+    signOutKey: tokenHash,
+  }));
 
   app.get("/dispatch/staff", forStaff(), () => listStaff(context));
   app.post(

@@ -13,5 +13,5 @@ export function params({ colleague }, url) {
 }
 
 export function bodies() {
-  return { "POST /dispatch/staff": newAccount() };
+  return { "POST /dispatch/staff": newAccount(), "POST /auth/staff-logout": { signOutKey: "of-no-session" } };
 }

@@ -21,6 +21,18 @@ describeOnEachDatabase("Staff accounts", (start) => {
   let service;
   before(async () => (service = await start()));
 
+  it("are signed out by a key that opens nothing and ends no other session", async () => {
+    const { token, signOutKey } = await bodyOf(service.anyone.post("/dispatch/login", STAFF));
+    const statusWith = async (secret) => (await caller(service.url, secret).get("/dispatch/me")).status;
+    assert.deepEqual([await statusWith(token), await statusWith(signOutKey)], [200, 401]);
+
+    for (let tries = 0; tries < 2; tries += 1)
+      await bodyOf(service.anyone.post("/auth/staff-logout", { signOutKey }));
+    assert.equal(await statusWith(token), 401);
+    const { actions } = await bodyOf(service.staff.get("/dispatch/actions"));
+    assert.equal(actions.filter(({ action }) => action === "POST /dispatch/logout").length, 1);
+  });
+
   it("are added, listed and removed, each once however often it is sent, and stand in the audit log", async () => {
     const [account, adding, removing] = [newAccount(), withKey(), withKey()];
     const add = () => bodyOf(service.staff.post("/dispatch/staff", account, adding));

@@ -7,7 +7,7 @@ import { NewJobScreen } from "./job-form/new-job-screen";
 import { JobRecordScreen } from "./jobs/job-record-screen";
 import { DeskFrame } from "./layout/desk-frame";
 import { SECTIONS } from "./layout/sections";
-import { revokeEndedSessions } from "./queries/staff";
+import { fetchMissingSignOutKey, revokeEndedSessions } from "./queries/staff";
 import { SignInScreen } from "./sign-in/sign-in-screen";
 import { useSessionStore } from "./state/session-store";
 import "./office.css";
@@ -16,6 +16,7 @@ import "./office.css";
 export function OfficeApp() {
   const isSignedIn = useSessionStore((session) => Boolean(session.token));
   useEffect(() => {
+    fetchMissingSignOutKey();
     revokeEndedSessions();
     const timer = setInterval(revokeEndedSessions, POLL_MILLIS);
     return () => clearInterval(timer);

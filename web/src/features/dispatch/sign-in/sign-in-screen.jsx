@@ -15,7 +15,7 @@ import "./sign-in-screen.css";
 
 export function SignInScreen() {
   const expired = useSessionStore((session) => session.expired);
-  const isSignOutUnsent = useSessionStore((session) => session.tokensToRevoke.length > 0);
+  const isSignOutUnsent = useSessionStore((session) => session.owedSignOuts.length > 0);
   const { demo } = useClientConfig();
   const form = useDeskForm({
     initial: { email: "", password: "" },
@@ -36,7 +36,8 @@ export function SignInScreen() {
         )}
         {isSignOutUnsent && (
           <Notice tone="warning" title="The service has not heard your sign-out yet">
-            This desk is locked. Leave this page open, and your session ends as soon as there is a connection.
+            This desk is locked, and can no longer act as you. It will tell the service when there is a
+            connection.
           </Notice>
         )}
         <TextField label="Email" type="email" autoComplete="username" autoFocus {...form.field("email")} />

@@ -1,33 +1,33 @@
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 
-const SIGNED_OUT = { token: null, staff: null, expired: false };
+const SIGNED_OUT = { token: null, signOutKey: null, staff: null, expired: false };
 
 /**
  * `expired` is true when the server ended the session, rather than the member of staff.
- * `tokensToRevoke` are of sessions that have ended here, until the server has heard so.
+ * `owedSignOuts` holds the `signOutKey` of each session that has ended here, until the server has heard so.
  */
 export const useSessionStore = create(
-  persist(() => ({ ...SIGNED_OUT, tokensToRevoke: [] }), { name: "office-session" }),
+  persist(() => ({ ...SIGNED_OUT, owedSignOuts: [] }), { name: "office-session" }),
 );
 
 // Signing in or out in one tab does the same in the others.
 window.addEventListener("storage", () => useSessionStore.persist.rehydrate());
 
-export function startSession({ token, staff }) {
-  useSessionStore.setState({ token, staff, expired: false });
+export function startSession({ token, signOutKey, staff }) {
+  useSessionStore.setState({ token, signOutKey, staff, expired: false });
 }
 
 export function endSession() {
-  useSessionStore.setState(({ token, tokensToRevoke }) => ({
+  useSessionStore.setState(({ signOutKey, owedSignOuts }) => ({
     ...SIGNED_OUT,
-    tokensToRevoke: [...tokensToRevoke, token],
+    owedSignOuts: [...owedSignOuts, signOutKey].filter(Boolean),
   }));
 }
 
-export function markRevoked(token) {
-  useSessionStore.setState(({ tokensToRevoke }) => ({
-    tokensToRevoke: tokensToRevoke.filter((other) => other !== token),
+export function markRevoked(signOutKey) {
+  useSessionStore.setState(({ owedSignOuts }) => ({
+    owedSignOuts: owedSignOuts.filter((other) => other !== signOutKey),
   }));
 }
 
