@@ -3,6 +3,7 @@ import { PHOTO_LIMITS, photosFor } from "@recovery/common/rules/job-steps";
 
 import { conflict, invalid, notFound } from "../../errors.mjs";
 import { ownsMedia } from "../media/media-queries.mjs";
+import { keepWaitingForNextStep } from "../texts/customer-texts.mjs";
 import { assignmentIdsOf, writeToOwnJob } from "./assignments.mjs";
 import { findJob } from "./job-queries.mjs";
 import {
@@ -56,6 +57,7 @@ async function recordPhoto(change, assignment, { replaces, ...photo }) {
   const inPlaceOf = replaced ? (replaced.inPlaceOf ?? replaced.id) : null;
   const added = await insertPhoto(change.trx, { ...photo, jobId, assignmentId, operatorId, inPlaceOf });
   if (!added) throw invalid({ id: "Another photo has that id." });
+  await keepWaitingForNextStep(change, photo.takenAt);
   change.touch();
 }
 

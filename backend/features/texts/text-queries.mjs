@@ -83,6 +83,14 @@ export function changeWaitingMessage(db, { id, attempts }, changes) {
     .execute();
 }
 
+export function prolongHeldMessages(db, queue, { now, until }) {
+  return waitingIn(db.updateTable("messages"), queue)
+    .set({ dueAt: until })
+    .where("attempts", "=", 0)
+    .where("dueAt", ">", now)
+    .execute();
+}
+
 export function withdrawMessagesToOtherNumbers(db, queue, toPhone) {
   return waitingIn(db.updateTable("messages"), queue)
     .set({ status: "notSent", reason: "numberChanged" })

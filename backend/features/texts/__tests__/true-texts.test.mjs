@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { beforeEach, it } from "node:test";
 
 import { HOUR, MINUTE, SECOND } from "@recovery/common/rules/time-spans";
@@ -70,6 +71,20 @@ describeOnEachDatabase("a text goes only while it is true", (start) => {
       "arrived overtaken",
       "delivered sent",
     ]);
+  });
+
+  it("also when its photos take a while to follow Arrived", async () => {
+    const { job, write } = await jobAt(service, "enRoute");
+    await sendAfter(10 * MINUTE);
+    const at = timeOf(service, -MINUTE);
+    await bodyOf(write("status", { status: "arrived", at }));
+    for (let taken = 0; taken < 4; taken += 1) {
+      await bodyOf(write("photos", { id: randomUUID(), stage: "load", takenAt: at }));
+      await sendAfter(3 * SECOND);
+    }
+    await bodyOf(write("status", { status: "loaded", at }));
+    await sendAfter(10 * SECOND);
+    assert.deepEqual((await outcomes(job)).slice(3), ["arrived overtaken", "loaded sent"]);
   });
 
   it("so Send again names the present truck, and is refused once the job has moved on", async () => {
