@@ -5,6 +5,8 @@ import { approximatePin } from "./offers.js";
 import { countOf } from "./typed-text.js";
 
 export const SMALL_CORRECTION_MILES = 1;
+// How much longer typed road miles may be than the figure that was seen, since roads bend.
+const TRIP_ALLOWANCE = { road: 1.1, straightLine: 1.6 };
 
 /** What decides whether a truck can do a job safely, gravest first. */
 export const HAZARD_LABELS = {
@@ -34,6 +36,7 @@ export function termsOf(job) {
     hazards: hazardsOf(job),
     pickup: placeOf(job, "pickup"),
     dest: placeOf(job, "dest"),
+    trip: { miles: job.tripMiles, by: job.tripStraightLine ? "straightLine" : "road" },
   };
 }
 
@@ -53,6 +56,12 @@ function describeMove(name, seen, now) {
     : `The ${name} is less certain now.`;
 }
 
+function describeLongerTrip(seen, now) {
+  const isLonger =
+    now.by === "road" && now.miles > seen.miles * TRIP_ALLOWANCE[seen.by] + SMALL_CORRECTION_MILES;
+  return isLonger && `The trip is now ${formatMiles(now.miles)}, not ${formatMiles(seen.miles)}.`;
+}
+
 /** A sentence for each change since `seen` that an operator must agree to afresh. A better deal needs none. */
 export function changesToTerms(seen, now) {
   const hazards = now.hazards.filter((hazard) => !seen.hazards.includes(hazard));
@@ -64,5 +73,6 @@ export function changesToTerms(seen, now) {
     now.passengers > seen.passengers && `It now has ${countOf(now.passengers, "passenger")}.`,
     describeMove("pickup", seen.pickup, now.pickup),
     describeMove("destination", seen.dest, now.dest),
+    describeLongerTrip(seen.trip, now.trip),
   ].filter(Boolean);
 }

@@ -50,6 +50,15 @@ test("a better deal, a small correction and the spot inside a rough place are no
   assert.equal(changes({ pickupLat: 51.5 + 7 * MILE_NORTH }, rough).length, 1);
 });
 
+test("road miles that grow are a change, unless they only follow the bends of a straight line", () => {
+  const road = { tripMiles: 20, tripStraightLine: 0 };
+  const straight = { ...road, tripStraightLine: 1 };
+  const typed = (tripMiles, seen) => changes({ ...road, tripMiles }, seen);
+  assert.deepEqual(typed(28, road), ["The trip is now 28 miles, not 20 miles."]);
+  assert.deepEqual(typed(90, straight), ["The trip is now 90 miles, not 20 miles."]);
+  assert.deepEqual([typed(28, straight), typed(22, road), typed(12, road)].flat(), []);
+});
+
 test("an offer that doesn't mention keys isn't marked as lacking them", () => {
   assert.deepEqual(hazardsOf({ fuelLeak: true, liveLane: true }), ["liveLane", "fuelLeak"]);
 });
