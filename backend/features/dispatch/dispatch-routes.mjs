@@ -55,7 +55,8 @@ const PROGRESS = ["enRouteAt", "arrivedAt", "loadedAt"];
 const VEHICLE = ["custodyOperatorId", "pickupEmpty", "strandedTruck", "droppedOff", "deliveryClaim"];
 const PICKUP = ["pickupLat", "pickupLng"];
 const PAY_LINES = ["payLinesPence"];
-const TERMS = [...PICKUP, "destLat", "destLng", "make", "model", "earningsPence"];
+const DESTINATION = ["destLat", "destLng", "destAddress"];
+const TERMS = [...PICKUP, ...DESTINATION, "make", "model", "earningsPence"];
 
 /** Each action's use case, its body, and the columns that must be as they were in the `version` on screen. */
 const ACTIONS = {
@@ -63,7 +64,11 @@ const ACTIONS = {
   release: [releaseJob, releaseSchema, [...OPERATOR, ...PROGRESS, ...PAY_LINES]],
   reassign: [reassignJob, reassignmentSchema, [...OPERATOR, ...PROGRESS, ...VEHICLE, ...TERMS, ...PAY_LINES]],
   reoffer: [reofferJob, reofferSchema, [...OPERATOR, ...VEHICLE, ...TERMS, "offerExpiresAt"]],
-  deliver: [markDelivered, markDeliveredSchema, [...OPERATOR, "deliveryClaim", "earningsPence"]],
+  deliver: [
+    markDelivered,
+    markDeliveredSchema,
+    [...OPERATOR, ...DESTINATION, "deliveryClaim", "earningsPence"],
+  ],
   "confirm-delivery": [confirmDelivery, jobActionSchema, [...OPERATOR, "deliveryClaim"]],
   "drop-off": [recordVehicleLeft, vehicleLeftSchema, [...OPERATOR, ...VEHICLE, ...PICKUP]],
   "pickup-move": [decidePickupMove, pinDecisionSchema, [...PICKUP, "pendingPickup", "endedAt"]],

@@ -59,6 +59,13 @@ describeOnEachDatabase("A dispatch write", (start) => {
     assert.ok(changes.includes("Given to Sample Second by dispatch"));
   });
 
+  it("marks nothing delivered to a destination that has changed", async () => {
+    const { job, dispatch } = await jobAt(service, "enRoute");
+    const { version } = await service.readJob(job.id);
+    await bodyOf(service.staff.patch(`/dispatch/jobs/${job.id}`, { destAddress: "Another Sample Garage" }));
+    await refused(dispatch("deliver", { note: "The garage rang", version }), 409, "changed");
+  });
+
   it("goes ahead after a photo, a call or an edit to another field", async () => {
     const { operator, job, write, dispatch } = await jobAt(service, "arrived");
     const { version } = await service.readJob(job.id);
