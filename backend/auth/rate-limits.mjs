@@ -1,12 +1,10 @@
 import { formatSpan, MINUTE, SECOND, toMillis } from "@recovery/common/rules/time-spans";
 
-import { isoNow } from "../clock.mjs";
+import { CLOCK_SKEW, isoNow } from "../clock.mjs";
 import { inTransaction } from "../db/transaction.mjs";
 import { ApiError } from "../errors.mjs";
 import { returnAttempt, takeAttempt, windowEnd } from "./rate-limit-queries.mjs";
 import { digest } from "./secrets.mjs";
-
-const CLOCK_SKEW = 5 * SECOND;
 
 /** Counts are kept in the database, so processes share them, and under a hash of `key`, which may name a person. */
 export function rateLimit(key, max, windowMillis, message) {

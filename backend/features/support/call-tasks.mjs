@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE, SECOND } from "@recovery/common/rules/time-spans";
 
-import { isoNow } from "../../clock.mjs";
+import { CLOCK_SKEW, isoNow } from "../../clock.mjs";
 import { inTransaction } from "../../db/transaction.mjs";
 import { addToOutbox } from "../texts/outbox.mjs";
 import { deleteMessagesWithoutJob } from "../texts/text-queries.mjs";
@@ -16,8 +16,6 @@ import {
 import { announceSupportCall } from "./support-calls.mjs";
 
 const TEXT_ON_CALL_AFTER = 3 * MINUTE;
-// Between processes. A time further ahead than this was stored before the clock stepped back.
-const CLOCK_SKEW = 5 * SECOND;
 const FORGOTTEN_AFTER = HOUR;
 const KEEP_POSITIONS = 30 * DAY;
 const KEEP_STAFF_AND_OFFER_TEXTS = DAY;

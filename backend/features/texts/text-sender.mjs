@@ -4,7 +4,7 @@ import { setTimeout as delay } from "node:timers/promises";
 import { LIVE } from "@recovery/common/rules/live-events";
 import { SECOND, toMillis } from "@recovery/common/rules/time-spans";
 
-import { isoNow } from "../../clock.mjs";
+import { CLOCK_SKEW, isoNow } from "../../clock.mjs";
 import { noteWhatWasTold, presentWords } from "./present-words.mjs";
 import { postText } from "./sms-gateway.mjs";
 import {
@@ -24,8 +24,6 @@ const STOP_GRACE = 2 * SECOND;
 const FEWEST_ATTEMPTS = 6;
 const QUEUES_AT_ONCE = 200;
 const PROMPT_WITHIN = 2 * SECOND;
-// Processes' clocks may differ by this much without one seeming to have been put back.
-const CLOCK_SLACK = 5 * SECOND;
 
 const senders = new WeakMap();
 
@@ -70,7 +68,7 @@ async function attempt(context, head, words) {
 
 /** A wait that began in the future was timed by a clock that has since been put back, so it is over. */
 function isDue({ leasedUntil, dueAt, waitingSince }, now) {
-  return toMillis(leasedUntil ?? dueAt) <= now || toMillis(waitingSince) > now + CLOCK_SLACK;
+  return toMillis(leasedUntil ?? dueAt) <= now || toMillis(waitingSince) > now + CLOCK_SKEW;
 }
 
 /** Steps taken moments apart are each texted, as long as nothing has held their texts up. */
@@ -121,7 +119,7 @@ export function startSending(context, queue) {
 }
 
 export async function startSendingDueTexts(context) {
-  const times = { now: isoNow(context), stillToCome: isoNow(context, CLOCK_SLACK) };
+  const times = { now: isoNow(context), stillToCome: isoNow(context, CLOCK_SKEW) };
   const queues = await dueQueues(context.db, { ...times, limit: QUEUES_AT_ONCE });
   for (const queue of queues) startSending(context, queue);
 }
