@@ -5,7 +5,7 @@ import { countOf } from "./typed-text.js";
 export const JOB_TYPES = ["fixed", "quote"];
 export const JOB_STEPS = ["accepted", "enRoute", "arrived", "loaded", "delivered"];
 export const ACTIVE_STATUSES = ["accepted", "enRoute", "arrived", "loaded"];
-export const FINISHED_STATUSES = ["delivered", "cancelled"];
+const FINISHED_STATUSES = ["delivered", "cancelled"];
 const TRACKED_STATUSES = ["enRoute", "arrived", "loaded"];
 export const STEP_TIME_FIELDS = Object.fromEntries(JOB_STEPS.map((step) => [step, `${step}At`]));
 

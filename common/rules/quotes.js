@@ -10,7 +10,7 @@ export const QUOTE_STATUS_LABELS = {
   withdrawn: "Withdrawn",
 };
 /** Why a quote was withdrawn or declined, when nobody chose that for the quote itself. */
-export const QUOTE_REASONS = {
+const QUOTE_REASONS = {
   lapsed: "It lapsed before dispatch chose.",
   jobChanged: "The job changed after it was sent.",
   leftJob: "It won, but the job was later handed back or reassigned.",

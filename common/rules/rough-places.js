@@ -1,7 +1,7 @@
 // A place's radius says how far the real spot may be from its pin. Absent means exact.
 import { formatDistance, metresBetween } from "./distance.js";
 
-export const ROUGH_OVER_METRES = 150;
+const ROUGH_OVER_METRES = 150;
 export const MAX_RADIUS_METRES = 50000;
 
 export function isRough(radiusMetres) {

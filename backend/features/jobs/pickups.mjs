@@ -49,7 +49,7 @@ export function isElsewhere(point, { radiusMetres, ...place }) {
   return metresBetween(point, place) > Math.max(SAME_PLACE_METRES, radiusMetres ?? 0);
 }
 
-export function isAtPickup(job, point) {
+function isAtPickup(job, point) {
   return !isElsewhere(point, pickupOf(job));
 }
 

@@ -48,7 +48,7 @@ async function request(method, permission) {
   return (await refreshLocationPermissions())[permission] === "granted";
 }
 
-export function requestForegroundLocation() {
+function requestForegroundLocation() {
   return request("requestForeground", "foreground");
 }
 

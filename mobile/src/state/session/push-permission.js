@@ -32,7 +32,7 @@ export async function requestPushPermission() {
 }
 
 /** Resolves to whether the test notification was shown. */
-export async function testPush() {
+async function testPush() {
   await requestPushPermission();
   return PushChannel.test();
 }

@@ -19,7 +19,7 @@ const SIGNED_IN_REFRESH = MINUTE;
 export const useSupportStore = create(() => ({ numbers: null }));
 
 /** Falls back on the number built into the app, so that there is never a moment without one. */
-export function orBuiltIn(numbers) {
+function orBuiltIn(numbers) {
   return numbers ?? { phone: buildSettings.supportPhone, backupPhone: null, rota: [] };
 }
 

@@ -77,7 +77,7 @@ export function jobOfWork({ job, writes, photos }) {
 let last = { inputs: [], job: null };
 
 /** Gives the same object until something in it changes. */
-export function selectActiveJob({ work, upload }) {
+function selectActiveJob({ work, upload }) {
   const inputs = [work.job, work.writes, work.photos, upload?.photoId];
   if (inputs.some((input, index) => input !== last.inputs[index])) last = { inputs, job: layOver(...inputs) };
   return last.job;

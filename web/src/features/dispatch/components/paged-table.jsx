@@ -24,7 +24,7 @@ export function PagedTable({ queryFor, filters, rowsKey, empty, ...tableProps })
 }
 
 /** One page of a list at a time, so that polling costs the same however far back staff have gone. */
-export function usePagedQuery(queryFor, filters = {}) {
+function usePagedQuery(queryFor, filters = {}) {
   const filterKey = JSON.stringify(filters);
   const [trail, setTrail] = useState({ filterKey, cursors: [] });
   const cursors = trail.filterKey === filterKey ? trail.cursors : [];

@@ -10,7 +10,7 @@ export const useToastStore = create(() => ({ toast: null }));
 
 let timer;
 
-export function dismissToast() {
+function dismissToast() {
   useToastStore.setState({ toast: null });
 }
 

@@ -27,7 +27,7 @@ export function isWaiting(call, now) {
 }
 
 /** Someone who gets no answer rings again. Their newest call stands for those that nobody took. */
-export function isRepeatedBy(call, later) {
+function isRepeatedBy(call, later) {
   const arePromptCalls = [call, later].every(({ kind, late }) => kind === "call" && !late);
   return (
     arePromptCalls && call.status === "open" && call.operatorId === later.operatorId && call.at < later.at
@@ -35,7 +35,7 @@ export function isRepeatedBy(call, later) {
 }
 
 /** Whoever is on the line comes first, then call backs that nobody has, longest wait first. */
-export function byUrgency(now) {
+function byUrgency(now) {
   const rank = (call) => {
     if (isCallingNow(call, now)) return 0;
     if (call.kind === "call") return 3;
