@@ -8,7 +8,7 @@ import { pointOfPlusCode } from "@recovery/common/rules/written-places";
 
 import { bundledTowns, isAtSea, nearestOf } from "./bundled/bundled-places.mjs";
 import { townNamedAround } from "./named-towns.mjs";
-import { placesView } from "./place-views.mjs";
+import { placesView, shortlist } from "./place-views.mjs";
 import { findPostcodeArea } from "./postcodes.mjs";
 import { findByWords } from "./spoken-places.mjs";
 
@@ -106,7 +106,7 @@ async function find(context, typed, near) {
 }
 
 async function viewOf(context, found) {
-  const places = found.places.map(async (place) => ({
+  const places = shortlist(found.places).map(async (place) => ({
     ...place,
     town:
       place.town ??

@@ -37,9 +37,14 @@ function placeView(place, index, places) {
   };
 }
 
-export function placesView({ places, message, isCertain = false }) {
-  if (places.length === 0) return { places, message };
+/** Those that a reply has room for. */
+export function shortlist(places) {
   const isSame = (one, other) => one.label === other.label && metresBetween(one, other) < SAME_PLACE_METRES;
   const distinct = places.filter((place) => places.find((other) => isSame(place, other)) === place);
-  return { places: distinct.slice(0, MOST_PLACES).map(placeView), certain: isCertain };
+  return distinct.slice(0, MOST_PLACES);
+}
+
+export function placesView({ places, message, isCertain = false }) {
+  if (places.length === 0) return { places, message };
+  return { places: places.map(placeView), certain: isCertain };
 }

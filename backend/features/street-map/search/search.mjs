@@ -27,6 +27,15 @@ function read({ queries, ...options }, text) {
     .filter(({ cost }) => cost <= readings[0].cost + WITHIN_COST_OF_BEST);
 }
 
+/** A junction gives several places, each of them costly, so later readings are often not needed. */
+function firstPlaces(readings, placesOfReading) {
+  const places = [];
+  for (const reading of readings) {
+    if (places.length < MOST_READINGS) places.push(...placesOfReading(reading));
+  }
+  return places;
+}
+
 function placesOf({ queries, heading }, reading, { talk = NO_TALK, ...said }) {
   const { place } = reading;
   const found = placeOfReading(queries, reading, said);
@@ -85,7 +94,7 @@ function betweenPlaces(search, { road, side, rest }) {
 /** "A48 westbound near Tesco", "Tesco on the A48" or "M4 at High Cross". */
 function byRoadNumber(search, talk) {
   const { road, side, rest, isRoadFirst, relation } = talk;
-  return read(search, `${road} ${rest}`).flatMap((reading) => {
+  return firstPlaces(read(search, `${road} ${rest}`), (reading) => {
     if (!rest && reading.place.kind === "junction") return [];
     const places = placesOf(search, reading, { talk, isCorner: CORNER.test(rest) });
     if (reading.place.ref !== road || !isRoad(reading.place)) return places;
@@ -93,7 +102,7 @@ function byRoadNumber(search, talk) {
     const withSide = (words) => words.replace(reading.place.name, (name) => [name, side].join(" ").trim());
     const onRoad = { ...place, side, label: withSide(place.label), address: withSide(place.address) };
     if (relation) onRoad.radiusMetres += ALONG_ROAD_METRES * (1 + talk.miles);
-    if (!reading.landmark || !isSite(reading.landmark)) return onRoad;
+    if (!reading.landmark || !isSite(reading.landmark)) return [onRoad];
     const site = placeOfReading(search.queries, { ...reading, place: reading.landmark }, {});
     return relation || (isRoadFirst && reading.landmark.kind !== "services")
       ? [onRoad, site]
@@ -111,7 +120,7 @@ export default function searchMap(map, { text, towns = [], near }) {
   const talk = readRoadTalk(text);
   if (!talk) {
     const said = { houseNumber: HOUSE_NUMBER.exec(text)?.[1].toUpperCase(), isCorner: CORNER.test(text) };
-    return read(search, text).flatMap((reading) => placesOf(search, reading, said));
+    return firstPlaces(read(search, text), (reading) => placesOf(search, reading, said));
   }
 
   search.heading = talk.towards && read(search, talk.towards)[0]?.place;
