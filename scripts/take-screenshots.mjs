@@ -51,7 +51,8 @@ try {
   const home = await shoot(phone);
 
   await button(phone, /^Accept Vauxhall Corsa/).click();
-  await button(phone, "On my way").waitFor();
+  // The simulated truck is so quick that two screens, polled seconds apart, would show different estimates.
+  await button(phone, "Arriving in 10 minutes").click();
   const customer = await open((await readDemo()).trackingUrl, PHONE);
   await button(phone, "On my way").click();
   // By now the truck has joined the motorway.
