@@ -38,12 +38,24 @@ const handoverCode = typedField((typed) => {
   return isCode ? { value } : { error: `The handover code has ${HANDOVER_CODE.length} digits.` };
 });
 
+export const fixSchema = z
+  .object({
+    lat: latitude,
+    lng: longitude,
+    heading: unlessNegative(z.number().max(360)),
+    accuracy,
+    ...tapTime,
+  })
+  .superRefine(ukPlace("lat", "lng"));
+
 export const stepSchema = z.object({
   status: choice(JOB_STEPS, "Choose a step."),
   code: optional(handoverCode),
   recipientName: optional(line(80)),
   retroactive: optional(yesOrNo),
   fixedAtRoadside: optional(yesOrNo),
+  // A stray fix must not cost the step.
+  position: fixSchema.optional().catch(undefined),
   ...tapTime,
 });
 
@@ -85,13 +97,3 @@ export const contactSchema = z.object({
   to: optional(choice(["customer", "destination"], "Choose customer or destination.")),
   ...tapTime,
 });
-
-export const fixSchema = z
-  .object({
-    lat: latitude,
-    lng: longitude,
-    heading: unlessNegative(z.number().max(360)),
-    accuracy,
-    ...tapTime,
-  })
-  .superRefine(ukPlace("lat", "lng"));

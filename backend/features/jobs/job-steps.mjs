@@ -8,6 +8,7 @@ import { findJob } from "./job-queries.mjs";
 import { readJobAs } from "./operator-jobs.mjs";
 import { photosThatCount } from "./photo-queries.mjs";
 import { movePickup, namePickup } from "./pickups.mjs";
+import { recordPosition } from "./positions.mjs";
 import { keepEarlyDelivery, keepLateStep } from "./refused-steps.mjs";
 
 /** A phone that never heard of the job being taken back and given again goes on from the step it had reached. */
@@ -42,8 +43,17 @@ async function takeDeliveredStep(change, step, { at, key }) {
   });
 }
 
+/** A step that comes late, or again, must not place the truck on whatever job it has by then. */
+async function recordStartingPoint(context, { operator, session, jobId, fix }) {
+  const job = await findJob(context.db, jobId);
+  if (job?.status === "accepted" && job.assignedOperatorId === operator.id) {
+    await recordPosition(context, { operator, session, fix });
+  }
+}
+
 export async function takeStep(context, { operator, session, jobId, key, step }) {
-  const { status } = step;
+  const { status, position: fix } = step;
+  if (status === "enRoute" && fix) await recordStartingPoint(context, { operator, session, jobId, fix });
   const write = { operator, jobId, key, action: status, at: step.at };
   // Refusals are returned, not thrown, so that wrong codes and refused steps stay on record.
   await writeToOwnJob(context, write, async (change, tap) => {

@@ -48,6 +48,20 @@ describeOnEachDatabase("The arrival time", (start) => {
     await refused(write("eta", { minutes: 20 }), 409, "job_ended");
   });
 
+  it("rests on the position that On my way carries, which never costs the step or places another job", async () => {
+    const [run, stray] = [await jobAt(service, "accepted"), await jobAt(service, "accepted")];
+    const setOff = ({ write }, position) => write("status", { status: "enRoute", position });
+    const position = milesNorthOf(pickupOf(run.job), 10);
+    assert.ok(holdsTimeIn((await bodyOf(setOff(run, position))).job.eta, 27));
+    assert.equal((await bodyOf(setOff(stray, { lat: 0, lng: 0 }))).job.eta, null);
+
+    const next = await service.addJob();
+    await bodyOf(run.dispatch("cancel", { reason: "Got going" }));
+    await bodyOf(run.operator.post(`/jobs/${next.id}/accept`));
+    await refused(setOff(run, position), 409, "job_ended");
+    assert.equal(await etaOnPage(next), null);
+  });
+
   it("takes the operator's figure from when they tapped it, once, unless a newer one has come", async () => {
     const { job, write } = await jobAt(service, "enRoute");
     service.advanceClock(30 * MINUTE);

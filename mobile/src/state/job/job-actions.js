@@ -20,7 +20,7 @@ import { applyNews, noteAccepting, outdateReads } from "@/state/work/job-sync";
 import { isClosingWrite, withEnding, withJob, withoutVehicle } from "@/state/work/work-changes";
 import { getWork, getWorkOwner, noteInWork } from "@/state/work/work-store";
 
-import { checked, requireJob, saveAndSend, tapPosition, withWrite } from "./job-writes";
+import { checked, goodFix, requireJob, saveAndSend, tapPosition, withWrite } from "./job-writes";
 
 const NO_GOOD_FIX = "Your position isn't accurate enough. Try again in the open.";
 export const WRITE_REPORT = "Say what happened, and where the vehicle is now.";
@@ -70,7 +70,9 @@ export async function acceptOffer(id, terms) {
 
 /** "enRoute", "arrived" or "loaded". A second tap on the same step does nothing. */
 export function takeStep(status) {
-  const step = { status, at: serverInstant() };
+  // Sharing starts with this step, and its text to the customer needs a position for the arrival time.
+  const position = status === "enRoute" && goodFix();
+  const step = { status, at: serverInstant(), ...(position && { position }) };
   return saveAndSend((work) => {
     const job = jobOfWork(work);
     if (job?.status === status) return work;

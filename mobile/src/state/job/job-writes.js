@@ -11,10 +11,15 @@ import { runQueue } from "@/state/queue";
 import { tidyPhotos } from "@/state/work/job-sync";
 import { getWorkOwner, saveWork } from "@/state/work/work-store";
 
+export function goodFix() {
+  const { fix } = usePositionStore.getState();
+  return isGoodFix(fix, serverNow()) ? fix : null;
+}
+
 /** `{ lat, lng, accuracy }`, or nothing unless the fix is good enough to send a truck to. */
 export function tapPosition() {
-  const { fix } = usePositionStore.getState();
-  return isGoodFix(fix, serverNow()) ? { lat: fix.lat, lng: fix.lng, accuracy: fix.accuracy } : null;
+  const fix = goodFix();
+  return fix && { lat: fix.lat, lng: fix.lng, accuracy: fix.accuracy };
 }
 
 /** Refuses now, beside the form, what the server would refuse hours later. */

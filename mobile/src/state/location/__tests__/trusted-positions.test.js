@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE, SECOND } from "@recovery/common/rules/time-spans";
 import { act, screen } from "@testing-library/react-native";
 
 import { usePositionStore } from "@/services/position-store";
+import { takeStep } from "@/state/job/job-actions";
 import "@/state/location/tracking-task";
 import { refreshAccount } from "@/state/session/session-store";
 
@@ -19,10 +20,10 @@ import { findButton, tap } from "../../../../jest/controls";
 import { locationPermission, reportPosition } from "../../../../jest/fakes/expo-location";
 import { PICKUP, untilJobIs, untilTracking } from "../../../../jest/job-screens";
 import { withClocks } from "../../../../jest/life-cycle";
-import { allowSocket, requestsTo } from "../../../../jest/network";
+import { allowSocket, intercept, requestsTo } from "../../../../jest/network";
 import { killApp, launchApp, signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";
-import { alertTitles, startShift } from "../../../../jest/shift";
+import { acceptNewJob, alertTitles, flushQueue, startShift } from "../../../../jest/shift";
 
 const backend = withBackend();
 const clocks = withClocks(backend);
@@ -41,6 +42,23 @@ async function setOff() {
   await untilTracking();
   return job;
 }
+
+test("the on-the-way text has an arrival time, even when the step overtakes the first position", async () => {
+  await startShift(backend);
+  const job = await acceptNewJob(backend);
+  await untilTracking();
+  await reportPosition(north(10));
+  let letThrough;
+  const held = new Promise((resolve) => (letThrough = resolve));
+  intercept(/POST \/location/, (send) => held.then(() => send()));
+
+  await takeStep("enRoute");
+  await flushQueue();
+
+  const { messages } = await backend.readJob(job.id);
+  letThrough();
+  expect(messages.find(({ kind }) => kind === "enRoute").text).toMatch(/due \d\d:\d\d to \d\d:\d\d/);
+});
 
 test("a mast fix after a good one moves nothing, even in an app started afresh, but still brings news", async () => {
   allowSocket(false);
