@@ -96,6 +96,7 @@ test("a stalled job stands out, and is taken back, assigned and marked delivered
   const job = await service.addJob();
   await runJobTo(slow, job, "accepted");
   server.advanceClock(11 * MINUTE);
+  await bodyOf(keen.get(`/jobs/open?lat=${job.pickupLat}&lng=${job.pickupLng}`));
   const page = await openDesk("/jobs");
 
   await expect(tableRow(page, job.reference)).toContainText("Stalled");
@@ -108,7 +109,9 @@ test("a stalled job stands out, and is taken back, assigned and marked delivered
   await button(page, "Assign").click();
   await button(page, "Give them the job").click();
   await expect(modal(page)).toContainText("Choose an operator.");
-  await page.getByRole("radio", { name: keen.name }).check();
+  const nearest = modal(page).getByRole("radio").first();
+  await expect(nearest).toHaveAccessibleName(/Sample Keen.*· 0(\.\d)? miles away, .+/);
+  await nearest.check();
   await answerDialog(page, { "Operator's pay": "100" }, "Give them the job");
 
   await button(page, "Mark delivered").click();

@@ -1,7 +1,9 @@
 import { MINUTE } from "@recovery/common/rules/time-spans";
 
 import { startTestGateway } from "../backend/__tests__/support/test-gateway.mjs";
+import { skipToNextPoll } from "./support/fixtures.mjs";
 import { button, expect, modal, region, test } from "./support/office.mjs";
+import { bodyOf, runJobTo } from "./support/service-client.mjs";
 
 test("with no gateway, texts show as not sent and the tracking link can be copied", async ({
   openDesk,
@@ -83,5 +85,26 @@ withGateway(
     expect(gateway.taken).toMatchObject([
       { to: job.customerPhone, text: expect.stringContaining(job.trackingUrl) },
     ]);
+  },
+);
+
+withGateway(
+  "a note that misses the phone shows as texted, or says to ring when its text fails",
+  async ({ gateway, openDesk, server, service }) => {
+    const job = await service.addJob();
+    await runJobTo(await service.addOperator(), job, "accepted");
+    gateway.answer = ({ text }) => (text.includes("Ring the bell") ? 400 : 200);
+    for (const text of ["Gate code 4471", "Ring the bell"])
+      await bodyOf(service.staff.post(`/dispatch/jobs/${job.id}/notes`, { text }));
+    const page = await openDesk(`/?job=${job.id}`, { movableClock: true });
+    const notes = region(page, "Notes to the operator").getByRole("listitem");
+    await expect(notes).toHaveText([/Not on the phone yet/, /Not on the phone yet/]);
+
+    server.advanceClock(MINUTE);
+    const textStatuses = async () =>
+      (await service.readJob(job.id)).dispatchNotes.map((note) => note.textStatus);
+    await expect.poll(textStatuses).toEqual(["sent", "failed"]);
+    await skipToNextPoll(page);
+    await expect(notes).toHaveText([/Not on the phone: texted/, /ring them/]);
   },
 );
