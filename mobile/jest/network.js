@@ -111,4 +111,5 @@ export function requestsTo(pattern) {
 export function resetNetwork() {
   Object.assign(network, { hasSignal: true, hasSocket: true, requests: [] });
   interceptors.length = 0;
+  network.sockets.clear();
 }

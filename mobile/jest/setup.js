@@ -9,6 +9,8 @@ Object.defineProperty(
   { get: () => Infinity, set() {} },
 );
 console.timeStamp = undefined;
+// React Native makes this a mock, which would keep a record of every call that React makes.
+performance.now = Date.now;
 
 // Before axios loads, as on a phone.
 globalThis.FormData = require("react-native/Libraries/Network/FormData").default;
@@ -45,4 +47,5 @@ beforeEach(() => {
 afterEach(async () => {
   jest.useRealTimers();
   await wipePhone();
+  jest.restoreAllMocks();
 });

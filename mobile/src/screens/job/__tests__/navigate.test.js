@@ -25,7 +25,11 @@ const GOOGLE_ON_THE_WEB =
   "https://www.google.com/maps/dir/?api=1&destination=51.52791%2C-3.24213&travelmode=driving";
 
 const untilOpened = (...links) => eventually(() => expect(openURL.mock.calls.flat()).toEqual(links));
-const systemSheet = jest.spyOn(ActionSheetIOS, "showActionSheetWithOptions").mockImplementation(() => {});
+const systemSheet = jest.fn();
+
+beforeEach(() => {
+  jest.spyOn(ActionSheetIOS, "showActionSheetWithOptions").mockImplementation(systemSheet);
+});
 
 /** iOS shows the system's own sheet, and Android one that the library draws. Resolves to the apps offered. */
 async function choose(name) {

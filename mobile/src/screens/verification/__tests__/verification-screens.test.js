@@ -9,7 +9,7 @@ import { bodyOf, runJobTo, withBackend } from "../../../../jest/backend";
 import { findButton, tap } from "../../../../jest/controls";
 import { files } from "../../../../jest/fakes/expo-file-system";
 import { answerWith, allowSocket, dropRequest, holdReply, intercept } from "../../../../jest/network";
-import { killApp, signInAs } from "../../../../jest/phone";
+import { eventually, killApp, signInAs } from "../../../../jest/phone";
 import { renderApp } from "../../../../jest/render-app";
 
 const backend = withBackend();
@@ -33,7 +33,7 @@ test("a document shows its progress and waits out a lost signal, and a failed on
   await screen.findByRole("progressbar", { name: "Uploading: Selfie" });
   upload.release();
 
-  await screen.findByText("3 more photos needed");
+  await eventually(() => expect(screen.queryByText("3 more photos needed")).toBeOnTheScreen());
   expect(await findButton("Submit documents")).toBeDisabled();
 });
 
@@ -89,7 +89,7 @@ test("approval reaches the status screen by polling when the socket can't connec
 
   await bodyOf(backend.staff.post(`/dispatch/operators/${id}/status`, { status: "approved" }));
 
-  expect(await screen.findByRole("switch", { name: "Online" })).toBeOnTheScreen();
+  await eventually(() => expect(screen.queryByRole("switch", { name: "Online" })).toBeOnTheScreen());
 });
 
 test("suspension takes Home away and gives the reason", async () => {

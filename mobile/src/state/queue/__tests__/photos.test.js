@@ -30,8 +30,6 @@ beforeEach(async () => {
   job = await acceptNewJob(backend);
 });
 
-afterEach(() => jest.spyOn(Date, "now").mockRestore());
-
 async function uploadedTo({ id }) {
   const { photos } = await backend.readJob(id);
   return photos.filter(({ mediaUrl }) => mediaUrl).map((photo) => photo.id);
@@ -122,7 +120,6 @@ test("a slow upload holds back no step, and dispatch sees how many photos are st
 });
 
 describe("a photo of 30 kB", () => {
-  const realClock = performance.now.getMockImplementation();
   const offsetsSent = () =>
     requestsTo(UPLOAD)
       .filter(({ status }) => status)
@@ -142,7 +139,6 @@ describe("a photo of 30 kB", () => {
       return reply;
     });
   }
-  afterEach(() => performance.now.mockImplementation(realClock));
 
   test("goes in small parts on a slow link, and on from where it was after a restart", async () => {
     slowParts(2000, 15_000);

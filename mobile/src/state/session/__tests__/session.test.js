@@ -34,8 +34,6 @@ const backend = withBackend();
 const session = useSessionStore.getState;
 const realNow = Date.now;
 
-afterEach(() => jest.spyOn(Date, "now").mockRestore());
-
 async function signInAgain({ email, password }) {
   await startSession(await api.post("/auth/login", { email, password }));
 }
