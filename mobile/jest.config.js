@@ -1,14 +1,17 @@
 const path = require("node:path");
 
+const { PLATFORM_FREE } = require("./jest/test-files.cjs");
+
 const TRANSFORMED_PACKAGES = "@rn-primitives|geodesy|p-limit|yocto-queue";
 const SCRIPTS = "\\.[jt]sx?$";
-
-/** Tests of code that is the same on both platforms. Every other test runs once as each. */
-const PLATFORM_FREE = ["<rootDir>/__tests__/", "/src/mock/", "/src/state/(queue|support)/", "/map-frame"];
 
 function projectFor(platform, skipped = []) {
   // A project may not hold the preset's options for the whole run.
   const { watchPlugins, passWithNoTests, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, options] = preset.transform[SCRIPTS];
+  // As Metro does for a phone. Without the engine, classes and async functions are rewritten for an older one.
+  const babelOptions = { ...options, caller: { ...options.caller, engine: "hermes" } };
+  const transformer = ["<rootDir>/jest/transformer.cjs", { babelJest, babelOptions }];
   return {
     ...preset,
     displayName: platform,
@@ -24,7 +27,7 @@ function projectFor(platform, skipped = []) {
       "^axios$": path.join(path.dirname(require.resolve("axios/package.json")), "dist/node/axios.cjs"),
       ...preset.moduleNameMapper,
     },
-    transform: { ...preset.transform, "\\.mjs$": preset.transform[SCRIPTS] },
+    transform: { ...preset.transform, [SCRIPTS]: transformer, "\\.mjs$": transformer },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${TRANSFORMED_PACKAGES}|`),
     ),

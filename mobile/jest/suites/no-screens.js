@@ -1,0 +1,5 @@
+import { Platform } from "react-native";
+
+import { describeSuite } from "../test-files.cjs";
+
+describeSuite("no-screens", Platform.OS);
