@@ -1,13 +1,15 @@
+import { randomUUID } from "node:crypto";
+
 import { MINUTE } from "@recovery/common/rules/time-spans";
 
 import { tryGuess } from "../../auth/guesses.mjs";
 import { firstOrRepeat, keepReceipt, receiptFor } from "../../auth/receipts.mjs";
-import { newResetCode } from "../../auth/secrets.mjs";
+import { resetCodeFrom } from "../../auth/secrets.mjs";
 import { endSessions } from "../../auth/sessions.mjs";
 import { isoNow } from "../../clock.mjs";
-import { inTransaction } from "../../db/transaction.mjs";
-import { invalid, notFound } from "../../errors.mjs";
-import { lockOperator } from "../operators/operator-queries.mjs";
+import { runOnce } from "../../db/idempotency.mjs";
+import { conflict, invalid, notFound } from "../../errors.mjs";
+import { findOperator, lockOperator } from "../operators/operator-queries.mjs";
 import { findResetCode, replacePassword, updateCredentials } from "./credential-queries.mjs";
 import { admitOperator, signIn } from "./sign-in.mjs";
 
@@ -17,17 +19,30 @@ function wrongCode() {
   return invalid({ code: "That code is wrong or has run out. Call support for a new one." }, "wrong_code");
 }
 
+async function repeatResetCode(context, operatorId, code) {
+  const operator = await findOperator(context.db, operatorId);
+  if (!operator) throw notFound();
+  const { hash, resetExpiresAt: expiresAt } = await findResetCode(context.db, operator.email);
+  if (expiresAt > isoNow(context) && (await context.passwords.matches(code, hash)))
+    return { code, expiresAt };
+  throw conflict("conflict", "That code can't be shown again. Issue a new one.");
+}
+
 /** Replaces any earlier code. It is short enough to say, so it is hashed as slowly as a password. */
-export async function issueResetCode(context, { operatorId }) {
-  const code = newResetCode();
+export async function issueResetCode(context, { operatorId, staff, key, sessionToken }) {
+  const seed = randomUUID();
+  const code = resetCodeFrom({ sessionToken, seed });
   const resetCodeHash = await context.passwords.hash(code);
   const expiresAt = isoNow(context, RESET_CODE_MILLIS);
-  await inTransaction(context, async (trx) => {
+  const request = { ownerId: staff.id, key, action: `reset code ${operatorId}` };
+  const firstSeed = await runOnce(context, request, async ({ trx }) => {
     const operator = await lockOperator(trx, operatorId);
     if (!operator) throw notFound();
     await updateCredentials(trx, operator.authId, { resetCodeHash, resetExpiresAt: expiresAt });
+    return seed;
   });
-  return { code, expiresAt };
+  if (firstSeed === seed) return { code, expiresAt };
+  return repeatResetCode(context, operatorId, resetCodeFrom({ sessionToken, seed: firstSeed }));
 }
 
 function spendCode(context, { code, password, receipt, ...attempt }) {

@@ -3,6 +3,7 @@ import { operatorStatusSchema, operatorVersionSchema } from "@recovery/common/sc
 import { choice, line, optional } from "@recovery/common/schemas/fields";
 import * as z from "zod";
 
+import { bearerToken } from "../../auth/guard.mjs";
 import { idempotencyKeyOf } from "../../http/request-reading.mjs";
 import { forStaff, idParams, pageQuery } from "../../http/route-options.mjs";
 import { issueResetCode } from "./password-reset.mjs";
@@ -45,6 +46,12 @@ export default function (app) {
   app.post(
     "/dispatch/operators/:id/reset-code",
     onOperator({ needsNoVersion: "A code judges nothing, and only replaces the last one." }),
-    ({ params }) => issueResetCode(context, { operatorId: params.id }),
+    (request) =>
+      issueResetCode(context, {
+        operatorId: request.params.id,
+        staff: request.staff,
+        key: idempotencyKeyOf(request),
+        sessionToken: bearerToken(request.headers),
+      }),
   );
 }

@@ -6,10 +6,11 @@ import { isPoorFix } from "@recovery/common/rules/positions";
 import { MAX_RADIUS_METRES } from "@recovery/common/rules/rough-places";
 import { MINUTE } from "@recovery/common/rules/time-spans";
 
-import { digest, randomText } from "../../auth/secrets.mjs";
+import { digest, repeatableText } from "../../auth/secrets.mjs";
 import { isoNow } from "../../clock.mjs";
+import { runOnce } from "../../db/idempotency.mjs";
 import { inTransaction } from "../../db/transaction.mjs";
-import { notFound } from "../../errors.mjs";
+import { conflict, notFound } from "../../errors.mjs";
 import { describePin } from "../places/find-places.mjs";
 import { addToOutbox } from "../texts/outbox.mjs";
 import { findMessage } from "../texts/text-queries.mjs";
@@ -22,7 +23,8 @@ const TEXT_LIFETIME = 10 * MINUTE;
 const TOKEN_CHARACTERS = "0123456789abcdefghijklmnopqrstuvwxyz";
 const TOKEN_LENGTH = 24;
 
-async function locateView(context, { id, state, expiresAt, lat, lng, accuracy }, message) {
+async function locateView(context, { id, state, expiresAt, lat, lng, accuracy, messageId }) {
+  const message = messageId && (await findMessage(context.db, messageId));
   // A phone is outside its stated accuracy about one time in three.
   const radiusMetres = isPoorFix({ accuracy }) ? 2 * accuracy : accuracy;
   return {
@@ -40,41 +42,46 @@ async function liveLink(context, key) {
   return link;
 }
 
-/** With a `mobile`, the link is texted to it. Only this reply holds the `url`. */
-export async function createLocateLink(context, { mobile }) {
-  const [id, token] = [randomUUID(), randomText(TOKEN_CHARACTERS, TOKEN_LENGTH)];
-  const url = `${context.publicUrl()}/locate/${token}`;
-  const { link, message } = await inTransaction(context, async (trx, afterCommit) => {
-    const message =
-      mobile &&
-      (await addToOutbox(
-        context,
-        { trx, afterCommit },
-        {
-          queue: `locate-${id}`,
-          kind: "locate",
-          toPhone: mobile,
-          text: `${fromFirm(context.config, "Tap to show us where you are:")} ${url}`,
-          lifetimeMillis: TEXT_LIFETIME,
-          trueWhile: { table: "locateLinks", where: { id, state: "waiting" } },
-        },
-      ));
-    const row = {
-      id,
-      tokenDigest: digest(token),
-      messageId: message?.id,
-      state: "waiting",
-      expiresAt: isoNow(context, LINK_LIFETIME),
-    };
-    return { link: await insertLocateLink(trx, row), message };
+const urlOf = (context, token) => `${context.publicUrl()}/locate/${token}`;
+
+async function addLink(context, transaction, { id, token, mobile }) {
+  const message =
+    mobile &&
+    (await addToOutbox(context, transaction, {
+      queue: `locate-${id}`,
+      kind: "locate",
+      toPhone: mobile,
+      text: `${fromFirm(context.config, "Tap to show us where you are:")} ${urlOf(context, token)}`,
+      lifetimeMillis: TEXT_LIFETIME,
+      trueWhile: { table: "locateLinks", where: { id, state: "waiting" } },
+    }));
+  await insertLocateLink(transaction.trx, {
+    id,
+    tokenDigest: digest(token),
+    messageId: message?.id,
+    state: "waiting",
+    expiresAt: isoNow(context, LINK_LIFETIME),
   });
-  return { locate: { ...(await locateView(context, link, message)), url } };
+}
+
+/** With a `mobile`, the link is texted to it. Only this reply, and that to its retry, holds the `url`. */
+export async function createLocateLink(context, { mobile, staff, key, sessionToken }) {
+  const tokenOf = (seed) => repeatableText(TOKEN_CHARACTERS, TOKEN_LENGTH, { sessionToken, seed });
+  const request = { ownerId: staff.id, key, action: "locate link" };
+  const id = await runOnce(context, request, async (transaction) => {
+    const newId = randomUUID();
+    await addLink(context, transaction, { id: newId, token: tokenOf(newId), mobile });
+    return newId;
+  });
+  const [link, token] = [await liveLink(context, { id }), tokenOf(id)];
+  if (link.tokenDigest !== digest(token)) {
+    throw conflict("conflict", "That link can't be shown again. Make a new one.");
+  }
+  return { locate: { ...(await locateView(context, link)), url: urlOf(context, token) } };
 }
 
 export async function readLocateLink(context, id) {
-  const link = await liveLink(context, { id });
-  const message = link.messageId && (await findMessage(context.db, link.messageId));
-  return { locate: await locateView(context, link, message) };
+  return { locate: await locateView(context, await liveLink(context, { id })) };
 }
 
 /** The caller is told only what became of their own answer. */

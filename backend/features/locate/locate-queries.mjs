@@ -1,5 +1,5 @@
 export function insertLocateLink(db, link) {
-  return db.insertInto("locateLinks").values(link).returningAll().executeTakeFirstOrThrow();
+  return db.insertInto("locateLinks").values(link).execute();
 }
 
 /** `key` is `{ id }` or `{ tokenDigest }`. */

@@ -1,5 +1,7 @@
 import { callerFixSchema, locateLinkSchema, locateProgressSchema } from "@recovery/common/schemas/locate";
 
+import { bearerToken } from "../../auth/guard.mjs";
+import { idempotencyKeyOf } from "../../http/request-reading.mjs";
 import { forAnyone, forStaff, idParams } from "../../http/route-options.mjs";
 import { answerAsCaller, answerOfFix, createLocateLink, readLocateLink } from "./locate-links.mjs";
 
@@ -9,7 +11,13 @@ export default function (app) {
   app.post(
     "/dispatch/locate",
     forStaff({ body: locateLinkSchema, needsNoVersion: "there is no job yet" }),
-    ({ body }) => createLocateLink(context, body),
+    (request) =>
+      createLocateLink(context, {
+        ...request.body,
+        staff: request.staff,
+        key: idempotencyKeyOf(request),
+        sessionToken: bearerToken(request.headers),
+      }),
   );
   app.get("/dispatch/locate/:id", forStaff({ params: idParams }), ({ params }) =>
     readLocateLink(context, params.id),

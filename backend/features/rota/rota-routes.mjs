@@ -1,5 +1,6 @@
 import { supportSettingsSchema } from "@recovery/common/schemas/support";
 
+import { idempotencyKeyOf } from "../../http/request-reading.mjs";
 import { forAnyone, forStaff } from "../../http/route-options.mjs";
 import { changeSupport, readSupport } from "./rota.mjs";
 
@@ -12,7 +13,9 @@ export default function rotaRoutes(app) {
 
   app.get("/support", forAnyone(), async () => supportView(await readSupport(context)));
 
-  app.put("/dispatch/support", forStaff({ body: supportSettingsSchema }), async ({ body }) =>
-    supportView(await changeSupport(context, body)),
+  app.put("/dispatch/support", forStaff({ body: supportSettingsSchema }), async (request) =>
+    supportView(
+      await changeSupport(context, request.body, { staff: request.staff, key: idempotencyKeyOf(request) }),
+    ),
   );
 }

@@ -4,7 +4,7 @@ import { supportPhoneAt } from "@recovery/common/rules/rota";
 import { MAX_ROTA_ROWS } from "@recovery/common/schemas/support";
 
 import { digest } from "../../auth/secrets.mjs";
-import { inTransaction } from "../../db/transaction.mjs";
+import { runOnce } from "../../db/idempotency.mjs";
 import { conflict, invalid } from "../../errors.mjs";
 import { mergeSupport } from "./rota-merge.mjs";
 import { findSupportSettings, lockSupportSettings, saveSupportSettings } from "./rota-queries.mjs";
@@ -44,13 +44,17 @@ function mergeOrRefuse({ seen, mine, saved }) {
   return settings;
 }
 
-export async function changeSupport(context, { phone, backupPhone = null, rota, version: seen }) {
+export async function changeSupport(
+  context,
+  { phone, backupPhone = null, rota, version: seen },
+  { staff, key },
+) {
   const mine = { phone, backupPhone, rota };
   if (context.config.production) refuseDramaNumbers(mine);
-  await inTransaction(context, async (trx) => {
+  await runOnce(context, { ownerId: staff.id, key, action: "save rota" }, async ({ trx, afterCommit }) => {
     const saved = await lockSupportSettings(trx, defaultsOf(context.config));
     await saveSupportSettings(trx, seen ? mergeOrRefuse({ seen, mine, saved }) : mine);
+    afterCommit(() => context.live.toEveryone(LIVE.supportChanged, {}));
   });
-  context.live.toEveryone(LIVE.supportChanged, {});
   return readSupport(context);
 }

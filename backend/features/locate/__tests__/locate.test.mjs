@@ -3,7 +3,8 @@ import { after, before, it } from "node:test";
 
 import { HOUR } from "@recovery/common/rules/time-spans";
 
-import { bodyOf, CARDIFF } from "../../../../e2e/support/service-client.mjs";
+import { bodyOf, caller, CARDIFF, STAFF } from "../../../../e2e/support/service-client.mjs";
+import { refused, withKey } from "../../../__tests__/support/job-checks.mjs";
 import { startTestGateway } from "../../../__tests__/support/test-gateway.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { whenSendingPauses } from "../../texts/text-sender.mjs";
@@ -32,6 +33,18 @@ describeOnEachDatabase("A locate link", (start) => {
       read: async () => (await bodyOf(service.staff.get(`/dispatch/locate/${locate.id}`))).locate,
     };
   }
+
+  it("is texted once however often it is retried, and shown again only to the same sign-in", async () => {
+    const key = withKey();
+    const send = (staff) => staff.post("/dispatch/locate", { mobile: "07700 900321" }, key);
+    const [first, retry] = await Promise.all([1, 2].map(() => bodyOf(send(service.staff))));
+    const { token } = await bodyOf(service.anyone.post("/dispatch/login", STAFF));
+    await refused(send(caller(service.url, token)), 409, "conflict");
+    await whenSendingPauses(service.context);
+    assert.equal(retry.locate.url, first.locate.url);
+    assert.equal(gateway.taken.filter(({ to }) => to === "+447700900321").length, 1);
+    assert.notEqual((await makeLink()).url, first.locate.url);
+  });
 
   it("is texted to a mobile, and gives dispatch the caller's place and the caller nothing", async () => {
     const link = await makeLink({ mobile: "07700 900123" });

@@ -4,6 +4,7 @@ import { before, beforeEach, describe, it } from "node:test";
 import fc from "fast-check";
 
 import { bodyOf } from "../../../../e2e/support/service-client.mjs";
+import { withKey } from "../../../__tests__/support/job-checks.mjs";
 import { describeOnEachDatabase } from "../../../__tests__/support/test-service.mjs";
 import { mergeSupport } from "../rota-merge.mjs";
 
@@ -69,6 +70,16 @@ describeOnEachDatabase("Two staff saving the rota", (start) => {
     );
     await Promise.all(edits.map((edit) => bodyOf(save({ ...edit, version: SEEN }))));
     assert.deepEqual(await savedRota(), [shift(1, 7), shift(2, 8), shift(3, 9)]);
+  });
+
+  it("don't undo a later save by retrying one whose reply was lost", async () => {
+    const key = withKey();
+    const saveMine = () => bodyOf(service.staff.put("/dispatch/support", withRota(shift(1, 7)), key));
+    const readActions = () => bodyOf(service.staff.get("/dispatch/actions"));
+    await saveMine();
+    await bodyOf(save(SEEN));
+    const logged = await readActions();
+    assert.deepEqual([(await saveMine()).rota, await readActions()], [SEEN.rota, logged]);
   });
 
   it("are told of a clash, and going ahead replaces only what clashed", async () => {
