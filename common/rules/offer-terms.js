@@ -36,6 +36,7 @@ export function termsOf(job) {
     hazards: hazardsOf(job),
     pickup: placeOf(job, "pickup"),
     dest: placeOf(job, "dest"),
+    destTown: job.destTown,
     trip: { miles: job.tripMiles, by: job.tripStraightLine ? "straightLine" : "road" },
   };
 }
@@ -56,6 +57,10 @@ function describeMove(name, seen, now) {
     : `The ${name} is less certain now.`;
 }
 
+function describeOtherTown(seen, now) {
+  return !readsTheSame(seen, now) && `The destination is now ${now}, not ${seen}.`;
+}
+
 function describeLongerTrip(seen, now) {
   const isLonger =
     now.by === "road" && now.miles > seen.miles * TRIP_ALLOWANCE[seen.by] + SMALL_CORRECTION_MILES;
@@ -72,7 +77,7 @@ export function changesToTerms(seen, now) {
     hazards.length > 0 && `Now marked: ${hazards.map((hazard) => HAZARD_LABELS[hazard]).join(", ")}.`,
     now.passengers > seen.passengers && `It now has ${countOf(now.passengers, "passenger")}.`,
     describeMove("pickup", seen.pickup, now.pickup),
-    describeMove("destination", seen.dest, now.dest),
+    describeMove("destination", seen.dest, now.dest) ?? describeOtherTown(seen.destTown, now.destTown),
     describeLongerTrip(seen.trip, now.trip),
   ].filter(Boolean);
 }

@@ -10,7 +10,7 @@ import { arrivalSlots, describeArrival, describeQuoteReason, whyNotSlot } from "
 const JOB = {
   ...{ type: "fixed", earningsPence: 15000, make: "Ford", model: "Focus", condition: "Won't start" },
   ...{ passengers: 1, keysPresent: 1, fuelLeak: 1 },
-  ...{ pickupLat: 51.5, pickupLng: -3.2, destLat: 51.58, destLng: -3 },
+  ...{ pickupLat: 51.5, pickupLng: -3.2, destLat: 51.58, destLng: -3, destTown: "Newport" },
 };
 const MILE_NORTH = 1 / 69.09;
 const changes = (edits, seen) => changesToTerms(termsOf({ ...JOB, ...seen }), termsOf({ ...JOB, ...edits }));
@@ -36,6 +36,7 @@ test("a better deal, a small correction and the spot inside a rough place are no
       pickupLat: fc.integer({ min: -99, max: 99 }).map((step) => 51.5 + (step / 100) * MILE_NORTH),
       model: fc.constant(" FOCUS"),
       condition: fc.constant("Wont start."),
+      destTown: fc.constant("newport "),
       passengers: fc.constant(0),
       fuelLeak: fc.constant(0),
     },

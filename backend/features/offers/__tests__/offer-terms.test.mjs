@@ -43,6 +43,14 @@ describeOnEachDatabase("Accepting the terms that were seen", (start) => {
     }
   });
 
+  it("is refused once the destination's town has changed, though its pin has not", async () => {
+    const { edit, accept } = await seenOffer();
+    await edit({ destTown: "Bristol" });
+    const { changes, offer } = await refused(accept(), 409, "changed");
+    assert.deepEqual(changes, ["The destination is now Bristol, not Newport."]);
+    assert.equal((await bodyOf(accept(offer))).result, "ok");
+  });
+
   it("goes through after a rise, a small correction, a note, or a change that was undone", async () => {
     const { edit, accept } = await seenOffer();
     await edit({ earningsPence: 5000, model: "Transit" });
