@@ -6,6 +6,8 @@ import { bundledTowns, nearestOf } from "./bundled/bundled-places.mjs";
 const MOST_PLACES = 8;
 // A shop is often mapped twice, as a point and as its building.
 const SAME_PLACE_METRES = 100;
+// What the unmatched words name may be anywhere in the neighbourhood.
+const PART_MATCH_METRES = 800;
 const LONGEST = { address: 200, town: 60 };
 
 const rounded = (degrees) => Number(degrees.toFixed(6));
@@ -22,11 +24,12 @@ function placeView(place, index, places) {
   const hasNamesake =
     place.isSettlement &&
     places.some((other) => other !== place && other.isSettlement && other.label === label);
+  const radiusMetres = Math.max(place.radiusMetres, unmatched ? PART_MATCH_METRES : 0);
   return {
     label: hasNamesake ? `${label} (${whereabouts(place)})` : label,
     lat: rounded(place.lat),
     lng: rounded(place.lng),
-    radiusMetres: Math.min(MAX_RADIUS_METRES, Math.round(place.radiusMetres)),
+    radiusMetres: Math.min(MAX_RADIUS_METRES, Math.round(radiusMetres)),
     address: address.slice(0, LONGEST.address),
     town: town.slice(0, LONGEST.town),
     road: road ?? undefined,

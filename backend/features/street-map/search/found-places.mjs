@@ -80,6 +80,6 @@ export function placeOfReading(queries, reading, said) {
     radiusMetres,
     isSettlement,
     isOnRoad: isRoad(place) && Boolean(ref) && !said.houseNumber,
-    unmatched: reading.ignored?.map(({ typed }) => typed).join(" "),
+    unmatched: (reading.ignored ?? reading.doubted)?.map(({ typed }) => typed).join(" "),
   };
 }

@@ -1,11 +1,11 @@
 // "Tesco Cardiff Road Newport" may be one name, or a place beside a landmark that is itself in a town.
 // Every such reading is costed, and the cheapest wins. A reading is `{ place, landmark?, fit, cost }`, where
-// `fit` is the part of the cost that comes from the words alone.
+// `fit` is the part of the cost that comes from the words alone. Words that may fit only by chance are `doubted`.
 import { metresBetween } from "@recovery/common/rules/distance";
 
 import { createMatcher } from "./name-match.mjs";
 import { isRoad, isSite, isTown, rankOf } from "./place-kinds.mjs";
-import { STREET_WORD } from "./place-words.mjs";
+import { STREET_WORD, wordsOfName } from "./place-words.mjs";
 
 const COSTS = {
   rank: 0.1,
@@ -23,6 +23,7 @@ const LANDMARK_RANK_SHARE = 0.4;
 const REACH_METRES = { town: 4000, settlement: 1200, road: 350, other: 600 };
 const NEAR_DESK_METRES = 20000;
 const SAME_TOWN_METRES = 8000;
+const ON_STREET_METRES = 100;
 const MOST_LANDMARKS = 6;
 const LANDMARKS_WITHIN_COST = 1;
 const WORTH_TRYING_WITHIN_COST = 0.4;
@@ -62,6 +63,16 @@ const isNamedTown = ({ place, fit }) => isTown(place) && fit <= EXACT_FIT;
 /** The "Street" of "Mill Street" starts nothing new, though the "St" of "Tesco St Albans" does. */
 function mayStartName([first, next]) {
   return Boolean(first.link) || !STREET_WORD.test(first.word) || (first.word === "st" && Boolean(next));
+}
+
+/** "Coldra" may be a district that the map lacks. It means Coldra Road only if the site named with it is there. */
+function isChancePair(street, terms, site) {
+  if (street.kind !== "street" || !isSite(site) || site.street === street.name) return false;
+  const last = wordsOfName(street.name).at(-1);
+  const isSaid = terms.some(({ spellings }) => spellings.some(({ words }) => words.includes(last)));
+  return (
+    STREET_WORD.test(last) && !isSaid && metresBetween(street, site) > street.radiusMetres + ON_STREET_METRES
+  );
 }
 
 /** For one search. `towns` are bundled ones, which may lie off the map; `near` breaks ties. */
@@ -135,20 +146,24 @@ export function createReader(queries, { towns, near }) {
 
   const whole = remembered((terms) => {
     const readings = [...asOneName(terms)];
-    function trySplit(subject, findLandmarks, splitCost) {
+    function trySplit(subject, rest, findLandmarks, splitCost) {
       // Looks nothing up for a reading that can't come near the best so far.
       const room = Math.min(...readings.map(({ cost }) => cost)) + WORTH_TRYING_WITHIN_COST - splitCost;
       const [likeliest] = asOneName(subject);
       if (!likeliest || likeliest.cost > room) return;
-      const landmarks = findLandmarks().filter(({ fit }) => likeliest.cost + fit <= room);
-      readings.push(...beside(subject, landmarks, splitCost));
+      const landmarks = findLandmarks(rest).filter(({ fit }) => likeliest.cost + fit <= room);
+      for (const reading of beside(subject, landmarks, splitCost)) {
+        const { place, landmark } = reading;
+        const isChance = isChancePair(place, subject, landmark) || isChancePair(landmark, rest, place);
+        readings.push(isChance ? { ...reading, doubted: required(rest) } : reading);
+      }
     }
     for (let at = terms.length - 1; at > 0; at -= 1) {
       const [first, second] = [terms.slice(0, at), terms.slice(at)];
       const { link } = second[0];
       if (!mayStartName(second)) continue;
-      trySplit(first, () => whole(second), link ? COSTS.linkedSplit : COSTS.split);
-      if (!link || link === ",") trySplit(second, () => asOneName(first), COSTS.landmarkFirst);
+      trySplit(first, second, whole, link ? COSTS.linkedSplit : COSTS.split);
+      if (!link || link === ",") trySplit(second, first, asOneName, COSTS.landmarkFirst);
     }
     return cheapestFirst(readings);
   });

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { after, before, describe, it } from "node:test";
 
+import { isRough } from "@recovery/common/rules/rough-places";
+
 import { needsOutsideData, outsideDataPath } from "../../../../../e2e/support/outside-data.mjs";
 import { bodyOf } from "../../../../../e2e/support/service-client.mjs";
 import { startTestService } from "../../../../__tests__/support/test-service.mjs";
@@ -16,6 +18,14 @@ describe("Callers' phrasings on real maps", needsOutsideData, () => {
     }
   });
   after(() => Promise.all(Object.values(services).map((service) => service.stop())));
+
+  it("give no exact pin where a district off the map shares its name with a street", async () => {
+    const { places } = await bodyOf(
+      services.newport.staff.get("/dispatch/places?q=McDonalds+drive+thru+Coldra"),
+    );
+    assert.match(places[0].warning, /"mcdonalds drive thru"/);
+    assert.ok(places.every(({ radiusMetres, warning }) => isRough(radiusMetres) && warning));
+  });
 
   for (const file of ["phrasings.txt", "fresh-phrasings.txt"]) {
     it(`put the right place first for at least 90% of ${file}`, async (test) => {

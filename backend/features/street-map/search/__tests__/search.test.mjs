@@ -71,6 +71,13 @@ describe("Searching the street map", () => {
     assert.match((await firstFor("flat 2, 17 Bell Lane")).address, /^17 Bell Lane/);
   });
 
+  it("never gives an exact pin for only some of the caller's words", async () => {
+    assert.ok(!isRough((await firstFor("Tow Rope")).radiusMetres));
+    const { places } = await search("Xyzzy by the Tow Rope");
+    assert.match(places[0].label, /^The Tow Rope/);
+    assert.ok(places.every(({ radiusMetres }) => isRough(radiusMetres)));
+  });
+
   it("says what it could not find", async () => {
     assert.match((await search("M44 junction 40")).message, /has no M44 junction 40/);
     assert.match((await search("M44 London bound past 40")).message, /has no M44 junction 40/);
