@@ -38,6 +38,11 @@ export function skipLocked(query, db) {
   return hasRowLocks(db) ? query.forNoKeyUpdate().skipLocked() : query;
 }
 
+/** For sweeps: an update of the rows that `narrow(select)` finds, but for those that another transaction holds. */
+export function updateUnlocked(db, table, narrow) {
+  return db.updateTable(table).where("id", "in", skipLocked(narrow(db.selectFrom(table).select("id")), db));
+}
+
 /** For a row that our own writes queue on: from this update to its commit, a transaction waits longer for locks. */
 export function waitingItsTurn(update, trx) {
   return hasRowLocks(trx) ? update.where(sql`set_config('lock_timeout', '1s', true) is not null`) : update;

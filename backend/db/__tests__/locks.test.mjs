@@ -72,6 +72,25 @@ describe("A lock held from outside", { concurrency: true }, () => {
     assert.equal((await bodyOf(service.anyone.get(trackingPathOf(free.job)))).truck.lat, CARDIFF.lat);
   });
 
+  it("on one operator lets the others be swept", { skip: withoutPostgres }, async (test) => {
+    const { service, lockRow } = await startWithOutsider(test);
+    const { db, presence } = service.context;
+    const [locked, free] = [await service.addOperator(), await service.addOperator()];
+    const longAgo = "2020-01-01T00:00:00.000Z";
+    await presence.flush();
+    await db.updateTable("operators").set({ areaAt: longAgo, lastSeenAt: longAgo }).execute();
+
+    await lockRow("operators", locked.id);
+    await service.runTasks("silent-operators", "erase-old-areas");
+    assert.deepEqual(
+      await db.selectFrom("operators").select(["id", "online", "areaAt"]).orderBy("online").execute(),
+      [
+        { id: free.id, online: 0, areaAt: null },
+        { id: locked.id, online: 1, areaAt: longAgo },
+      ],
+    );
+  });
+
   it("on one lapsed offer lets the others expire", { skip: withoutPostgres }, async (test) => {
     const { service, lockRow } = await startWithOutsider(test);
     const jobs = [await service.addJob(), await service.addJob()];

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 
+import { updateUnlocked } from "../../db/locks.mjs";
 import { readTogether } from "../../db/read-together.mjs";
 import { activeJobs } from "./job-queries.mjs";
 
@@ -134,5 +135,6 @@ export function saveLastPositions(db, now, fixes) {
 }
 
 export function eraseLastPositionsBefore(db, instant) {
-  return db.updateTable("operators").set(NO_LAST_POSITION).where("lastPositionAt", "<", instant).execute();
+  const stale = (all) => all.where("lastPositionAt", "<", instant);
+  return updateUnlocked(db, "operators", stale).set(NO_LAST_POSITION).execute();
 }

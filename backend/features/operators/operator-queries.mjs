@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 
 import { isPostgres } from "../../db/connection.mjs";
-import { skipLocked } from "../../db/locks.mjs";
+import { skipLocked, updateUnlocked } from "../../db/locks.mjs";
 import { readPage } from "../../db/paging.mjs";
 
 /** What `areaOf` and `isQuiet` read. */
@@ -75,12 +75,9 @@ export function savePresence(trx, notes) {
 
 /** An area is kept only while it is recent and its operator is online. */
 export function eraseAreas(db, before) {
-  return db
-    .updateTable("operators")
-    .set(NO_AREA)
-    .where("areaAt", "is not", null)
-    .where((eb) => eb("areaAt", "<", before).or("online", "=", 0))
-    .execute();
+  const stale = (all) =>
+    all.where("areaAt", "is not", null).where((eb) => eb("areaAt", "<", before).or("online", "=", 0));
+  return updateUnlocked(db, "operators", stale).set(NO_AREA).execute();
 }
 
 function containing(expression, text) {
@@ -143,23 +140,19 @@ export function pendingOperators(db) {
 
 /** Marks the documents of operators rejected before `instant` as no longer sent, and answers their ids. */
 export async function withdrawRejectedDocuments(trx, instant) {
-  const rows = await trx
-    .updateTable("operators")
+  const rejected = (all) =>
+    all
+      .where("status", "=", "rejected")
+      .where("documentsSubmitted", "=", 1)
+      .where("statusChangedAt", "<", instant);
+  const rows = await updateUnlocked(trx, "operators", rejected)
     .set({ documentsSubmitted: 0 })
-    .where("status", "=", "rejected")
-    .where("documentsSubmitted", "=", 1)
-    .where("statusChangedAt", "<", instant)
     .returning("id")
     .execute();
   return rows.map(({ id }) => id);
 }
 
 export function setSilentOperatorsOffline(db, silentSince) {
-  return db
-    .updateTable("operators")
-    .set({ online: 0 })
-    .where("online", "=", 1)
-    .where("lastSeenAt", "<=", silentSince)
-    .returning("id")
-    .execute();
+  const silent = (all) => all.where("online", "=", 1).where("lastSeenAt", "<=", silentSince);
+  return updateUnlocked(db, "operators", silent).set({ online: 0 }).returning("id").execute();
 }
