@@ -57,6 +57,14 @@ export async function canReferToJob(trx, jobId) {
   return Boolean(await job.forKeyShare().skipLocked().executeTakeFirst());
 }
 
+function erasedJobs(db) {
+  return db.selectFrom("jobs").select("jobs.id").where("jobs.erasedAt", "is not", null);
+}
+
+export async function isCustomerErased(db, jobId) {
+  return Boolean(await erasedJobs(db).where("jobs.id", "=", jobId).executeTakeFirst());
+}
+
 /** Answers nothing when this is a call back and the operator already has one that isn't closed. */
 export function insertSupportCall(trx, call) {
   return trx
@@ -89,6 +97,7 @@ export function placeUnclosedCalls(db, { operatorId, madeAfter, position }) {
     .where("operatorId", "=", operatorId)
     .where("status", "in", UNCLOSED)
     .where("at", ">=", madeAfter)
+    .where((eb) => eb.not(eb.exists(erasedJobs(db).whereRef("jobs.id", "=", "supportCalls.jobId"))))
     .where((eb) => eb.or([eb("lat", "is", null), eb("positionAt", "<", position.positionAt)]))
     .returning("id")
     .execute();

@@ -19,6 +19,7 @@ import {
   findLatestCallback,
   findSupportCall,
   insertSupportCall,
+  isCustomerErased,
   pageOfSupportCalls,
   placeUnclosedCalls,
   updateUnclosedCallback,
@@ -91,7 +92,9 @@ async function saveCall(context, trx, operatorId, { kind, jobId, step, at, posit
   const receivedAt = isoNow(context);
   const about = await jobOfCall(trx, { operatorId, jobId, step });
   const job = about && (await canReferToJob(trx, about.jobId)) ? about : undefined;
-  const position = positionOf(context, { ...place, at: positionAt ?? at });
+  // A call that waited for signal may have been made at the door of a customer who has since been erased.
+  const isErased = about && (await isCustomerErased(trx, about.jobId));
+  const position = isErased ? null : positionOf(context, { ...place, at: positionAt ?? at });
   const call = { id: randomUUID(), operatorId, kind, status: "open", receivedAt, ...job, ...position };
   if (await insertSupportCall(trx, { ...call, at: at && at < receivedAt ? at : receivedAt })) {
     const limit = { ...CALLBACK_LIMIT, key: `callback ${operatorId}` };

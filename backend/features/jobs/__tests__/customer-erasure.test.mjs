@@ -146,12 +146,15 @@ describeOnEachDatabase("Erasing a customer", (start) => {
 
   it("holds against what a phone with no signal sends afterwards", async () => {
     const service = await start();
-    const { job, write, dispatch } = await jobAt(service, "arrived", CUSTOMER);
+    const { operator, job, write, dispatch } = await jobAt(service, "arrived", CUSTOMER);
     await bodyOf(dispatch("cancel", { reason: WORDS }));
     await bodyOf(erase(service, job));
 
     await bodyOf(write("photos", photoRecord("load", spot(0))));
     await bodyOf(write("problems", { category: "other", text: WORDS, handBack: false, ...spot(0) }));
+    for (const kind of ["call", "callback", "callback"])
+      await bodyOf(operator.post("/support/calls", { kind, jobId: job.id, ...spot(0) }));
+    await bodyOf(operator.post("/support/position", { ...spot(0), at: timeOf(service) }));
     await refused(write("status", { status: "loaded" }), 409, "job_ended");
     await refused(write("status", { status: "delivered", recipientName: "Mr Quill" }), 409, "job_ended");
 
