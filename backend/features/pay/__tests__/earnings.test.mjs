@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { before, it } from "node:test";
 
 import { bodyOf, runJobTo } from "../../../../e2e/support/service-client.mjs";
@@ -48,6 +49,22 @@ describeOnEachDatabase("Earnings", (start) => {
     return job;
   }
 
+  async function copyDelivery({ id }, count) {
+    const { db } = service.context;
+    const ids = Array.from({ length: count }, () => randomUUID());
+    async function copy(table, column, ownFields) {
+      const row = await db.selectFrom(table).selectAll().where(column, "=", id).executeTakeFirstOrThrow();
+      await db
+        .insertInto(table)
+        .values(ids.map((jobId) => ({ ...row, ...ownFields(jobId) })))
+        .execute();
+    }
+    await copy("jobs", "id", (jobId) => ({ id: jobId, reference: jobId, trackingToken: jobId }));
+    for (const table of ["assignments", "earnings"])
+      await copy(table, "jobId", (jobId) => ({ id: randomUUID(), jobId }));
+    return ids.map((jobId) => ({ id: jobId }));
+  }
+
   for (const [name, startsAt, readAt, expected] of PERIOD_STARTS) {
     it(`count by the tap, in UK time, on ${name}`, async () => {
       const operator = await service.addOperator();
@@ -61,8 +78,8 @@ describeOnEachDatabase("Earnings", (start) => {
 
   it("and history are paged without gap or repeat, even among jobs of the same instant", async () => {
     const operator = await service.addOperator();
-    const jobs = [];
-    while (jobs.length < 53) jobs.push(await deliverAt(operator, Date.parse("2027-05-05T12:00:00Z"), 100));
+    const first = await deliverAt(operator, Date.parse("2027-05-05T12:00:00Z"), 100);
+    const jobs = [first, ...(await copyDelivery(first, 52))];
 
     const entries = await readAllPages(operator, "/earnings", "entries");
     const history = await readAllPages(operator, "/jobs/history", "jobs");

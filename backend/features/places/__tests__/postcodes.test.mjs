@@ -6,6 +6,7 @@ import { afterEach, beforeEach, describe, it } from "node:test";
 import { gzipSync } from "node:zlib";
 
 import { metresBetween, milesBetween } from "@recovery/common/rules/distance";
+import yauzl from "yauzl";
 
 import { needsOutsideData, outsideDataPath } from "../../../../e2e/support/outside-data.mjs";
 import { districtErrors } from "../../../../scripts/postcodes/district-errors.mjs";
@@ -24,6 +25,17 @@ async function importFile(contents, name = "postcodes.csv") {
   await writeFile(path.join(folder, name), contents);
   return importPostcodeFile(dataDir(), path.join(folder, name));
 }
+
+async function readSurvey() {
+  const sampled = [];
+  const errors = await districtErrors(outsideDataPath("postcodes-gb.csv.gz"), (place) => {
+    if (/^(HS|KW|LS|ZE)/.test(place.postcode)) sampled.push(place);
+  });
+  return { errors, sampled };
+}
+
+let survey;
+const readSurveyOnce = () => (survey ??= readSurvey());
 
 beforeEach(async () => {
   folder = await mkdtemp(path.join(tmpdir(), "recovery-postcodes-"));
@@ -50,7 +62,7 @@ describe("the bundled districts", () => {
   });
 
   it("hold all of Great Britain, 95% within 10 miles and none beyond 25", needsOutsideData, async () => {
-    const errors = await districtErrors(outsideDataPath("postcodes-gb.csv.gz"));
+    const { errors } = await readSurveyOnce();
     assert.deepEqual(
       errors.filter(({ miles }) => miles > 25),
       [],
@@ -131,9 +143,8 @@ describe("importing postcodes", () => {
     });
   }
 
-  it("never reads other places from a zip with a damaged byte", async () => {
+  it("never reads other places from a zip with a damaged byte", async (test) => {
     const whole = await readFile(CODE_POINT_ZIP);
-    const file = path.join(folder, "damaged.zip");
     const placesIn = async (source) => {
       const places = [];
       await readPostcodePlaces(source, { onPlace: (place) => places.push(place) });
@@ -141,9 +152,12 @@ describe("importing postcodes", () => {
     };
     const expected = await placesIn(CODE_POINT_ZIP);
     const refusals = [];
+    let damaged;
+    // The same unzipping, from memory.
+    test.mock.method(yauzl, "openPromise", (file, options) => yauzl.fromBufferPromise(damaged, options));
     for (let at = 0; at < whole.length; at += 1) {
-      await writeFile(file, whole.with(at, whole[at] ^ (1 << (at % 8))));
-      await placesIn(file).then(
+      damaged = Buffer.from(whole.with(at, whole[at] ^ (1 << (at % 8))));
+      await placesIn(CODE_POINT_ZIP).then(
         (places) => assert.deepEqual(places, expected),
         (error) => refusals.push(error.message),
       );
@@ -167,12 +181,8 @@ describe("importing postcodes", () => {
   it("lands the Code-Point Open sample within 10 m of the survey's own", needsOutsideData, async () => {
     const sample = outsideDataPath("code-point-open-sample");
     const { imported } = await importPostcodeFile(dataDir(), sample);
-    const errors = [];
-    await readPostcodePlaces(outsideDataPath("postcodes-gb.csv.gz"), {
-      onPlace(place) {
-        if (/^(HS|KW|LS|ZE)/.test(place.postcode)) errors.push(metresBetween(place, lookUp(place.postcode)));
-      },
-    });
+    const { sampled } = await readSurveyOnce();
+    const errors = sampled.map((place) => metresBetween(place, lookUp(place.postcode)));
     assert.equal(errors.length, imported);
     assert.ok(Math.max(...errors) < 10);
   });
