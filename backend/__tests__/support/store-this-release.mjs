@@ -90,6 +90,15 @@ await addOperator("Sample Refusal", "black", { status: "rejected", reason: "Lice
 await bodyOf(colleague.patch("/me", { truckPlate: "CV22 NEW" }));
 const { code: resetCode } = await dispatch(`operators/${colleague.id}/reset-code`);
 await anyone.post("/auth/login", { email: driver.email, password: "not-the-password" });
+const login = { email: driver.email, password: driver.password };
+await bodyOf(anyone.post("/auth/login", { ...login, deviceKey: "sample-device-key" }));
+const partHeaders = { ...withKey(), "Content-Type": "application/octet-stream" };
+await bodyOf(driver.post("/media/parts?offset=0&size=4096", Buffer.alloc(1024), partHeaders));
+
+const { locate } = await dispatch("locate", { mobile: "07700 900123" });
+await whenSendingPauses(context);
+await bodyOf(anyone.post(`${new URL(locate.url).pathname}/position`, { ...CARDIFF, accuracy: 10 }));
+readAs(staff, `/dispatch/locate/${locate.id}`);
 
 const delivered = await addJob({ notes: "Keys under the £5 note", tripMiles: 14.5 });
 await load(driver, delivered, "orange");
@@ -102,6 +111,11 @@ await write(colleague, stranded, "problems", {
   text: "Clutch",
   handBack: true,
   ...CARDIFF,
+});
+await dispatch(`jobs/${stranded.id}/pay-lines`, {
+  operatorId: colleague.id,
+  amountPence: 670,
+  reason: "Toll",
 });
 
 await dispatch(`jobs/${(await addJob({ customerPhone: "029 2018 0456" })).id}/cancel`, {
@@ -123,6 +137,9 @@ await whenSendingPauses(context);
 gateway.answer = () => 503;
 const inHand = await addJob({ earningsPence: 12000 });
 await load(driver, inHand, "yellow");
+const { job: noted } = await dispatch(`jobs/${inHand.id}/notes`, { text: "Use the side gate" });
+await write(driver, inHand, `notes/${noted.dispatchNotes[0].id}/acknowledge`, { at: timeOf(service) });
+await write(driver, inHand, "eta", { minutes: 20 });
 const contactKey = withKey();
 await write(driver, inHand, "contacts", { kind: "call" }, contactKey);
 await bodyOf(driver.post("/location", { ...CARDIFF, heading: 90 }));
@@ -139,7 +156,7 @@ const { version } = JSON.parse(await readFile(new URL("../../../package.json", i
 await storeRelease(version, context.config.dataDir, {
   time: clock.time,
   readings,
-  driver: { email: driver.email, password: driver.password },
+  driver: login,
   reset: { email: colleague.email, code: resetCode },
   inHand: { id: inHand.id, handoverCode: inHand.handoverCode, contactKey },
   quoteId: quote.id,
