@@ -16,7 +16,7 @@ const [POINT, LINE, POLYGON] = [1, 2, 3];
 const AREAS = ["water", "park", "site", "car_park"];
 const RADIANS = Math.PI / 180;
 
-export function boxOfTile({ z, x, y }) {
+function boxOfTile({ z, x, y }) {
   const margin = MARGIN / EXTENT;
   const lng = (column) => (column / 2 ** z) * 360 - 180;
   const lat = (row) => Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / 2 ** z))) / RADIANS;

@@ -13,7 +13,7 @@ const STORAGE_KEY = "document-drafts";
 const ignoreFailure = () => null;
 
 /** Resolves to a `mediaUrl` for each kind of document that this operator has uploaded. */
-export async function readDocumentDrafts(operatorId) {
+async function readDocumentDrafts(operatorId) {
   const stored = await readStored(STORAGE_KEY).catch(ignoreFailure);
   return stored?.operatorId === operatorId ? stored.mediaUrls : {};
 }
@@ -22,7 +22,7 @@ export function keepDocumentDrafts(operatorId, mediaUrls) {
   return writeStored(STORAGE_KEY, { operatorId, mediaUrls }).catch(ignoreFailure);
 }
 
-export function forgetDocumentDrafts() {
+function forgetDocumentDrafts() {
   return removeStored(STORAGE_KEY).catch(ignoreFailure);
 }
 
