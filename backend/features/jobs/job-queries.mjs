@@ -1,9 +1,7 @@
 // Locks are always taken in one order: the operator, then the job, then the offer counter.
 import { readTogether } from "../../db/read-together.mjs";
 
-export function findJob(db, id) {
-  return db.selectFrom("jobs").selectAll().where("id", "=", id).executeTakeFirst();
-}
+export { findJob, lockJob } from "../../db/job-rows.mjs";
 
 export function findJobByTrackingToken(db, token) {
   return db.selectFrom("jobs").selectAll().where("trackingToken", "=", token).executeTakeFirst();
@@ -34,16 +32,6 @@ export function insertJob(trx, job) {
     .insertInto("jobs")
     .values(job)
     .onConflict((conflict) => conflict.column("reference").doNothing())
-    .returningAll()
-    .executeTakeFirst();
-}
-
-/** The job as it stands, held until the transaction ends. An update locks a row on both databases. */
-export function lockJob(trx, id) {
-  return trx
-    .updateTable("jobs")
-    .set((eb) => ({ version: eb.ref("version") }))
-    .where("id", "=", id)
     .returningAll()
     .executeTakeFirst();
 }

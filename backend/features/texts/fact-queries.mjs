@@ -1,19 +1,5 @@
 // What texts are about. They read it for themselves, since the features that own it are the ones that text.
 
-export function findJobToText(db, id) {
-  return db.selectFrom("jobs").selectAll().where("id", "=", id).executeTakeFirst();
-}
-
-/** The same, held until the transaction ends. An update locks a row on both databases. */
-export function lockJobToText(trx, id) {
-  return trx
-    .updateTable("jobs")
-    .set((eb) => ({ version: eb.ref("version") }))
-    .where("id", "=", id)
-    .returningAll()
-    .executeTakeFirst();
-}
-
 /** The job's `operator`, and their `truck` if it has sent a position on this assignment. */
 export async function findCrew(db, { assignedOperatorId, assignmentId }) {
   if (!assignmentId) return {};

@@ -8,9 +8,9 @@ import { countOf, labelOf } from "@recovery/common/rules/typed-text";
 
 import { isoNow } from "../../clock.mjs";
 import { runOnce } from "../../db/idempotency.mjs";
+import { lockJob } from "../../db/job-rows.mjs";
 import { conflict, notFound } from "../../errors.mjs";
 import { addForCustomer } from "./customer-texts.mjs";
-import { lockJobToText } from "./fact-queries.mjs";
 import {
   failedTexts,
   findMessage,
@@ -63,7 +63,7 @@ export async function resendText(context, { staff, key, id }) {
   const newId = await runOnce(context, request, async ({ trx, afterCommit }) => {
     const { jobId, kind } = (await findMessage(trx, id)) ?? {};
     if (!jobId) throw notFound();
-    const job = await lockJobToText(trx, jobId);
+    const job = await lockJob(trx, jobId);
     const message = await addForCustomer(context, { trx, afterCommit }, { job, kind });
     if (!message) throw conflict("conflict", "The job has moved on, so that text is no longer true.");
     afterCommit(() => context.live.toStaff(LIVE.jobChanged, { id: jobId, version: job.version }));

@@ -3,8 +3,9 @@ import { isTextTrue } from "@recovery/common/rules/customer-status";
 import { etaOf, formatEta, isLate, legOf } from "@recovery/common/rules/eta";
 import { toMillis } from "@recovery/common/rules/time-spans";
 
+import { findJob } from "../../db/job-rows.mjs";
 import { currentSupportPhone } from "../rota/rota.mjs";
-import { findCrew, findJobToText, hasRow, saveEtaTold } from "./fact-queries.mjs";
+import { findCrew, hasRow, saveEtaTold } from "./fact-queries.mjs";
 import { customerText } from "./text-wording.mjs";
 
 export function trackingUrlOf(context, job) {
@@ -33,7 +34,7 @@ export async function presentWords(context, message, later) {
   const { db } = context;
   const { jobId, kind, toPhone, text, trueWhile } = message;
   if (!jobId) return !trueWhile || (await hasRow(db, JSON.parse(trueWhile))) ? { text } : null;
-  const job = await findJobToText(db, jobId);
+  const job = await findJob(db, jobId);
   if (job.customerPhone !== toPhone || later.some((next) => next.kind === kind)) return null;
   return wordsForCustomer(context, db, { job, kind });
 }
