@@ -23,6 +23,13 @@ import { loggerOptions } from "./logging.mjs";
 // Long enough for a photo over one bar of signal.
 const REQUEST_TIMEOUT_MILLIS = 5 * 60 * 1000;
 const REPLY_HEADERS = { "cache-control": "no-store", "x-content-type-options": "nosniff" };
+// Up to the size of an offer list, handing a reply to another thread costs more than compressing it.
+const COMPRESSION = {
+  encodings: ["gzip"],
+  threshold: 512,
+  syncThreshold: 128 * 1024,
+  globalDecompression: false,
+};
 
 export function listeningUrl(app) {
   const { address, port } = app.server.address() ?? { address: "127.0.0.1", port: app.context.config.port };
@@ -82,7 +89,7 @@ export async function buildApp(config, options = {}) {
     context.live = await attachSockets(app, { findTrackedJobId });
     installHooks(app);
     await app.register(etag, { weak: true, hashFn: (body) => hash("sha1", body, "base64url").slice(0, 12) });
-    await app.register(compress, { encodings: ["gzip"], threshold: 512, globalDecompression: false });
+    await app.register(compress, COMPRESSION);
     const [routeFiles] = await Promise.all([loadFeatureFiles("routes"), ensureFirstStaff(context)]);
     for (const routes of routeFiles) app.register(async (scope) => void (await routes(scope)));
     await app.ready();

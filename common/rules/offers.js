@@ -33,9 +33,23 @@ export function milesToOffer(point, offer) {
 /**
  * How the app asks for offers. It measures their distances itself, so that driving changes no reply, and says
  * only roughly where it is. `heard` is the revision of the last list that reached it.
+ * Unless it wants the `whole` list, offers that were in that one come by reference alone.
  */
-export function offerPollQuery({ position, heard = 0, muted = false }) {
-  return { ...(position && approximatePin(position)), distances: 0, heard, ...(muted && { muted: 1 }) };
+export function offerPollQuery({ position, heard = 0, muted = false, whole = false }) {
+  return {
+    ...(position && approximatePin(position)),
+    distances: 0,
+    heard,
+    ...(muted && { muted: 1 }),
+    ...(!whole && heard > 0 && { changes: 1 }),
+  };
+}
+
+/** A reply's offers, with those that it only names taken from the last poll's. Null if one wasn't among them. */
+export function fillInUnchanged({ jobs, unchanged = [] }, lastPolled = []) {
+  const byReference = new Map(lastPolled.map((offer) => [offer.reference, offer]));
+  const kept = unchanged.map((reference) => byReference.get(reference));
+  return kept.includes(undefined) ? null : [...kept, ...jobs];
 }
 
 /** For dispatch: how many operators an offer would go to. */

@@ -10,6 +10,7 @@ const pollQuery = positionQuery.extend({
   heard: z.coerce.number({ error: "Give an Offers-Revision." }).int().min(0).optional(),
   muted: zeroOrOne,
   distances: zeroOrOne,
+  changes: zeroOrOne,
 });
 const reachQuery = positionQuery
   .extend({ jobId: optional(id) })
@@ -20,8 +21,8 @@ export default function offerRoutes(app) {
 
   app.get("/jobs/open", forApproved({ querystring: pollQuery }), async (request, reply) => {
     const { operator, offerRevision, query } = request;
-    const { heard, muted, distances } = query;
-    const poll = { operator, offerRevision, position: positionIn(query), heard, muted, distances };
+    const { heard, muted, distances, changes } = query;
+    const poll = { operator, offerRevision, position: positionIn(query), heard, muted, distances, changes };
     const offers = await listOffers(context, poll);
     reply.header("etag", offers.etag).header("offers-revision", offers.revision);
     // A proxy that compresses the reply marks its tag as weak.

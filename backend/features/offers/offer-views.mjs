@@ -45,10 +45,11 @@ function putAscii(bytes, start, text) {
 }
 
 /** Joined as bytes, so that each offer is encoded once rather than on every poll. */
-export function offerListJson({ nearest, total, distances }) {
+export function offerListJson({ nearest, unchanged, total, distances }) {
+  const ending = `],${JSON.stringify({ unchanged, total }).slice(1)}`;
   const size = nearest.reduce(
     (sum, { offer }) => sum + offer.jsonStart.length + ROOM_FOR_NUMBER,
-    2 * ROOM_FOR_NUMBER,
+    ROOM_FOR_NUMBER + ending.length,
   );
   const json = Buffer.allocUnsafe(size);
   let end = json.write('{"jobs":[');
@@ -61,5 +62,5 @@ export function offerListJson({ nearest, total, distances }) {
     );
   }
   if (nearest.length > 0) end -= 1;
-  return json.subarray(0, putAscii(json, end, `],"total":${total}}`));
+  return json.subarray(0, putAscii(json, end, ending));
 }

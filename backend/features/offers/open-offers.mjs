@@ -6,6 +6,7 @@ import { offersAsOf } from "./offer-cache.mjs";
 import { offerListJson } from "./offer-views.mjs";
 
 const NO_OFFERS = { revision: 0, offers: [] };
+const WHOLE_AT_EDGE = 5;
 
 /** Without distances the order doesn't count either, so the tag stands while a truck drives past the same jobs. */
 function etagOf({ nearest, total, distances }) {
@@ -15,6 +16,17 @@ function etagOf({ nearest, total, distances }) {
     if (distances) summary[nearest.length + index] = miles;
   });
   return `"${total}-${hash("sha1", distances ? summary : summary.sort(), "base64url")}"`;
+}
+
+/** The far end of a cut-off list goes whole, since older offers enter there as others close or the truck moves. */
+function changesSince(heard, { nearest, total, distances }) {
+  const edge = total > nearest.length ? nearest.length - WHOLE_AT_EDGE : Infinity;
+  const [changed, unchanged] = [[], []];
+  nearest.forEach((entry, index) => {
+    if (entry.offer.offerRevision > heard || index >= edge) changed.push(entry);
+    else unchanged.push(entry.offer.reference);
+  });
+  return { nearest: changed, unchanged, total, distances };
 }
 
 /**
@@ -35,5 +47,10 @@ export async function listOffers(context, poll) {
   );
   const from = position ?? whereaboutsOf(operator, now);
   const list = { nearest: nearestOffers(offered, from), total: offered.length, distances };
-  return { revision, etag: etagOf(list), json: () => offerListJson(list) };
+  const isBrief = poll.changes && heard <= revision;
+  return {
+    revision,
+    etag: etagOf(list),
+    json: () => offerListJson(isBrief ? changesSince(heard, list) : list),
+  };
 }

@@ -5,7 +5,7 @@ import { buffer } from "node:stream/consumers";
 import { after, before, it } from "node:test";
 import { gunzipSync } from "node:zlib";
 
-import { offerPollQuery } from "@recovery/common/rules/offers";
+import { fillInUnchanged, offerPollQuery } from "@recovery/common/rules/offers";
 
 import { CARDIFF, milesNorthOf } from "../../../../e2e/support/service-client.mjs";
 import { variedJob } from "../../../../e2e/support/varied-jobs.mjs";
@@ -48,4 +48,17 @@ it("a hundred varied offers cross the wire in under 9 kB", async () => {
   const bytes = await buffer(reply);
   assert.equal(JSON.parse(gunzipSync(bytes)).jobs.length, 100);
   assert.ok(bytes.length + reply.rawHeaders.join("  ").length < 9000, `${bytes.length} bytes`);
+});
+
+it("a list of changes, filled in from the last poll, is the whole list", async () => {
+  const poll = (options) => operator.get(`/jobs/open?${new URLSearchParams(offerPollQuery(options))}`);
+  const { body: first, headers } = await poll({});
+  await service.staff.patch(`/dispatch/jobs/${first.jobs[0].id}`, { condition: "Now on its side" });
+  for (const { id } of first.jobs.slice(1, 3))
+    await service.staff.post(`/dispatch/jobs/${id}/cancel`, { reason: "It started" });
+
+  const { body: changes } = await poll({ heard: headers["offers-revision"] });
+  assert.ok(changes.jobs.length < 10);
+  assert.deepEqual(new Set(fillInUnchanged(changes, first.jobs)), new Set((await poll({})).body.jobs));
+  assert.equal(fillInUnchanged(changes, []), null);
 });

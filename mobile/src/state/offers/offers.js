@@ -1,5 +1,5 @@
 import { POLL_MILLIS } from "@recovery/common/rules/live-events";
-import { offerPollQuery, OFFERS_LISTED } from "@recovery/common/rules/offers";
+import { fillInUnchanged, offerPollQuery, OFFERS_LISTED } from "@recovery/common/rules/offers";
 import { SECOND } from "@recovery/common/rules/time-spans";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
@@ -32,11 +32,11 @@ function reuseUnchanged(jobs, known = []) {
   return jobs.map((offer) => byText.get(JSON.stringify(offer)) ?? offer);
 }
 
-async function requestOffers(known) {
+async function requestOffers(known, { whole } = {}) {
   // Between jobs, no position leaves a phone whose app is out of sight.
   const position = isOutOfSight() ? null : recentFix();
   const { status, data, headers } = await sendRequest("GET", "/jobs/open", {
-    params: offerPollQuery({ position, heard: known?.revision, muted: !(await canRing()) }),
+    params: offerPollQuery({ position, heard: known?.revision, muted: !(await canRing()), whole }),
     headers: known?.etag ? { "If-None-Match": known.etag } : {},
   });
   const revision = headers["offers-revision"];
@@ -44,7 +44,11 @@ async function requestOffers(known) {
   if (status === 304 || (known?.etag && headers.etag === known.etag)) {
     return revision === known.revision ? known : { ...known, revision };
   }
-  return { jobs: reuseUnchanged(data.jobs, known?.jobs), total: data.total, etag: headers.etag, revision };
+  // Filled in from the last poll and not from live events, which can arrive out of order.
+  const polled = fillInUnchanged(data, known?.polled);
+  if (!polled) return requestOffers(known, { whole: true });
+  const jobs = reuseUnchanged(polled, known?.jobs);
+  return { jobs, polled: jobs, total: data.total, etag: headers.etag, revision };
 }
 
 async function announce(offers) {

@@ -79,6 +79,7 @@ describe("the location task", () => {
     expect(requestsTo(/GET \/jobs\/open/)[before].params).toEqual({
       distances: 0,
       heard: expect.any(String),
+      changes: 1,
     });
   });
 

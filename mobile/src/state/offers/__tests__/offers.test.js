@@ -67,6 +67,15 @@ describe("polling", () => {
     expect(cachedList()).toBe(first);
   });
 
+  test("an older offer that comes into range is fetched whole", async () => {
+    const far = await addJobAt(160);
+    await pollOffers(0);
+    expect(listedIds()).not.toContain(far.id);
+    await api.patch("/me", { homePostcode: "M1 1AE" });
+    await pollOffers(0);
+    expect(listedIds()).toContain(far.id);
+  });
+
   test("an unchanged offer keeps its identity when a nearer one pushes it down", async () => {
     await addJobAt(9);
     await pollOffers(0);
