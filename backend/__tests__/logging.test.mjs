@@ -30,14 +30,14 @@ describeOnEachDatabase("The log", (start) => {
     log.error(
       new Error(`Code ${job.handoverCode} for ${owner.email} (${owner.mobile}), token "${owner.token}"`),
     );
-    await sql`alter table support_calls rename to mislaid`.execute(db);
+    await sql`alter table support_calls rename column kind to mislaid`.execute(db);
     const failed = await owner.post("/support/calls", { kind: "call", ...CARDIFF });
 
     assert.deepEqual([failed.status, Object.keys(failed.body.error)], [500, ["code", "message"]]);
     const entries = lines.map((line) => JSON.parse(line));
     const failure = entries.find(({ msg }) => msg === "A request failed");
     assert.deepEqual(failure.req, { method: "POST", route: "/support/calls" });
-    assert.match(failure.err.message, /support_calls/);
+    assert.match(failure.err.message, /column/);
     assert.ok(entries.some(({ req }) => req?.route === "/tracking/:token"));
 
     // Times and line numbers could match a four-digit code by chance.
