@@ -151,6 +151,14 @@
     position: sticky;
     top: 0;
     z-index: 3;
+    max-height: 50dvh;
+    overflow-y: auto;
+  }
+
+  /* There is no room for two lists that scroll, so they scroll as one. */
+  .desk .calls-strip:has([data-live="true"]) .calls-list {
+    flex: none;
+    max-height: none;
   }
 
   html:has(.call-card[data-live="true"]) {
