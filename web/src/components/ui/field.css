@@ -80,7 +80,8 @@
   border-radius: calc(var(--radius-sm) - 1px);
   color: var(--colour-text-soft);
   font-weight: 700;
-  white-space: nowrap;
+  text-align: center;
+  overflow-wrap: anywhere;
 }
 
 .choices input {

@@ -32,3 +32,8 @@
   gap: var(--space-sm);
   margin: 0 calc(-1 * var(--space-sm)) var(--space-xs) 0;
 }
+
+/* A button here may hold somebody's name, which can be wider than the dialog. */
+.modal .press {
+  overflow-wrap: anywhere;
+}

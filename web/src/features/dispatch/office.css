@@ -30,6 +30,11 @@
   white-space: nowrap;
 }
 
+/* An email address or a long name, which would otherwise widen its column. */
+.breakable {
+  overflow-wrap: anywhere;
+}
+
 .toned {
   color: var(--tone);
   font-weight: 700;

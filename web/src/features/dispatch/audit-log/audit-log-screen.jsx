@@ -56,6 +56,6 @@ function Action({ action, subjectId, job, operator }) {
 }
 
 function Subject({ job, operator, subjectEmail }) {
-  if (!job) return operator?.name ?? subjectEmail;
+  if (!job) return <span className="breakable">{operator?.name ?? subjectEmail}</span>;
   return <TwoLines detail={operator?.name}>Job {job.reference}</TwoLines>;
 }
