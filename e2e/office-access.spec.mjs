@@ -1,11 +1,13 @@
 import { pickupOf } from "@recovery/common/rules/job-steps";
+import { ukWeekDates } from "@recovery/common/rules/uk-time";
 
 import { box, button, expect, jobDrawer, modal, test, trackingPath } from "./support/office.mjs";
 import { checkPage, SCREENS } from "./support/page-checks.mjs";
 import { SAMPLE_SUPPORT } from "./support/sample-rota.mjs";
-import { bodyOf, CARDIFF, milesNorthOf, runJobTo } from "./support/service-client.mjs";
+import { bodyOf, CARDIFF, milesNorthOf, runJobTo, STAFF } from "./support/service-client.mjs";
 
 const LONG_NAME = "Sample Bartholomew Featherstonehaugh-Cholmondeley";
+const LONG_EMAIL = "bartholomew.featherstonehaugh@nightdesk.example.com";
 
 /** Something in every list and drawer. Answers each address, with text that shows once it has loaded. */
 async function fillTheDesk(service) {
@@ -22,6 +24,11 @@ async function fillTheDesk(service) {
   await bodyOf(service.staff.put("/dispatch/support", SAMPLE_SUPPORT));
   await bodyOf(pending.post("/support/calls", { kind: "callback" }));
   const { call } = await bodyOf(operator.post("/support/calls", { kind: "call", jobId: job.id, ...CARDIFF }));
+  const { from } = ukWeekDates(Date.now(), 0);
+  const payLine = { operatorId: operator.id, amountPence: 670, reason: "Bridge toll" };
+  await bodyOf(service.staff.post(`/dispatch/jobs/${job.id}/pay-lines`, payLine));
+  const { to } = ukWeekDates(Date.now(), 0);
+  await bodyOf(service.staff.post("/dispatch/staff", { ...STAFF, email: LONG_EMAIL }));
   return {
     "/": "Far pin move",
     "/jobs": "Expires in",
@@ -34,8 +41,10 @@ async function fillTheDesk(service) {
     "/reports": "Low bridge",
     "/operators": "Documents to check",
     [`/operators?operator=${pending.id}`]: "Selfie",
+    [`/pay?from=${from}&to=${to}`]: "Bridge toll",
     "/support": "Save numbers",
     [`/support?call=${call.id}`]: "What happened",
+    "/staff": LONG_EMAIL,
     "/staff-actions": "Created a job",
   };
 }
@@ -75,7 +84,16 @@ for (const [screen, options] of Object.entries(SCREENS)) {
       await checkDialogs(page, dialogs);
     }
     expect([...dialogs]).toEqual(
-      expect.arrayContaining(["Close", "Reassign", "Cancel job", "Reject", "Resolve"]),
+      expect.arrayContaining([
+        "Close",
+        "Reassign",
+        "Cancel job",
+        "Reject",
+        "Resolve",
+        "Add a pay line",
+        "Add staff",
+        "Remove",
+      ]),
     );
 
     await visit(page, "/jobs/new", "Create job");
