@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { LAN_NAME, launchOptions } from "./e2e/support/browser.mjs";
@@ -19,7 +21,8 @@ export default defineConfig({
   testDir: "e2e",
   testMatch: "**/*.spec.mjs",
   fullyParallel: true,
-  workers: "100%",
+  // A container may see many more cores than it is given.
+  workers: Math.min(4, availableParallelism()),
   // Only the tests need Playwright's transform, which is slow to load a whole service through.
   build: { external: ["**/backend/**", "**/common/**"] },
   // Generous, so that a slow machine never fails a test.

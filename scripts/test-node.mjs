@@ -17,7 +17,12 @@ for (const file of files) {
   writeFileSync(suite, `import ${JSON.stringify(pathToFileURL(file))};\n`, { flag: "a" });
 }
 
-const options = ["--test", "--test-reporter=spec", `--test-concurrency=${availableParallelism()}`];
+// A container may see many more cores than it is given.
+const options = [
+  "--test",
+  "--test-reporter=spec",
+  `--test-concurrency=${Math.min(4, availableParallelism())}`,
+];
 const { status } = spawnSync(process.execPath, [...options, suites], { stdio: "inherit" });
 rmSync(suites, { recursive: true });
 process.exitCode = status ?? 1;
