@@ -77,10 +77,14 @@ export function othersWithSame(db, operator, field) {
 
 /** Those who did jobs in this operator's truck, each with a name that stands on those jobs. */
 export function pastDriversOf(db, { id, truckPlate }) {
-  return othersThan(db, id)
-    .innerJoin("assignments", "assignments.operatorId", "operators.id")
-    .select((eb) => eb.fn.max("operatorName").as("name"))
+  const nameOnJob = db
+    .selectFrom("assignments")
+    .select("operatorName")
     .where("assignments.truckPlate", "=", truckPlate)
-    .groupBy("operators.id")
+    .whereRef("assignments.operatorId", "=", "operators.id")
+    .limit(1);
+  return othersThan(db, id)
+    .select(nameOnJob.as("name"))
+    .where((eb) => eb.exists(nameOnJob))
     .execute();
 }

@@ -7,6 +7,7 @@ const EARTH_RADIUS_MILES = milesBetween({ lat: 0, lng: 0 }, { lat: 90, lng: 0 })
 // At the edge of the radius that line is about 15 m shorter than the great circle.
 const DOUBTFUL_MILES = 0.1;
 const FURTHEST_BAND = 255;
+const ROW = { pickup: 0, pin: 3, expiresAt: 6, pastOperators: 7, length: 8 };
 
 // Reused by every poll, since making a typed array costs more than filling it.
 const counts = new Uint32Array(FURTHEST_BAND + 1);
@@ -18,8 +19,9 @@ export function inSpace({ lat, lng }) {
   return { lat, lng, x: fromAxis * Math.cos(east), y: fromAxis * Math.sin(east), z };
 }
 
-function chordMiles(from, to) {
-  return Math.sqrt((from.x - to.x) ** 2 + (from.y - to.y) ** 2 + (from.z - to.z) ** 2);
+/** To the point whose x, y and z stand in `numbers` from `at`. */
+function chordTo({ x, y, z }, numbers, at) {
+  return Math.sqrt((x - numbers[at]) ** 2 + (y - numbers[at + 1]) ** 2 + (z - numbers[at + 2]) ** 2);
 }
 
 /** The great circle over a chord. */
@@ -27,10 +29,17 @@ function arcMiles(chord) {
   return 2 * EARTH_RADIUS_MILES * Math.asin(Math.min(1, chord / (2 * EARTH_RADIUS_MILES)));
 }
 
+/** Null when it is too near the edge to tell. */
+function isChordInRange(chord) {
+  const spare = OFFER_RADIUS_MILES - chord;
+  return Math.abs(spare) > DOUBTFUL_MILES ? spare > 0 : null;
+}
+
 /** `isWithinOfferRadius`, for two places `inSpace`. */
 export function isInRange(home, pickup) {
-  const spare = OFFER_RADIUS_MILES - chordMiles(home, pickup);
-  return Math.abs(spare) > DOUBTFUL_MILES ? spare > 0 : isWithinOfferRadius(home, pickup);
+  return (
+    isChordInRange(chordTo(home, [pickup.x, pickup.y, pickup.z], 0)) ?? isWithinOfferRadius(home, pickup)
+  );
 }
 
 /** A distance within which enough offers lie to fill the list, found by counting them in one-mile bands. */
@@ -44,15 +53,53 @@ function reachOfList(chords) {
   return Infinity;
 }
 
-/** The offers to list, as `{ offer, miles }`, by their approximate pins. Equals keep their order. */
-export function nearestOffers(offers, position) {
-  const from = inSpace(position);
-  const chords = offers.map((offer) => chordMiles(from, offer.approximatePickup));
-  const reach = reachOfList(chords);
+const tables = new WeakMap();
+
+/** What a poll reads of each offer, in one block of memory, since following each one's objects is most of the cost. */
+function tableOf(offers) {
+  if (!tables.has(offers)) {
+    const rowOf = ({ pickup, approximatePickup: pin, expiresAt, pastOperatorIds }) => [
+      pickup.x,
+      pickup.y,
+      pickup.z,
+      pin.x,
+      pin.y,
+      pin.z,
+      expiresAt,
+      pastOperatorIds?.length ?? 0,
+    ];
+    tables.set(offers, {
+      rows: Float64Array.from(offers.flatMap(rowOf)),
+      indexes: new Uint32Array(offers.length),
+      chords: new Float64Array(offers.length),
+    });
+  }
+  return tables.get(offers);
+}
+
+/**
+ * How many offers are open to an operator, as `total`, and the `nearest` to list, as `{ offer, miles }`, by their
+ * approximate pins. Equals keep their order.
+ */
+export function nearestOffers(offers, { operatorId, home, position, now }) {
+  const { rows, indexes, chords } = tableOf(offers);
+  const [base, from] = [inSpace(home), inSpace(position)];
+  let total = 0;
+  for (let index = 0, at = 0; index < offers.length; index += 1, at += ROW.length) {
+    if (rows[at + ROW.expiresAt] <= now) continue;
+    if (rows[at + ROW.pastOperators] > 0 && offers[index].pastOperatorIds.includes(operatorId)) continue;
+    const chordFromHome = chordTo(base, rows, at + ROW.pickup);
+    if (!(isChordInRange(chordFromHome) ?? isWithinOfferRadius(home, offers[index].pickup))) continue;
+    indexes[total] = index;
+    chords[total] = chordTo(from, rows, at + ROW.pin);
+    total += 1;
+  }
+  const reach = reachOfList(chords.subarray(0, total));
   const near = [];
-  chords.forEach((chord, index) => chord < reach && near.push({ offer: offers[index], chord }));
-  return near
-    .sort((a, b) => a.chord - b.chord)
+  for (let found = 0; found < total; found += 1) if (chords[found] < reach) near.push(found);
+  const nearest = near
+    .sort((a, b) => chords[a] - chords[b])
     .slice(0, OFFERS_LISTED)
-    .map(({ offer, chord }) => ({ offer, miles: roundMiles(arcMiles(chord)) }));
+    .map((found) => ({ offer: offers[indexes[found]], miles: roundMiles(arcMiles(chords[found])) }));
+  return { nearest, total };
 }

@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
 
 import { homeOf, whereaboutsOf } from "../operators/operators.mjs";
-import { inSpace, isInRange, nearestOffers } from "./nearest-offers.mjs";
+import { nearestOffers } from "./nearest-offers.mjs";
 import { offersAsOf } from "./offer-cache.mjs";
 import { offerListJson } from "./offer-views.mjs";
 
@@ -39,14 +39,15 @@ export async function listOffers(context, poll) {
   if (operator.online)
     context.presence.notePoll(operator, { position, muted, heard: Math.min(heard, revision) });
 
-  const home = inSpace(homeOf(operator));
   const now = context.now();
-  const offered = offers.filter(
-    (offer) =>
-      offer.expiresAt > now && isInRange(home, offer.pickup) && !offer.pastOperatorIds?.includes(operator.id),
-  );
   const from = position ?? whereaboutsOf(operator, now);
-  const list = { nearest: nearestOffers(offered, from), total: offered.length, distances };
+  const { nearest, total } = nearestOffers(offers, {
+    operatorId: operator.id,
+    home: homeOf(operator),
+    position: from,
+    now,
+  });
+  const list = { nearest, total, distances };
   const isBrief = poll.changes && heard <= revision;
   return {
     revision,
