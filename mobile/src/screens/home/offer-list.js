@@ -1,10 +1,12 @@
 import { OFFER_RADIUS_MILES } from "@recovery/common/rules/offers";
 import { useIsFocused } from "expo-router";
 import Radar from "lucide-react-native/icons/radar";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { LiveList } from "@/components/live-list";
 import { StateView } from "@/components/state-view";
 import { Type } from "@/components/type";
+import { space } from "@/design/theme";
 import { useSteadyList } from "@/hooks/steady-list";
 import { screenContent } from "@/screens/frame/screen-frame";
 import { useOffers } from "@/state/offers/offers";
@@ -22,13 +24,18 @@ export function OfferList({ header }) {
 
   return (
     <View style={styles.fill} {...touchProps}>
-      <FlatList
+      <LiveList
         data={items}
         keyExtractor={(offer) => offer.id}
-        renderItem={({ item, index }) => <OfferCard offer={item} hasJustMoved={index >= movedFrom} />}
+        renderItem={({ item, index }) => (
+          <View style={styles.row}>
+            <OfferCard offer={item} hasJustMoved={index >= movedFrom} />
+          </View>
+        )}
         initialNumToRender={4}
         windowSize={5}
-        contentContainerStyle={screenContent}
+        contentContainerStyle={styles.content}
+        ListHeaderComponentStyle={styles.row}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <StateView
@@ -54,5 +61,8 @@ export function OfferList({ header }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Rows bring their own spacing: a list whose window ends in a gap between two rows draws all the rest.
+  content: { ...screenContent, gap: 0 },
+  row: { paddingBottom: space.sm },
   footnote: { textAlign: "center" },
 });
