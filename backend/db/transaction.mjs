@@ -2,6 +2,9 @@ import { isLockTimeout } from "./failures.mjs";
 import { retryWhileLocked } from "./locks.mjs";
 import { queueRetry, queueWrite, retriesMovedAt } from "./write-queue.mjs";
 
+// Most locks are another batch of ours, soon gone, and a busy service can't afford a commit for each item.
+const TRIES_TOGETHER = 5;
+
 async function commit(db, work) {
   const effects = [];
   const result = await db.transaction().execute((trx) => work(trx, (effect) => effects.push(effect)));
@@ -31,12 +34,15 @@ export async function inTransaction(context, work) {
 }
 
 /**
- * Runs `work(trx, items)` in one commit. If that meets a lock, each item is written alone, so that only the
- * locked ones wait. Resolves after the first try, with a promise of `work`'s answer for each item.
+ * Runs `work(trx, items)` in one commit. If that keeps meeting a lock, each item is written alone, so that only
+ * the locked ones wait. Resolves without waiting for those, with a promise of `work`'s answer for each item.
  */
 export async function writeTogether(context, items, work) {
   const { db } = context;
-  const together = queueWrite(db, () => db.transaction().execute((trx) => work(trx, items)));
-  const metLock = await together.then(() => false, isLockTimeout);
-  return items.map((item) => (metLock ? inTransaction(context, (trx) => work(trx, [item])) : together));
+  for (let tries = 0; tries < TRIES_TOGETHER; tries += 1) {
+    const together = queueWrite(db, () => db.transaction().execute((trx) => work(trx, items)));
+    const metLock = await together.then(() => false, isLockTimeout);
+    if (!metLock) return items.map(() => together);
+  }
+  return items.map((item) => inTransaction(context, (trx) => work(trx, [item])));
 }

@@ -1,3 +1,7 @@
+import { sql } from "kysely";
+
+import { skipLocked } from "../../db/locks.mjs";
+
 const JOB_COLUMNS = [
   ...["id", "status", "assignedOperatorId", "assignmentId", "etaGiven", "etaTold", "etaLate"],
   ...["pickupLat", "pickupLng", "pickupRadiusMetres", "destLat", "destLng", "destRadiusMetres"],
@@ -24,6 +28,14 @@ export function jobsUnderWay(db, { afterOperatorId, limit }) {
     .execute();
 }
 
-export function saveEtaHeld(db, operatorId, etaHeld) {
-  return db.updateTable("liveLocations").set({ etaHeld }).where("operatorId", "=", operatorId).execute();
+/** One statement, so that no position waits long for these rows. A locked one is left for the next run. */
+export function saveHeldEtas(db, ranges) {
+  const operatorIds = ranges.map(({ operatorId }) => operatorId);
+  const trucks = db.selectFrom("liveLocations").select("operatorId").where("operatorId", "in", operatorIds);
+  const cases = ranges.map(({ operatorId, etaHeld }) => sql`when ${operatorId} then ${etaHeld}`);
+  return db
+    .updateTable("liveLocations")
+    .set({ etaHeld: sql`case operator_id ${sql.join(cases, sql` `)} end` })
+    .where("operatorId", "in", skipLocked(trucks, db))
+    .execute();
 }

@@ -5,10 +5,9 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { isSlipTextDue, lateEta, nextHeldEta } from "@recovery/common/rules/eta";
 import { SECOND } from "@recovery/common/rules/time-spans";
 
-import { writeTogether } from "../../db/transaction.mjs";
 import { BY_SYSTEM, changeJobAlone } from "../jobs/job-change.mjs";
 import { findTruckOf } from "../jobs/position-queries.mjs";
-import { jobsUnderWay, saveEtaHeld } from "./eta-queries.mjs";
+import { jobsUnderWay, saveHeldEtas } from "./eta-queries.mjs";
 
 // SQLite answers without yielding, so a whole fleet at once would hold up every request.
 const JOBS_PER_TURN = 50;
@@ -20,11 +19,11 @@ async function holdRanges(context, rows) {
     .map((row) => ({ row, held: nextHeldEta(row, truckOf(row), context.now()) }))
     .filter(({ row, held }) => held && JSON.stringify(held) !== row.etaHeld);
   if (moved.length === 0) return;
-  const writes = await writeTogether(context, moved, async (trx, ranges) => {
-    for (const { row, held } of ranges) await saveEtaHeld(trx, row.assignedOperatorId, JSON.stringify(held));
-  });
-  // A truck whose row is locked must not stop the others' slips from being noticed.
-  Promise.all(writes).catch((err) => context.log.error({ err }, "Couldn't hold an arrival time"));
+  const ranges = moved.map(({ row, held }) => ({
+    operatorId: row.assignedOperatorId,
+    etaHeld: JSON.stringify(held),
+  }));
+  await saveHeldEtas(context.db, ranges);
 }
 
 /** Under the job's lock, so that of several processes only one texts. */
