@@ -5,7 +5,8 @@ import { approximatePickupOf } from "@recovery/common/rules/offers";
 
 import { termsIdOf } from "./offer-terms.mjs";
 
-const ROOM_FOR_NUMBER = 32;
+const LIST_START = Buffer.from('{"jobs":[');
+const ENDING = Buffer.from("},");
 
 /** A straight line is measured from the approximate pin, so that it says nothing of the exact one. */
 export function approximateTrip(job) {
@@ -33,34 +34,19 @@ export function offerJsonStart(job) {
   return Buffer.from(JSON.stringify(offerView(job)).slice(0, -1));
 }
 
-// Printing a fraction costs far more than printing two whole numbers.
-function tenthsText(miles) {
-  const tenths = Math.round(miles * 10);
-  return `${Math.floor(tenths / 10)}.${tenths % 10}`;
-}
+const endingsByTenths = [];
 
-function putAscii(bytes, start, text) {
-  for (let index = 0; index < text.length; index += 1) bytes[start + index] = text.charCodeAt(index);
-  return start + text.length;
+/** Kept, since printing a hundred distances is a good part of a poll. */
+function endingWith(miles) {
+  return (endingsByTenths[Math.round(miles * 10)] ??= new TextEncoder().encode(`,"pickupMiles":${miles}},`));
 }
 
 /** Joined as bytes, so that each offer is encoded once rather than on every poll. */
 export function offerListJson({ nearest, unchanged, total, distances }) {
-  const ending = `],${JSON.stringify({ unchanged, total }).slice(1)}`;
-  const size = nearest.reduce(
-    (sum, { offer }) => sum + offer.jsonStart.length + ROOM_FOR_NUMBER,
-    ROOM_FOR_NUMBER + ending.length,
-  );
-  const json = Buffer.allocUnsafe(size);
-  let end = json.write('{"jobs":[');
-  for (const { offer, miles } of nearest) {
-    json.set(offer.jsonStart, end);
-    end = putAscii(
-      json,
-      end + offer.jsonStart.length,
-      distances ? `,"pickupMiles":${tenthsText(miles)}},` : "},",
-    );
-  }
-  if (nearest.length > 0) end -= 1;
-  return json.subarray(0, putAscii(json, end, ending));
+  const parts = [LIST_START];
+  for (const { offer, miles } of nearest) parts.push(offer.jsonStart, distances ? endingWith(miles) : ENDING);
+  // The last offer takes no comma.
+  if (nearest.length > 0) parts.push(parts.pop().subarray(0, -1));
+  parts.push(Buffer.from(`],${JSON.stringify({ unchanged, total }).slice(1)}`));
+  return Buffer.concat(parts);
 }
