@@ -10,7 +10,12 @@ export async function eraseOperatorTraces(trx, operatorId) {
     .select(sql`'callback-' || id`.as("lane"))
     .where("operatorId", "=", operatorId);
   await trx.deleteFrom("messages").where("lane", "in", callbackQueues).execute();
-  await trx.deleteFrom("messages").where("lane", "=", `operator-${operatorId}`).execute();
+  await trx
+    .deleteFrom("messages")
+    // These few have an index, so every customer's texts are not read too.
+    .where("jobId", "is", null)
+    .where("lane", "like", `operator-${operatorId}%`)
+    .execute();
   const noteTexts = trx.selectFrom("dispatchNotes").select("messageId").where("operatorId", "=", operatorId);
   await trx.deleteFrom("messages").where("id", "in", noteTexts).execute();
   await trx
