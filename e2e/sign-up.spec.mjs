@@ -100,8 +100,9 @@ test("a forgotten password is reset with the code that dispatch gives", async ({
   const page = await openPhone();
 
   await button(page, "Forgotten your password?").click();
-  await page.getByLabel("Email").fill(operator.email);
+  // The code first, since Sign in has an Email too.
   await page.getByLabel("Reset code").fill(code.toLowerCase());
+  await page.getByLabel("Email").fill(operator.email);
   await page.getByLabel("New password").fill(password);
   await button(page, "Save and continue").click();
   await page.getByRole("tab", { name: "Account" }).click();
