@@ -166,3 +166,21 @@ test("a card keeps its place under a pressed thumb when a nearer job arrives", a
   await expect(button(page, /^On my way/)).toBeVisible();
   expect((await bodyOf(operator.get("/me"))).activeJob.id).toBe(aimedAt.id);
 });
+
+test("a long list draws only the cards near the screen, wherever it is scrolled to", async ({
+  service,
+  openPhone,
+}) => {
+  const operator = await service.addOperator();
+  await Promise.all(Array.from({ length: 30 }, () => service.addJob()));
+  const page = await openPhone(operator, { viewport: SMALL_PHONE });
+  await acceptButtons(page).first().hover();
+
+  // Over a card's height, in steps that can't jump the space between two cards.
+  for (let step = 0; step < 30; step += 1) {
+    await page.mouse.wheel(0, 10);
+    // The list chooses its rows a moment after a scroll.
+    await page.waitForTimeout(150);
+    expect(await acceptButtons(page).count()).toBeLessThan(10);
+  }
+});

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { FlatList, RefreshControl, StyleSheet } from "react-native";
+import { RefreshControl, StyleSheet } from "react-native";
 
 import { Button } from "@/components/button";
 import { StateView } from "@/components/state-view";
 import { colours, space } from "@/design/theme";
 
 import { useUnpinnedTitle } from "./frame-title";
-import { screenContent } from "./screen-frame";
+import { ScreenList } from "./screen-list";
 
 /** Draws a `usePagedList`, with its loading, failed and `empty` states. Other props go to the `FlatList`. */
 export function PagedList({ list: { query, rows }, header, empty, ...listProps }) {
@@ -27,10 +27,9 @@ export function PagedList({ list: { query, rows }, header, empty, ...listProps }
   }
 
   return (
-    <FlatList
+    <ScreenList
       data={rows}
       tabIndex={0}
-      contentContainerStyle={screenContent}
       refreshControl={<RefreshControl refreshing={isPulled} onRefresh={refresh} tintColor={colours.cyan} />}
       onEndReached={() => query.hasNextPage && !query.isError && loadMore()}
       ListHeaderComponent={

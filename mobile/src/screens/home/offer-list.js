@@ -3,12 +3,10 @@ import { useIsFocused } from "expo-router";
 import Radar from "lucide-react-native/icons/radar";
 import { StyleSheet, View } from "react-native";
 
-import { LiveList } from "@/components/live-list";
 import { StateView } from "@/components/state-view";
 import { Type } from "@/components/type";
-import { space } from "@/design/theme";
 import { useSteadyList } from "@/hooks/steady-list";
-import { screenContent } from "@/screens/frame/screen-frame";
+import { ScreenList } from "@/screens/frame/screen-list";
 import { useOffers } from "@/state/offers/offers";
 import { useOperator } from "@/state/session/session-store";
 
@@ -24,18 +22,12 @@ export function OfferList({ header }) {
 
   return (
     <View style={styles.fill} {...touchProps}>
-      <LiveList
+      <ScreenList
         data={items}
         keyExtractor={(offer) => offer.id}
-        renderItem={({ item, index }) => (
-          <View style={styles.row}>
-            <OfferCard offer={item} hasJustMoved={index >= movedFrom} />
-          </View>
-        )}
+        renderItem={({ item, index }) => <OfferCard offer={item} hasJustMoved={index >= movedFrom} />}
         initialNumToRender={4}
         windowSize={5}
-        contentContainerStyle={styles.content}
-        ListHeaderComponentStyle={styles.row}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <StateView
@@ -61,8 +53,5 @@ export function OfferList({ header }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // Rows bring their own spacing: a list whose window ends in a gap between two rows draws all the rest.
-  content: { ...screenContent, gap: 0 },
-  row: { paddingBottom: space.sm },
   footnote: { textAlign: "center" },
 });
