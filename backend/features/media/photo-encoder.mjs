@@ -12,7 +12,8 @@ const MAX_DECODED_BYTES = 160e6;
 const ORDINARY = { pixels: 17e6, decodedBytes: 40e6, fileBytes: 6e6 };
 const ROWS_DECODED_AT_ONCE = 1000;
 const STORED_EDGE_PIXELS = 2560;
-const JPEG_QUALITY = 82;
+// Optimised coding would save a few percent, but holds the whole picture in memory.
+const STORED_JPEG = { quality: 82, optimiseCoding: false };
 
 // eslint-disable-next-line no-control-regex
 const JPEG_PNG_OR_WEBP = /^(\xFF\xD8\xFF|\x89PNG\r\n\x1A\n|RIFF.{4}WEBP)/s;
@@ -67,7 +68,7 @@ function encode(image) {
     .rotate()
     .resize(STORED_EDGE_PIXELS, STORED_EDGE_PIXELS, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg(STORED_JPEG)
     .toBuffer()
     .catch(refuseUnreadable);
 }
