@@ -10,7 +10,10 @@ const FURTHEST_BAND = 255;
 const ROW = { pickup: 0, pin: 3, expiresAt: 6, pastOperators: 7, length: 8 };
 
 // Reused by every poll, since making a typed array costs more than filling it.
-const counts = new Uint32Array(FURTHEST_BAND + 1);
+const bandStarts = new Uint32Array(FURTHEST_BAND + 2);
+const bandEnds = new Uint32Array(bandStarts.length);
+// Its last place takes whatever drops off the list.
+const order = new Uint32Array(OFFERS_LISTED + 1);
 
 export function inSpace({ lat, lng }) {
   const [north, east] = [(lat * Math.PI) / 180, (lng * Math.PI) / 180];
@@ -42,15 +45,20 @@ export function isInRange(home, pickup) {
   );
 }
 
-/** A distance within which enough offers lie to fill the list, found by counting them in one-mile bands. */
-function reachOfList(chords) {
-  counts.fill(0);
-  for (const miles of chords) counts[Math.min(FURTHEST_BAND, Math.floor(miles))] += 1;
-  for (let band = 0, found = 0; band < FURTHEST_BAND; band += 1) {
-    found += counts[band];
-    if (found >= OFFERS_LISTED) return band + 1;
+const bandOf = (chord) => Math.min(FURTHEST_BAND, Math.floor(chord));
+
+/** Fills `order` with the indexes of the shortest chords. They are dealt into one-mile bands, so few are compared. */
+function orderShortest(chords, count) {
+  bandStarts.fill(0);
+  for (let index = 0; index < count; index += 1) bandStarts[bandOf(chords[index]) + 1] += 1;
+  for (let band = 1; band <= FURTHEST_BAND; band += 1) bandStarts[band] += bandStarts[band - 1];
+  bandEnds.set(bandStarts);
+  for (let index = 0; index < count; index += 1) {
+    const band = bandOf(chords[index]);
+    let at = Math.min(bandEnds[band]++, OFFERS_LISTED);
+    for (; at > bandStarts[band] && chords[order[at - 1]] > chords[index]; at -= 1) order[at] = order[at - 1];
+    order[at] = index;
   }
-  return Infinity;
 }
 
 const tables = new WeakMap();
@@ -78,10 +86,10 @@ function tableOf(offers) {
 }
 
 /**
- * How many offers are open to an operator, as `total`, and the `nearest` to list, as `{ offer, miles }`, by their
- * approximate pins. Equals keep their order.
+ * How many offers are open to an operator, as `total`, and the `nearest` to list, by their approximate pins.
+ * Equals keep their order. With `distances`, `miles` holds each one's.
  */
-export function nearestOffers(offers, { operatorId, home, position, now }) {
+export function nearestOffers(offers, { operatorId, home, position, now, distances = true }) {
   const { rows, indexes, chords } = tableOf(offers);
   const [base, from] = [inSpace(home), inSpace(position)];
   let total = 0;
@@ -94,12 +102,11 @@ export function nearestOffers(offers, { operatorId, home, position, now }) {
     chords[total] = chordTo(from, rows, at + ROW.pin);
     total += 1;
   }
-  const reach = reachOfList(chords.subarray(0, total));
-  const near = [];
-  for (let found = 0; found < total; found += 1) if (chords[found] < reach) near.push(found);
-  const nearest = near
-    .sort((a, b) => chords[a] - chords[b])
-    .slice(0, OFFERS_LISTED)
-    .map((found) => ({ offer: offers[indexes[found]], miles: roundMiles(arcMiles(chords[found])) }));
-  return { nearest, total };
+  orderShortest(chords, total);
+  const [nearest, miles] = [[], distances ? [] : null];
+  for (let rank = 0; rank < Math.min(total, OFFERS_LISTED); rank += 1) {
+    nearest.push(offers[indexes[order[rank]]]);
+    miles?.push(roundMiles(arcMiles(chords[order[rank]])));
+  }
+  return { nearest, miles, total };
 }

@@ -42,9 +42,9 @@ function endingWith(miles) {
 }
 
 /** Joined as bytes, so that each offer is encoded once rather than on every poll. */
-export function offerListJson({ nearest, unchanged, total, distances }) {
+export function offerListJson({ nearest, miles, unchanged, total }) {
   const parts = [LIST_START];
-  for (const { offer, miles } of nearest) parts.push(offer.jsonStart, distances ? endingWith(miles) : ENDING);
+  nearest.forEach(({ jsonStart }, rank) => parts.push(jsonStart, miles ? endingWith(miles[rank]) : ENDING));
   // The last offer takes no comma.
   if (nearest.length > 0) parts.push(parts.pop().subarray(0, -1));
   parts.push(Buffer.from(`],${JSON.stringify({ unchanged, total }).slice(1)}`));

@@ -33,11 +33,11 @@ it("lists what sorting every offer by great-circle distance would", () => {
   const agrees = (places, position) => {
     const offers = places.map((place) => offerAt(CARDIFF, place));
     const expected = places.map((place) => milesBetween(position, place)).sort((a, b) => a - b);
-    const listed = nearestOffers(offers, { home: CARDIFF, position, now: 0 }).nearest;
-    assert.equal(new Set(listed.map(({ offer }) => offer)).size, Math.min(places.length, OFFERS_LISTED));
-    for (const [rank, { offer, miles }] of listed.entries()) {
+    const { nearest, miles } = nearestOffers(offers, { home: CARDIFF, position, now: 0 });
+    assert.equal(new Set(nearest).size, Math.min(places.length, OFFERS_LISTED));
+    for (const [rank, offer] of nearest.entries()) {
       const exact = milesBetween(position, offer.approximatePickup);
-      assert.equal(miles, roundMiles(exact));
+      assert.equal(miles[rank], roundMiles(exact));
       // Offers within a few metres of each other may come in either order.
       assert.ok(Math.abs(exact - expected[rank]) < 0.01 + exact / 1000);
     }
