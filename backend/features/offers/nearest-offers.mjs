@@ -24,7 +24,10 @@ export function inSpace({ lat, lng }) {
 
 /** To the point whose x, y and z stand in `numbers` from `at`. */
 function chordTo({ x, y, z }, numbers, at) {
-  return Math.sqrt((x - numbers[at]) ** 2 + (y - numbers[at + 1]) ** 2 + (z - numbers[at + 2]) ** 2);
+  const dx = x - numbers[at];
+  const dy = y - numbers[at + 1];
+  const dz = z - numbers[at + 2];
+  return Math.sqrt(dx * dx + dy * dy + dz * dz);
 }
 
 /** The great circle over a chord. */
