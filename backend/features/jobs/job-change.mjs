@@ -23,6 +23,8 @@ export const byStaff = ({ id, email }) => ({ role: "dispatch", id, name: email }
  */
 export class JobChange {
   #before;
+  // Those in between count too: a late delivery that is confirmed has its operator neither before nor after.
+  #states;
   #fields = {};
   #events = [];
   #texts = [];
@@ -37,12 +39,14 @@ export class JobChange {
     this.job = job;
     this.actor = actor;
     this.#before = before;
+    this.#states = [before, job].filter(Boolean);
   }
 
   set(fields) {
     const since = fields.status && { statusSince: this.now };
     this.#fields = { ...this.#fields, ...fields, ...since };
     this.job = { ...this.job, ...this.#fields };
+    this.#states.push(this.job);
   }
 
   /** Adds to the timeline, by default that of the current assignment. */
@@ -86,7 +90,7 @@ export class JobChange {
   #announce() {
     const { live } = this.context;
     const { id, version } = this.job;
-    const states = [this.#before, this.job].filter(Boolean);
+    const states = this.#states;
     const working = states.filter((job) => job.assignmentId).map((job) => job.assignedOperatorId);
     const holding = new Set(states.filter(isHeldOffJob).map((job) => job.custodyOperatorId));
     live.toOperators([...new Set([...working, ...holding])], LIVE.jobChanged, { id, version });

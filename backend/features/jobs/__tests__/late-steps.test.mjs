@@ -105,7 +105,7 @@ describeOnEachDatabase("Taps that arrive after dispatch has acted", (start) => {
   });
 
   for (const [action, body] of [["confirm-delivery"], ["deliver", { note: "The garage rang" }]]) {
-    it(`holds the offer after a refused Delivered, which "${action}" pays once`, async () => {
+    it(`holds the offer after a refused Delivered, which "${action}" pays once, telling its operator`, async () => {
       const { operator, write, dispatch, at, read } = await outOfSignalAt("arrived");
       await bodyOf(dispatch("release", TAKE_BACK));
       await bodyOf(dispatch("reoffer", { earningsPence: 12000 }));
@@ -114,6 +114,7 @@ describeOnEachDatabase("Taps that arrive after dispatch has acted", (start) => {
       await refused(write("status", { status: "delivered", recipientName: "Sam", at }), 409, "job_ended");
       assertHas(await read(), { status: "handedBack", custody: null, nextPickup: null });
 
+      const socket = await service.openSocket({ token: operator.token });
       const replies = await Promise.all([dispatch(action, body), dispatch(action, body)]);
       assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 409]);
       assertHas(await read(), {
@@ -124,6 +125,8 @@ describeOnEachDatabase("Taps that arrive after dispatch has acted", (start) => {
         needsReview: false,
       });
       assert.deepEqual(await paidTo(operator), [8500]);
+      const { id, version } = await read();
+      assert.deepEqual(await socket.waitFor(LIVE.jobChanged), { id, version });
     });
   }
 
