@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 
+import { isLive } from "@/services/live-socket";
 import { recordReading } from "@/services/position-store";
 import { deliverWithPhotos, reportProblem, takeStep } from "@/state/job/job-actions";
 import { refreshAccount } from "@/state/session/session-store";
@@ -121,6 +122,9 @@ describe("delivered by photo with no signal", () => {
     await screen.findByText(/^Your Delivered arrived after this/);
     expect(getWork().custody).toEqual([]);
 
+    // Between jobs, a phone with a socket seldom polls.
+    await eventually(() => expect(isLive()).toBe(true));
+    await refreshAccount();
     await desk.post("confirm-delivery");
     expect(await screen.findByText("£85.00")).toBeOnTheScreen();
     expect(getWork().setAside).toEqual([]);
