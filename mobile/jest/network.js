@@ -49,8 +49,9 @@ export function installNetwork() {
   axios.defaults.adapter = adapter;
 }
 
+/** As an error, since a socket that merely closes while it dials is waited on for 20 seconds. */
 function closeSockets() {
-  for (const socket of network.sockets) socket.close();
+  for (const socket of network.sockets) socket.onError("No signal").close();
 }
 
 /** Requests on their way still reach the server, but their replies never come back. */
